@@ -1,0 +1,81 @@
+import type { Polygon, Position } from "geojson";
+import { getPolygonBounds } from "./bounds.ts";
+import { calculateAreaHa } from "./measurement.ts";
+
+export const MIN_FIELD_AREA_HA = 0.1;
+
+export type BoundaryError =
+  | "too_few_vertices"
+  | "invalid_coordinates"
+  | "crosses_antimeridian"
+  | "self_intersection"
+  | "area_too_small";
+
+export const BOUNDARY_ERROR_MESSAGES: Record<BoundaryError, string> = {
+  too_few_vertices: "A field needs at least 3 corners.",
+  invalid_coordinates: "The corners are not latitudes and longitudes.",
+  crosses_antimeridian: "The boundary crosses the 180° meridian. Split it into two fields.",
+  self_intersection: "The boundary crosses itself.",
+  area_too_small: "A field must be larger than 0.1 ha (0.25 ac).",
+};
+
+interface Edge {
+  start: Position;
+  end: Position;
+  west: number;
+  east: number;
+}
+
+function listEdges(ring: Position[]): Edge[] {
+  return ring.slice(1).map((end, index) => {
+    const start = ring[index];
+    return { start, end, west: Math.min(start[0], end[0]), east: Math.max(start[0], end[0]) };
+  });
+}
+
+/** 1 if `point` is left of `edge`, -1 if right, 0 if collinear. */
+function getOrientation({ start, end }: Edge, point: Position): number {
+  return Math.sign(
+    (end[0] - start[0]) * (point[1] - start[1]) - (end[1] - start[1]) * (point[0] - start[0]),
+  );
+}
+
+function areEdgesCrossing(first: Edge, second: Edge): boolean {
+  return (
+    getOrientation(first, second.start) * getOrientation(first, second.end) < 0 &&
+    getOrientation(second, first.start) * getOrientation(second, first.end) < 0
+  );
+}
+
+/** Sweep and prune: compares only edges whose longitude intervals overlap. */
+function hasCrossingEdges(polygon: Polygon): boolean {
+  const edges = polygon.coordinates.flatMap(listEdges).sort((a, b) => a.west - b.west);
+  return edges.some((edge, index) => {
+    for (let other = index + 1; other < edges.length && edges[other].west <= edge.east; other++) {
+      if (areEdgesCrossing(edge, edges[other])) return true;
+    }
+    return false;
+  });
+}
+
+function countDistinctVertices(ring: Position[]): number {
+  return new Set(ring.map(([lng, lat]) => `${lng},${lat}`)).size;
+}
+
+function isValidPosition([lng, lat]: Position): boolean {
+  return Math.abs(lng) <= 180 && Math.abs(lat) <= 85;
+}
+
+/** Returns the first rule that `boundary` violates, or null. Its rings must be closed. */
+export function findBoundaryError(boundary: Polygon): BoundaryError | null {
+  const rings = boundary.coordinates;
+  if (rings.length === 0 || rings.some((ring) => countDistinctVertices(ring) < 3)) {
+    return "too_few_vertices";
+  }
+  if (!rings.every((ring) => ring.every(isValidPosition))) return "invalid_coordinates";
+  const [west, , east] = getPolygonBounds(boundary);
+  if (east - west > 180) return "crosses_antimeridian";
+  if (hasCrossingEdges(boundary)) return "self_intersection";
+  if (calculateAreaHa(boundary) <= MIN_FIELD_AREA_HA) return "area_too_small";
+  return null;
+}

@@ -1,0 +1,23 @@
+import type { Position } from "geojson";
+
+/** WGS 84 position in degrees. */
+export interface LatLng {
+  lat: number;
+  lng: number;
+}
+
+export function toRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
+export function toDegrees(radians: number): number {
+  return (radians * 180) / Math.PI;
+}
+
+export function toLatLng([lng, lat]: Position): LatLng {
+  return { lat, lng };
+}
+
+export function toPosition({ lat, lng }: LatLng): [lng: number, lat: number] {
+  return [lng, lat];
+}
