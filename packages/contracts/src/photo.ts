@@ -1,0 +1,27 @@
+import { z } from "zod";
+import { idSchema, latLngSchema, timestampSchema } from "./primitives.ts";
+
+export const bandSchema = z.enum(["rgb", "red", "nir"]);
+export type Band = z.infer<typeof bandSchema>;
+
+export const uploadStateSchema = z.enum(["pending", "uploading", "uploaded", "failed"]);
+export type UploadState = z.infer<typeof uploadStateSchema>;
+
+/** The synchronized part of a photo. `localUri` and retry state stay on the device. */
+export const photoSchema = z.object({
+  id: idSchema,
+  missionId: idSchema,
+  sessionId: idSchema.nullable(),
+  fileName: z.string().min(1).max(255),
+  band: bandSchema,
+  /** Shared by the files of one multispectral capture. */
+  captureId: z.string().max(100).nullable(),
+  ...latLngSchema.shape,
+  altM: z.number().nullable(),
+  takenAt: timestampSchema,
+  byteCount: z.int().positive(),
+  sha256: z.string().regex(/^[0-9a-f]{64}$/),
+  uploadState: uploadStateSchema,
+  remoteKey: z.string().nullable(),
+});
+export type Photo = z.infer<typeof photoSchema>;
