@@ -1,0 +1,21 @@
+import type { Bounds } from "@cropmap/geo";
+
+export interface BasemapPack {
+  name: string;
+  bounds: Bounds;
+  progressPct: number;
+  byteCount: number;
+}
+
+export interface Basemap {
+  /** True only when the provider rejects the access token; false when it is slow or unreachable. */
+  isAccessRefused: () => Promise<boolean>;
+  listPacks: () => Promise<BasemapPack[]>;
+  /** Creates or resumes an offline pack, and resolves once it is complete. */
+  downloadPack: (
+    name: string,
+    bounds: Bounds,
+    onProgress: (pack: BasemapPack) => void,
+  ) => Promise<void>;
+  deletePack: (name: string) => Promise<void>;
+}
