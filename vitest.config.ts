@@ -1,0 +1,43 @@
+import { defineConfig } from "vitest/config";
+
+// Node runs the TypeScript itself, as in production; Vite's module runner slows numeric code.
+const experimental = { viteModuleRunner: false, nodeLoader: false };
+
+// Timeouts only end a hung test. Speed is measured by `npm run benchmark`.
+const timeouts = { testTimeout: 300_000, hookTimeout: 600_000 };
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: "unit",
+          include: [
+            "packages/*/test/**/*.test.ts",
+            "apps/server/test/**/*.test.ts",
+            "test/**/*.test.ts",
+          ],
+          exclude: ["**/*.dataset.test.ts"],
+          experimental,
+          ...timeouts,
+        },
+      },
+      {
+        test: {
+          name: "acceptance",
+          include: ["apps/mobile/e2e/browser/**/*.test.ts"],
+          fileParallelism: false,
+          ...timeouts,
+        },
+      },
+      {
+        test: {
+          name: "datasets",
+          include: ["{packages,apps}/*/test/**/*.dataset.test.ts", "test/**/*.dataset.test.ts"],
+          experimental,
+          ...timeouts,
+        },
+      },
+    ],
+  },
+});
