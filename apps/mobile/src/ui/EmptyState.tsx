@@ -1,0 +1,90 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { PropsWithChildren, ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+import { AppText } from "./AppText.tsx";
+import { Column } from "./Stack.tsx";
+import { RADIUS, type Tone, useColors } from "./theme.ts";
+import { useIsLandscape } from "./use-is-landscape.ts";
+
+interface EmptyStateProps extends PropsWithChildren {
+  illustration: ReactNode;
+  title: string;
+  message: string;
+}
+
+/** `children` are the next actions. */
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  children,
+}: EmptyStateProps): ReactElement {
+  const isLandscape = useIsLandscape();
+  return (
+    <Column gap={24} style={styles.container}>
+      {!isLandscape && (
+        <View aria-hidden style={styles.centered}>
+          {illustration}
+        </View>
+      )}
+      <Column gap={8} style={styles.text}>
+        <AppText role="heading" variant="title" isCentered>
+          {title}
+        </AppText>
+        <AppText color="textSecondary" isCentered>
+          {message}
+        </AppText>
+      </Column>
+      <Column gap={8}>{children}</Column>
+    </Column>
+  );
+}
+
+const CROP_ROWS_PATH = Array.from(
+  { length: 10 },
+  (_, index) => `M${index * 22 + 8} 0l-26 140`,
+).join("");
+
+/** An icon over crop rows. */
+export function IconIllustration({
+  icon: Icon,
+  tone = "success",
+}: {
+  icon: LucideIcon;
+  tone?: Tone;
+}): ReactElement {
+  const colors = useColors();
+  return (
+    <View
+      style={[styles.illustration, styles.centered, { backgroundColor: colors[`${tone}Fill`] }]}
+    >
+      <Svg width={180} height={140} style={StyleSheet.absoluteFill}>
+        <Path
+          d={CROP_ROWS_PATH}
+          stroke={colors[tone]}
+          strokeOpacity={0.1}
+          strokeWidth={8}
+          strokeLinecap="square"
+        />
+      </Svg>
+      <View
+        style={[
+          styles.iconCircle,
+          styles.centered,
+          { backgroundColor: colors.surface, borderColor: colors[tone] },
+        ]}
+      >
+        <Icon size={36} color={colors[tone]} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: "center", paddingVertical: 16 },
+  centered: { alignItems: "center", justifyContent: "center" },
+  text: { maxWidth: 320, alignSelf: "center" },
+  illustration: { width: 180, height: 140, borderRadius: 32, overflow: "hidden" },
+  iconCircle: { width: 80, height: 80, borderWidth: 2.5, borderRadius: RADIUS.pill },
+});

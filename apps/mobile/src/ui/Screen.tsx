@@ -1,0 +1,105 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { type PropsWithChildren, type ReactElement, type ReactNode, useContext } from "react";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AppText } from "./AppText.tsx";
+import { BackButton } from "./BackButton.tsx";
+import { Column, Row } from "./Stack.tsx";
+import { GUTTER, MAX_CONTENT_WIDTH, useColors } from "./theme.ts";
+
+interface ScreenProps extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  hasBackButton?: boolean;
+  headerAction?: ReactNode;
+  /** Stays below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+  /** The child is a virtualized list that scrolls itself, with `SCREEN_CONTENT_STYLE`. */
+  isList?: boolean;
+}
+
+export const SCREEN_CONTENT_STYLE = {
+  flexGrow: 1,
+  gap: 12,
+  paddingHorizontal: GUTTER,
+  paddingBottom: GUTTER,
+};
+
+/** The frame of every screen without a map: safe areas, header, keyboard avoidance and footer. */
+export function Screen({
+  title,
+  subtitle,
+  hasBackButton,
+  headerAction,
+  footer,
+  isList,
+  children,
+}: ScreenProps): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const safeAreaStyle = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: isAboveTabBar ? 0 : insets.bottom,
+  };
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, { backgroundColor: colors.background }]}
+    >
+      <View style={[styles.screen, safeAreaStyle]}>
+        <View style={styles.column}>
+          <Row gap={12} style={styles.header}>
+            {hasBackButton && <BackButton variant="outlined" />}
+            <Column isFlexible>
+              <AppText
+                role="heading"
+                variant={hasBackButton ? "title" : "display"}
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.4}
+              >
+                {title}
+              </AppText>
+              {subtitle ? (
+                <AppText
+                  color="textSecondary"
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={1.4}
+                  style={styles.subtitle}
+                >
+                  {subtitle}
+                </AppText>
+              ) : null}
+            </Column>
+            {headerAction}
+          </Row>
+          {isList ? (
+            children
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={SCREEN_CONTENT_STYLE}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {footer ? (
+            <Column gap={8} style={styles.footer}>
+              {footer}
+            </Column>
+          ) : null}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  column: { flex: 1, width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" },
+  header: { paddingHorizontal: GUTTER, paddingVertical: 12 },
+  subtitle: { fontSize: 14, lineHeight: 20 },
+  footer: { paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 12 },
+});

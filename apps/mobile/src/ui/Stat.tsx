@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { AppText } from "./AppText.tsx";
+import type { ColorName } from "./theme.ts";
+
+interface StatProps {
+  label: string;
+  value: string;
+  unit?: string;
+  color?: ColorName;
+}
+
+const THIN_SPACE = "\u2009";
+
+/** A large number with its unit, above its label. */
+export function Stat({ label, value, unit, color }: StatProps): ReactElement {
+  return (
+    <View accessible aria-label={unit ? `${label}: ${value} ${unit}` : `${label}: ${value}`}>
+      <AppText variant="title" color={color} isTabular>
+        {value}
+        {unit ? (
+          <AppText variant="captionStrong" color="textSecondary">
+            {THIN_SPACE + unit}
+          </AppText>
+        ) : null}
+      </AppText>
+      <AppText variant="caption" color="textSecondary">
+        {label}
+      </AppText>
+    </View>
+  );
+}
