@@ -1,0 +1,135 @@
+CREATE TABLE `fields` (
+	`id` text PRIMARY KEY NOT NULL,
+	`user_id` text NOT NULL,
+	`name` text NOT NULL,
+	`area_ha` real NOT NULL,
+	`crop` text,
+	`row_spacing_cm` real,
+	`seeding_rate_per_acre` real,
+	`obstacle_height_m` real,
+	`refreshed_at` text,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`boundary` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `file_deletions` (
+	`path` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `flight_sessions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`mission_id` text NOT NULL,
+	`battery_index` integer NOT NULL,
+	`started_at` text NOT NULL,
+	`ended_at` text,
+	`photos_taken` integer NOT NULL,
+	`end_reason` text,
+	FOREIGN KEY (`mission_id`) REFERENCES `missions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `flight_sessions_mission_index` ON `flight_sessions` (`mission_id`);--> statement-breakpoint
+CREATE TABLE `missions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`field_id` text NOT NULL,
+	`status` text NOT NULL,
+	`crop` text,
+	`row_spacing_cm` real,
+	`seeding_rate_per_acre` real,
+	`flying_device_id` text,
+	`resume_index` integer NOT NULL,
+	`resume_point` text,
+	`flown_at` text,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`boundary` text NOT NULL,
+	`plan` text,
+	FOREIGN KEY (`field_id`) REFERENCES `fields`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `missions_field_index` ON `missions` (`field_id`);--> statement-breakpoint
+CREATE TABLE `outbox` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`entity_type` text NOT NULL,
+	`entity_id` text NOT NULL,
+	`operation` text NOT NULL,
+	`server_values` text DEFAULT '{}' NOT NULL,
+	`base_text` text,
+	`state` text DEFAULT 'pending' NOT NULL,
+	`rejection_reason` text
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `outbox_entityId_unique` ON `outbox` (`entity_id`);--> statement-breakpoint
+CREATE TABLE `photos` (
+	`id` text PRIMARY KEY NOT NULL,
+	`mission_id` text NOT NULL,
+	`session_id` text,
+	`file_name` text NOT NULL,
+	`band` text NOT NULL,
+	`capture_id` text,
+	`lat` real NOT NULL,
+	`lng` real NOT NULL,
+	`alt_m` real,
+	`taken_at` text NOT NULL,
+	`byte_count` integer NOT NULL,
+	`sha256` text NOT NULL,
+	`upload_state` text DEFAULT 'pending' NOT NULL,
+	`remote_key` text,
+	`local_uri` text,
+	FOREIGN KEY (`mission_id`) REFERENCES `missions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `photos_mission_index` ON `photos` (`mission_id`,`upload_state`);--> statement-breakpoint
+CREATE TABLE `products` (
+	`id` text PRIMARY KEY NOT NULL,
+	`mission_id` text NOT NULL,
+	`field_id` text NOT NULL,
+	`type` text NOT NULL,
+	`status` text NOT NULL,
+	`progress` text,
+	`failure_reason` text,
+	`tile_url_template` text,
+	`bounds` text NOT NULL,
+	`stats` text NOT NULL,
+	`created_at` text NOT NULL,
+	FOREIGN KEY (`mission_id`) REFERENCES `missions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `products_mission_index` ON `products` (`mission_id`);--> statement-breakpoint
+CREATE INDEX `products_field_index` ON `products` (`field_id`);--> statement-breakpoint
+CREATE TABLE `remote_deletions` (
+	`entity_id` text PRIMARY KEY NOT NULL,
+	`entity_type` text NOT NULL,
+	`needs_confirmation` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `scout_notes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`field_id` text NOT NULL,
+	`product_id` text,
+	`lat` real NOT NULL,
+	`lng` real NOT NULL,
+	`text` text NOT NULL,
+	`photo_id` text,
+	`photo_uri` text,
+	`is_conflict_copy` integer DEFAULT false NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	FOREIGN KEY (`field_id`) REFERENCES `fields`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `scout_notes_field_index` ON `scout_notes` (`field_id`);--> statement-breakpoint
+CREATE TABLE `settings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`units` text NOT NULL,
+	`default_front_overlap_pct` integer NOT NULL,
+	`default_side_overlap_pct` integer NOT NULL,
+	`is_wifi_only` integer NOT NULL,
+	`has_color_blind_palette` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `sync_cursor` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`cursor` integer NOT NULL,
+	`synced_at` text NOT NULL
+);
