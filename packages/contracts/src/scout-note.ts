@@ -12,6 +12,8 @@ export const scoutNoteSchema = z.object({
   text: z.string().trim().max(MAX_NOTE_LENGTH, `Use ${MAX_NOTE_LENGTH} characters or fewer.`),
   /** Changes whenever the photo is replaced. */
   photoId: idSchema.nullable(),
+  /** Written by the server only: this note holds the text that a concurrent edit replaced. */
+  isConflictCopy: z.boolean(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });

@@ -1,0 +1,36 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
+import { createQueryClient } from "../api/query-client.ts";
+import { refreshQueriesOnWrite } from "../database/query-refresh.ts";
+import { settings } from "../database/schema/settings.ts";
+import { readSettings } from "../database/settings.ts";
+import { useDatabaseQuery } from "../database/useDatabaseQuery.ts";
+import type { Account } from "./account.ts";
+import { AccountContext, SettingsContext } from "./AccountContext.ts";
+
+/** Provides the account, its settings and its own query cache. Remount it for another account. */
+export function AccountProvider({
+  account,
+  children,
+}: PropsWithChildren<{ account: Account }>): ReactNode {
+  const [queryClient] = useState(createQueryClient);
+
+  useEffect(() => refreshQueriesOnWrite(account.database, queryClient), [account, queryClient]);
+
+  return (
+    <AccountContext value={account}>
+      <QueryClientProvider client={queryClient}>
+        <SettingsProvider>{children}</SettingsProvider>
+      </QueryClientProvider>
+    </AccountContext>
+  );
+}
+
+function SettingsProvider({ children }: PropsWithChildren): ReactNode {
+  const { data } = useDatabaseQuery({
+    queryKey: ["settings"],
+    tables: [settings],
+    read: readSettings,
+  });
+  return data ? <SettingsContext value={data}>{children}</SettingsContext> : null;
+}

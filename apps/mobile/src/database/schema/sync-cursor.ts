@@ -1,0 +1,8 @@
+import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
+
+/** At most one row: this device's position in the server's change feed. */
+export const syncCursor = sqliteTable("sync_cursor", {
+  id: integer().primaryKey(),
+  cursor: integer().notNull(),
+  syncedAt: text().notNull(),
+});

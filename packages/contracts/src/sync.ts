@@ -1,0 +1,121 @@
+import { z } from "zod";
+import { fieldSchema } from "./field.ts";
+import { flightSessionSchema } from "./flight-session.ts";
+import { missionSchema } from "./mission.ts";
+import { photoSchema } from "./photo.ts";
+import { idSchema } from "./primitives.ts";
+import { productSchema } from "./product.ts";
+import { scoutNoteSchema } from "./scout-note.ts";
+import { settingsSchema } from "./settings.ts";
+
+export const MAX_PUSH_CHANGE_COUNT = 500;
+export const MAX_PUSH_BYTE_COUNT = 16 * 1024 * 1024;
+export const CHANGE_WAIT_TIMEOUT_MILLIS = 25_000;
+
+/** Every account has one settings record, with this ID. */
+export const SETTINGS_ID = "00000000-0000-0000-0000-000000000000";
+
+/** Parents precede their children. */
+export const ENTITY_TYPES = [
+  "settings",
+  "field",
+  "mission",
+  "session",
+  "photo",
+  "product",
+  "note",
+] as const;
+export const entityTypeSchema = z.enum(ENTITY_TYPES);
+export type EntityType = z.infer<typeof entityTypeSchema>;
+
+const writableEntityTypeSchema = entityTypeSchema.exclude(["product"]);
+export type WritableEntityType = z.infer<typeof writableEntityTypeSchema>;
+
+/** What the change feed carries. */
+export const RECORD_SCHEMAS = {
+  settings: settingsSchema.extend({ id: idSchema }),
+  field: fieldSchema,
+  mission: missionSchema,
+  session: flightSessionSchema,
+  photo: photoSchema,
+  product: productSchema,
+  note: scoutNoteSchema,
+} satisfies Record<EntityType, z.ZodObject>;
+
+/** What a device may send: each record without the properties that only the server writes. */
+export const WRITABLE_SCHEMAS = {
+  settings: settingsSchema.extend({ id: z.literal(SETTINGS_ID) }),
+  field: fieldSchema.omit({ userId: true, refreshedAt: true }),
+  mission: missionSchema,
+  session: flightSessionSchema,
+  photo: photoSchema.omit({ uploadState: true, remoteKey: true }),
+  note: scoutNoteSchema.omit({ isConflictCopy: true }),
+} satisfies Record<WritableEntityType, z.ZodObject>;
+
+export interface ParentReference {
+  entityType: "field" | "mission";
+  key: "fieldId" | "missionId";
+}
+
+/** Deleting a parent deletes its children. */
+export const PARENT_REFERENCES: Partial<Record<EntityType, ParentReference>> = {
+  mission: { entityType: "field", key: "fieldId" },
+  note: { entityType: "field", key: "fieldId" },
+  session: { entityType: "mission", key: "missionId" },
+  photo: { entityType: "mission", key: "missionId" },
+  product: { entityType: "mission", key: "missionId" },
+};
+
+export type RecordValues = Record<string, unknown>;
+export type SyncRecord = RecordValues & { id: string };
+
+const entityReferenceSchema = z.object({ entityType: entityTypeSchema, entityId: idSchema });
+export type EntityReference = z.infer<typeof entityReferenceSchema>;
+
+const saveChangeSchema = z.object({
+  operation: z.literal("save"),
+  entityType: writableEntityTypeSchema,
+  /** The whole record. It is validated separately, so that it cannot fail the whole request. */
+  record: z.record(z.string(), z.unknown()),
+  /** The properties to write if the record exists. */
+  changedKeys: z.array(z.string()).max(100),
+  /** For a note: the text that the edit started from. */
+  baseText: z.string().nullish(),
+});
+export type SaveChange = z.infer<typeof saveChangeSchema>;
+
+const deleteChangeSchema = z.object({
+  operation: z.literal("delete"),
+  entityType: writableEntityTypeSchema,
+  entityId: z.string(),
+});
+
+const changeSchema = z.discriminatedUnion("operation", [saveChangeSchema, deleteChangeSchema]);
+export type Change = z.infer<typeof changeSchema>;
+
+export const pushRequestSchema = z.object({
+  changes: z.array(changeSchema).max(MAX_PUSH_CHANGE_COUNT),
+});
+
+const changeResultSchema = z.discriminatedUnion("status", [
+  z.object({ status: z.literal("accepted") }),
+  /** The record or an ancestor has been deleted. The change feed carries the tombstone. */
+  z.object({ status: z.literal("deleted") }),
+  /** `reason` is in the user's words. */
+  z.object({ status: z.literal("rejected"), reason: z.string() }),
+]);
+export type ChangeResult = z.infer<typeof changeResultSchema>;
+
+/** `results` has the order of the request's `changes`. */
+export const pushResponseSchema = z.object({ results: z.array(changeResultSchema) });
+
+export const cursorResponseSchema = z.object({ cursor: z.int().nonnegative() });
+
+export const changePageSchema = z.object({
+  /** Current values, by entity type. They were validated when they were written. */
+  records: z.partialRecord(entityTypeSchema, z.array(z.looseObject({ id: z.string() }))),
+  tombstones: z.array(entityReferenceSchema),
+  ...cursorResponseSchema.shape,
+  hasMore: z.boolean(),
+});
+export type ChangePage = z.infer<typeof changePageSchema>;
