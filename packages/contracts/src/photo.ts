@@ -1,6 +1,10 @@
 import { z } from "zod";
 import { idSchema, latLngSchema, timestampSchema } from "./primitives.ts";
 
+export const MAX_PHOTO_BYTE_COUNT = 250_000_000;
+
+export const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
+
 export const bandSchema = z.enum(["rgb", "red", "nir"]);
 export type Band = z.infer<typeof bandSchema>;
 
@@ -19,9 +23,13 @@ export const photoSchema = z.object({
   ...latLngSchema.shape,
   altM: z.number().nullable(),
   takenAt: timestampSchema,
-  byteCount: z.int().positive(),
-  sha256: z.string().regex(/^[0-9a-f]{64}$/),
+  byteCount: z.int().positive().max(MAX_PHOTO_BYTE_COUNT),
+  sha256: sha256Schema,
   uploadState: uploadStateSchema,
   remoteKey: z.string().nullable(),
 });
 export type Photo = z.infer<typeof photoSchema>;
+
+export function getPhotoExtension(fileName: string): "jpg" | "tif" {
+  return /\.tiff?$/i.test(fileName) ? "tif" : "jpg";
+}

@@ -1,0 +1,23 @@
+import { getPhotoExtension, type Photo } from "@cropmap/contracts/photo";
+
+/** Every object of a mission has this prefix, so that one deletion removes them all. */
+export function getMissionPrefix(missionId: string): string {
+  return `missions/${missionId}/`;
+}
+
+export function getPhotoKey(photo: Pick<Photo, "id" | "missionId" | "fileName">): string {
+  return `${getMissionPrefix(photo.missionId)}${photo.id}.${getPhotoExtension(photo.fileName)}`;
+}
+
+/** Holds the chunks of an unfinished tus upload. */
+export function getChunkPrefix(photo: Pick<Photo, "id" | "missionId">): string {
+  return `${getMissionPrefix(photo.missionId)}chunks/${photo.id}/`;
+}
+
+export function getNotePrefix(noteId: string): string {
+  return `notes/${noteId}/`;
+}
+
+export function getNotePhotoKey(noteId: string, photoId: string): string {
+  return `${getNotePrefix(noteId)}${photoId}.jpg`;
+}
