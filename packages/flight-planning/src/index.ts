@@ -1,0 +1,14 @@
+export * from "./aircraft/camera.ts";
+export * from "./aircraft/drone-model.ts";
+export * from "./aircraft/drone-models.ts";
+export * from "./capture-geometry.ts";
+export * from "./default-settings.ts";
+export * from "./kinematics.ts";
+export * from "./plan-mission.ts";
+export * from "./route/battery-route.ts";
+export { BATTERY_RESERVE_PCT } from "./route/flight-profile.ts";
+export * from "./route/photo-sequence.ts";
+export type { PhotoRun, RoutePhase, Waypoint } from "./route/waypoints.ts";
+export * from "./terrain/clearance.ts";
+export * from "./terrain/elevation-grid.ts";
+export * from "./wpml/kmz.ts";

@@ -1,0 +1,66 @@
+import { MISSION_LIMITS } from "@cropmap/contracts/mission-plan";
+import type { LocalPoint, LocalProjection } from "@cropmap/geo";
+import { interpolatePoint, measureDistanceM } from "../lines/flight-line.ts";
+import type { FlightSite } from "./clearance.ts";
+import { sampleElevationM } from "./elevation-grid.ts";
+
+const PROFILE_STEP_M = 5;
+const TOLERANCE_FRACTION = 0.04;
+const MAX_TOLERANCE_M = 1.5;
+
+/** Covers the terrain's deviation from a straight line between two profile samples. */
+const CEILING_MARGIN_M = 0.5;
+
+export interface TerrainFollower {
+  /** The flight height at `point`, above the home point. */
+  getHeightM: (point: LocalPoint) => number;
+  /** The points between `from` and `to` at which the slope of the flight path must change. */
+  listSlopeChanges: (from: LocalPoint, to: LocalPoint) => LocalPoint[];
+}
+
+/** Douglas-Peucker on evenly spaced heights. Returns the retained interior indices, ascending. */
+function simplifyProfile(
+  heightsM: number[],
+  first: number,
+  last: number,
+  toleranceM: number,
+): number[] {
+  const slope = (heightsM[last] - heightsM[first]) / (last - first);
+  let worst = { index: first, errorM: 0 };
+  for (let index = first + 1; index < last; index++) {
+    const errorM = Math.abs(heightsM[first] + slope * (index - first) - heightsM[index]);
+    if (errorM > worst.errorM) worst = { index, errorM };
+  }
+  if (worst.errorM <= toleranceM) return [];
+  return [
+    ...simplifyProfile(heightsM, first, worst.index, toleranceM),
+    worst.index,
+    ...simplifyProfile(heightsM, worst.index, last, toleranceM),
+  ];
+}
+
+export function createTerrainFollower(
+  { elevationGrid, homePoint }: FlightSite,
+  projection: LocalProjection,
+  altitudeM: number,
+): TerrainFollower {
+  if (!elevationGrid) return { getHeightM: () => altitudeM, listSlopeChanges: () => [] };
+  const toleranceM = Math.min(altitudeM * TOLERANCE_FRACTION, MAX_TOLERANCE_M);
+  const maxAltitudeM = MISSION_LIMITS.altitudeM.max - toleranceM - CEILING_MARGIN_M;
+  const offsetM = Math.min(altitudeM, maxAltitudeM) - sampleElevationM(elevationGrid, homePoint);
+
+  const getHeightM = (point: LocalPoint): number =>
+    sampleElevationM(elevationGrid, projection.toLatLng(point)) + offsetM;
+
+  function listSlopeChanges(from: LocalPoint, to: LocalPoint): LocalPoint[] {
+    const stepCount = Math.max(1, Math.round(measureDistanceM(from, to) / PROFILE_STEP_M));
+    const points = Array.from({ length: stepCount + 1 }, (_, index) =>
+      interpolatePoint(from, to, index / stepCount),
+    );
+    return simplifyProfile(points.map(getHeightM), 0, stepCount, toleranceM).map(
+      (index) => points[index],
+    );
+  }
+
+  return { getHeightM, listSlopeChanges };
+}
