@@ -1,10 +1,14 @@
 import { MISSION_LIMITS, type MissionSettings } from "@cropmap/contracts/mission-plan";
 import { calculateFootprint, calculateGsdCm, type Footprint } from "./aircraft/camera.ts";
+import { isPhotoTriggeredByApp } from "./aircraft/drone-model.ts";
 import { getDroneModel, getPlanCamera } from "./aircraft/drone-models.ts";
 
 /** The shutter speed that the motion blur limit assumes. */
 export const EXPOSURE_SECONDS = 1 / 1000;
 const MAX_MOTION_BLUR_PX = 1;
+
+/** Two telemetry samples: the app can trigger a photo only when a sample arrives. */
+const APP_TRIGGER_DELAY_SECONDS = 0.4;
 
 export interface CaptureGeometry {
   footprint: Footprint;
@@ -37,12 +41,12 @@ export function calculateCaptureGeometry(settings: MissionSettings): CaptureGeom
 
 /** The lowest applicable limit, rounded down to 0.1 m/s. */
 export function calculateSpeedLimit(settings: MissionSettings): SpeedLimit {
-  const limits: SpeedLimit[] = [
-    { cause: "aircraft", speedMs: getDroneModel(settings.droneModelId).maxSpeedMs },
-  ];
+  const model = getDroneModel(settings.droneModelId);
+  const limits: SpeedLimit[] = [{ cause: "aircraft", speedMs: model.maxSpeedMs }];
   if (settings.pattern === "mapping") {
     const { photoIntervalM, gsdCm } = calculateCaptureGeometry(settings);
-    const { minIntervalSeconds } = getPlanCamera(settings);
+    const triggerDelaySeconds = isPhotoTriggeredByApp(model) ? APP_TRIGGER_DELAY_SECONDS : 0;
+    const minIntervalSeconds = getPlanCamera(settings).minIntervalSeconds + triggerDelaySeconds;
     limits.push(
       { cause: "photo_interval", speedMs: photoIntervalM / minIntervalSeconds },
       { cause: "motion_blur", speedMs: (MAX_MOTION_BLUR_PX * gsdCm) / 100 / EXPOSURE_SECONDS },

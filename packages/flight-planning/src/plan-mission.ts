@@ -15,7 +15,7 @@ import {
 import type { Polygon, Position } from "geojson";
 import { getPlanCamera } from "./aircraft/drone-models.ts";
 import { calculateCaptureGeometry, calculateSpeedLimit, isFlyable } from "./capture-geometry.ts";
-import { type FlightLine, measureDistanceM } from "./lines/flight-line.ts";
+import { countPhotos, type FlightLine, measureDistanceM } from "./lines/flight-line.ts";
 import { findBestHeading } from "./lines/heading-search.ts";
 import { generateLines } from "./lines/line-generation.ts";
 import {
@@ -146,7 +146,7 @@ export function planMission(request: MissionRequest): PlannedMission {
     })),
     photoIntervalM,
     estFlightMin: calculateMissionSeconds(sorties, profile) / 60,
-    estPhotos: lines.reduce((count, line) => count + line.photoCount, 0),
+    estPhotos: countPhotos(lines),
     estBatteries: sorties.length,
     gsdCm,
   };

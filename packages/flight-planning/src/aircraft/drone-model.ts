@@ -60,3 +60,8 @@ export function getFlightMethod(model: DroneModel, controllerId: string): Flight
   if (model.sdk && supportsSdk) return model.sdk.flightMethod;
   return model.wpml ? "kmz_export" : null;
 }
+
+/** True if the aircraft has no distance trigger, so that a live flight shoots through the SDK. */
+export function isPhotoTriggeredByApp(model: DroneModel): boolean {
+  return model.sdk !== null && model.wpml?.dialect !== "pilot_2";
+}

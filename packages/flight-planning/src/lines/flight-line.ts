@@ -29,3 +29,7 @@ export function getLinePoint(line: FlightLine, intervalCount: number): LocalPoin
 export function getPhotoPoint(line: FlightLine, photoOffset: number): LocalPoint {
   return getLinePoint(line, photoOffset + 0.5);
 }
+
+export function countPhotos(lines: FlightLine[]): number {
+  return lines.reduce((count, line) => count + line.photoCount, 0);
+}

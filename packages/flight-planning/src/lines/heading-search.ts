@@ -1,5 +1,5 @@
 import { toDegrees, toRadians } from "@cropmap/geo";
-import { type FlightLine, measureDistanceM } from "./flight-line.ts";
+import { countPhotos, type FlightLine, measureDistanceM } from "./flight-line.ts";
 import { generateLines, type Survey } from "./line-generation.ts";
 
 /** Headings that differ by 180° give the same lines. */
@@ -57,7 +57,10 @@ export function findBestHeading(
   const affordableCount = Math.floor(SEARCH_BUDGET / (vertexCount + ranked[0].lineCount));
   let best = { headingDeg: 0, seconds: Infinity };
   for (const { headingDeg } of ranked.slice(0, Math.max(MIN_CANDIDATE_COUNT, affordableCount))) {
-    const seconds = estimateSeconds(generateLines(survey, headingDeg));
+    const lines = generateLines(survey, headingDeg);
+    // Total time would favor a sampling grid for fitting fewer samples into the field.
+    const divisor = survey.pattern === "point_sampling" ? countPhotos(lines) : 1;
+    const seconds = estimateSeconds(lines) / divisor;
     if (seconds < best.seconds) best = { headingDeg, seconds };
   }
   return best.headingDeg;

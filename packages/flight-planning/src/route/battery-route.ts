@@ -30,6 +30,8 @@ export interface RouteRequest extends FlightSite {
 export interface BatteryRouteRequest extends RouteRequest {
   /** The charge at take-off. Defaults to 100. */
   batteryPct?: number;
+  /** The position of an airborne aircraft. Defaults to `homePoint`. */
+  startPoint?: LatLng;
 }
 
 /** One flight, from take-off to landing. Heights are above `homePoint`. */
@@ -43,6 +45,8 @@ export interface BatteryRoute extends WaypointPath {
   maxHeightM: number;
   maxDistanceFromHomeM: number;
 }
+
+export type RoutePlanner = (photoRanges: PhotoRange[]) => BatteryRoute | null;
 
 interface RemainingFlight {
   sequence: PhotoSequence;
@@ -61,31 +65,43 @@ function resolveRequest({ plan, homePoint, photoRanges }: RouteRequest): Remaini
   };
 }
 
+/** Prepares the terrain once, and returns a function that plans the route for given photos. */
+export function createRoutePlanner(
+  request: Omit<BatteryRouteRequest, "photoRanges">,
+  sequence: PhotoSequence,
+): RoutePlanner {
+  const { plan, homePoint, startPoint = homePoint, obstacleHeightM, batteryPct } = request;
+  const { toLocal } = sequence.projection;
+  const endpoints = { start: toLocal(startPoint), home: toLocal(homePoint) };
+  const profile = createFlightProfile(plan);
+  const terrain = createTerrainFollower(request, sequence.projection, plan.altitudeM);
+  const relief = measureRelief(plan, request);
+  const returnAltitudeM = calculateReturnAltitudeM(plan, relief, obstacleHeightM);
+
+  return (photoRanges) => {
+    const runs = photoRanges.flatMap(sequence.listRuns);
+    const sortie = planFirstSortie(runs, profile, endpoints, batteryPct);
+    if (sortie.runs.length === 0) return null;
+    const path = buildWaypointPath(sortie, { plan, sequence, profile, terrain });
+    const distancesM = path.waypoints.map((waypoint) =>
+      measureDistanceM(endpoints.home, toLocal(waypoint)),
+    );
+    return {
+      ...path,
+      homePoint,
+      photoCount: path.photoRuns.reduce((count, run) => count + run.endIndex - run.startIndex, 0),
+      returnAltitudeM,
+      transitSpeedMs: profile.transitSpeedMs,
+      flightSeconds: sortie.flightSeconds,
+      maxHeightM: Math.max(returnAltitudeM, ...path.waypoints.map((waypoint) => waypoint.heightM)),
+      maxDistanceFromHomeM: Math.max(...distancesM),
+    };
+  };
+}
+
 /** Covers as many of the photos as the charge allows. Returns null if it allows none. */
 export function planBatteryRoute(request: BatteryRouteRequest): BatteryRoute | null {
-  const { plan, homePoint, obstacleHeightM } = request;
-  const { sequence, profile, home, runs } = resolveRequest(request);
-  const sortie = planFirstSortie(runs, profile, home, request.batteryPct);
-  if (sortie.runs.length === 0) return null;
-
-  const terrain = createTerrainFollower(request, sequence.projection, plan.altitudeM);
-  const path = buildWaypointPath(sortie, { plan, sequence, profile, terrain });
-  const returnAltitudeM = calculateReturnAltitudeM(
-    plan,
-    measureRelief(plan, request),
-    obstacleHeightM,
-  );
-  const points = path.waypoints.map(sequence.projection.toLocal);
-  return {
-    ...path,
-    homePoint,
-    photoCount: path.photoRuns.reduce((count, run) => count + run.endIndex - run.startIndex, 0),
-    returnAltitudeM,
-    transitSpeedMs: profile.transitSpeedMs,
-    flightSeconds: sortie.flightSeconds,
-    maxHeightM: Math.max(returnAltitudeM, ...path.waypoints.map((waypoint) => waypoint.heightM)),
-    maxDistanceFromHomeM: Math.max(...points.map((point) => measureDistanceM(home, point))),
-  };
+  return createRoutePlanner(request, createPhotoSequence(request.plan))(request.photoRanges);
 }
 
 /** Assumes that every battery is full. */
@@ -108,7 +124,7 @@ export function calculateTakeoffBatteryPct(request: RouteRequest): number {
   const entryDistanceM = measureDistanceM(home, getRunEntry(runs[0], profile));
   const requiredSeconds = Math.min(
     calculateRoundTripSeconds(profile, entryDistanceM) + MIN_SURVEY_SECONDS,
-    planFirstSortie(runs, profile, home, Infinity).flightSeconds,
+    planFirstSortie(runs, profile, { start: home, home }, Infinity).flightSeconds,
   );
   return Math.ceil(BATTERY_RESERVE_PCT + requiredSeconds / profile.secondsPerBatteryPct);
 }

@@ -12,9 +12,14 @@ export interface LineRun {
   endOffset: number;
 }
 
-/** The flight of one battery. */
-export interface Sortie {
+/** `start` differs from `home` only for a resume in the air. */
+export interface SortieEndpoints {
+  start: LocalPoint;
   home: LocalPoint;
+}
+
+/** The flight of one battery. */
+export interface Sortie extends SortieEndpoints {
   runs: LineRun[];
   flightSeconds: number;
 }
@@ -34,11 +39,11 @@ export function getRunExit(run: LineRun, profile: FlightProfile): LocalPoint {
 function takeSortie(
   pendingRuns: LineRun[],
   profile: FlightProfile,
-  home: LocalPoint,
+  { start, home }: SortieEndpoints,
   usableSeconds: number,
 ): Sortie {
   const runs: LineRun[] = [];
-  let position = home;
+  let position = start;
   let elapsedSeconds = profile.verticalSeconds;
 
   function calculateReturnSeconds(from: LocalPoint): number {
@@ -66,24 +71,25 @@ function takeSortie(
       const endOffset = findLastMatch(run.startOffset + 1, run.endOffset, canFinishAt);
       runs.push({ ...run, endOffset });
       pendingRuns.push({ ...run, startOffset: endOffset });
-      return { home, runs, flightSeconds: entrySeconds + calculateFinishSeconds(run, endOffset) };
+      const flightSeconds = entrySeconds + calculateFinishSeconds(run, endOffset);
+      return { start, home, runs, flightSeconds };
     }
     runs.push(run);
     position = getRunExit(run, profile);
     elapsedSeconds = entrySeconds + profile.calculateRunSeconds(run.endOffset - run.startOffset);
   }
-  return { home, runs, flightSeconds: elapsedSeconds + calculateReturnSeconds(position) };
+  return { start, home, runs, flightSeconds: elapsedSeconds + calculateReturnSeconds(position) };
 }
 
 /** The part of `runs` that a charge of `batteryPct` covers. It may have no runs. */
 export function planFirstSortie(
   runs: LineRun[],
   profile: FlightProfile,
-  home: LocalPoint,
+  endpoints: SortieEndpoints,
   batteryPct?: number,
 ): Sortie {
   const usableSeconds = calculateUsableSeconds(profile, batteryPct);
-  return takeSortie(runs.slice().reverse(), profile, home, usableSeconds);
+  return takeSortie(runs.slice().reverse(), profile, endpoints, usableSeconds);
 }
 
 /**
@@ -100,7 +106,8 @@ export function splitByBattery(
   while (pendingRuns.length > 0) {
     const entry = getRunEntry(pendingRuns[pendingRuns.length - 1], profile);
     const sortieHome = isWithinRange(profile, measureDistanceM(home, entry)) ? home : entry;
-    sorties.push(takeSortie(pendingRuns, profile, sortieHome, calculateUsableSeconds(profile)));
+    const endpoints = { start: sortieHome, home: sortieHome };
+    sorties.push(takeSortie(pendingRuns, profile, endpoints, calculateUsableSeconds(profile)));
   }
   return sorties;
 }

@@ -54,7 +54,7 @@ export function buildWaypointPath(sortie: Sortie, context: RouteContext): Waypoi
     phase: "outbound",
     speedMs: profile.transitSpeedMs,
   };
-  let position = sortie.home;
+  let position = sortie.start;
   let distanceM = 0;
 
   function addWaypoint(point: LocalPoint, { isStop }: Pick<Waypoint, "isStop">): void {
@@ -106,7 +106,7 @@ export function buildWaypointPath(sortie: Sortie, context: RouteContext): Waypoi
     }
   }
 
-  addWaypoint(sortie.home, { isStop: true });
+  addWaypoint(sortie.start, { isStop: true });
   flyTo(getRunEntry(sortie.runs[0], profile));
   startPhase("survey", profile.speedMs);
   sortie.runs.forEach(plan.pattern === "mapping" ? flyMappingRun : flySamplingRun);

@@ -1,7 +1,6 @@
 import { strToU8, zipSync } from "fflate";
-import { getDroneModel } from "../aircraft/drone-models.ts";
 import { createPlacemarks, HEADING_PARAMETERS, STOPPING_TURN_MODE } from "./placemarks.ts";
-import { getLensTokens, type Wayline } from "./wayline.ts";
+import { getLensTokens, getWpmlProfile, type Wayline } from "./wayline.ts";
 import { type Elements, serializeDocument } from "./xml.ts";
 
 function createMissionConfig({ route, wpml }: Wayline): Elements {
@@ -77,8 +76,7 @@ function createWaylines(wayline: Wayline): Elements {
 
 /** Writes `route` in the WPML dialect of the plan's aircraft. */
 export function createKmz({ plan, route }: Omit<Wayline, "wpml">): Uint8Array {
-  const { wpml } = getDroneModel(plan.droneModelId);
-  if (!wpml) throw new RangeError(`"${plan.droneModelId}" cannot execute a KMZ`);
+  const wpml = getWpmlProfile(plan);
   const wayline = { plan, route, wpml };
   return zipSync(
     {

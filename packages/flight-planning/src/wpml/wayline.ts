@@ -1,5 +1,6 @@
 import type { MissionPlan } from "@cropmap/contracts/mission-plan";
 import type { WpmlProfile } from "../aircraft/drone-model.ts";
+import { getDroneModel } from "../aircraft/drone-models.ts";
 import type { BatteryRoute } from "../route/battery-route.ts";
 
 /** The content of one KMZ. */
@@ -18,4 +19,10 @@ export function getLensTokens({ plan, wpml }: Wayline): string {
   const hasWideLens =
     wpml.dialect === "pilot_2" && WIDE_LENS_PAYLOAD_TYPES.includes(wpml.payloadType);
   return hasWideLens ? "wide" : "visable";
+}
+
+export function getWpmlProfile({ droneModelId }: MissionPlan): WpmlProfile {
+  const { wpml } = getDroneModel(droneModelId);
+  if (!wpml) throw new RangeError(`"${droneModelId}" cannot execute a KMZ`);
+  return wpml;
 }
