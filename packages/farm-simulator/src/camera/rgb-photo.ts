@@ -1,0 +1,64 @@
+import sharp from "sharp";
+import { type Camera, getVignettingCoefficient } from "./cameras.ts";
+import type { Capture } from "./capture.ts";
+import { createExifDirectories, createXmpPacket } from "./dji-tags.ts";
+import { encodeTiff } from "./tiff.ts";
+import type { RowSampler } from "./view-sampler.ts";
+
+const EXPOSURE_MICROS = 1000;
+const START_OF_IMAGE_SIZE = 2;
+const APP1_MARKER = 0xffe1;
+
+export async function encodeRgbPhoto(
+  sampleRow: RowSampler,
+  camera: Camera,
+  capture: Capture,
+  quality: number,
+): Promise<Buffer> {
+  const pixels = exposeSensor(sampleRow, camera, capture.brightness);
+  const jpeg = await sharp(pixels, {
+    raw: { width: camera.widthPx, height: camera.heightPx, channels: 3 },
+  })
+    .jpeg({ quality, optimizeCoding: false })
+    .toBuffer();
+  return Buffer.concat([
+    jpeg.subarray(0, START_OF_IMAGE_SIZE),
+    encodeApp1Segment(
+      "Exif\0\0",
+      encodeTiff(createExifDirectories(camera, capture, EXPOSURE_MICROS)),
+    ),
+    encodeApp1Segment("http://ns.adobe.com/xap/1.0/\0", createXmpPacket(camera, capture)),
+    jpeg.subarray(START_OF_IMAGE_SIZE),
+  ]);
+}
+
+function exposeSensor(
+  sampleRow: RowSampler,
+  camera: Camera,
+  brightness: number,
+): Uint8ClampedArray {
+  const { widthPx, heightPx } = camera;
+  const vignetting = getVignettingCoefficient(camera);
+  const pixels = new Uint8ClampedArray(widthPx * heightPx * 3);
+  for (let row = 0; row < heightPx; row++) {
+    const colors = sampleRow(row);
+    const y = row - heightPx / 2;
+    for (let column = 0; column < widthPx; column++) {
+      const x = column - widthPx / 2;
+      const gain = brightness / (1 + vignetting * (x * x + y * y));
+      const color = colors[column];
+      const offset = (row * widthPx + column) * 3;
+      pixels[offset] = (color & 0xff) * gain;
+      pixels[offset + 1] = ((color >> 8) & 0xff) * gain;
+      pixels[offset + 2] = (color >> 16) * gain;
+    }
+  }
+  return pixels;
+}
+
+function encodeApp1Segment(identifier: string, payload: Buffer): Buffer {
+  const header = Buffer.alloc(4);
+  header.writeUInt16BE(APP1_MARKER, 0);
+  header.writeUInt16BE(2 + identifier.length + payload.length, 2);
+  return Buffer.concat([header, Buffer.from(identifier), payload]);
+}

@@ -1,0 +1,3 @@
+export * from "./landscape.ts";
+export type { Canopy, LandscapeOptions, Zone } from "./options.ts";
+export { createRectangle, FARM_CENTER } from "./plane.ts";
