@@ -17,6 +17,8 @@ export {
 } from "./camera/capture.ts";
 export * from "./camera/photo-renderer.ts";
 export { projectToGround } from "./camera/ray-casting.ts";
+export { addJpegTags } from "./camera/rgb-photo.ts";
+export { MIN_CAMERA_HEIGHT_M } from "./camera/view-mesh.ts";
 export * from "./flight.ts";
 export * from "./landscape/index.ts";
 export * from "./map-tiles.ts";

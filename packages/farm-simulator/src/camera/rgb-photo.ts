@@ -21,6 +21,11 @@ export async function encodeRgbPhoto(
   })
     .jpeg({ quality, optimizeCoding: false })
     .toBuffer();
+  return addJpegTags(jpeg, camera, capture);
+}
+
+/** Inserts the EXIF and XMP segments of `capture` into a JPEG that has none. */
+export function addJpegTags(jpeg: Buffer, camera: Camera, capture: Capture): Buffer {
   return Buffer.concat([
     jpeg.subarray(0, START_OF_IMAGE_SIZE),
     encodeApp1Segment(

@@ -17,15 +17,15 @@ export interface ViewMesh {
 }
 
 export const MESH_STEP_PX = 16;
-const MIN_HEIGHT_M = 1;
+export const MIN_CAMERA_HEIGHT_M = 1;
 const MAX_TILT_DEG = 25;
 const TEXTURE_LEVELS_PER_OCTAVE = 2;
 
 export function createViewMesh(landscape: Landscape, camera: Camera, pose: CameraPose): ViewMesh {
   const heightM = pose.elevationM - landscape.getElevationM(pose.position);
-  if (!(heightM >= MIN_HEIGHT_M)) {
+  if (!(heightM >= MIN_CAMERA_HEIGHT_M)) {
     throw new RangeError(
-      `The camera is ${heightM.toFixed(1)} m above the terrain; expected at least ${MIN_HEIGHT_M} m`,
+      `The camera is ${heightM.toFixed(1)} m above the terrain; expected at least ${MIN_CAMERA_HEIGHT_M} m`,
     );
   }
   const tiltDeg = Math.hypot(pose.forwardTiltDeg, pose.rightTiltDeg);
