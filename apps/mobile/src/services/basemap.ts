@@ -1,4 +1,4 @@
-import type { Bounds } from "@cropmap/geo";
+import type { Bounds, TileCoordinate } from "@cropmap/geo";
 
 export interface BasemapPack {
   name: string;
@@ -10,6 +10,8 @@ export interface BasemapPack {
 export interface Basemap {
   /** True only when the provider rejects the access token; false when it is slow or unreachable. */
   isAccessRefused: () => Promise<boolean>;
+  /** A 512 px satellite tile, for thumbnails that are drawn without a map view. */
+  getTileUrl: (tile: TileCoordinate) => string;
   listPacks: () => Promise<BasemapPack[]>;
   /** Creates or resumes an offline pack, and resolves once it is complete. */
   downloadPack: (

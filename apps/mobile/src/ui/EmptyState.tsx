@@ -5,7 +5,7 @@ import Svg, { Path } from "react-native-svg";
 import { AppText } from "./AppText.tsx";
 import { Column } from "./Stack.tsx";
 import { RADIUS, type Tone, useColors } from "./theme.ts";
-import { useIsLandscape } from "./use-is-landscape.ts";
+import { useIsLandscape } from "./useIsLandscape.ts";
 
 interface EmptyStateProps extends PropsWithChildren {
   illustration: ReactNode;

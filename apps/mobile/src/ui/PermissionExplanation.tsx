@@ -11,7 +11,7 @@ import { AppText } from "./AppText.tsx";
 import { Button } from "./Button.tsx";
 import { IconIllustration } from "./EmptyState.tsx";
 import { ModalSheet } from "./ModalSheet.tsx";
-import { useIsLandscape } from "./use-is-landscape.ts";
+import { useIsLandscape } from "./useIsLandscape.ts";
 
 const PERMISSION_HEADINGS: Record<Permission, { title: string; icon: LucideIcon }> = {
   location: { title: "Location is turned off", icon: MapPinOff },

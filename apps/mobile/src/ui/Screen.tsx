@@ -67,7 +67,7 @@ export function Screen({
                   color="textSecondary"
                   numberOfLines={2}
                   maxFontSizeMultiplier={1.4}
-                  style={styles.subtitle}
+                  variant="subtitle"
                 >
                   {subtitle}
                 </AppText>
@@ -100,6 +100,5 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   column: { flex: 1, width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" },
   header: { paddingHorizontal: GUTTER, paddingVertical: 12 },
-  subtitle: { fontSize: 14, lineHeight: 20 },
   footer: { paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 12 },
 });

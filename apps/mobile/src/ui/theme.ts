@@ -83,7 +83,8 @@ export const TEXT_STYLES = {
   heading: { fontFamily: FONTS.semiBold, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },
   body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22, letterSpacing: -0.1 },
   bodyStrong: { fontFamily: FONTS.semiBold, fontSize: 16, lineHeight: 22, letterSpacing: -0.1 },
-  caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
+  subtitle: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 20, letterSpacing: -0.1 },
+  caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18, letterSpacing: -0.1 },
   captionStrong: { fontFamily: FONTS.semiBold, fontSize: 13, lineHeight: 18 },
 } satisfies Record<string, TextStyle>;
 

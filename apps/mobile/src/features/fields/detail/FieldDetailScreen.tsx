@@ -1,0 +1,110 @@
+import type { Field } from "@cropmap/contracts/field";
+import { getPolygonBounds } from "@cropmap/geo";
+import { useNavigation } from "@react-navigation/native";
+import HardDriveDownload from "lucide-react-native/icons/hard-drive-download";
+import MapIcon from "lucide-react-native/icons/map";
+import NotebookPen from "lucide-react-native/icons/notebook-pen";
+import Pencil from "lucide-react-native/icons/pencil";
+import Route from "lucide-react-native/icons/route";
+import { type ReactElement, useMemo } from "react";
+import type { ScreenProps } from "../../../app/routes.ts";
+import { createBoundarySource } from "../../../map/layers.ts";
+import { useMapController } from "../../../map/map-controller.ts";
+import { MapScreen } from "../../../map/MapScreen.tsx";
+import { ActionMenu } from "../../../ui/ActionMenu.tsx";
+import { AppText } from "../../../ui/AppText.tsx";
+import { BackButton } from "../../../ui/BackButton.tsx";
+import { Button, ButtonRow } from "../../../ui/Button.tsx";
+import { ListCard } from "../../../ui/Card.tsx";
+import { ListRow } from "../../../ui/ListRow.tsx";
+import { QueryView } from "../../../ui/QueryView.tsx";
+import { RecordScreen } from "../../../ui/RecordScreen.tsx";
+import { Column, Row } from "../../../ui/Stack.tsx";
+import { describeCropAndArea, describeRefreshDate } from "../field-description.ts";
+import { useDeleteFieldAction } from "../useDeleteFieldAction.ts";
+import { useField } from "../useField.ts";
+import { useFlights } from "../useFlights.ts";
+import { useReadOnlyReason } from "../useReadOnlyReason.ts";
+import { FlightHistory } from "./FlightHistory.tsx";
+
+export function FieldDetailScreen({ route }: ScreenProps<"FieldDetail">): ReactElement {
+  return (
+    <RecordScreen query={useField(route.params.fieldId)} recordName="field">
+      {(field) => <FieldDetail field={field} />}
+    </RecordScreen>
+  );
+}
+
+function FieldDetail({ field }: { field: Field }): ReactElement {
+  const navigation = useNavigation();
+  const controller = useMapController();
+  const readOnlyReason = useReadOnlyReason();
+  const deleteAction = useDeleteFieldAction(field);
+  const flightsQuery = useFlights(field.id);
+  const sources = useMemo(() => [createBoundarySource(field.boundary)], [field.boundary]);
+  const fieldParams = { fieldId: field.id };
+  const openMap = (): void => navigation.navigate("MapViewer", fieldParams);
+
+  return (
+    <MapScreen
+      controller={controller}
+      bounds={getPolygonBounds(field.boundary)}
+      sources={sources}
+      onMapPress={openMap}
+      isPanelPrimary
+      header={
+        <Row isSpread>
+          <BackButton variant="floating" />
+          <ActionMenu
+            title={field.name}
+            actions={[{ label: "Open map", icon: MapIcon, onPress: openMap }, deleteAction]}
+          />
+        </Row>
+      }
+    >
+      <Column>
+        <AppText role="heading" variant="display">
+          {field.name}
+        </AppText>
+        <AppText
+          variant="subtitle"
+          color="textSecondary"
+        >{`${describeCropAndArea(field)} · ${describeRefreshDate(field)}`}</AppText>
+      </Column>
+      <ButtonRow>
+        <Button
+          label="Plan mission"
+          icon={Route}
+          onPress={() => navigation.navigate("MissionPlanner", fieldParams)}
+        />
+        <Button
+          variant="secondary"
+          label="Edit boundary"
+          icon={Pencil}
+          isDisabled={readOnlyReason !== null}
+          onPress={() => navigation.navigate("FieldEditor", fieldParams)}
+        />
+      </ButtonRow>
+      {readOnlyReason && (
+        <AppText variant="caption" color="textSecondary" isCentered>
+          {readOnlyReason}
+        </AppText>
+      )}
+      <QueryView query={flightsQuery} subject="the maps" skeletonHeights={[24, 150]}>
+        {(flights) => <FlightHistory flights={flights} />}
+      </QueryView>
+      <ListCard>
+        <ListRow
+          icon={HardDriveDownload}
+          title="Import photos"
+          onPress={() => navigation.navigate("ImportPhotos", fieldParams)}
+        />
+        <ListRow
+          icon={NotebookPen}
+          title="Scout notes"
+          onPress={() => navigation.navigate("FieldNotes", fieldParams)}
+        />
+      </ListCard>
+    </MapScreen>
+  );
+}

@@ -1,0 +1,141 @@
+import type { Field } from "@cropmap/contracts/field";
+import { type Bounds, getPolygonBounds, type LatLng } from "@cropmap/geo";
+import MapPinX from "lucide-react-native/icons/map-pin-x";
+import Undo from "lucide-react-native/icons/undo-2";
+import { type ReactElement, useMemo } from "react";
+import { Keyboard } from "react-native";
+import type { ScreenProps } from "../../../app/routes.ts";
+import { useMapController } from "../../../map/map-controller.ts";
+import { MapHeader } from "../../../map/MapHeader.tsx";
+import { MapScreen } from "../../../map/MapScreen.tsx";
+import { Banner } from "../../../ui/Banner.tsx";
+import { Button, ButtonRow } from "../../../ui/Button.tsx";
+import { FormTextField } from "../../../ui/FormTextField.tsx";
+import { IconButton } from "../../../ui/IconButton.tsx";
+import { RecordScreen } from "../../../ui/RecordScreen.tsx";
+import { Row } from "../../../ui/Stack.tsx";
+import { useDeleteFieldAction } from "../useDeleteFieldAction.ts";
+import { useField } from "../useField.ts";
+import { useReadOnlyReason } from "../useReadOnlyReason.ts";
+import { AreaLabel } from "./AreaLabel.tsx";
+import { listHandles } from "./boundary-handles.ts";
+import { BoundaryHandles } from "./BoundaryHandles.tsx";
+import { CoordinatesButton } from "./CoordinatesButton.tsx";
+import { CropPicker } from "./CropPicker.tsx";
+import { createEditorSources } from "./editor-sources.ts";
+import { LocateButton } from "./LocateButton.tsx";
+import { useFieldEditor } from "./useFieldEditor.ts";
+import { getSurroundingBounds, useStartBounds } from "./useStartBounds.ts";
+
+export function FieldEditorScreen({ route }: ScreenProps<"FieldEditor">): ReactElement {
+  const { fieldId } = route.params;
+  return fieldId ? <ExistingFieldEditor fieldId={fieldId} /> : <NewFieldEditor />;
+}
+
+function NewFieldEditor(): ReactElement {
+  return <FieldEditor bounds={useStartBounds()} />;
+}
+
+function ExistingFieldEditor({ fieldId }: { fieldId: string }): ReactElement {
+  return (
+    <RecordScreen query={useField(fieldId)} recordName="field">
+      {(field) => <FieldEditor field={field} bounds={getPolygonBounds(field.boundary)} />}
+    </RecordScreen>
+  );
+}
+
+function FieldEditor({ field, bounds }: { field?: Field; bounds: Bounds }): ReactElement {
+  const controller = useMapController();
+  const readOnlyReason = useReadOnlyReason();
+  const editor = useFieldEditor(field);
+  const { draft, dispatch, boundaryError, form } = editor;
+  const handles = useMemo(() => listHandles(draft), [draft]);
+  const sources = useMemo(() => createEditorSources(draft.rings, handles), [draft.rings, handles]);
+  const hasArea = boundaryError === null || boundaryError === "area_too_small";
+
+  function addCorner(position: LatLng): void {
+    if (Keyboard.isVisible()) return Keyboard.dismiss();
+    controller.stopAutoFit();
+    dispatch({ type: "add", position });
+  }
+
+  function showSurroundings(position: LatLng): void {
+    controller.fitBounds(getSurroundingBounds(position));
+  }
+
+  return (
+    <MapScreen
+      controller={controller}
+      bounds={bounds}
+      sources={sources}
+      onMapPress={addCorner}
+      header={
+        <>
+          <MapHeader
+            title={field ? "Edit boundary" : "New field"}
+            subtitle="Tap to add a corner, drag to move it"
+            action={
+              <IconButton
+                icon={Undo}
+                label="Undo"
+                isDisabled={!draft.previous}
+                onPress={() => dispatch({ type: "undo" })}
+              />
+            }
+          />
+          {editor.errorMessage && <Banner tone="danger" title={editor.errorMessage} />}
+        </>
+      }
+      overlays={
+        <>
+          {hasArea && <AreaLabel controller={controller} boundary={editor.boundary} />}
+          <BoundaryHandles controller={controller} handles={handles} dispatch={dispatch} />
+        </>
+      }
+      controls={
+        <Row>
+          {draft.selection && (
+            <IconButton
+              icon={MapPinX}
+              label="Remove corner"
+              onPress={() => dispatch({ type: "removeSelected" })}
+            />
+          )}
+          <CoordinatesButton onSubmit={showSurroundings} />
+          <LocateButton onLocated={showSurroundings} />
+        </Row>
+      }
+      footer={
+        <ButtonRow>
+          {field && !readOnlyReason && (
+            <DeleteButton field={field} onDeleted={editor.disableGuard} />
+          )}
+          <Button
+            label="Save"
+            isLoading={editor.isSaving}
+            disabledReason={readOnlyReason}
+            onPress={editor.submitField}
+          />
+        </ButtonRow>
+      }
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="Name"
+        placeholder="North 40"
+        autoCapitalize="words"
+        autoComplete="off"
+        enterKeyHint="done"
+      />
+      <CropPicker form={form} />
+    </MapScreen>
+  );
+}
+
+function DeleteButton({ field, onDeleted }: { field: Field; onDeleted: () => void }): ReactElement {
+  const { label, disabledReason, onPress } = useDeleteFieldAction(field, onDeleted);
+  return (
+    <Button variant="danger" label={label} disabledReason={disabledReason} onPress={onPress} />
+  );
+}

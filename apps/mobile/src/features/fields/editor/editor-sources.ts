@@ -1,0 +1,75 @@
+import { type LatLng, toPosition } from "@cropmap/geo";
+import type { Feature } from "geojson";
+import { createCasedLineLayers } from "../../../map/layers.ts";
+import type { MapSource } from "../../../services/map-view.ts";
+import { MAP_COLORS } from "../../../ui/theme.ts";
+import { getDraftPolygon } from "./boundary-draft.ts";
+import type { BoundaryHandle } from "./boundary-handles.ts";
+
+const HANDLE_STYLES = {
+  selected: { color: MAP_COLORS.selection, radius: 12, strokeWidth: 3 },
+  vertex: { color: MAP_COLORS.boundary, radius: 8, strokeWidth: 3 },
+  midpoint: { color: MAP_COLORS.boundary, radius: 5, strokeWidth: 0 },
+};
+
+/** Above this count, full-size handles would hide the boundary. */
+const DENSE_HANDLE_COUNT = 80;
+const DENSE_HANDLE_SCALE = 0.4;
+
+function listOutlineFeatures(rings: LatLng[][]): Feature[] {
+  const [outerRing] = rings;
+  if (outerRing.length < 2) return [];
+  const geometry =
+    outerRing.length === 2
+      ? { type: "LineString" as const, coordinates: outerRing.map(toPosition) }
+      : getDraftPolygon(rings);
+  return [{ type: "Feature", geometry, properties: {} }];
+}
+
+function listHandleFeatures(handles: BoundaryHandle[]): Feature[] {
+  return handles.map(({ kind, position }) => {
+    const { color, radius, strokeWidth } = HANDLE_STYLES[kind];
+    const scale =
+      handles.length > DENSE_HANDLE_COUNT && kind !== "selected" ? DENSE_HANDLE_SCALE : 1;
+    return {
+      type: "Feature",
+      geometry: { type: "Point", coordinates: toPosition(position) },
+      properties: { color, radius: radius * scale, strokeWidth: strokeWidth * scale },
+    };
+  });
+}
+
+export function createEditorSources(rings: LatLng[][], handles: BoundaryHandle[]): MapSource[] {
+  return [
+    {
+      type: "shape",
+      id: "draft",
+      shape: { type: "FeatureCollection", features: listOutlineFeatures(rings) },
+      layers: [
+        {
+          id: "draft-fill",
+          type: "fill",
+          style: { fillColor: MAP_COLORS.selection, fillOpacity: 0.18 },
+        },
+        ...createCasedLineLayers("draft", MAP_COLORS.boundary, 2.5),
+      ],
+    },
+    {
+      type: "shape",
+      id: "handles",
+      shape: { type: "FeatureCollection", features: listHandleFeatures(handles) },
+      layers: [
+        {
+          id: "handles",
+          type: "circle",
+          style: {
+            circleColor: ["get", "color"],
+            circleRadius: ["get", "radius"],
+            circleStrokeColor: MAP_COLORS.casing,
+            circleStrokeWidth: ["get", "strokeWidth"],
+          },
+        },
+      ],
+    },
+  ];
+}

@@ -1,0 +1,164 @@
+import { getCropName } from "@cropmap/contracts/crops";
+import { formatArea, formatCount } from "@cropmap/contracts/formatting";
+import { useNavigation } from "@react-navigation/native";
+import FileUp from "lucide-react-native/icons/file-up";
+import Plus from "lucide-react-native/icons/plus";
+import Search from "lucide-react-native/icons/search";
+import SearchX from "lucide-react-native/icons/search-x";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import { type ReactElement, useState } from "react";
+import { FlatList, StyleSheet } from "react-native";
+import { useSettings } from "../../../account/AccountContext.ts";
+import { fields } from "../../../database/schema/fields.ts";
+import { missions } from "../../../database/schema/missions.ts";
+import { products } from "../../../database/schema/products.ts";
+import { useDatabaseQuery } from "../../../database/useDatabaseQuery.ts";
+import { Banner } from "../../../ui/Banner.tsx";
+import { Button } from "../../../ui/Button.tsx";
+import { EmptyState, IconIllustration } from "../../../ui/EmptyState.tsx";
+import { QueryFallback } from "../../../ui/QueryView.tsx";
+import { Screen, SCREEN_CONTENT_STYLE } from "../../../ui/Screen.tsx";
+import { Column } from "../../../ui/Stack.tsx";
+import { TextField } from "../../../ui/TextField.tsx";
+import { useReadOnlyReason } from "../useReadOnlyReason.ts";
+import { BoundaryIllustration } from "./BoundaryIllustration.tsx";
+import { type FieldSummary, readFieldSummaries } from "./field-summaries.ts";
+import { FieldCard } from "./FieldCard.tsx";
+
+export function FieldListScreen(): ReactElement {
+  const query = useDatabaseQuery({
+    queryKey: ["field-summaries"],
+    tables: [fields, missions, products],
+    read: readFieldSummaries,
+  });
+  if (!query.data) {
+    return (
+      <Screen title="Fields">
+        <QueryFallback query={query} subject="your fields" skeletonHeights={[52, 122, 122, 122]} />
+      </Screen>
+    );
+  }
+  if (query.data.length > 0) return <FieldList summaries={query.data} />;
+  return (
+    <Screen title="Fields">
+      <OfflineBanner />
+      <EmptyState
+        illustration={<BoundaryIllustration />}
+        title="No fields yet — draw your first field."
+        message="Tap its corners on the satellite map, or bring the boundaries you already have."
+      >
+        <NewFieldButton />
+        <ImportBoundariesButton />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+function FieldList({ summaries }: { summaries: FieldSummary[] }): ReactElement {
+  const { units } = useSettings();
+  const [searchText, setSearchText] = useState("");
+  const totalAreaHa = summaries.reduce((total, { field }) => total + field.areaHa, 0);
+  return (
+    <Screen
+      title="Fields"
+      subtitle={`${formatCount(summaries.length, "field")} · ${formatArea(totalAreaHa, units)}`}
+      headerAction={<NewFieldButton isCompact />}
+      isList
+    >
+      <FlatList
+        data={filterSummaries(summaries, searchText)}
+        keyExtractor={({ field }) => field.id}
+        renderItem={({ item }) => <FieldCard {...item} />}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.list]}
+        ListHeaderComponent={
+          <Column gap={10}>
+            <OfflineBanner />
+            <TextField
+              label="Search fields"
+              isLabelHidden
+              placeholder="Search fields"
+              icon={Search}
+              value={searchText}
+              onChangeText={setSearchText}
+              autoCorrect={false}
+              enterKeyHint="search"
+            />
+          </Column>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            illustration={<IconIllustration icon={SearchX} tone="neutral" />}
+            title="No field matches"
+            message="Try part of a field's name, or its crop."
+          >
+            <Button variant="secondary" label="Clear search" onPress={() => setSearchText("")} />
+          </EmptyState>
+        }
+        ListFooterComponent={searchText ? null : <ImportBoundariesButton />}
+      />
+    </Screen>
+  );
+}
+
+/** Lower case without diacritics, so that "pre" finds "Pré". */
+function normalizeForSearch(text: string): string {
+  return text
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase()
+    .trim();
+}
+
+function filterSummaries(summaries: FieldSummary[], searchText: string): FieldSummary[] {
+  const searchTerm = normalizeForSearch(searchText);
+  if (!searchTerm) return summaries;
+  return summaries.filter(({ field }) =>
+    normalizeForSearch(`${field.name} ${getCropName(field.crop ?? "")}`).includes(searchTerm),
+  );
+}
+
+function OfflineBanner(): ReactElement | null {
+  const readOnlyReason = useReadOnlyReason();
+  if (!readOnlyReason) return null;
+  return (
+    <Banner
+      tone="neutral"
+      icon={WifiOff}
+      title={readOnlyReason}
+      message="You can still plan, fly, open saved maps and write notes."
+    />
+  );
+}
+
+function NewFieldButton({ isCompact }: { isCompact?: boolean }): ReactElement {
+  const navigation = useNavigation();
+  const isReadOnly = useReadOnlyReason() !== null;
+  return (
+    <Button
+      label="New field"
+      icon={Plus}
+      isCompact={isCompact}
+      isDisabled={isReadOnly}
+      onPress={() => navigation.navigate("FieldEditor", {})}
+    />
+  );
+}
+
+function ImportBoundariesButton(): ReactElement {
+  const navigation = useNavigation();
+  const isReadOnly = useReadOnlyReason() !== null;
+  return (
+    <Button
+      variant="secondary"
+      label="Import boundaries"
+      icon={FileUp}
+      isDisabled={isReadOnly}
+      onPress={() => navigation.navigate("BoundaryImport")}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: 10 } });

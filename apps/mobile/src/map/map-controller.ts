@@ -1,0 +1,94 @@
+import type { Bounds, LatLng } from "@cropmap/geo";
+import { useState } from "react";
+import { proxy, ref, useSnapshot } from "valtio";
+import { type CameraRequest, type MapCamera, MAX_MAP_ZOOM } from "../services/map-view.ts";
+import {
+  calculateCenteredCamera,
+  calculateFittedCamera,
+  getVisibleCenter,
+  type MapLayout,
+  projectToScreen,
+  type Viewport,
+} from "./viewport.ts";
+
+const ANIMATION_MILLIS = 300;
+
+interface MapState {
+  /** Null until the map has been laid out. Changes on every frame of a camera movement. */
+  viewport: Viewport | null;
+  cameraRequest: CameraRequest | null;
+}
+
+/** Moves the camera relative to the part of the map that no panel covers. */
+export interface MapController {
+  state: MapState;
+  fitBounds: (bounds: Bounds) => void;
+  centerOn: (position: LatLng, zoom?: number) => void;
+  zoomBy: (zoomDelta: number) => void;
+  /** Keeps the camera where it is when the layout or the bounds change. */
+  stopAutoFit: () => void;
+  /** Called by `MapCanvas`. Keeps `bounds` fitted until the camera has been moved from them. */
+  setLayout: (layout: MapLayout, bounds: Bounds) => void;
+  /** Called by `MapCanvas`. */
+  setCamera: (camera: MapCamera) => void;
+}
+
+function isAtCamera(viewport: Viewport, camera: MapCamera): boolean {
+  const { x, y } = projectToScreen(camera.center, viewport);
+  const offset = Math.hypot(x - viewport.width / 2, y - viewport.height / 2);
+  return offset < 1 && Math.abs(camera.zoom - viewport.camera.zoom) < 0.01;
+}
+
+export function createMapController(): MapController {
+  const state = proxy<MapState>({ viewport: null, cameraRequest: null });
+  let fittedCamera: MapCamera | null = null;
+
+  function animateCamera(camera: MapCamera): void {
+    state.cameraRequest = ref({ ...camera, durationMillis: ANIMATION_MILLIS });
+  }
+
+  function centerOn(position: LatLng, zoom?: number): void {
+    const { viewport } = state;
+    if (viewport)
+      animateCamera(calculateCenteredCamera(position, zoom ?? viewport.camera.zoom, viewport));
+  }
+
+  return {
+    state,
+    centerOn,
+    fitBounds(bounds) {
+      if (state.viewport) animateCamera(calculateFittedCamera(bounds, state.viewport));
+    },
+    zoomBy(zoomDelta) {
+      if (!state.viewport) return;
+      const zoom = Math.max(0, Math.min(MAX_MAP_ZOOM, state.viewport.camera.zoom + zoomDelta));
+      centerOn(getVisibleCenter(state.viewport), zoom);
+    },
+    stopAutoFit() {
+      fittedCamera = null;
+    },
+    setLayout(layout, bounds) {
+      const { viewport } = state;
+      if (viewport && !(fittedCamera && isAtCamera(viewport, fittedCamera))) {
+        state.viewport = ref({ ...layout, camera: viewport.camera });
+        return;
+      }
+      fittedCamera = calculateFittedCamera(bounds, layout);
+      state.viewport = ref({ ...layout, camera: fittedCamera });
+      state.cameraRequest = ref({ ...fittedCamera, durationMillis: 0 });
+    },
+    setCamera(camera) {
+      if (state.viewport) state.viewport = ref({ ...state.viewport, camera });
+    },
+  };
+}
+
+export function useMapController(): MapController {
+  const [controller] = useState(createMapController);
+  return controller;
+}
+
+/** Re-renders the caller on every frame of a camera movement, so use it in small components. */
+export function useViewport(controller: MapController): Viewport | null {
+  return useSnapshot(controller.state).viewport;
+}

@@ -1,0 +1,14 @@
+import type { Product, ProductType } from "./product.ts";
+
+export const PRODUCT_NAMES: Record<ProductType, string> = {
+  orthomosaic: "Orthomosaic",
+  ndvi: "NDVI",
+  plant_count: "Plant count",
+  weeds: "Weeds",
+};
+
+export function getProductName({ type, stats }: Pick<Product, "type" | "stats">): string {
+  return type === "ndvi" && stats.vegetationIndex === "vari"
+    ? "Greenness (VARI)"
+    : PRODUCT_NAMES[type];
+}
