@@ -1,0 +1,14 @@
+@font-face {
+  font-family: Inter-Regular;
+  src: url("../../assets/fonts/Inter-Regular.ttf");
+}
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url("../../assets/fonts/Inter-SemiBold.ttf");
+  font-weight: 400 700;
+}
+@font-face {
+  font-family: Inter-Bold;
+  src: url("../../assets/fonts/Inter-Bold.ttf");
+  font-weight: 400 700;
+}

@@ -1,0 +1,38 @@
+import initializeSqlite, { type BindingSpec, type Database } from "@sqlite.org/sqlite-wasm";
+import { expose } from "comlink";
+
+/** Each database needs a slot for itself and one for its journal. */
+const SLOTS_PER_DATABASE = 2;
+
+const poolPromise = initializeSqlite().then((sqlite) => sqlite.installOpfsSAHPoolVfs({}));
+const connections: Database[] = [];
+
+const sqliteWorker = {
+  async waitUntilReady(): Promise<void> {
+    await poolPromise;
+  },
+  async openDatabase(name: string): Promise<number> {
+    const pool = await poolPromise;
+    await pool.reserveMinimumCapacity(SLOTS_PER_DATABASE * (pool.getFileCount() + 1));
+    return connections.push(new pool.OpfsSAHPoolDb(`/${name}`)) - 1;
+  },
+  executeSql(connectionIndex: number, sql: string, params: unknown[]): unknown[][] {
+    const bind = params as BindingSpec;
+    return connections[connectionIndex].exec({
+      sql,
+      bind,
+      rowMode: "array",
+      returnValue: "resultRows",
+    });
+  },
+  closeDatabase(connectionIndex: number): void {
+    connections[connectionIndex].close();
+  },
+  async deleteDatabase(name: string): Promise<void> {
+    (await poolPromise).unlink(`/${name}`);
+  },
+};
+
+export type SqliteWorker = typeof sqliteWorker;
+
+expose(sqliteWorker);
