@@ -133,3 +133,31 @@ CREATE TABLE `sync_cursor` (
 	`cursor` integer NOT NULL,
 	`synced_at` text NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `mission_uploads` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`mission_id` text NOT NULL,
+	`is_paused` integer DEFAULT false NOT NULL,
+	`expected_photo_count` integer DEFAULT 0 NOT NULL,
+	`is_incomplete_accepted` integer DEFAULT false NOT NULL,
+	`requested_photo_count` integer DEFAULT 0 NOT NULL,
+	`refusal_reason` text,
+	FOREIGN KEY (`mission_id`) REFERENCES `missions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `mission_uploads_missionId_unique` ON `mission_uploads` (`mission_id`);--> statement-breakpoint
+CREATE TABLE `note_photo_uploads` (
+	`note_id` text PRIMARY KEY NOT NULL,
+	`photo_id` text NOT NULL,
+	`attempt_count` integer DEFAULT 0 NOT NULL,
+	`retry_at_millis` integer DEFAULT 0 NOT NULL,
+	FOREIGN KEY (`note_id`) REFERENCES `scout_notes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `upload_failures` (
+	`photo_id` text PRIMARY KEY NOT NULL,
+	`attempt_count` integer NOT NULL,
+	`code` text NOT NULL,
+	`retry_at_millis` integer,
+	FOREIGN KEY (`photo_id`) REFERENCES `photos`(`id`) ON UPDATE no action ON DELETE cascade
+);

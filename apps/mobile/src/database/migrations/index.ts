@@ -21,5 +21,9 @@ export const MIGRATIONS: string[][] = [
     "CREATE INDEX `scout_notes_field_index` ON `scout_notes` (`field_id`);",
     "CREATE TABLE `settings` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`units` text NOT NULL,\n\t`default_front_overlap_pct` integer NOT NULL,\n\t`default_side_overlap_pct` integer NOT NULL,\n\t`is_wifi_only` integer NOT NULL,\n\t`has_color_blind_palette` integer NOT NULL\n);",
     "CREATE TABLE `sync_cursor` (\n\t`id` integer PRIMARY KEY NOT NULL,\n\t`cursor` integer NOT NULL,\n\t`synced_at` text NOT NULL\n);",
+    "CREATE TABLE `mission_uploads` (\n\t`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,\n\t`mission_id` text NOT NULL,\n\t`is_paused` integer DEFAULT false NOT NULL,\n\t`expected_photo_count` integer DEFAULT 0 NOT NULL,\n\t`is_incomplete_accepted` integer DEFAULT false NOT NULL,\n\t`requested_photo_count` integer DEFAULT 0 NOT NULL,\n\t`refusal_reason` text,\n\tFOREIGN KEY (`mission_id`) REFERENCES `missions`(`id`) ON UPDATE no action ON DELETE cascade\n);",
+    "CREATE UNIQUE INDEX `mission_uploads_missionId_unique` ON `mission_uploads` (`mission_id`);",
+    "CREATE TABLE `note_photo_uploads` (\n\t`note_id` text PRIMARY KEY NOT NULL,\n\t`photo_id` text NOT NULL,\n\t`attempt_count` integer DEFAULT 0 NOT NULL,\n\t`retry_at_millis` integer DEFAULT 0 NOT NULL,\n\tFOREIGN KEY (`note_id`) REFERENCES `scout_notes`(`id`) ON UPDATE no action ON DELETE cascade\n);",
+    "CREATE TABLE `upload_failures` (\n\t`photo_id` text PRIMARY KEY NOT NULL,\n\t`attempt_count` integer NOT NULL,\n\t`code` text NOT NULL,\n\t`retry_at_millis` integer,\n\tFOREIGN KEY (`photo_id`) REFERENCES `photos`(`id`) ON UPDATE no action ON DELETE cascade\n);",
   ],
 ];
