@@ -1,0 +1,93 @@
+import type { Photo } from "@cropmap/contracts/photo";
+import {
+  createRejection,
+  type PhotoMetadata,
+  type PhotoMetadataResult,
+  type PhotoRejection,
+  readPhotoMetadata,
+} from "@cropmap/photo-metadata";
+import { chunk, sortBy } from "es-toolkit";
+import type { ExternalFile, FileSystem } from "../../services/file-system.ts";
+import { type CaptureValues, getCaptureValues } from "./store-photo.ts";
+
+const CONCURRENT_READ_COUNT = 4;
+
+export interface ScannedPhoto extends CaptureValues {
+  file: ExternalFile;
+  metadata: PhotoMetadata;
+  fingerprint: string;
+}
+
+export interface RejectedFile extends PhotoRejection {
+  fileName: string;
+}
+
+export interface ScanResult {
+  photos: ScannedPhoto[];
+  rejectedFiles: RejectedFile[];
+}
+
+export interface ScanProgress {
+  scannedCount: number;
+  fileCount: number;
+}
+
+export interface ScanOptions {
+  signal?: AbortSignal;
+  onProgress?: (progress: ScanProgress) => void;
+}
+
+/** Identifies a photo by its header, whatever its file name and the phone's time zone are. */
+export function getFingerprint(
+  photo: Pick<Photo, "band" | "captureId" | "lat" | "lng" | "byteCount">,
+): string {
+  const position = [photo.lat.toFixed(8), photo.lng.toFixed(8)];
+  return [photo.band, photo.captureId, ...position, photo.byteCount].join();
+}
+
+function readFileMetadata(
+  fileSystem: FileSystem,
+  file: ExternalFile,
+): Promise<PhotoMetadataResult> {
+  return readPhotoMetadata({
+    byteCount: file.byteCount,
+    readRange: (offset, length) => fileSystem.readExternalBytes(file, { offset, length }),
+  }).catch(() => ({ isUsable: false, rejection: createRejection("damaged") }));
+}
+
+/** Reads only the headers of `files`. Hidden files, which operating systems add, are ignored. */
+export async function scanFiles(
+  fileSystem: FileSystem,
+  files: ExternalFile[],
+  { signal, onProgress }: ScanOptions = {},
+): Promise<ScanResult> {
+  // Of two equal files, the one with the shorter name is kept: "DJI_1.JPG", not "DJI_1 (2).JPG".
+  const visibleFiles = sortBy(
+    files.filter(({ name }) => !name.startsWith(".")),
+    [({ name }) => name.length, "name"],
+  );
+  const photosByFingerprint = new Map<string, ScannedPhoto>();
+  const rejectedFiles: RejectedFile[] = [];
+
+  function addPhoto(file: ExternalFile, metadata: PhotoMetadata): void {
+    const values = getCaptureValues(metadata);
+    const fingerprint = getFingerprint({ ...values, byteCount: file.byteCount });
+    if (photosByFingerprint.has(fingerprint)) {
+      rejectedFiles.push({ fileName: file.name, ...createRejection("duplicate") });
+    } else {
+      photosByFingerprint.set(fingerprint, { ...values, file, metadata, fingerprint });
+    }
+  }
+
+  for (const batch of chunk(visibleFiles, CONCURRENT_READ_COUNT)) {
+    if (signal?.aborted) throw new Error("The file scan was aborted");
+    const results = await Promise.all(batch.map((file) => readFileMetadata(fileSystem, file)));
+    results.forEach((result, index) => {
+      if (result.isUsable) addPhoto(batch[index], result.metadata);
+      else rejectedFiles.push({ fileName: batch[index].name, ...result.rejection });
+    });
+    const scannedCount = photosByFingerprint.size + rejectedFiles.length;
+    onProgress?.({ scannedCount, fileCount: visibleFiles.length });
+  }
+  return { photos: [...photosByFingerprint.values()], rejectedFiles };
+}

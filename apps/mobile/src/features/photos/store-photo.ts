@@ -1,0 +1,91 @@
+import { getPhotoExtension, type Photo } from "@cropmap/contracts/photo";
+import {
+  type PhotoMetadata,
+  type PhotoRejection,
+  readPhotoMetadata,
+} from "@cropmap/photo-metadata";
+import { eq } from "drizzle-orm";
+import { v5 as createNameUuid } from "uuid";
+import { type AccountStorage, getRecordDirectory } from "../../database/account-storage.ts";
+import { insertPhotos } from "../../database/records.ts";
+import { type LocalPhoto, photos } from "../../database/schema/photos.ts";
+import { uploadFailures } from "../../database/schema/uploads.ts";
+import { saveMissionUpload } from "../uploads/upload-actions.ts";
+
+export interface PhotoFile extends Pick<Photo, "missionId" | "sessionId" | "fileName"> {
+  /** The `FileSystem` path of a temporary file, which is moved or deleted. */
+  path: string;
+}
+
+export type StoreResult =
+  | { status: "stored" | "duplicate"; photoId: string }
+  | { status: "rejected"; rejection: PhotoRejection };
+
+/** False if neither this device nor the server has the photo's file. */
+export function isPhotoAvailable(photo: Pick<LocalPhoto, "uploadState" | "localUri">): boolean {
+  return photo.uploadState === "uploaded" || photo.localUri !== null;
+}
+
+/** Adds a file to its mission and to the upload queue. Repeating the call adds nothing. */
+export async function storeDownloadedPhoto(
+  storage: AccountStorage,
+  file: PhotoFile,
+): Promise<StoreResult> {
+  const { fileSystem } = storage;
+  const byteCount = await fileSystem.getByteCount(file.path);
+  const result = await readPhotoMetadata({
+    byteCount,
+    readRange: (offset, length) => fileSystem.readBytes(file.path, { offset, length }),
+  });
+  if (result.isUsable) return storePhoto(storage, { ...file, byteCount }, result.metadata);
+  await fileSystem.deletePath(file.path);
+  return { status: "rejected", rejection: result.rejection };
+}
+
+/** Like `storeDownloadedPhoto`, for a file whose metadata has been read. */
+export async function storePhoto(
+  storage: AccountStorage,
+  { path, ...file }: PhotoFile & Pick<Photo, "byteCount">,
+  metadata: PhotoMetadata,
+): Promise<StoreResult> {
+  const { database, fileSystem } = storage;
+  const sha256 = await fileSystem.computeSha256(path);
+  // The ID derives from the content, so every device gives a photo the same one.
+  const photoId = createNameUuid(sha256, file.missionId);
+  const isThisPhoto = eq(photos.id, photoId);
+  const [existing] = await database.select().from(photos).where(isThisPhoto);
+  if (existing && isPhotoAvailable(existing)) {
+    await fileSystem.deletePath(path);
+    return { status: "duplicate", photoId };
+  }
+
+  const directory = getRecordDirectory(storage, "mission", file.missionId);
+  const localUri = `${directory}/${photoId}.${getPhotoExtension(file.fileName)}`;
+  await fileSystem.moveFile(path, localUri);
+
+  await database.transaction(async (transaction) => {
+    await saveMissionUpload(transaction, file.missionId, { isIncompleteAccepted: false });
+    const [current] = await transaction.select().from(photos).where(isThisPhoto);
+    if (current) {
+      const uploadState = current.uploadState === "failed" ? "pending" : current.uploadState;
+      await transaction.update(photos).set({ localUri, uploadState }).where(isThisPhoto);
+      await transaction.delete(uploadFailures).where(eq(uploadFailures.photoId, photoId));
+    } else {
+      const photo = { id: photoId, ...file, ...getCaptureValues(metadata), sha256, localUri };
+      await insertPhotos(transaction, [photo]);
+    }
+  });
+  return { status: "stored", photoId };
+}
+
+export type CaptureValues = Pick<Photo, "band" | "captureId" | "lat" | "lng" | "altM" | "takenAt">;
+
+export function getCaptureValues(metadata: PhotoMetadata): CaptureValues {
+  return {
+    band: metadata.band,
+    captureId: metadata.captureId,
+    ...metadata.position,
+    altM: metadata.relativeAltitudeM,
+    takenAt: metadata.takenAt ?? new Date().toISOString(),
+  };
+}

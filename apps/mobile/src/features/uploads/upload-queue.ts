@@ -1,0 +1,109 @@
+import { isEqual, throttle } from "es-toolkit";
+import { proxy, subscribe } from "valtio/vanilla";
+import { settings } from "../../database/schema/settings.ts";
+import { missionUploads, notePhotoUploads } from "../../database/schema/uploads.ts";
+import type { BackgroundNotice } from "../../services/file-transfer.ts";
+import { type ImportStatuses, isImportRunning } from "../photos/import-status.ts";
+import { createBackgroundNotice } from "./background-notice.ts";
+import { uploadNextNotePhoto } from "./note-photo-uploader.ts";
+import { releasePhotos } from "./photo-upload-state.ts";
+import { createPhotoUploader } from "./photo-uploader.ts";
+import { createProcessRequester } from "./process-requester.ts";
+import { createQueueWorker } from "./queue-worker.ts";
+import { createThroughputMeter } from "./throughput-meter.ts";
+import { readUploadBlocker } from "./upload-blocker.ts";
+import type { UploadContext } from "./upload-context.ts";
+import { getUploadPhase } from "./upload-phase.ts";
+import { readUploadSummaries, UPLOAD_SUMMARY_TABLES } from "./upload-summaries.ts";
+
+const CONCURRENT_TRANSFER_COUNT = 3;
+const MONITOR_INTERVAL_MILLIS = 1000;
+
+export interface UploadQueue {
+  /** A valtio proxy. */
+  state: { bytesPerSecond: number | null };
+  /** Aborts the transfers, which resume at the next start. */
+  stop: () => Promise<void>;
+}
+
+/** Works on the queue in the account's database, and wakes whenever that or the network changes. */
+export function startUploadQueue(
+  context: UploadContext,
+  importStatuses: ImportStatuses = {},
+): UploadQueue {
+  const { account, fileTransfer, network } = context;
+  const state = proxy<UploadQueue["state"]>({ bytesPerSecond: null });
+  const uploader = createPhotoUploader(context);
+  const requester = createProcessRequester(context);
+  const meter = createThroughputMeter();
+  let currentNotice: BackgroundNotice | null = null;
+
+  // Photos that are `uploading` now were interrupted when the app last stopped.
+  releasePhotos(account.database).catch((error) => console.error("releasePhotos failed", error));
+
+  const photoWorkers = Array.from({ length: CONCURRENT_TRANSFER_COUNT }, () =>
+    createQueueWorker(uploader.uploadNextPhoto),
+  );
+  const abortWorker = createQueueWorker(() => uploader.abortDisallowedTransfers().then(() => null));
+  const noteWorker = createQueueWorker((signal) => uploadNextNotePhoto(context, signal));
+  const requestWorker = createQueueWorker(requester.sendPendingRequests);
+  const monitorWorker = createQueueWorker(monitorProgress);
+  const workers = [abortWorker, ...photoWorkers, noteWorker, requestWorker, monitorWorker];
+  const wakeMonitor = throttle(monitorWorker.wake, MONITOR_INTERVAL_MILLIS / 4);
+
+  function setNotice(notice: BackgroundNotice | null): void {
+    if (isEqual(notice, currentNotice)) return;
+    currentNotice = notice;
+    if (notice) fileTransfer.startBackgroundWork(notice);
+    else fileTransfer.stopBackgroundWork();
+  }
+
+  async function monitorProgress(): Promise<number | null> {
+    const summaries = await readUploadSummaries(account.database);
+    if (summaries.map(getUploadPhase).includes("request_pending")) requestWorker.wake();
+
+    const activeSummaries = summaries.filter(
+      (summary) =>
+        ["uploading", "request_pending"].includes(getUploadPhase(summary)) ||
+        (isImportRunning(importStatuses[summary.missionId]) && !summary.isPaused),
+    );
+    const isActive = activeSummaries.length > 0 && !(await readUploadBlocker(context));
+    setNotice(isActive ? createBackgroundNotice(activeSummaries) : null);
+    if (!isActive) {
+      meter.reset();
+      state.bytesPerSecond = null;
+      return null;
+    }
+    const sample = { timeMillis: Date.now(), totalByteCount: uploader.getSentByteCount() };
+    state.bytesPerSecond = meter.addSample(sample);
+    return MONITOR_INTERVAL_MILLIS;
+  }
+
+  function handleConnectionChange(): void {
+    uploader.resetBackoff();
+    requester.resetBackoff();
+    for (const worker of workers) worker.wake();
+  }
+
+  const unsubscribers = [
+    network.subscribeToStatus(handleConnectionChange),
+    subscribe(account.credentials, handleConnectionChange),
+    account.database.subscribeToWrites((isTableWritten) => {
+      if ([settings, missionUploads].some(isTableWritten)) abortWorker.wake();
+      if (isTableWritten(notePhotoUploads)) noteWorker.wake();
+      if (![settings, ...UPLOAD_SUMMARY_TABLES].some(isTableWritten)) return;
+      for (const worker of photoWorkers) worker.wake();
+      wakeMonitor();
+    }),
+  ];
+  handleConnectionChange();
+
+  async function stop(): Promise<void> {
+    for (const unsubscribe of unsubscribers) unsubscribe();
+    wakeMonitor.cancel();
+    await Promise.all(workers.map((worker) => worker.stop()));
+    setNotice(null);
+  }
+
+  return { state, stop };
+}
