@@ -1,0 +1,46 @@
+import { elevationGridSchema } from "@cropmap/contracts/elevation";
+import { z } from "zod";
+import {
+  latitudeParameterSchema,
+  longitudeParameterSchema,
+} from "../http/coordinate-parameters.ts";
+import { UpstreamError } from "../http/errors.ts";
+import type { HttpServer } from "../http/server.ts";
+import { buildElevationGrid } from "./elevation-grid.ts";
+import type { ElevationSource } from "./terrarium-source.ts";
+
+const MAX_EXTENT_DEG = 2;
+
+const boundsQuerySchema = z
+  .object({
+    west: longitudeParameterSchema,
+    south: latitudeParameterSchema,
+    east: longitudeParameterSchema,
+    north: latitudeParameterSchema,
+  })
+  .refine(
+    ({ west, south, east, north }) =>
+      [east - west, north - south].every(
+        (extentDeg) => extentDeg > 0 && extentDeg <= MAX_EXTENT_DEG,
+      ),
+    `east - west and north - south must be positive and at most ${MAX_EXTENT_DEG}°`,
+  );
+
+export function registerElevationRoutes(
+  server: HttpServer,
+  { elevationSource }: { elevationSource: ElevationSource },
+): void {
+  const schema = {
+    summary: "Ground elevation grid of a bounding box",
+    querystring: boundsQuerySchema,
+    response: { 200: elevationGridSchema },
+  };
+
+  server.get("/elevation", { schema }, async ({ query: { west, south, east, north } }) => {
+    try {
+      return await buildElevationGrid(elevationSource, [west, south, east, north]);
+    } catch (error) {
+      throw new UpstreamError("The elevation source failed", { cause: error });
+    }
+  });
+}

@@ -1,0 +1,29 @@
+import { windRecordsSchema } from "@cropmap/contracts/wind";
+import { z } from "zod";
+import {
+  latitudeParameterSchema,
+  longitudeParameterSchema,
+} from "../http/coordinate-parameters.ts";
+import { UpstreamError } from "../http/errors.ts";
+import type { HttpServer } from "../http/server.ts";
+import { createCachedWindProvider, type WindProvider } from "./wind-provider.ts";
+
+export function registerWeatherRoutes(
+  server: HttpServer,
+  { windProvider }: { windProvider: WindProvider },
+): void {
+  const cachedProvider = createCachedWindProvider(windProvider);
+  const schema = {
+    summary: "Hourly wind forecast",
+    querystring: z.object({ lat: latitudeParameterSchema, lon: longitudeParameterSchema }),
+    response: { 200: windRecordsSchema },
+  };
+
+  server.get("/weather/wind", { schema }, async ({ query }) => {
+    try {
+      return await cachedProvider.fetchForecast({ lat: query.lat, lng: query.lon });
+    } catch (error) {
+      throw new UpstreamError("The wind provider failed", { cause: error });
+    }
+  });
+}
