@@ -6,6 +6,9 @@ export const MAX_PASSWORD_LENGTH = 200;
 export const EMAIL_CODE_LENGTH = 6;
 export const EMAIL_CODE_LIFETIME_MINUTES = 15;
 
+/** The deep link that the Android and iOS projects register. */
+export const APP_SSO_REDIRECT_URL = "dronecropmapping://sso";
+
 const INVALID_EMAIL_MESSAGE = "Enter an e-mail address, such as you@farm.com.";
 
 export const emailSchema = z

@@ -86,9 +86,10 @@ export type SaveChange = z.infer<typeof saveChangeSchema>;
 
 const deleteChangeSchema = z.object({
   operation: z.literal("delete"),
-  entityType: writableEntityTypeSchema,
-  entityId: z.string(),
+  entityType: writableEntityTypeSchema.exclude(["settings"]),
+  entityId: idSchema,
 });
+export type DeletableEntityType = z.infer<typeof deleteChangeSchema>["entityType"];
 
 const changeSchema = z.discriminatedUnion("operation", [saveChangeSchema, deleteChangeSchema]);
 export type Change = z.infer<typeof changeSchema>;
@@ -99,8 +100,8 @@ export const pushRequestSchema = z.object({
 
 const changeResultSchema = z.discriminatedUnion("status", [
   z.object({ status: z.literal("accepted") }),
-  /** The record or an ancestor has been deleted. The change feed carries the tombstone. */
-  z.object({ status: z.literal("deleted") }),
+  /** The record has been deleted, or the server does not have its parent. */
+  z.object({ status: z.literal("orphaned") }),
   /** `reason` is in the user's words. */
   z.object({ status: z.literal("rejected"), reason: z.string() }),
 ]);
@@ -109,13 +110,13 @@ export type ChangeResult = z.infer<typeof changeResultSchema>;
 /** `results` has the order of the request's `changes`. */
 export const pushResponseSchema = z.object({ results: z.array(changeResultSchema) });
 
-export const cursorResponseSchema = z.object({ cursor: z.int().nonnegative() });
+export const changeWaitResponseSchema = z.object({ hasChanges: z.boolean() });
 
 export const changePageSchema = z.object({
   /** Current values, by entity type. They were validated when they were written. */
   records: z.partialRecord(entityTypeSchema, z.array(z.looseObject({ id: z.string() }))),
   tombstones: z.array(entityReferenceSchema),
-  ...cursorResponseSchema.shape,
+  cursor: z.int().nonnegative(),
   hasMore: z.boolean(),
 });
 export type ChangePage = z.infer<typeof changePageSchema>;

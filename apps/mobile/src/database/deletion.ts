@@ -1,4 +1,4 @@
-import type { EntityReference, WritableEntityType } from "@cropmap/contracts/sync";
+import type { DeletableEntityType, EntityReference } from "@cropmap/contracts/sync";
 import { eq } from "drizzle-orm";
 import { getRecordDirectory, type AccountStorage, type FileOwnerType } from "./account-storage.ts";
 import type { Executor } from "./database.ts";
@@ -13,7 +13,7 @@ const FILE_OWNER_TYPES: FileOwnerType[] = ["field", "mission", "product", "note"
 /** Deletes a record, its descendants and their files here, and queues the deletion. */
 export async function deleteRecord(
   storage: AccountStorage,
-  entityType: WritableEntityType,
+  entityType: DeletableEntityType,
   entityId: string,
 ): Promise<void> {
   await storage.database.transaction(async (transaction) => {

@@ -60,7 +60,9 @@ async function readBatch(transaction: Executor, lastSequence: number): Promise<Q
 
 function createChange(entry: OutboxEntry, record: RecordValues = {}): Change {
   const { entityType, entityId, baseText } = entry;
-  if (entry.operation === "delete") return { operation: "delete", entityType, entityId };
+  if (entry.operation === "delete" && entityType !== "settings") {
+    return { operation: "delete", entityType, entityId };
+  }
   return { operation: "save", entityType, record, changedKeys: getChangedKeys(entry), baseText };
 }
 
@@ -119,7 +121,7 @@ function getEntryUpdate(
   result: ChangeResult,
   currentRecord: RecordValues = {},
 ): Partial<OutboxEntry> | null {
-  if (result.status === "deleted") return { state: "orphaned" };
+  if (result.status === "orphaned") return { state: "orphaned" };
   if (result.status === "rejected") return { state: "rejected", rejectionReason: result.reason };
   return change.operation === "save" ? getRemainingEdit(entry, change, currentRecord) : null;
 }

@@ -1,0 +1,22 @@
+import { registerAccountRoutes } from "./auth/account-routes.ts";
+import { requireAuthentication } from "./auth/authentication.ts";
+import { registerPasswordRoutes } from "./auth/password-routes.ts";
+import { registerSsoRoutes } from "./auth/sso-routes.ts";
+import type { ServerContext } from "./context.ts";
+import { registerHealthRoute } from "./http/health-route.ts";
+import { registerOpenApi } from "./http/open-api.ts";
+import type { HttpServer } from "./http/server.ts";
+import { registerSyncRoutes } from "./sync/sync-routes.ts";
+
+/** Every route registered here requires a bearer token unless it sets `config.isPublic`. */
+export async function registerApi(rootServer: HttpServer, context: ServerContext): Promise<void> {
+  await rootServer.register(async (server: HttpServer) => {
+    requireAuthentication(server, context);
+    await registerOpenApi(server);
+    registerHealthRoute(server, context);
+    registerPasswordRoutes(server, context);
+    registerSsoRoutes(server, context);
+    registerAccountRoutes(server, context);
+    registerSyncRoutes(server, context);
+  });
+}

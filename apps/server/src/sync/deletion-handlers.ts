@@ -1,0 +1,15 @@
+import type { EntityType } from "@cropmap/contracts/sync";
+import type { ServerContext } from "../context.ts";
+import type { AccountTransaction } from "./change-feed.ts";
+
+/** Includes descendants, except the sessions and photos of a deleted mission. */
+export type DeletedIds = Record<EntityType, string[]>;
+
+/** Runs inside the deleting transaction, while the rows still exist. */
+export type DeletionHandler = (
+  context: ServerContext,
+  account: AccountTransaction,
+  deletedIds: DeletedIds,
+) => Promise<void>;
+
+export const DELETION_HANDLERS: DeletionHandler[] = [];
