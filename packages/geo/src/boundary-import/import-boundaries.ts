@@ -1,0 +1,123 @@
+import type { Polygon } from "geojson";
+import { BOUNDARY_ERROR_MESSAGES, findBoundaryError } from "../boundary-validation.ts";
+import { toLatLng } from "../coordinates.ts";
+import { calculateAreaHa } from "../measurement.ts";
+import { isInRing } from "../polygon.ts";
+import { readArchive } from "./archive.ts";
+import { createNameAllocator, getFeatureName } from "./field-names.ts";
+import { createReprojection, listPolygonParts, normalizePolygon } from "./polygons.ts";
+import {
+  type BoundaryFile,
+  BoundaryFileError,
+  getExtension,
+  type SourceLayer,
+} from "./source-layer.ts";
+import { readGeoJson, readKml } from "./text-formats.ts";
+
+const MAX_FILE_BYTE_COUNT = 20e6;
+const MAX_FIELD_COUNT = 5000;
+const MAX_VERTEX_COUNT = 20_000;
+
+export interface ImportedField {
+  name: string;
+  boundary: Polygon;
+  areaHa: number;
+}
+
+export interface RejectedField {
+  name: string;
+  /** Shown to the user. */
+  reason: string;
+}
+
+export interface BoundaryImport {
+  fields: ImportedField[];
+  rejectedFields: RejectedField[];
+}
+
+/** Lets a caller refuse an oversized file before reading it. */
+export function assertBoundaryFileSize(name: string, byteCount: number): void {
+  if (byteCount <= MAX_FILE_BYTE_COUNT) return;
+  throw new BoundaryFileError(
+    `${name} is larger than ${MAX_FILE_BYTE_COUNT / 1e6} MB. Export only your own fields.`,
+  );
+}
+
+async function readLayers(file: BoundaryFile): Promise<SourceLayer[]> {
+  const extension = getExtension(file.name);
+  if (extension === "zip" || extension === "kmz") return readArchive(file);
+  if (extension === "geojson" || extension === "json") return [readGeoJson(file)];
+  if (extension === "kml") return [readKml(file)];
+  throw new BoundaryFileError(
+    ["shp", "shx", "dbf", "prj"].includes(extension)
+      ? "A shapefile is several files. Put its .shp, .dbf and .prj files in one ZIP, and import that."
+      : `${file.name} isn't a zipped shapefile, KML, KMZ or GeoJSON file.`,
+  );
+}
+
+function findRejectionReason(boundary: Polygon): string | null {
+  if (boundary.coordinates.flat().length > MAX_VERTEX_COUNT) {
+    return `The boundary has more than ${MAX_VERTEX_COUNT} corners. Simplify it and export it again.`;
+  }
+  const error = findBoundaryError(boundary);
+  if (error === "invalid_coordinates") {
+    return `${BOUNDARY_ERROR_MESSAGES[error]} Export the file as WGS 84, or include its .prj file.`;
+  }
+  if (error) return BOUNDARY_ERROR_MESSAGES[error];
+  const [outerRing, ...holes] = boundary.coordinates;
+  const containsHoles = holes.every((hole) =>
+    hole.some((position) => isInRing(toLatLng(position), outerRing)),
+  );
+  return containsHoles ? null : "A hole lies outside the boundary.";
+}
+
+function collectFields(layers: SourceLayer[], maxNameLength: number): BoundaryImport {
+  const fields: ImportedField[] = [];
+  const rejectedFields: RejectedField[] = [];
+  const allocateName = createNameAllocator(maxNameLength);
+
+  function addField(featureName: string, boundary: Polygon | null): void {
+    if (fields.length + rejectedFields.length >= MAX_FIELD_COUNT) {
+      throw new BoundaryFileError(
+        `The file has more than ${MAX_FIELD_COUNT} fields. Export only your own fields.`,
+      );
+    }
+    const name = allocateName(featureName);
+    const reason = boundary ? findRejectionReason(boundary) : "It has no closed outline.";
+    if (reason) rejectedFields.push({ name, reason });
+    else if (boundary) fields.push({ name, boundary, areaHa: calculateAreaHa(boundary) });
+  }
+
+  for (const layer of layers) {
+    const reproject = createReprojection(layer);
+    layer.features.forEach(({ geometry }, featureIndex) => {
+      const name = getFeatureName(layer, featureIndex);
+      const parts = listPolygonParts(geometry);
+      if (parts.length === 0) addField(name, null);
+      for (const rings of parts) addField(name, normalizePolygon(rings, reproject));
+    });
+  }
+  return { fields, rejectedFields };
+}
+
+/**
+ * Reads a zipped shapefile, KML, KMZ or GeoJSON file. Each polygon becomes a field or a rejected
+ * field. Rejects with a `BoundaryFileError` if the file as a whole is unusable.
+ */
+export async function importBoundaries(
+  file: BoundaryFile,
+  { maxNameLength = Infinity } = {},
+): Promise<BoundaryImport> {
+  assertBoundaryFileSize(file.name, file.bytes.length);
+  try {
+    const result = collectFields(await readLayers(file), maxNameLength);
+    if (result.fields.length + result.rejectedFields.length > 0) return result;
+  } catch (error) {
+    if (error instanceof BoundaryFileError) throw error;
+    throw new BoundaryFileError(
+      `${file.name} is damaged, or isn't a valid .${getExtension(file.name)} file. Export it again.`,
+      { cause: error },
+    );
+  }
+  throw new BoundaryFileError(`${file.name} has no field boundaries in it.`);
+}
