@@ -29,7 +29,7 @@ async function loadPreviewUri(
 export function useProductPreviewUri(product: Product | null): string | null {
   const account = useAccount();
   const { fileTransfer } = useServices();
-  const ramp = useSettings().hasColorBlindPalette ? "viridis" : "red_yellow_green";
+  const ramp = useSettings().hasColorBlindPalette ? "viridis" : "red-yellow-green";
   const productId = product?.status === "ready" ? product.id : null;
   const { data } = useQuery({
     queryKey: ["product-preview", productId, ramp],

@@ -1,0 +1,6 @@
+import type { TestClient } from "../../../../server/test/support/test-client.ts";
+
+/** The preview's secure storage after a sign-in as `client`. */
+export async function writeSession({ token, user, deviceId }: TestClient) {
+  return [{ name: "session", value: JSON.stringify({ token, user, deviceId }) }];
+}

@@ -1,0 +1,15 @@
+module.exports = {
+  preset: "@react-native/jest-preset",
+  testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
+  // Timeouts only end a hung test. Speed is measured by `npm run benchmark`.
+  testTimeout: 120_000,
+  resolver: "react-native-worklets/jest/resolver.js",
+  // The library's own source, which is the entry that Metro uses.
+  moduleNameMapper: { "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src/index.ts" },
+  setupFiles: ["react-native-gesture-handler/jestSetup.js"],
+  setupFilesAfterEnv: ["./test/support/setup.ts"],
+  transform: { "\\.mjs$": "babel-jest" },
+  transformIgnorePatterns: [
+    "node_modules/(?!(@?react-native|@react-navigation|@gorhom|lucide-react-native|uuid|react-error-boundary))",
+  ],
+};
