@@ -1,10 +1,16 @@
 import type { PgBoss } from "pg-boss";
 import { startExpiryCleanup } from "./auth/expiry-cleanup.ts";
 import type { ServerContext } from "./context.ts";
+import { createObjectCleanupQueue, startObjectCleanup } from "./storage/object-cleanup.ts";
+import { startChunkCleanup } from "./uploads/chunk-cleanup.ts";
 
 /** Runs in the API and in the worker, because either may start first. */
-export async function createQueues(_queue: PgBoss): Promise<void> {}
+export async function createQueues(queue: PgBoss): Promise<void> {
+  await createObjectCleanupQueue(queue);
+}
 
 export async function startJobHandlers(context: ServerContext): Promise<void> {
   await startExpiryCleanup(context);
+  await startObjectCleanup(context);
+  await startChunkCleanup(context);
 }

@@ -1,5 +1,6 @@
 import type { EntityType } from "@cropmap/contracts/sync";
 import type { ServerContext } from "../context.ts";
+import { enqueueObjectCleanup } from "../storage/object-cleanup.ts";
 import type { AccountTransaction } from "./change-feed.ts";
 
 /** Includes descendants, except the sessions and photos of a deleted mission. */
@@ -12,4 +13,4 @@ export type DeletionHandler = (
   deletedIds: DeletedIds,
 ) => Promise<void>;
 
-export const DELETION_HANDLERS: DeletionHandler[] = [];
+export const DELETION_HANDLERS: DeletionHandler[] = [enqueueObjectCleanup];

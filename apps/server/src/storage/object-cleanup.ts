@@ -1,0 +1,57 @@
+import { inArray, sql } from "drizzle-orm";
+import { fromDrizzle, type PgBoss } from "pg-boss";
+import type { ServerContext } from "../context.ts";
+import { photos } from "../database/schema/photos.ts";
+import type { AccountTransaction } from "../sync/change-feed.ts";
+import type { DeletedIds } from "../sync/deletion-handlers.ts";
+import { getChunkPrefix, getMissionPrefix, getNotePrefix, getPhotoKey } from "./object-keys.ts";
+
+const QUEUE_NAME = "object-cleanup";
+/** A second pass removes what requests and jobs that were running at the deletion wrote later. */
+const SECOND_PASS_DELAY_SECONDS = 6 * 3600;
+
+interface CleanupJob {
+  prefixes: string[];
+  keys: string[];
+}
+
+export function createObjectCleanupQueue(queue: PgBoss): Promise<void> {
+  return queue.createQueue(QUEUE_NAME, {
+    retryLimit: 100,
+    retryDelay: 10,
+    retryBackoff: true,
+    retryDelayMax: 3600,
+  });
+}
+
+/** A `DeletionHandler`: the jobs commit or roll back with the deletion. */
+export async function enqueueObjectCleanup(
+  { queue }: ServerContext,
+  { transaction }: AccountTransaction,
+  deletedIds: DeletedIds,
+): Promise<void> {
+  const deletedPhotos = await transaction
+    .select()
+    .from(photos)
+    .where(inArray(photos.id, deletedIds.photo));
+  const job: CleanupJob = {
+    prefixes: [
+      ...deletedIds.mission.map(getMissionPrefix),
+      ...deletedIds.note.map(getNotePrefix),
+      ...deletedPhotos.map(getChunkPrefix),
+    ],
+    keys: deletedPhotos.map(getPhotoKey),
+  };
+  if (job.prefixes.length === 0) return;
+
+  const db = fromDrizzle(transaction, sql);
+  await queue.send(QUEUE_NAME, job, { db });
+  await queue.send(QUEUE_NAME, job, { db, startAfter: SECOND_PASS_DELAY_SECONDS });
+}
+
+export async function startObjectCleanup({ queue, objectStore }: ServerContext): Promise<void> {
+  await queue.work<CleanupJob>(QUEUE_NAME, async ([{ data }]) => {
+    for (const prefix of data.prefixes) await objectStore.deletePrefix(prefix);
+    for (const key of data.keys) await objectStore.deleteObject(key);
+  });
+}

@@ -1,0 +1,71 @@
+import { afterAll, beforeAll, expect, test } from "vitest";
+import { startObjectCleanup } from "../../src/storage/object-cleanup.ts";
+import { startTestServer } from "../support/test-server.ts";
+import { createUploadClient } from "../uploads/upload-client.ts";
+
+const POLL_OPTIONS = { timeout: 120_000 };
+let server;
+
+beforeAll(async () => {
+  server = await startTestServer();
+  await startObjectCleanup(server.context);
+});
+afterAll(() => server.stop());
+
+async function createAccountWithObjects() {
+  const client = await createUploadClient(server);
+  const { url, content, photo } = await client.startUpload();
+  const { remoteKey: photoKey } = await (await client.putContent(url, content)).json();
+  const { note, url: notePhotoUrl } = await client.saveNoteWithPhoto();
+  await client.putNotePhoto(notePhotoUrl, "photo content");
+  const listKeys = async () => [
+    ...(await client.listMissionKeys()),
+    ...(await server.context.objectStore.listKeys(`notes/${note.id}/`)),
+  ];
+  const noteKey = `notes/${note.id}/${note.photoId}.jpg`;
+  return { client, photo, note, photoKey, noteKey, listKeys };
+}
+
+test("deleting a mission removes everything under its prefix", async () => {
+  const { client, noteKey, listKeys } = await createAccountWithObjects();
+  const tileKey = `missions/${client.mission.id}/tiles/1.webp`;
+  await server.context.objectStore.writeObject(tileKey, Buffer.of(1));
+
+  await client.deleteRecord("mission", client.mission.id);
+
+  await expect.poll(listKeys, POLL_OPTIONS).toEqual([noteKey]);
+});
+
+test("deleting a photo removes its object", async () => {
+  const { client, photo, noteKey, listKeys } = await createAccountWithObjects();
+
+  await client.deleteRecord("photo", photo.id);
+
+  await expect.poll(listKeys, POLL_OPTIONS).toEqual([noteKey]);
+});
+
+test("deleting a note removes its photo", async () => {
+  const { client, note, photoKey, listKeys } = await createAccountWithObjects();
+
+  await client.deleteRecord("note", note.id);
+
+  await expect.poll(listKeys, POLL_OPTIONS).toEqual([photoKey]);
+});
+
+test("deleting a field removes the objects of its missions and notes", async () => {
+  const { client, listKeys } = await createAccountWithObjects();
+
+  await client.deleteRecord("field", client.field.id);
+
+  await expect.poll(listKeys, POLL_OPTIONS).toEqual([]);
+});
+
+test("deleting an account removes its objects and no other account's", async () => {
+  const { client, listKeys } = await createAccountWithObjects();
+  const other = await createAccountWithObjects();
+
+  await client.request("DELETE", "/account", { email: client.user.email });
+
+  await expect.poll(listKeys, POLL_OPTIONS).toEqual([]);
+  expect(await other.listKeys()).toEqual([other.photoKey, other.noteKey]);
+});
