@@ -137,19 +137,20 @@ function exposeSensor(
   const countsPerLevel =
     (REFLECTANCE_PER_LEVEL[band] * SENSITIVITY * irradiance * gain * (exposureMicros / 1e6)) /
     gainAdjustment;
+  const signalsByLevel = Float64Array.from({ length: 256 }, (_, level) => level * countsPerLevel);
   const vignetting = getVignettingCoefficient(camera);
   const values = new Uint16Array(widthPx * heightPx);
-  for (let row = 0; row < heightPx; row++) {
-    const colors = sampleRow(row);
+
+  function exposeRow(row: number, colors: Int32Array): void {
     const y = row - heightPx / 2;
-    for (let column = 0; column < widthPx; column++) {
-      const x = column - widthPx / 2;
-      const signal =
-        (((colors[column] >> channelShift) & 0xff) * countsPerLevel) /
-        (1 + vignetting * (x * x + y * y));
+    for (let column = 0, x = -widthPx / 2; column < widthPx; column++, x++) {
+      const level = (colors[column] >> channelShift) & 0xff;
+      const signal = signalsByLevel[level] / (1 + vignetting * (x * x + y * y));
       values[row * widthPx + column] = Math.min(MAX_RAW_VALUE, BLACK_LEVEL + (signal | 0));
     }
   }
+
+  for (let row = 0; row < heightPx; row++) exposeRow(row, sampleRow(row));
   return values;
 }
 

@@ -57,7 +57,7 @@ export function getFocalLengthPx(camera: Camera): number {
   return (camera.focalLengthMm * camera.widthPx) / camera.sensorWidthMm;
 }
 
-/** Light at `r` pixels from the image center is divided by 1 + coefficient * r^2. */
+/** `vignetting` per squared pixel of distance from the image center. */
 export function getVignettingCoefficient({ vignetting, widthPx, heightPx }: Camera): number {
   return (4 * vignetting) / (widthPx ** 2 + heightPx ** 2);
 }

@@ -6,6 +6,7 @@ import { encodeTiff } from "./tiff.ts";
 import type { RowSampler } from "./view-sampler.ts";
 
 const EXPOSURE_MICROS = 1000;
+const GAIN_FRACTION_BITS = 16;
 const START_OF_IMAGE_SIZE = 2;
 const APP1_MARKER = 0xffe1;
 
@@ -37,28 +38,40 @@ export function addJpegTags(jpeg: Buffer, camera: Camera, capture: Capture): Buf
   ]);
 }
 
+/** The gain of a pixel is the sum of a row term and a column term, in fixed point. */
 function exposeSensor(
   sampleRow: RowSampler,
   camera: Camera,
   brightness: number,
 ): Uint8ClampedArray {
   const { widthPx, heightPx } = camera;
-  const vignetting = getVignettingCoefficient(camera);
+  const centerGain = brightness * 2 ** GAIN_FRACTION_BITS;
+  const falloff = (centerGain * getVignettingCoefficient(camera)) / (1 + camera.vignetting);
+  const columnGains = Int32Array.from(
+    { length: widthPx },
+    (_, column) => -falloff * (column - widthPx / 2) ** 2,
+  );
   const pixels = new Uint8ClampedArray(widthPx * heightPx * 3);
   for (let row = 0; row < heightPx; row++) {
-    const colors = sampleRow(row);
-    const y = row - heightPx / 2;
-    for (let column = 0; column < widthPx; column++) {
-      const x = column - widthPx / 2;
-      const gain = brightness / (1 + vignetting * (x * x + y * y));
-      const color = colors[column];
-      const offset = (row * widthPx + column) * 3;
-      pixels[offset] = (color & 0xff) * gain;
-      pixels[offset + 1] = ((color >> 8) & 0xff) * gain;
-      pixels[offset + 2] = (color >> 16) * gain;
-    }
+    const rowGain = (centerGain - falloff * (row - heightPx / 2) ** 2) | 0;
+    exposeRow(pixels.subarray(row * widthPx * 3), sampleRow(row), rowGain, columnGains);
   }
   return pixels;
+}
+
+function exposeRow(
+  pixels: Uint8ClampedArray,
+  colors: Int32Array,
+  rowGain: number,
+  columnGains: Int32Array,
+): void {
+  for (let column = 0; column < columnGains.length; column++) {
+    const gain = rowGain + columnGains[column];
+    const color = colors[column];
+    pixels[3 * column] = Math.imul(color & 0xff, gain) >> GAIN_FRACTION_BITS;
+    pixels[3 * column + 1] = Math.imul((color >> 8) & 0xff, gain) >> GAIN_FRACTION_BITS;
+    pixels[3 * column + 2] = Math.imul(color >> 16, gain) >> GAIN_FRACTION_BITS;
+  }
 }
 
 function encodeApp1Segment(identifier: string, payload: Buffer): Buffer {

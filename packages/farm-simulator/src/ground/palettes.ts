@@ -10,10 +10,10 @@ function createColor(r: number, g: number, b: number): Color {
 }
 
 export const VISIBLE_PALETTE = {
-  darkSoil: createColor(78, 69, 54),
+  darkSoil: createColor(73, 67, 53),
   paleSoil: createColor(164, 141, 110),
   residue: createColor(176, 158, 126),
-  seedling: createColor(84, 150, 54),
+  seedling: createColor(78, 154, 52),
   stressedLeaf: createColor(140, 160, 62),
   weed: createColor(66, 134, 72),
   corn: createColor(56, 90, 46),

@@ -9,7 +9,8 @@ import {
   type Plant,
 } from "../landscape/plants.ts";
 import { createRandom, hashIntegers, sampleUniform } from "../landscape/random.ts";
-import { MAX_PLANT_PIXEL_SIZE_M, shadeField } from "./field-shader.ts";
+import { createCanopyColorSampler } from "./canopy-colors.ts";
+import { MAX_PLANT_PIXEL_SIZE_M } from "./field-shader.ts";
 import { paintLeaf } from "./leaf-painter.ts";
 import { blendColor, type Color, copyColor } from "./palettes.ts";
 import { getViewportBox, paintBox, type Raster } from "./raster.ts";
@@ -45,14 +46,12 @@ export function paintPlants(raster: Raster, layout: Layout): void {
   }
 }
 
-/** The leaves take the shader's color, so they add structure and leave the mean unchanged. */
+/** The leaves take the local mean color, so they add structure and leave the mean unchanged. */
 function paintClosedCanopy(raster: Raster, layout: Layout, field: Field): void {
   const box = expandBox(getViewportBox(raster), MAX_PLANT_RADIUS_M * CLOSED_CANOPY_PLANT_SIZE);
-  const color = { ...raster.palette.corn };
-  const rowAveragedRaster = { ...raster, pixelSizeM: 0.5 };
+  const getColor = createCanopyColorSampler(layout.seed, raster.palette, field, box);
   forEachCropPlant(layout, field, box, (plant) => {
-    shadeField(color, rowAveragedRaster, field, plant.x, plant.y);
-    paintLeaves(raster, field, { ...plant, size: CLOSED_CANOPY_PLANT_SIZE }, color);
+    paintLeaves(raster, field, { ...plant, size: CLOSED_CANOPY_PLANT_SIZE }, getColor(plant));
   });
 }
 
@@ -66,7 +65,7 @@ function paintLeaves(
   const { leafCount } = species;
   const axisRad = (field.isNorthSouth ? 0 : Math.PI / 2) + random(-0.45, 0.45);
   const divergenceRad =
-    species.arrangement === "two-ranked" ? Math.PI + 0.24 : (2 * Math.PI) / leafCount;
+    species.arrangement === "two-ranked" ? Math.PI + 0.21 : (2 * Math.PI) / leafCount;
   const plantBrightness = getPlantBrightness(seed);
   for (let index = 0; index < leafCount; index++) {
     const rank = index - (leafCount - 1) / 2;

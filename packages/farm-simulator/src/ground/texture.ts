@@ -3,7 +3,7 @@
  * noise. The cost per pixel is independent of the octave count, and octaves finer than a pixel
  * are omitted, which band-limits the result.
  */
-import { sampleUniform, hashIntegers } from "../landscape/random.ts";
+import { addWhiteNoise, hashIntegers } from "../landscape/random.ts";
 import type { Viewport } from "./raster.ts";
 
 /** Octave `n` has a lattice spacing of 2^n meters. */
@@ -38,22 +38,40 @@ function resampleOctave(
   const latticeSize = Math.ceil((sizePx - 1) * step) + 2;
   const lattice = renderLattice(seed, octave, firstColumn, firstRow, latticeSize);
   const line = new Float32Array(latticeSize);
+  const columnIndices = new Int32Array(sizePx);
+  const columnWeights = new Float32Array(sizePx);
+  for (let column = 0; column < sizePx; column++) {
+    const u = startU - firstColumn + column * step;
+    columnIndices[column] = u;
+    columnWeights[column] = u - columnIndices[column];
+  }
 
   for (let row = 0; row < sizePx; row++) {
-    const v = startV - firstRow + row * step;
-    const offset = (v | 0) * latticeSize;
-    const weight = v - (v | 0);
-    for (let index = 0; index < latticeSize; index++) {
-      const upper = lattice[offset + index];
-      line[index] = upper + (lattice[offset + latticeSize + index] - upper) * weight;
-    }
-    for (let column = 0; column < sizePx; column++) {
-      const u = startU - firstColumn + column * step;
-      const index = u | 0;
-      values[row * sizePx + column] = line[index] + (line[index + 1] - line[index]) * (u - index);
-    }
+    interpolateRows(line, lattice, startV - firstRow + row * step);
+    interpolateColumns(values.subarray(row * sizePx), line, columnIndices, columnWeights);
   }
   return values;
+}
+
+function interpolateRows(line: Float32Array, lattice: Float32Array, v: number): void {
+  const offset = (v | 0) * line.length;
+  const weight = v - (v | 0);
+  for (let index = 0; index < line.length; index++) {
+    const upper = lattice[offset + index];
+    line[index] = upper + (lattice[offset + line.length + index] - upper) * weight;
+  }
+}
+
+function interpolateColumns(
+  values: Float32Array,
+  line: Float32Array,
+  indices: Int32Array,
+  weights: Float32Array,
+): void {
+  for (let column = 0; column < indices.length; column++) {
+    const index = indices[column];
+    values[column] = line[index] + (line[index + 1] - line[index]) * weights[column];
+  }
 }
 
 function renderLattice(
@@ -72,15 +90,10 @@ function renderLattice(
   };
   const lattice = resampleOctave(seed, octave + 1, viewport);
   const octaveSeed = hashIntegers(seed, octave);
-  const range = 2 * getAmplitude(octave);
-  // Lattice indices wrap to 32 bits, as they do in the hash.
-  const wrappedColumn = firstColumn | 0;
-  const wrappedRow = firstRow | 0;
+  const amplitude = getAmplitude(octave);
   for (let row = 0; row < size; row++) {
-    for (let column = 0; column < size; column++) {
-      lattice[row * size + column] +=
-        range * (sampleUniform(octaveSeed, wrappedRow + row, wrappedColumn + column) - 0.5);
-    }
+    const rowSeed = hashIntegers(octaveSeed, firstRow + row);
+    addWhiteNoise(lattice.subarray(row * size, (row + 1) * size), rowSeed, firstColumn, amplitude);
   }
   return lattice;
 }

@@ -52,9 +52,8 @@ function isWooded(layout: Layout, x: number, y: number): boolean {
   if (Math.min(Math.abs(getRoadOffsetM(x)), Math.abs(getRoadOffsetM(y))) < ROAD_CLEARANCE_M)
     return false;
   if (Math.abs(getValleyOffsetM(x, y)) < VALLEY_HALF_WIDTH_M) {
-    return (
-      getCreekWoodlandInsetM(x, y) > 0 && Math.abs(getChannelOffsetM(x, y)) > CREEK_CLEARANCE_M
-    );
+    if (Math.abs(getChannelOffsetM(x, y)) < CREEK_CLEARANCE_M) return false;
+    if (getCreekWoodlandInsetM(x, y) > 0) return true;
   }
   const { treeLines } = layout.getBlock(getBlockIndex(x), getBlockIndex(y));
   return treeLines.some((treeLine) => getBoxInsetM(treeLine, x, y) > 0);

@@ -2,7 +2,8 @@ import { SQUARE_METERS_PER_ACRE } from "@cropmap/geo";
 import type { FieldShape } from "./field-shape.ts";
 import type { Canopy, LandscapeOptions } from "./options.ts";
 import { type Box, calculateGroundScale, type Circle, getBoxCenter } from "./plane.ts";
-import { createRandom, hashIntegers, type Random, sampleNoise2d } from "./random.ts";
+import { createRandom, hashIntegers, type Random } from "./random.ts";
+import { getGreenShare } from "./regions.ts";
 
 export type Crop = "corn" | "soybean" | "wheat" | "alfalfa" | "fallow";
 
@@ -51,16 +52,6 @@ const BROWN_PLANTINGS: Planting[] = [
   { crop: "fallow", canopy: "bare" },
 ];
 
-/** Regional share of the fields that have a green, closed canopy. */
-export function getGreenShare(x: number, y: number): number {
-  return (
-    0.56 +
-    0.2 * sampleNoise2d(3, x, y, 420_000) +
-    0.13 * sampleNoise2d(4, x, y, 70_000) +
-    0.11 * sampleNoise2d(5, x, y, 11_000)
-  );
-}
-
 export function createRandomField(
   seed: number,
   shape: FieldShape,
@@ -104,7 +95,7 @@ export function createDefaultField(
     isNorthSouth: true,
     seedGrid: createSeedGrid({ crop, shape, isNorthSouth: true }),
     plantScale,
-    soilTone: 0.24,
+    soilTone: 0.18,
     canopyBrightness: 1.05,
     hasWeeds,
     stressZones: [

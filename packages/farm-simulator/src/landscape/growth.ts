@@ -13,6 +13,7 @@ const PLANTER_WIDTH_M = 9.1;
 /** 1 in the core of a zone, falling to 0 at an irregular outline inside its circle. */
 function getZoneWeight(seed: number, zones: Circle[], x: number, y: number): number {
   for (const zone of zones) {
+    if (Math.abs(x - zone.x) > zone.radiusM) continue;
     const depth = getCircleInsetM(zone, x, y) / zone.radiusM;
     if (depth <= 0) continue;
     const erosion =
@@ -28,7 +29,7 @@ function getZoneWeight(seed: number, zones: Circle[], x: number, y: number): num
 export function getFertility({ seed }: Field, x: number, y: number): number {
   const broad = sampleNoise2d(seed ^ 1, x, y, 170);
   const warpM = 45 * broad;
-  return 0.6 * broad + 0.4 * sampleNoise2d(seed ^ 2, y + warpM, x - warpM, 52);
+  return 0.75 * broad + 0.45 * sampleNoise2d(seed ^ 2, y + warpM, x - warpM, 52);
 }
 
 /** From 0 for a healthy crop to 1 for a stunted, yellow one. */

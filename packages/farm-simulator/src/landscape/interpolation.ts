@@ -9,6 +9,9 @@ export function interpolate(from: number, to: number, weight: number): number {
 
 /** Cubic ramp that is 0 where `value` is `zeroAt` and 1 where it is `oneAt`. */
 export function smoothStep(zeroAt: number, oneAt: number, value: number): number {
-  const weight = clamp((value - zeroAt) / (oneAt - zeroAt), 0, 1);
+  return easeWeight(clamp((value - zeroAt) / (oneAt - zeroAt), 0, 1));
+}
+
+export function easeWeight(weight: number): number {
   return weight * weight * (3 - 2 * weight);
 }

@@ -38,15 +38,20 @@ const BLOCK_KEY_STRIDE = 65_536;
 export function createLayout(options: LandscapeOptions): Layout {
   const blocks = new Map<number, Block>();
   const { seed, pond } = options;
+  let lastKey = 0;
+  let lastBlock = createBlock(options, 0, 0);
 
   function getBlock(column: number, row: number): Block {
     const key = row * BLOCK_KEY_STRIDE + column;
+    if (key === lastKey) return lastBlock;
     let block = blocks.get(key);
     if (!block) {
       if (blocks.size >= MAX_CACHED_BLOCK_COUNT) blocks.clear();
       block = createBlock(options, column, row);
       blocks.set(key, block);
     }
+    lastKey = key;
+    lastBlock = block;
     return block;
   }
 

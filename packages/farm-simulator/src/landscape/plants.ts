@@ -23,7 +23,7 @@ export interface Plant extends Point {
 
 const CORN: Species = {
   leafCount: 6,
-  leafLengthM: 0.145,
+  leafLengthM: 0.16,
   leafWidthM: 0.044,
   arrangement: "two-ranked",
 };

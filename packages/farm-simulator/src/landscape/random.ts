@@ -1,4 +1,4 @@
-import { interpolate, smoothStep } from "./interpolation.ts";
+import { easeWeight, interpolate } from "./interpolation.ts";
 
 /** Stateless 32-bit hash of a seed and two integers (multiply-xorshift). */
 export function hashIntegers(seed: number, first: number, second = 0): number {
@@ -27,29 +27,49 @@ export function createRandom(seed: number): Random {
   return (min = 0, max = 1) => interpolate(min, max, sampleUniform(seed, index++));
 }
 
+const NOISE_PERIOD = 256;
+const NOISE_MASK = NOISE_PERIOD - 1;
+const NOISE_TABLE = new Float32Array(NOISE_PERIOD ** 2).map(
+  (_, index) => 2 * sampleUniform(0, index) - 1,
+);
+
 /** One-dimensional value noise in [-1, 1], with a lattice spacing of 1. */
 export function sampleNoise1d(seed: number, x: number): number {
   const index = Math.floor(x);
-  const weight = smoothStep(0, 1, x - index);
+  const weight = easeWeight(x - index);
   return 2 * interpolate(sampleUniform(seed, index), sampleUniform(seed, index + 1), weight) - 1;
 }
 
-/** Two-dimensional value noise in [-1, 1]. The lattice is rotated against the field grid. */
+/**
+ * Two-dimensional value noise in [-1, 1]. The lattice is rotated against the field grid, and
+ * `seed` selects its offset in a periodic table.
+ */
 export function sampleNoise2d(seed: number, x: number, y: number, spacing: number): number {
   const u = (0.8 * x + 0.6 * y) / spacing;
   const v = (0.8 * y - 0.6 * x) / spacing;
   const column = Math.floor(u);
   const row = Math.floor(v);
-  const weight = smoothStep(0, 1, u - column);
-  const top = interpolate(
-    sampleUniform(seed, column, row),
-    sampleUniform(seed, column + 1, row),
-    weight,
-  );
-  const bottom = interpolate(
-    sampleUniform(seed, column, row + 1),
-    sampleUniform(seed, column + 1, row + 1),
-    weight,
-  );
-  return 2 * interpolate(top, bottom, smoothStep(0, 1, v - row)) - 1;
+  const offset = Math.imul(seed, 0x9e3779b1);
+  const west = ((column | 0) + (offset >> 16)) & NOISE_MASK;
+  const east = (west + 1) & NOISE_MASK;
+  const north = (((row | 0) + (offset >> 24)) & NOISE_MASK) * NOISE_PERIOD;
+  const south = (north + NOISE_PERIOD) & (NOISE_MASK * NOISE_PERIOD);
+  const weight = easeWeight(u - column);
+  const top = interpolate(NOISE_TABLE[north + west], NOISE_TABLE[north + east], weight);
+  const bottom = interpolate(NOISE_TABLE[south + west], NOISE_TABLE[south + east], weight);
+  return interpolate(top, bottom, easeWeight(v - row));
+}
+
+/** Adds uniform noise in [-amplitude, amplitude]. `values[0]` is at position `firstIndex`. */
+export function addWhiteNoise(
+  values: Float32Array,
+  seed: number,
+  firstIndex: number,
+  amplitude: number,
+): void {
+  const mask = NOISE_TABLE.length - 1;
+  const offset = (seed + firstIndex) & mask;
+  for (let index = 0; index < values.length; index++) {
+    values[index] += amplitude * NOISE_TABLE[(offset + index) & mask];
+  }
 }

@@ -1,0 +1,111 @@
+import { calculateDistanceM } from "@cropmap/geo";
+import exifr from "exifr";
+import sharp from "sharp";
+import { expect, test } from "vitest";
+import {
+  CAMERAS,
+  createLandscape,
+  createPhotoRenderer,
+  getBandPose,
+  getFocalLengthPx,
+  projectToGround,
+  resizeCamera,
+} from "../src/index.ts";
+import { calculateMean, createExactCapture } from "./support.ts";
+
+const landscape = createLandscape();
+const camera = resizeCamera(CAMERAS["mavic-3m-bands"], 648);
+const capture = { ...createExactCapture({ altitudeM: 50 }), brightness: 0.7 };
+const gsdM = 50 / getFocalLengthPx(camera);
+const red = await renderBand("red");
+const nir = await renderBand("nir");
+
+async function renderBand(band) {
+  const file = await createPhotoRenderer(landscape).renderPhoto({ camera, capture, band });
+  const bytes = await sharp(file).toColourspace("grey16").raw({ depth: "ushort" }).toBuffer();
+  const segments = await exifr.parse(file, { xmp: true, mergeOutput: false });
+  return {
+    file,
+    tags: segments["drone-dji"],
+    values: new Uint16Array(bytes.buffer, bytes.byteOffset, bytes.length / 2),
+  };
+}
+
+/** DJI's radiometric correction, averaged over 50 x 50 pixels. */
+function correctRegion({ tags, values }, center) {
+  const coefficients = tags.VignettingData.split(",").map(Number);
+  const signals = [];
+  for (let y = center.y - 25; y < center.y + 25; y++) {
+    for (let x = center.x - 25; x < center.x + 25; x++) {
+      const radius = Math.hypot(
+        x - tags.CalibratedOpticalCenterX,
+        y - tags.CalibratedOpticalCenterY,
+      );
+      const vignetting = coefficients.reduce(
+        (sum, coefficient, index) => sum + coefficient * radius ** (index + 1),
+        1,
+      );
+      signals.push((values[y * camera.widthPx + x] - tags.BlackLevel) * vignetting);
+    }
+  }
+  return (
+    (calculateMean(signals) * tags.SensorGainAdjustment) /
+    (tags.SensorGain * tags.ExposureTime * tags.Irradiance)
+  );
+}
+
+function getTrueReflectance(pixel) {
+  return landscape.getReflectance(
+    projectToGround(landscape, camera, capture.pose, pixel),
+    50 * gsdM,
+  );
+}
+
+test("a band is a geotagged 16-bit TIFF", async () => {
+  expect(await sharp(red.file).metadata()).toMatchObject({
+    format: "tiff",
+    depth: "ushort",
+    channels: 1,
+    width: 648,
+    height: 486,
+  });
+  expect((await exifr.gps(red.file)).latitude).toBeCloseTo(41.59, 8);
+});
+
+test("the bands of a capture share its UUID", () => {
+  expect(red.tags.CaptureUUID).toMatch(/^[0-9a-f]{32}$/);
+  expect(nir.tags.CaptureUUID).toBe(red.tags.CaptureUUID);
+});
+
+test.each([
+  { x: 324, y: 243 },
+  { x: 60, y: 90 },
+])("DJI's correction recovers the true NDVI at pixel ($x, $y)", (pixel) => {
+  const redValue = correctRegion(red, pixel);
+  const nirValue = correctRegion(nir, pixel);
+
+  const ndvi = (nirValue - redValue) / (nirValue + redValue);
+
+  expect(Math.abs(ndvi - getTrueReflectance(pixel).ndvi)).toBeLessThan(0.012);
+});
+
+test("VignettingData removes the vignetting", () => {
+  const [centerScale, cornerScale] = [
+    { x: 324, y: 243 },
+    { x: 600, y: 440 },
+  ].map((pixel) => correctRegion(nir, pixel) / getTrueReflectance(pixel).nir);
+
+  expect(cornerScale / centerScale).toBeCloseTo(1, 1);
+});
+
+test("CalibratedHMatrix removes most of the offset between the bands", () => {
+  const [, , shiftX, , , shiftY] = red.tags.CalibratedHMatrix.split(",").map(Number);
+  const redGround = projectToGround(landscape, camera, getBandPose(capture, "red"), {
+    x: 324,
+    y: 243,
+  });
+  const measureOffsetM = (x, y) =>
+    calculateDistanceM(redGround, projectToGround(landscape, camera, capture.pose, { x, y }));
+
+  expect(measureOffsetM(324 + shiftX, 243 + shiftY)).toBeLessThan(measureOffsetM(324, 243) / 2);
+});

@@ -1,0 +1,103 @@
+import { calculateDistanceM } from "@cropmap/geo";
+import exifr from "exifr";
+import sharp from "sharp";
+import { expect, test } from "vitest";
+import {
+  CAMERAS,
+  createLandscape,
+  createPhotoRenderer,
+  createRectangle,
+  FARM_CENTER,
+  projectToGround,
+  resizeCamera,
+} from "../src/index.ts";
+import { calculateMean, createExactCapture, readRegion } from "./support.ts";
+
+const camera = resizeCamera(CAMERAS["mini-4-pro"], 400);
+const lake = createLandscape({ pond: { center: FARM_CENTER, radiusM: 200 } });
+
+function renderPhoto(capture, landscape = createLandscape()) {
+  return createPhotoRenderer(landscape).renderPhoto({ camera, capture, band: "rgb" });
+}
+
+test("a JPEG carries EXIF and drone-dji tags", async () => {
+  const tags = await exifr.parse(await renderPhoto(createExactCapture({ yawDeg: 270 })), {
+    xmp: true,
+    reviveValues: false,
+  });
+
+  expect(tags).toMatchObject({
+    Make: "DJI",
+    Model: "FC8482",
+    FocalLength: 6.72,
+    FocalLengthIn35mmFormat: 24,
+    DateTimeOriginal: "2026:06:04 16:00:00",
+    latitude: expect.closeTo(41.59, 8),
+    longitude: expect.closeTo(-93.62, 8),
+    GPSAltitude: 340,
+  });
+  expect([tags.RelativeAltitude, tags.GimbalYawDegree, tags.GimbalPitchDegree].map(Number)).toEqual(
+    [50, -90, -90],
+  );
+});
+
+test("the bytes of a photo do not depend on earlier photos", async () => {
+  const renderer = createPhotoRenderer(createLandscape());
+  await renderer.renderPhoto({ camera, capture: createExactCapture({ yawDeg: 40 }), band: "rgb" });
+
+  const photo = await renderer.renderPhoto({ camera, capture: createExactCapture(), band: "rgb" });
+
+  expect(photo.equals(await renderPhoto(createExactCapture()))).toBe(true);
+});
+
+test("every green pixel projects onto a true plant", async () => {
+  const landscape = createLandscape({ plantScale: 0.3, hasWeeds: false, reliefM: 30 });
+  const capture = createExactCapture({ altitudeM: 3, yawDeg: 33 });
+  capture.pose.rightTiltDeg = 5;
+  const plants = landscape.listPlants(createRectangle(FARM_CENTER, 8, 8));
+
+  const pixels = await sharp(await renderPhoto(capture, landscape))
+    .raw()
+    .toBuffer();
+
+  const distancesM = [];
+  for (let index = 0; index < pixels.length / 3; index++) {
+    if (pixels[3 * index + 1] - pixels[3 * index] < 30) continue;
+    const pixel = {
+      x: (index % camera.widthPx) + 0.5,
+      y: Math.floor(index / camera.widthPx) + 0.5,
+    };
+    const ground = projectToGround(landscape, camera, capture.pose, pixel);
+    distancesM.push(
+      Math.min(...plants.map(({ position }) => calculateDistanceM(position, ground))),
+    );
+  }
+  expect(distancesM.length).toBeGreaterThan(500);
+  expect(Math.max(...distancesM)).toBeLessThan(0.08);
+});
+
+test("vignetting darkens the corners by the camera's factor", async () => {
+  const photo = await renderPhoto(createExactCapture(), lake);
+
+  const center = calculateMean(await readRegion(photo, 198, 148, 4, 4));
+  const corner = calculateMean(await readRegion(photo, 0, 0, 4, 4));
+
+  expect(center / corner).toBeCloseTo(1 + camera.vignetting, 1);
+});
+
+test("brightness scales the pixel values", async () => {
+  const nominal = await sharp(await renderPhoto(createExactCapture()))
+    .raw()
+    .toBuffer();
+  const bright = await sharp(await renderPhoto({ ...createExactCapture(), brightness: 1.3 }))
+    .raw()
+    .toBuffer();
+
+  expect(calculateMean(bright) / calculateMean(nominal)).toBeCloseTo(1.3, 1);
+});
+
+test("a camera under the terrain is rejected", async () => {
+  await expect(renderPhoto(createExactCapture({ altitudeM: -5 }))).rejects.toThrow(
+    "The camera is -5.0 m above the terrain",
+  );
+});
