@@ -12,6 +12,7 @@ import { createDatabaseIfMissing } from "./databases.ts";
 import { createDevEnvironment, type DevOptions } from "./environment.ts";
 import { startMailSink, type MailMessage } from "./mail-sink.ts";
 import { startOidcProvider } from "./oidc/oidc-provider.ts";
+import { OPEN_METEO_STAND_IN_PATH, openMeteoStandIn } from "./weather/open-meteo-stand-in.ts";
 
 const LOOPBACK_URL_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?(\/[\w./-]*)?$/;
 
@@ -50,12 +51,15 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const httpServer = createHttpServer(context);
   await allowPreviewOrigin(httpServer);
   httpServer.get("/dev/mail", async () => mailSink.messages);
+  await httpServer.register(openMeteoStandIn);
   await registerApi(httpServer, context);
   await httpServer.listen({ host: config.host, port });
 
   // With port 0 the address is known only now.
   const url = `http://127.0.0.1:${(httpServer.server.address() as AddressInfo).port}`;
   if (!options.variables?.PUBLIC_URL) config.publicUrl = url;
+  config.openMeteo.baseUrl = url + OPEN_METEO_STAND_IN_PATH;
+  config.elevation.tileUrlTemplate = `${url}/dev/terrarium/{z}/{x}/{y}.png`;
   if (hasWorker) await startJobHandlers(context);
 
   async function stop(): Promise<void> {

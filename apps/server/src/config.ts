@@ -3,12 +3,14 @@ import { pickBy } from "es-toolkit";
 import { z } from "zod";
 import { StartupError } from "./lifecycle.ts";
 import type { S3Config } from "./storage/s3-object-store.ts";
+import type { OpenMeteoOptions } from "./weather/open-meteo-provider.ts";
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
+const baseUrlSchema = httpUrlSchema.transform((url) => url.replace(/\/+$/, ""));
 
 const environmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, "expected a postgres:// URL"),
-  PUBLIC_URL: httpUrlSchema.transform((url) => url.replace(/\/+$/, "")),
+  PUBLIC_URL: baseUrlSchema,
   HOST: z.string().default("0.0.0.0"),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
@@ -23,6 +25,11 @@ const environmentSchema = z.object({
   OIDC_ISSUER_URL: z.url({ protocol: /^https$/, error: "expected an https:// URL" }).optional(),
   OIDC_CLIENT_ID: z.string().optional(),
   OIDC_CLIENT_SECRET: z.string().optional(),
+  OPEN_METEO_URL: baseUrlSchema.default("https://api.open-meteo.com"),
+  OPEN_METEO_API_KEY: z.string().optional(),
+  ELEVATION_TILE_URL: httpUrlSchema
+    .regex(/(?=.*\{z\})(?=.*\{x\})(?=.*\{y\})/, "expected {z}, {x} and {y} placeholders")
+    .default("https://s3.amazonaws.com/elevation-tiles-prod/terrarium/{z}/{x}/{y}.png"),
 });
 type Environment = z.infer<typeof environmentSchema>;
 
@@ -47,6 +54,8 @@ export interface Config {
   mail: { smtpUrl: string; from: string };
   storage: { directory: string } | S3Config;
   sso: SsoConfig | null;
+  openMeteo: OpenMeteoOptions;
+  elevation: { tileUrlTemplate: string };
 }
 
 /** Throws `StartupError` naming each invalid variable. An empty variable counts as unset. */
@@ -70,6 +79,8 @@ export function parseConfig(variables: Record<string, string | undefined>): Conf
     mail: { smtpUrl: environment.SMTP_URL, from: environment.MAIL_FROM },
     storage: getStorageConfig(environment),
     sso: getSsoConfig(environment),
+    openMeteo: { baseUrl: environment.OPEN_METEO_URL, apiKey: environment.OPEN_METEO_API_KEY },
+    elevation: { tileUrlTemplate: environment.ELEVATION_TILE_URL },
   };
 }
 

@@ -1,5 +1,6 @@
 import { elevationGridSchema } from "@cropmap/contracts/elevation";
 import { z } from "zod";
+import type { ServerContext } from "../context.ts";
 import {
   latitudeParameterSchema,
   longitudeParameterSchema,
@@ -7,7 +8,7 @@ import {
 import { UpstreamError } from "../http/errors.ts";
 import type { HttpServer } from "../http/server.ts";
 import { buildElevationGrid } from "./elevation-grid.ts";
-import type { ElevationSource } from "./terrarium-source.ts";
+import { createTerrariumSource } from "./terrarium-source.ts";
 
 const MAX_EXTENT_DEG = 2;
 
@@ -26,10 +27,8 @@ const boundsQuerySchema = z
     `east - west and north - south must be positive and at most ${MAX_EXTENT_DEG}°`,
   );
 
-export function registerElevationRoutes(
-  server: HttpServer,
-  { elevationSource }: { elevationSource: ElevationSource },
-): void {
+export function registerElevationRoutes(server: HttpServer, { config }: ServerContext): void {
+  const elevationSource = createTerrariumSource(config.elevation);
   const schema = {
     summary: "Ground elevation grid of a bounding box",
     querystring: boundsQuerySchema,

@@ -1,18 +1,17 @@
 import { windRecordsSchema } from "@cropmap/contracts/wind";
 import { z } from "zod";
+import type { ServerContext } from "../context.ts";
 import {
   latitudeParameterSchema,
   longitudeParameterSchema,
 } from "../http/coordinate-parameters.ts";
 import { UpstreamError } from "../http/errors.ts";
 import type { HttpServer } from "../http/server.ts";
-import { createCachedWindProvider, type WindProvider } from "./wind-provider.ts";
+import { createOpenMeteoProvider } from "./open-meteo-provider.ts";
+import { createCachedWindProvider } from "./wind-provider.ts";
 
-export function registerWeatherRoutes(
-  server: HttpServer,
-  { windProvider }: { windProvider: WindProvider },
-): void {
-  const cachedProvider = createCachedWindProvider(windProvider);
+export function registerWeatherRoutes(server: HttpServer, { config }: ServerContext): void {
+  const cachedProvider = createCachedWindProvider(createOpenMeteoProvider(config.openMeteo));
   const schema = {
     summary: "Hourly wind forecast",
     querystring: z.object({ lat: latitudeParameterSchema, lon: longitudeParameterSchema }),
