@@ -17,7 +17,10 @@ function registerFile(file: File): ExternalFile {
   return { uri, name: file.name, byteCount: file.size };
 }
 
-function openFileDialog(attributes: Partial<HTMLInputElement>): Promise<File[] | null> {
+function openFileDialog(attributes: {
+  accept?: string;
+  webkitdirectory?: boolean;
+}): Promise<File[] | null> {
   return new Promise((resolve) => {
     const input = Object.assign(document.createElement("input"), { type: "file" }, attributes);
     input.addEventListener("change", () => resolve([...(input.files ?? [])]));
