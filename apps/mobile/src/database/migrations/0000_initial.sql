@@ -17,6 +17,29 @@ CREATE TABLE `file_deletions` (
 	`path` text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `active_flights` (
+	`session_id` text PRIMARY KEY NOT NULL,
+	`state` text NOT NULL,
+	`route` text NOT NULL,
+	FOREIGN KEY (`session_id`) REFERENCES `flight_sessions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `confirmed_photos` (
+	`session_id` text NOT NULL,
+	`file_index` integer NOT NULL,
+	`photo_index` integer NOT NULL,
+	PRIMARY KEY(`session_id`, `file_index`),
+	FOREIGN KEY (`session_id`) REFERENCES `flight_sessions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `session_media` (
+	`session_id` text PRIMARY KEY NOT NULL,
+	`first_photo_index` integer NOT NULL,
+	`first_file_index` integer NOT NULL,
+	`files` text,
+	FOREIGN KEY (`session_id`) REFERENCES `flight_sessions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `flight_sessions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`mission_id` text NOT NULL,
