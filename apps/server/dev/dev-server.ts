@@ -10,6 +10,7 @@ import { createHttpServer, type HttpServer } from "../src/http/server.ts";
 import { startJobHandlers } from "../src/jobs.ts";
 import { createDatabaseIfMissing } from "./databases.ts";
 import { createDevEnvironment, type DevOptions } from "./environment.ts";
+import { imageryPlugin } from "./imagery/imagery-plugin.ts";
 import { startMailSink, type MailMessage } from "./mail-sink.ts";
 import { startOidcProvider } from "./oidc/oidc-provider.ts";
 import { OPEN_METEO_STAND_IN_PATH, openMeteoStandIn } from "./weather/open-meteo-stand-in.ts";
@@ -52,6 +53,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   await allowPreviewOrigin(httpServer);
   httpServer.get("/dev/mail", async () => mailSink.messages);
   await httpServer.register(openMeteoStandIn);
+  await httpServer.register(imageryPlugin);
   await registerApi(httpServer, context);
   await httpServer.listen({ host: config.host, port });
 

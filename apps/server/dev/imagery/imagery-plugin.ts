@@ -30,9 +30,6 @@ export const imageryPlugin: FastifyPluginAsyncZod = async (server) => {
   const tilePool = createRenderPool(TILE_THREAD_COUNT);
   const photoPool = createRenderPool(PHOTO_THREAD_COUNT);
   server.addHook("onClose", () => Promise.all([tilePool.close(), photoPool.close()]));
-  server.addHook("onRequest", async (_request, reply) => {
-    reply.header("access-control-allow-origin", "*");
-  });
   server.setValidatorCompiler(validatorCompiler);
 
   server.get(

@@ -7,9 +7,9 @@ import {
   getStress,
   getWeedsPerM2,
 } from "../landscape/growth.ts";
-import { clamp, smoothStep } from "../landscape/interpolation.ts";
+import { clamp } from "../landscape/interpolation.ts";
 import { calculatePlantAreaM2, getCropSpecies, WEED } from "../landscape/plants.ts";
-import { sampleNoise1d } from "../landscape/random.ts";
+import { calculateStreakBrightness, createStripeSampler } from "./field-stripes.ts";
 import { blendColor, type Color, copyColor, type Palette, scaleColor } from "./palettes.ts";
 import { getStripeCoverage, type Raster } from "./raster.ts";
 
@@ -23,12 +23,6 @@ const CLOSED_ROW_BRIGHTNESS = 1.16;
 const HEADLAND_WIDTH_M = 18;
 const PIVOT_SPAN_M = 54;
 const PIVOT_TRACK_WIDTH_M = 0.8;
-/** Machine passes leave streaks at each of these widths. */
-const STREAKS = [
-  { widthM: 37, amplitude: 0.03 },
-  { widthM: 4.6, amplitude: 0.04 },
-  { widthM: 0.9, amplitude: 0.035 },
-];
 
 /** Writes the color of a field at a point, without what `paintPlants` adds at this pixel size. */
 export type FieldShader = (color: Color, field: Field, x: number, y: number) => void;
@@ -48,6 +42,7 @@ interface CellColors {
 export function createFieldShader(settings: ShaderSettings): FieldShader {
   const { palette, pixelSizeM } = settings;
   const cellSizeM = clamp(3 * pixelSizeM, MIN_CELL_SIZE_M, MAX_CELL_SIZE_M);
+  const sampleStripes = createStripeSampler(pixelSizeM);
   const cells: CellColors[] = Array.from({ length: CACHED_CELL_COUNT }, () => ({
     field: null,
     column: 0,
@@ -66,9 +61,13 @@ export function createFieldShader(settings: ShaderSettings): FieldShader {
       cell.row = row;
       shadeCell(cell, settings, field, (column + 0.5) * cellSizeM, (row + 0.5) * cellSizeM);
     }
+    const stripes = sampleStripes(field, field.isNorthSouth ? x : y);
     copyColor(color, cell.mean);
-    blendColor(color, cell.onRow, getRowWave(field, x, y, pixelSizeM));
-    shadeMachineTracks(color, settings, field, x, y);
+    blendColor(color, cell.onRow, stripes.rowWave);
+    const insetM = getShapeInsetM(field.shape, x, y);
+    if (field.shape.pivot || insetM < HEADLAND_WIDTH_M)
+      shadeOutlineTracks(color, settings, field, insetM);
+    else scaleColor(color, stripes.streakBrightness);
   };
 }
 
@@ -106,20 +105,14 @@ function blendLeaves(color: Color, palette: Palette, cover: number, stress: numb
   blendColor(color, palette.stressedLeaf, stressedCover);
 }
 
-function shadeMachineTracks(
+/** On headlands and under a pivot, machines follow the field's outline. */
+function shadeOutlineTracks(
   color: Color,
   { palette, pixelSizeM }: ShaderSettings,
   field: Field,
-  x: number,
-  y: number,
+  insetM: number,
 ): void {
-  const insetM = getShapeInsetM(field.shape, x, y);
-  const acrossRowsM = field.isNorthSouth ? x : y;
-  const followsOutline = field.shape.pivot !== null || insetM < HEADLAND_WIDTH_M;
-  scaleColor(
-    color,
-    getStreakBrightness(field.seed, followsOutline ? insetM : acrossRowsM, pixelSizeM),
-  );
+  scaleColor(color, calculateStreakBrightness(field, insetM, pixelSizeM));
   if (field.shape.pivot && pixelSizeM < PIVOT_SPAN_M / 2) {
     const trackOffsetM = (insetM % PIVOT_SPAN_M) - PIVOT_SPAN_M / 2;
     blendColor(
@@ -135,26 +128,4 @@ function getMeanCropCover(field: Field, x: number, y: number): number {
   const plantsPerM2 =
     getEmergence(field, x, y) / (field.seedGrid.rowSpacingM * field.seedGrid.seedSpacingM);
   return plantsPerM2 * calculatePlantAreaM2(getCropSpecies(field), getPlantSize(field, x, y));
-}
-
-/** 1 on a row and -1 between rows. It fades to 0 at the Nyquist limit. */
-function getRowWave(
-  { seedGrid, isNorthSouth }: Field,
-  x: number,
-  y: number,
-  pixelSizeM: number,
-): number {
-  if (!seedGrid || pixelSizeM > seedGrid.rowSpacingM / 2) return 0;
-  const contrast = smoothStep(0.5, 0.2, pixelSizeM / seedGrid.rowSpacingM);
-  return contrast * Math.cos((2 * Math.PI * (isNorthSouth ? x : y)) / seedGrid.rowSpacingM);
-}
-
-function getStreakBrightness(seed: number, acrossM: number, pixelSizeM: number): number {
-  let brightness = 1;
-  for (const { widthM, amplitude } of STREAKS) {
-    const contrast = smoothStep(1.5, 0.5, pixelSizeM / widthM);
-    if (contrast === 0) break;
-    brightness += amplitude * contrast * sampleNoise1d(seed, acrossM / widthM);
-  }
-  return brightness;
 }
