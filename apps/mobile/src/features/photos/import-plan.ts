@@ -38,6 +38,7 @@ export interface ImportPlan {
   /** Newest first. */
   flights: CardFlight[];
   rejectedFiles: RejectedFile[];
+  existingFieldCount: number;
 }
 
 /** The record from which the user opened the import. */
@@ -58,10 +59,8 @@ export async function planImport(
   origin: ImportOrigin = {},
 ): Promise<ImportPlan> {
   const originMission = origin.missionId ? await readMission(executor, origin.missionId) : null;
-  const matchFields = createFieldMatcher(
-    await executor.select().from(fields),
-    originMission?.field.id ?? origin.fieldId,
-  );
+  const existingFields = await executor.select().from(fields);
+  const matchFields = createFieldMatcher(existingFields, originMission?.field.id ?? origin.fieldId);
   const groups = groupFlights(scan.photos, matchFields);
 
   const flights: CardFlight[] = [];
@@ -74,11 +73,11 @@ export async function planImport(
     fileName: file.name,
     ...createRejection("far_away"),
   }));
-  return { flights, rejectedFiles: [...scan.rejectedFiles, ...outlierFiles] };
-}
-
-export function getFieldId(destination: ImportDestination): string | null {
-  return destination.type === "new_field" ? null : destination.field.id;
+  return {
+    flights,
+    rejectedFiles: [...scan.rejectedFiles, ...outlierFiles],
+    existingFieldCount: existingFields.length,
+  };
 }
 
 type MissionDestination = Extract<ImportDestination, { type: "mission" }>;

@@ -1,12 +1,11 @@
-import { type Field, fieldSchema } from "@cropmap/contracts/field";
-import { calculateAreaHa } from "@cropmap/geo";
+import type { Field } from "@cropmap/contracts/field";
 import { eq } from "drizzle-orm";
-import type { Polygon } from "geojson";
 import { v4 as createUuid } from "uuid";
 import type { Executor } from "../../database/database.ts";
 import { saveField, saveMission, updateMission } from "../../database/records.ts";
 import { photos } from "../../database/schema/photos.ts";
 import { missionUploads } from "../../database/schema/uploads.ts";
+import { createField } from "../fields/create-field.ts";
 import { saveMissionUpload } from "../uploads/upload-actions.ts";
 import type { CardFlight, ImportDestination } from "./import-plan.ts";
 import { isAwaitingExportedFlight } from "./match-mission.ts";
@@ -62,27 +61,11 @@ export async function saveDestination(
     case "field":
       return insertCompletedMission(transaction, destination.field, flownAt);
     case "new_field": {
-      const field = createField({ ...newField, userId }, destination.boundary);
+      const field = createField({ ...newField, userId, boundary: destination.boundary });
       await saveField(transaction, field);
       return insertCompletedMission(transaction, field, flownAt);
     }
   }
-}
-
-function createField(values: Pick<Field, "userId" | "name" | "crop">, boundary: Polygon): Field {
-  const now = new Date().toISOString();
-  return fieldSchema.parse({
-    id: createUuid(),
-    ...values,
-    boundary,
-    areaHa: calculateAreaHa(boundary),
-    rowSpacingCm: null,
-    seedingRatePerAcre: null,
-    obstacleHeightM: null,
-    refreshedAt: null,
-    createdAt: now,
-    updatedAt: now,
-  } satisfies Field);
 }
 
 async function insertCompletedMission(

@@ -3,7 +3,7 @@ import { useAccount } from "../../account/AccountContext.ts";
 import { missionUploads } from "../../database/schema/uploads.ts";
 import { useDatabaseQuery } from "../../database/useDatabaseQuery.ts";
 import { retryFailedProducts } from "./upload-actions.ts";
-import { useUploadAction } from "./use-upload-action.ts";
+import { useUploadAction } from "./useUploadAction.ts";
 
 export interface ProductRetry {
   /** Works offline: the upload queue sends the request. */

@@ -1,0 +1,72 @@
+import { formatCount, formatNumber } from "@cropmap/contracts/formatting";
+import FolderOpen from "lucide-react-native/icons/folder-open";
+import HardDriveDownload from "lucide-react-native/icons/hard-drive-download";
+import ImageOff from "lucide-react-native/icons/image-off";
+import ScanSearch from "lucide-react-native/icons/scan-search";
+import type { ReactElement } from "react";
+import type { ScreenProps } from "../../../app/routes.ts";
+import { Banner } from "../../../ui/Banner.tsx";
+import { Button } from "../../../ui/Button.tsx";
+import { EmptyState, IconIllustration } from "../../../ui/EmptyState.tsx";
+import { ProgressBar } from "../../../ui/ProgressBar.tsx";
+import { Screen } from "../../../ui/Screen.tsx";
+import type { ScanProgress } from "../scan-files.ts";
+import { IMPORT_TITLE, ImportReview } from "./ImportReview.tsx";
+import { RejectedFiles } from "./RejectedFiles.tsx";
+import { useCardScan } from "./useCardScan.ts";
+
+export function ImportPhotosScreen({ route }: ScreenProps<"ImportPhotos">): ReactElement {
+  const origin = route.params ?? {};
+  const { pickCard, isPending, hasFailed, progress, card } = useCardScan(origin);
+  if (card && card.plan.flights.length > 0) {
+    return <ImportReview card={card} origin={origin} onPickCard={pickCard} />;
+  }
+  if (progress) return <ScanProgressView {...progress} />;
+
+  const label = card ? "Choose another folder" : "Choose card or folder";
+  return (
+    <Screen
+      title={IMPORT_TITLE}
+      hasBackButton
+      footer={<Button label={label} icon={FolderOpen} isLoading={isPending} onPress={pickCard} />}
+    >
+      {hasFailed && (
+        <Banner
+          tone="danger"
+          title="Couldn't read that folder"
+          message="Check that the card is still connected, then choose it again."
+        />
+      )}
+      {card ? (
+        <>
+          <EmptyState
+            illustration={<IconIllustration icon={ImageOff} />}
+            title="No drone photos here"
+            message="Maps need the original JPEG or TIFF files, with their GPS positions. They are in the card's DCIM folder."
+          />
+          <RejectedFiles files={card.plan.rejectedFiles} />
+        </>
+      ) : (
+        <EmptyState
+          illustration={<IconIllustration icon={HardDriveDownload} />}
+          title="Connect the drone's memory card"
+          message="Plug in a card reader and choose the DCIM folder. Each flight is matched to its field, and nothing is deleted from the card."
+        />
+      )}
+    </Screen>
+  );
+}
+
+function ScanProgressView({ scannedCount, fileCount }: ScanProgress): ReactElement {
+  return (
+    <Screen title={IMPORT_TITLE} hasBackButton>
+      <EmptyState
+        illustration={<IconIllustration icon={ScanSearch} />}
+        title="Looking for flights"
+        message={`${formatNumber(scannedCount)} of ${formatCount(fileCount, "file")} checked`}
+      >
+        <ProgressBar label="Files checked" progressPct={(100 * scannedCount) / (fileCount || 1)} />
+      </EmptyState>
+    </Screen>
+  );
+}

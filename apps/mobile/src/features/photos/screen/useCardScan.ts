@@ -1,0 +1,56 @@
+import { useMutation } from "@tanstack/react-query";
+import { throttle } from "es-toolkit";
+import { useEffect, useRef, useState } from "react";
+import { useAccount } from "../../../account/AccountContext.ts";
+import { useServices } from "../../../services/ServicesContext.ts";
+import { type ImportOrigin, type ImportPlan, planImport } from "../import-plan.ts";
+import { scanFiles, type ScanProgress } from "../scan-files.ts";
+
+const PROGRESS_INTERVAL_MILLIS = 100;
+
+export interface ScannedCard {
+  plan: ImportPlan;
+  freeByteCount: number;
+}
+
+export interface CardScan {
+  /** Opens the system's directory picker, then reads the picked files. */
+  pickCard: () => void;
+  isPending: boolean;
+  hasFailed: boolean;
+  /** Null until the picker has returned. */
+  progress: ScanProgress | null;
+  card: ScannedCard | null;
+}
+
+export function useCardScan(origin: ImportOrigin): CardScan {
+  const { database, fileSystem } = useAccount();
+  const { pickers } = useServices();
+  const [progress, setProgress] = useState<ScanProgress | null>(null);
+  const [card, setCard] = useState<ScannedCard | null>(null);
+  const controllerRef = useRef<AbortController | null>(null);
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  async function scanCard(): Promise<void> {
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
+    const files = await pickers.pickDirectory();
+    if (!files) return;
+
+    setCard(null);
+    setProgress({ scannedCount: 0, fileCount: files.length });
+    const onProgress = throttle(setProgress, PROGRESS_INTERVAL_MILLIS);
+    const scan = await scanFiles(fileSystem, files, { signal, onProgress }).finally(
+      onProgress.flush,
+    );
+    const plan = await planImport(database, scan, origin);
+    setCard({ plan, freeByteCount: await fileSystem.getFreeByteCount() });
+  }
+
+  const { mutate, isPending, isError } = useMutation({
+    mutationFn: scanCard,
+    onSettled: () => setProgress(null),
+  });
+  return { pickCard: () => mutate(), isPending, hasFailed: isError, progress, card };
+}

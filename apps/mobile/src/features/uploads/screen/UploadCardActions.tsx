@@ -1,0 +1,149 @@
+import { formatByteCount, formatCount } from "@cropmap/contracts/formatting";
+import { hasFlightEnded } from "@cropmap/contracts/mission-status";
+import { useNavigation } from "@react-navigation/native";
+import { compact } from "es-toolkit";
+import HardDriveDownload from "lucide-react-native/icons/hard-drive-download";
+import MapIcon from "lucide-react-native/icons/map";
+import Pause from "lucide-react-native/icons/pause";
+import Play from "lucide-react-native/icons/play";
+import RotateCw from "lucide-react-native/icons/rotate-cw";
+import type { ReactNode } from "react";
+import { useAccount } from "../../../account/AccountContext.ts";
+import { deleteMission } from "../../../database/records.ts";
+import { Button, type ButtonProps, ButtonRow } from "../../../ui/Button.tsx";
+import { useConfirmation } from "../../../ui/Confirmation.tsx";
+import { isImportRunning } from "../../photos/import-status.ts";
+import {
+  acceptIncompleteUpload,
+  dismissUpload,
+  pauseUpload,
+  resumeUpload,
+  retryFailedPhotos,
+  retryFailedProducts,
+} from "../upload-actions.ts";
+import { getUploadPhase, type UploadPhase } from "../upload-phase.ts";
+import type { UploadSummary } from "../upload-summaries.ts";
+import { useUploadAction } from "../useUploadAction.ts";
+import type { UploadStatus } from "./upload-description.ts";
+
+type ActionName =
+  | "pause"
+  | "resume"
+  | "deleteFlight"
+  | "retryPhotos"
+  | "importPhotos"
+  | "processIncomplete"
+  | "retryProducts"
+  | "viewMap"
+  | "dismiss";
+
+interface UploadCardActionsProps extends UploadStatus {
+  hasReadyProduct: boolean;
+}
+
+export function UploadCardActions(props: UploadCardActionsProps): ReactNode {
+  const buttons = useActionButtons(props.summary);
+  const actionNames = listActionNames(props);
+  if (actionNames.length === 0) return null;
+  return (
+    <ButtonRow>
+      {actionNames.map((name, index) => (
+        <Button key={name} variant={index === 0 ? "primary" : "secondary"} {...buttons[name]} />
+      ))}
+    </ButtonRow>
+  );
+}
+
+/** The main action is first. */
+function listActionNames(props: UploadCardActionsProps): ActionName[] {
+  const { summary, importStatus, hasReadyProduct } = props;
+  const isFlown = hasFlightEnded(summary.missionStatus);
+  const isImporting = isImportRunning(importStatus);
+  const canProcess = isFlown && !isImporting && summary.uploadedCount > 0;
+  const namesByPhase: Record<UploadPhase, (ActionName | false)[]> = {
+    uploading: ["pause"],
+    paused: ["resume", isFlown && "deleteFlight"],
+    photos_failed: ["retryPhotos", canProcess && "processIncomplete"],
+    photos_missing: [!isImporting && "importPhotos", canProcess && "processIncomplete"],
+    flight_unfinished: [],
+    request_pending: [],
+    processing: [hasReadyProduct && "viewMap"],
+    processing_failed: ["retryProducts", hasReadyProduct && "viewMap", "dismiss"],
+    done: ["viewMap", "dismiss"],
+  };
+  return compact(namesByPhase[getUploadPhase(summary)]);
+}
+
+function useActionButtons(summary: UploadSummary): Record<ActionName, ButtonProps> {
+  const { missionId, fieldId, failedCount, missingCount, clearableByteCount } = summary;
+  const account = useAccount();
+  const { database } = account;
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmation();
+  const { runAction, isRunning } = useUploadAction();
+  const absentPhotos = formatCount(failedCount + missingCount, "photo");
+
+  async function confirmIncompleteProcessing(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `Process without ${absentPhotos}?`,
+      message: "The maps may have gaps. If you add photos later, the maps are made again.",
+      confirmLabel: "Process now",
+    });
+    if (isConfirmed) runAction(() => acceptIncompleteUpload(database, missionId));
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: "Delete this flight?",
+      message:
+        "Its photos and maps are removed from this phone and from the server. The memory card is not changed.",
+      confirmLabel: "Delete",
+      isDestructive: true,
+    });
+    if (isConfirmed) runAction(() => deleteMission(account, missionId));
+  }
+
+  return {
+    pause: {
+      label: "Pause",
+      icon: Pause,
+      variant: "secondary",
+      onPress: () => runAction(() => pauseUpload(database, missionId)),
+    },
+    resume: {
+      label: "Resume",
+      icon: Play,
+      onPress: () => runAction(() => resumeUpload(database, missionId)),
+    },
+    deleteFlight: { label: "Delete flight", variant: "danger", onPress: confirmDeletion },
+    retryPhotos: {
+      label: `Retry ${formatCount(failedCount, "photo")}`,
+      icon: RotateCw,
+      onPress: () => runAction(() => retryFailedPhotos(database, missionId)),
+    },
+    importPhotos: {
+      label: "Import the rest",
+      icon: HardDriveDownload,
+      onPress: () => navigation.navigate("ImportPhotos", { missionId }),
+    },
+    processIncomplete: {
+      label: `Process without ${absentPhotos}`,
+      onPress: confirmIncompleteProcessing,
+    },
+    retryProducts: {
+      label: "Retry",
+      icon: RotateCw,
+      onPress: () => runAction(() => retryFailedProducts(database, missionId)),
+    },
+    viewMap: {
+      label: "View map",
+      icon: MapIcon,
+      onPress: () => navigation.navigate("MapViewer", { fieldId, missionId }),
+    },
+    dismiss: {
+      label: clearableByteCount > 0 ? `Free ${formatByteCount(clearableByteCount)}` : "Dismiss",
+      isLoading: isRunning,
+      onPress: () => runAction(() => dismissUpload(account, missionId)),
+    },
+  };
+}

@@ -1,0 +1,177 @@
+import {
+  formatByteCount,
+  formatCount,
+  formatDuration,
+  formatNumber,
+} from "@cropmap/contracts/formatting";
+import type { ProcessingProgress, Product } from "@cropmap/contracts/product";
+import { maxBy } from "es-toolkit";
+import ArrowUp from "lucide-react-native/icons/arrow-up";
+import Check from "lucide-react-native/icons/check";
+import Clock from "lucide-react-native/icons/clock";
+import HardDriveDownload from "lucide-react-native/icons/hard-drive-download";
+import Loader from "lucide-react-native/icons/loader";
+import Pause from "lucide-react-native/icons/pause";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { UploadFailureCode } from "../../../database/schema/uploads.ts";
+import type { BadgeProps } from "../../../ui/Badge.tsx";
+import { type ImportStatus, isImportRunning } from "../../photos/import-status.ts";
+import { formatPhotoProgress } from "../background-notice.ts";
+import type { UploadBlocker } from "../upload-blocker.ts";
+import { getUploadPhase, type UploadPhase } from "../upload-phase.ts";
+import type { UploadSummary } from "../upload-summaries.ts";
+
+export interface UploadStatus {
+  summary: UploadSummary;
+  importStatus: ImportStatus | undefined;
+  blocker: UploadBlocker | null;
+  /** Until the mission's last photo is uploaded. */
+  remainingSeconds: number | null;
+}
+
+export interface UploadDescription {
+  badge: BadgeProps;
+  /** Null hides the progress bar. */
+  progressPct: number | null;
+  headline: string;
+  detail?: string;
+  explanation?: string;
+}
+
+type DescribePhase = (
+  status: UploadStatus,
+  products: Product[],
+) => Pick<UploadDescription, "badge"> & Partial<UploadDescription>;
+
+const BLOCKER_TEXTS: Record<UploadBlocker, string> = {
+  offline: "Waiting for a connection",
+  wifi_required: "Waiting for Wi-Fi",
+  sign_in_expired: "Sign in again in Settings",
+};
+
+const FAILURE_TEXTS: Record<UploadFailureCode, string> = {
+  unreachable: "Server did not answer",
+  server_error: "Server had a problem",
+  corrupted: "Damaged on the way",
+  refused: "Server refused a photo",
+  file_lost: "A photo file is damaged",
+};
+
+const STAGE_TEXTS: Record<ProcessingProgress["stage"], string> = {
+  features: "Reading the photos",
+  matching: "Matching the photos",
+  adjustment: "Lining up the photos",
+  rendering: "Stitching the map",
+  analysis: "Checking the crop",
+};
+
+function formatTimeLeft(seconds: number | null): string | undefined {
+  if (seconds === null) return undefined;
+  return seconds < 60 ? "Under 1 min left" : `${formatDuration(seconds)} left`;
+}
+
+function explainImport({ summary, importStatus }: UploadStatus): string | undefined {
+  if (!importStatus || summary.missingCount === 0 || summary.isIncompleteAccepted) return undefined;
+  const photoCount = formatCount(summary.missingCount, "photo");
+  const texts: Record<ImportStatus, string> = {
+    copying: `Keep the card connected: ${photoCount} left to copy.`,
+    waiting_for_space: `This phone is full, so photos are cleared as they upload. Keep the card connected: ${photoCount} left to copy.`,
+    storage_full: `This phone has no room for ${photoCount}. Free some space, then import again.`,
+    unreadable: `${photoCount} couldn't be read. Reconnect the card and import again.`,
+  };
+  return texts[importStatus];
+}
+
+const describeUploading: DescribePhase = ({ summary, blocker, remainingSeconds }) => {
+  if (blocker) {
+    const label = `${formatNumber(summary.queuedCount)} pending`;
+    return { badge: { label, icon: Clock, tone: "neutral" }, detail: BLOCKER_TEXTS[blocker] };
+  }
+  if (summary.failureCode && remainingSeconds === null) {
+    const detail = FAILURE_TEXTS[summary.failureCode];
+    return { badge: { label: "Retrying", icon: Clock, tone: "warning" }, detail };
+  }
+  const detail = formatTimeLeft(remainingSeconds);
+  return { badge: { label: "Uploading", icon: ArrowUp, tone: "info" }, detail };
+};
+
+const describeMissingPhotos: DescribePhase = (status) => {
+  if (isImportRunning(status.importStatus)) {
+    return { badge: { label: "Copying", icon: HardDriveDownload, tone: "info" } };
+  }
+  const { missingCount } = status.summary;
+  return {
+    badge: { label: `${formatNumber(missingCount)} missing`, icon: TriangleAlert, tone: "warning" },
+    explanation:
+      explainImport(status) ??
+      `This phone doesn't have ${formatCount(missingCount, "photo")} of this flight. Import the memory card to add what is missing.`,
+  };
+};
+
+const describeProcessing: DescribePhase = ({ summary }, products) => {
+  const badge = { label: "Processing", icon: Loader, tone: "info" } as const;
+  const progress = maxBy(
+    products.flatMap((product) => (product.status === "processing" && product.progress) || []),
+    ({ remainingSeconds }) => remainingSeconds ?? 0,
+  );
+  const explanation = `${formatCount(summary.uploadedCount, "photo")} uploaded. You can close the app.`;
+  if (!progress) return { badge, progressPct: 0, headline: "Waiting to start", explanation };
+  return {
+    badge,
+    progressPct: progress.progressPct,
+    headline: `${STAGE_TEXTS[progress.stage]} · ${Math.floor(progress.progressPct)}%`,
+    detail: formatTimeLeft(progress.remainingSeconds),
+    explanation,
+  };
+};
+
+const describeProcessingFailure: DescribePhase = ({ summary }, products) => {
+  const failedProducts = products.filter(({ status }) => status === "failed");
+  const isPartial = failedProducts.length > 0 && failedProducts.length < products.length;
+  const subject = isPartial ? `${failedProducts.length} of ${products.length} maps` : "The maps";
+  return {
+    badge: { label: "Failed", icon: TriangleAlert, tone: "danger" },
+    progressPct: null,
+    headline: `${subject} couldn't be made`,
+    explanation: summary.refusalReason ?? failedProducts[0]?.failureReason ?? undefined,
+  };
+};
+
+const PHASE_DESCRIBERS: Record<UploadPhase, DescribePhase> = {
+  uploading: describeUploading,
+  paused: ({ summary }) => ({
+    badge: { label: "Paused", icon: Pause, tone: "neutral" },
+    detail: `${formatByteCount(summary.queuedByteCount)} to go`,
+  }),
+  photos_failed: ({ summary: { failedCount, failureCode } }) => ({
+    badge: { label: `${formatNumber(failedCount)} failed`, icon: TriangleAlert, tone: "danger" },
+    detail: FAILURE_TEXTS[failureCode ?? "unreachable"],
+  }),
+  flight_unfinished: () => ({
+    badge: { label: "Waiting", icon: Clock, tone: "neutral" },
+    explanation: "The maps are made once the mission is finished.",
+  }),
+  photos_missing: describeMissingPhotos,
+  request_pending: ({ blocker }) => ({
+    badge: { label: "Uploaded", icon: Check, tone: "neutral" },
+    detail:
+      blocker && blocker !== "wifi_required" ? BLOCKER_TEXTS[blocker] : "Waiting for the server",
+  }),
+  processing: describeProcessing,
+  processing_failed: describeProcessingFailure,
+  done: ({ summary }, products) => ({
+    badge: { label: "Ready", icon: Check, tone: "success" },
+    progressPct: null,
+    headline: `${formatCount(products.length, "map")} from ${formatCount(summary.uploadedCount, "photo")}`,
+  }),
+};
+
+export function describeUpload(status: UploadStatus, products: Product[]): UploadDescription {
+  const { uploadedCount, totalCount } = status.summary;
+  return {
+    progressPct: (100 * uploadedCount) / Math.max(1, totalCount),
+    headline: formatPhotoProgress(uploadedCount, totalCount),
+    explanation: explainImport(status),
+    ...PHASE_DESCRIBERS[getUploadPhase(status.summary)](status, products),
+  };
+}
