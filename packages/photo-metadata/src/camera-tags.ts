@@ -31,6 +31,7 @@ function readCalibration(tags: Tags, size: ImageSize): LensCalibration | null {
   return {
     focalXPx: fx * scale,
     focalYPx: fy * scale,
+    skewPx: 0,
     principalXPx: size.widthPx / 2 + cx * scale,
     principalYPx: size.heightPx / 2 + cy * scale,
     k1,

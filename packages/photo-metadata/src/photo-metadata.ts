@@ -5,6 +5,8 @@ import type { LatLng } from "@cropmap/geo";
 export interface LensCalibration {
   focalXPx: number;
   focalYPx: number;
+  /** Shear of x by y, as a rolling shutter causes in sideways flight. */
+  skewPx: number;
   principalXPx: number;
   principalYPx: number;
   k1: number;

@@ -15,6 +15,9 @@ export const REJECTION_REASONS = {
   thermal: "Thermal photos aren't used for these maps.",
   unused_band: "This color band isn't needed. The maps use red and near-infrared.",
   missing_band_calibration: "This band has lost its sensor readings. Import the original file.",
+  no_irradiance: "This band has no sunlight sensor reading, which NDVI needs.",
+  unpaired_band:
+    "NDVI needs both the red and the near-infrared file of a shot. One is missing or unusable.",
   too_dark: "This photo is almost black. The lens may have been covered.",
   too_bright: "This photo is almost white. It was overexposed.",
   blurred: "This photo is too blurry.",

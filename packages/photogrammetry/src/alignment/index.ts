@@ -1,1 +1,7 @@
+export * from "./align-block.ts";
+export * from "./align-flight.ts";
 export * from "./alignment.ts";
+export * from "./merge-blocks.ts";
+export * from "./plan-alignment.ts";
+export type { AlignmentProgress, ProgressListener } from "./progress.ts";
+export { readAlignment } from "./stage-artifacts.ts";

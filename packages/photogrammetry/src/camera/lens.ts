@@ -22,6 +22,7 @@ export function createPinholeLens(widthPx: number, heightPx: number, focalPx: nu
     heightPx,
     focalXPx: focalPx,
     focalYPx: focalPx,
+    skewPx: 0,
     principalXPx: widthPx / 2,
     principalYPx: heightPx / 2,
     k1: 0,
@@ -42,6 +43,7 @@ export function resizeLens(lens: Lens, widthPx: number, heightPx: number): Lens 
     heightPx,
     focalXPx: lens.focalXPx * scaleX,
     focalYPx: lens.focalYPx * scaleY,
+    skewPx: lens.skewPx * scaleX,
     principalXPx: lens.principalXPx * scaleX,
     principalYPx: lens.principalYPx * scaleY,
   };
@@ -54,7 +56,7 @@ export function distortRay(lens: Lens, x: number, y: number): ImagePoint {
   const distortedX = x * radial + 2 * lens.p1 * x * y + lens.p2 * (r2 + 2 * x * x);
   const distortedY = y * radial + 2 * lens.p2 * x * y + lens.p1 * (r2 + 2 * y * y);
   return {
-    x: lens.principalXPx + lens.focalXPx * distortedX,
+    x: lens.principalXPx + lens.focalXPx * distortedX + lens.skewPx * distortedY,
     y: lens.principalYPx + lens.focalYPx * distortedY,
   };
 }

@@ -1,0 +1,65 @@
+import { median } from "d3-array";
+import {
+  adjustBundle,
+  type BundleProblem,
+  triangulateProblem,
+} from "../adjustment/adjust-bundle.ts";
+import { type Bundle, createCameras } from "../adjustment/bundle.ts";
+import { selectInliers } from "../adjustment/inliers.ts";
+import { thinTracks } from "../adjustment/track-selection.ts";
+import type { Tracks } from "../adjustment/tracks.ts";
+import { calculateGsdM } from "../camera/index.ts";
+import type { PatchLayout } from "../matching/ground-patches.ts";
+import { fitTerrain } from "../terrain/fit-terrain.ts";
+import { estimateInitialPoses, type MatchedGroup } from "./initial-poses.ts";
+import { createPosePrior } from "./pose-priors.ts";
+
+/** Good to a working pixel or two: enough to predict where a ground patch appears. */
+export interface CoarseModel extends PatchLayout {
+  bundle: Bundle;
+}
+
+const KEYPOINT_SIGMA_PX = 0.5;
+const MAX_KEYPOINT_ERROR_PX = 1.5;
+/** GPS error and unknown tilt displace points by this much at first. */
+const INITIAL_ERROR_PX = 40;
+const MAX_ITERATION_COUNT = 25;
+const THINNING_CELL_SIZE_PX = 80;
+const TERRAIN_CELL_SIZE_PX = 40;
+
+export function solveCoarseModel(
+  group: MatchedGroup,
+  tracks: Tracks,
+  onProgress: (fraction: number) => void,
+): CoarseModel {
+  const { photos, lenses } = group;
+  const poses = estimateInitialPoses(group);
+  const posePriors = poses.map((pose, index) =>
+    createPosePrior(photos[index], { pose, groundUpM: 0 }, photos.length),
+  );
+  const problem: BundleProblem = {
+    bundle: { poses, lenses },
+    priors: { poses: posePriors, lenses },
+    tracks: thinTracks(tracks, THINNING_CELL_SIZE_PX, 1),
+    pixelSigma: KEYPOINT_SIGMA_PX,
+  };
+  const bundle = adjustBundle(problem, {
+    initialErrorPx: INITIAL_ERROR_PX,
+    maxIterationCount: MAX_ITERATION_COUNT,
+    onProgress,
+  });
+
+  const { points } = selectInliers(
+    triangulateProblem({ ...problem, bundle, tracks }),
+    MAX_KEYPOINT_ERROR_PX,
+  );
+  const initialPixelSizeM = poses[0].center.upM / lenses[poses[0].lensIndex].focalXPx;
+  const terrain = fitTerrain(points, TERRAIN_CELL_SIZE_PX * initialPixelSizeM);
+  const cameras = createCameras(bundle);
+  return {
+    bundle,
+    cameras,
+    terrain,
+    pixelSizeM: median(cameras, (camera) => calculateGsdM(camera, terrain))!,
+  };
+}

@@ -1,0 +1,135 @@
+import { median } from "d3-array";
+import {
+  adjustBundle,
+  type BundleProblem,
+  triangulateProblem,
+} from "../adjustment/adjust-bundle.ts";
+import { createCameras } from "../adjustment/bundle.ts";
+import { selectInliers } from "../adjustment/inliers.ts";
+import { thinTracks } from "../adjustment/track-selection.ts";
+import {
+  concatenateTracks,
+  countSharedTracks,
+  listTrackIndices,
+  packTracks,
+  selectTracks,
+  type Tracks,
+} from "../adjustment/tracks.ts";
+import type { Scene } from "../adjustment/triangulation.ts";
+import type { Camera } from "../camera/index.ts";
+import { DisjointSets } from "../matching/disjoint-sets.ts";
+import { PATCH_SPACING_PX } from "../matching/ground-patches.ts";
+import { fitTerrain } from "../terrain/fit-terrain.ts";
+import type { Terrain } from "../terrain/index.ts";
+import { joinSubmodels } from "./join-submodels.ts";
+import { createPosePrior, createTaggedPose, DEFAULT_HEIGHT_M } from "./pose-priors.ts";
+import type { AlignmentPlan, Submodel } from "./stage-artifacts.ts";
+
+export interface FinalModel {
+  /** In working pixels, for every photo of the plan. Only those in `components` are solved. */
+  cameras: Camera[];
+  /** Groups of photo indices that tie points connect. */
+  components: number[][];
+  terrain: Terrain;
+  /** Tie points that neither the adjustment nor the terrain has seen. */
+  checkScene: Scene;
+}
+
+const PATCH_SIGMA_PX = 0.15;
+export const MAX_PATCH_ERROR_PX = 0.9;
+/** Blocks can disagree by this much at their borders. */
+const INITIAL_ERROR_PX = 4;
+const MAX_ITERATION_COUNT = 10;
+const CHECK_POINT_INTERVAL = 10;
+const THINNING_CELL_SIZE_PX = 80;
+const MIN_SHARED_TRACK_COUNT = 6;
+
+function splitTracks(tracks: Tracks): { modelTracks: Tracks; checkTracks: Tracks } {
+  const indices = listTrackIndices(tracks);
+  return {
+    modelTracks: selectTracks(
+      tracks,
+      indices.filter((track) => track % CHECK_POINT_INTERVAL !== 0),
+    ),
+    checkTracks: selectTracks(
+      tracks,
+      indices.filter((track) => track % CHECK_POINT_INTERVAL === 0),
+    ),
+  };
+}
+
+function createProblem(plan: AlignmentPlan, submodels: Submodel[], tracks: Tracks): BundleProblem {
+  const joined = joinSubmodels(plan, submodels);
+  const groupSizes = plan.photos.map(() => 1);
+  for (const { photoIndices } of submodels) {
+    for (const index of photoIndices)
+      groupSizes[index] = Math.max(groupSizes[index], photoIndices.length);
+  }
+  // An unmatched photo has no tie points, so its pose here is neither solved nor used.
+  const placedPhotos = plan.photos.map(
+    (photo, index) =>
+      joined.placedPhotos.get(index) ?? {
+        pose: createTaggedPose(photo, 0, DEFAULT_HEIGHT_M),
+        groundUpM: 0,
+      },
+  );
+  return {
+    bundle: { poses: placedPhotos.map(({ pose }) => pose), lenses: joined.lenses },
+    priors: {
+      poses: placedPhotos.map((placed, index) =>
+        createPosePrior(plan.photos[index], placed, groupSizes[index]),
+      ),
+      lenses: plan.lenses,
+    },
+    tracks,
+    pixelSigma: PATCH_SIGMA_PX,
+  };
+}
+
+function joinLinkedPhotos(components: DisjointSets, tracks: Tracks, photoCount: number): void {
+  countSharedTracks(tracks, photoCount).forEach((counts, photoIndex) => {
+    for (const [otherIndex, count] of counts) {
+      if (count >= MIN_SHARED_TRACK_COUNT) components.joinSets(photoIndex, otherIndex);
+    }
+  });
+}
+
+/** Adjusts all submodels together, which leaves no step at block borders, and fits the terrain. */
+export function solveFinalModel(
+  plan: AlignmentPlan,
+  submodels: Submodel[],
+  onProgress: (fraction: number) => void,
+): FinalModel {
+  const parts = submodels.map((submodel) => splitTracks(submodel.tracks));
+  const thinnedTracks = concatenateTracks(
+    parts.map((part) => thinTracks(part.modelTracks, THINNING_CELL_SIZE_PX, 2)),
+  );
+  const problem = createProblem(plan, submodels, thinnedTracks);
+  const bundle = adjustBundle(problem, {
+    initialErrorPx: INITIAL_ERROR_PX,
+    maxIterationCount: MAX_ITERATION_COUNT,
+    onProgress,
+  });
+  const triangulateTracks = (tracks: Tracks): Scene =>
+    triangulateProblem({ ...problem, bundle, tracks });
+
+  const components = new DisjointSets(plan.photos.length);
+  const points = parts.flatMap(({ modelTracks }) => {
+    const inliers = selectInliers(triangulateTracks(modelTracks), MAX_PATCH_ERROR_PX);
+    joinLinkedPhotos(components, packTracks(inliers.observationLists), plan.photos.length);
+    return [...inliers.points];
+  });
+  const pixelSizeM = median(
+    submodels.flatMap(({ placedPhotos, lenses }) =>
+      placedPhotos.map(
+        ({ pose, groundUpM }) => (pose.center.upM - groundUpM) / lenses[pose.lensIndex].focalXPx,
+      ),
+    ),
+  );
+  return {
+    cameras: createCameras(bundle),
+    components: components.listSets().filter((members) => members.length > 1),
+    terrain: fitTerrain(Float64Array.from(points), PATCH_SPACING_PX * (pixelSizeM ?? 1)),
+    checkScene: triangulateTracks(concatenateTracks(parts.map((part) => part.checkTracks))),
+  };
+}

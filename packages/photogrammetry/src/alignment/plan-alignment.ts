@@ -1,0 +1,48 @@
+import { type PhotoSummary, readPhotoSummary } from "../features/photo-artifacts.ts";
+import type { ArtifactStore } from "../store/index.ts";
+import { createFlightPhotos } from "./flight-photos.ts";
+import { partitionPhotos } from "./partition-photos.ts";
+import { screenPhotos } from "./screen-photos.ts";
+import { FLIGHT_ID, planArtifact } from "./stage-artifacts.ts";
+
+export interface PlanningInput {
+  /** Each has been through `extractPhotoFeatures`. */
+  photoIds: string[];
+  store: ArtifactStore;
+  /** Photos in a block, without its overlap. */
+  maxBlockSize?: number;
+}
+
+const DEFAULT_MAX_BLOCK_SIZE = 400;
+const CONCURRENT_READ_COUNT = 32;
+
+async function readSummaries(store: ArtifactStore, photoIds: string[]): Promise<PhotoSummary[]> {
+  const summaries: PhotoSummary[] = [];
+  for (let start = 0; start < photoIds.length; start += CONCURRENT_READ_COUNT) {
+    const batch = photoIds.slice(start, start + CONCURRENT_READ_COUNT);
+    summaries.push(
+      ...(await Promise.all(batch.map((photoId) => readPhotoSummary(store, photoId)))),
+    );
+  }
+  return summaries;
+}
+
+/** Screens a flight's photos and splits them into the blocks that `alignBlock` solves. */
+export async function planAlignment(input: PlanningInput): Promise<{ blockCount: number }> {
+  const { photoIds, store, maxBlockSize = DEFAULT_MAX_BLOCK_SIZE } = input;
+  const {
+    center: origin,
+    usablePhotos,
+    rejectedPhotos,
+  } = screenPhotos(await readSummaries(store, photoIds));
+  const flight = createFlightPhotos(usablePhotos, origin);
+  const { photos, blocks } = partitionPhotos(flight.photos, maxBlockSize);
+  await planArtifact.write(store, FLIGHT_ID, {
+    origin,
+    photos,
+    lenses: flight.lenses,
+    blocks,
+    rejectedPhotos,
+  });
+  return { blockCount: blocks.length };
+}

@@ -1,0 +1,134 @@
+import {
+  createDescriptorPattern,
+  DESCRIPTOR_BYTE_COUNT,
+  DESCRIPTOR_RADIUS_PX,
+} from "./descriptor.ts";
+import { keypointKernel } from "./keypoint-kernel.ts";
+import type { GrayImage } from "./working-image.ts";
+
+/** The blobs of one photo: first the bright ones, then the dark ones. */
+export interface Keypoints {
+  count: number;
+  brightCount: number;
+  /** x and y of each, in working pixels. */
+  positions: Float32Array;
+  responses: Float32Array;
+  descriptors: Uint8Array;
+}
+
+/** Arrays in the kernel's memory. */
+interface FilteredImage {
+  widthPx: number;
+  heightPx: number;
+  blurred: Float32Array;
+  response: Float32Array;
+}
+
+const BLUR_RADIUS_PX = 4;
+const MARGIN_PX = DESCRIPTOR_RADIUS_PX + BLUR_RADIUS_PX;
+const CELL_SIZE_PX = 64;
+/** For each polarity. A quota instead of a contrast threshold keeps bare soil matchable. */
+const KEYPOINTS_PER_CELL = 8;
+
+const { functions, allocateArray, freeArrays } = keypointKernel;
+
+function filterImage({ widthPx, heightPx, gray }: GrayImage): FilteredImage {
+  const blurred = allocateArray(Float32Array, gray.length);
+  const response = allocateArray(Float32Array, gray.length);
+  blurred.set(gray);
+  functions.blurImage(blurred.byteOffset, response.byteOffset, gray.length, 1);
+  functions.blurImage(response.byteOffset, blurred.byteOffset, gray.length, widthPx);
+  functions.computeBlobResponse(blurred.byteOffset, response.byteOffset, widthPx, heightPx);
+  return { widthPx, heightPx, blurred, response };
+}
+
+function findMaxima({ widthPx, heightPx, response }: FilteredImage): Int32Array {
+  // At most one pixel of every 2 × 2 is a strict maximum.
+  const indices = allocateArray(Int32Array, Math.ceil(response.length / 4));
+  const count = functions.findMaxima(
+    response.byteOffset,
+    widthPx,
+    heightPx,
+    MARGIN_PX,
+    indices.byteOffset,
+  );
+  return indices.subarray(0, count);
+}
+
+function selectStrongestPerCell(
+  { widthPx, heightPx, response }: FilteredImage,
+  pixelIndices: Int32Array,
+): number[] {
+  const columnCount = Math.ceil(widthPx / CELL_SIZE_PX);
+  const cellCount = columnCount * Math.ceil(heightPx / CELL_SIZE_PX);
+  const cells = Array.from({ length: cellCount }, (): number[] => []);
+  for (const pixelIndex of pixelIndices) {
+    const column = Math.floor(((pixelIndex % widthPx) - MARGIN_PX) / CELL_SIZE_PX);
+    const row = Math.floor((pixelIndex / widthPx - MARGIN_PX) / CELL_SIZE_PX);
+    // Insertion into a short list, sorted by descending response.
+    const cell = cells[row * columnCount + column];
+    let rank = cell.length;
+    for (; rank > 0 && response[cell[rank - 1]] < response[pixelIndex]; rank--) {
+      if (rank < KEYPOINTS_PER_CELL) cell[rank] = cell[rank - 1];
+    }
+    if (rank < KEYPOINTS_PER_CELL) cell[rank] = pixelIndex;
+  }
+  return cells.flat();
+}
+
+/** Offset of the vertex of the parabola through the responses at `index` and `index ± stride`. */
+function interpolatePeak(response: Float32Array, index: number, stride: number): number {
+  const before = response[index - stride];
+  const after = response[index + stride];
+  return (after - before) / (2 * (2 * response[index] - before - after));
+}
+
+function describeKeypoints(
+  { widthPx, blurred }: FilteredImage,
+  pixelIndices: number[],
+): Uint8Array {
+  const offsets = createDescriptorPattern(widthPx);
+  const pattern = allocateArray(Int32Array, offsets.length);
+  pattern.set(offsets);
+  const descriptors = allocateArray(Uint8Array, pixelIndices.length * DESCRIPTOR_BYTE_COUNT);
+  pixelIndices.forEach((pixelIndex, index) => {
+    functions.describeKeypoint(
+      blurred.byteOffset + pixelIndex * blurred.BYTES_PER_ELEMENT,
+      pattern.byteOffset,
+      descriptors.byteOffset + index * DESCRIPTOR_BYTE_COUNT,
+    );
+  });
+  return descriptors.slice();
+}
+
+/** Finds determinant-of-Hessian maxima at one scale, evenly spread over the image. */
+export function detectKeypoints(image: GrayImage): Keypoints {
+  freeArrays();
+  const filtered = filterImage(image);
+  const { widthPx, blurred, response } = filtered;
+  const maxima = findMaxima(filtered);
+  const isBright = (index: number): boolean =>
+    2 * blurred[index] > blurred[index - 2] + blurred[index + 2];
+  const bright = selectStrongestPerCell(filtered, maxima.filter(isBright));
+  const dark = selectStrongestPerCell(
+    filtered,
+    maxima.filter((index) => !isBright(index)),
+  );
+  const pixelIndices = bright.concat(dark);
+
+  const positions = new Float32Array(pixelIndices.length * 2);
+  const responses = new Float32Array(pixelIndices.length);
+  pixelIndices.forEach((pixelIndex, index) => {
+    const row = Math.floor(pixelIndex / widthPx);
+    positions[index * 2] = (pixelIndex % widthPx) + 0.5 + interpolatePeak(response, pixelIndex, 1);
+    positions[index * 2 + 1] = row + 0.5 + interpolatePeak(response, pixelIndex, widthPx);
+    responses[index] = response[pixelIndex];
+  });
+  return {
+    count: pixelIndices.length,
+    brightCount: bright.length,
+    positions,
+    responses,
+    descriptors: describeKeypoints(filtered, pixelIndices),
+  };
+}
