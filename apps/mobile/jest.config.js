@@ -9,7 +9,9 @@ module.exports = {
   setupFiles: ["react-native-gesture-handler/jestSetup.js"],
   setupFilesAfterEnv: ["./test/support/setup.ts"],
   transform: { "\\.mjs$": "babel-jest" },
+  // Like Metro, transform every dependency, apart from large ones that are already CommonJS.
   transformIgnorePatterns: [
-    "node_modules/(?!(@?react-native|@react-navigation|@gorhom|lucide-react-native|uuid|react-error-boundary))",
+    "\\.cjs$",
+    "node_modules/(react|react-reconciler|@testing-library|@babel)/",
   ],
 };
