@@ -1,0 +1,111 @@
+import type { VegetationIndex } from "@cropmap/contracts/index-raster";
+import type { IndexSummary, LowIndexZone } from "@cropmap/contracts/index-summary";
+import {
+  calculateAreaHa,
+  calculateMetersPerPixel,
+  getBoundsCenter,
+  getPolygonBounds,
+  type LatLng,
+  SQUARE_METERS_PER_HECTARE,
+  unprojectWorldPixel,
+} from "@cropmap/geo";
+import {
+  createPolygonMask,
+  findFittingZoom,
+  getBoundsRegion,
+  type PixelRegion,
+  traceContours,
+} from "@cropmap/photogrammetry/pyramid";
+import { blur2, least, mean, median } from "d3-array";
+import type { Polygon } from "geojson";
+import type { IndexPlan } from "./index-plan.ts";
+
+/** Cells of at least this size span the gap between crop rows. */
+const MIN_CELL_SIZE_M = 1;
+const MAX_GRID_SIZE_PX = 1024;
+const BLUR_RADIUS_PX = 1;
+/** A zone lies this many robust standard deviations below the field's median… */
+const THRESHOLD_DEVIATION_COUNT = 1.5;
+/** …and at least this far, so that a uniform field has none. */
+const MIN_DEFICITS: Record<VegetationIndex, number> = { ndvi: 0.05, vari: 0.03 };
+/** Converts a median absolute deviation to the standard deviation of a normal distribution. */
+const MAD_SCALE = 1.4826;
+const MIN_ZONE_AREA_M2 = 50;
+const MAX_ZONE_COUNT = 100;
+
+/** Index values in row-major order; NaN without data. */
+export interface ValueGrid {
+  region: PixelRegion;
+  values: Float32Array;
+}
+
+/** The overview on which zones are traced. */
+export function getZoneRegion({ bounds, minZoom, maxZoom }: IndexPlan): PixelRegion {
+  const worldPixelM = calculateMetersPerPixel(getBoundsCenter(bounds).lat, 0);
+  const finestZoom = Math.min(Math.floor(Math.log2(worldPixelM / MIN_CELL_SIZE_M)), maxZoom);
+  const zoom = Math.max(findFittingZoom(bounds, MAX_GRID_SIZE_PX, finestZoom), minZoom);
+  return getBoundsRegion(bounds, zoom);
+}
+
+/** Normalized convolution, so that cells without data do not lower their neighbors. */
+function smoothValues({ region: { width }, values }: ValueGrid): Float32Array {
+  const sums = values.map((value) => (Number.isNaN(value) ? 0 : value));
+  const weights = values.map((value) => (Number.isNaN(value) ? 0 : 1));
+  blur2({ data: sums, width }, BLUR_RADIUS_PX);
+  blur2({ data: weights, width }, BLUR_RADIUS_PX);
+  return values.map((value, index) => (Number.isNaN(value) ? NaN : sums[index] / weights[index]));
+}
+
+function calculateThreshold(values: Float32Array, vegetationIndex: VegetationIndex): number {
+  const typicalValue = median(values)!;
+  const deviation = MAD_SCALE * median(values.map((value) => Math.abs(value - typicalValue)))!;
+  return (
+    typicalValue - Math.max(THRESHOLD_DEVIATION_COUNT * deviation, MIN_DEFICITS[vegetationIndex])
+  );
+}
+
+/** The indexes, in `region`, of the cells whose centers are inside `polygon`. */
+function listCellIndexes(polygon: Polygon, region: PixelRegion): number[] {
+  const window = getBoundsRegion(getPolygonBounds(polygon), region.z);
+  const indexes: number[] = [];
+  createPolygonMask(polygon, window).forEach((isInside, index) => {
+    const row = window.top - region.top + Math.floor(index / window.width);
+    if (isInside)
+      indexes.push(row * region.width + window.left - region.left + (index % window.width));
+  });
+  return indexes;
+}
+
+/** Outlines the areas where the smoothed index is clearly below the rest of the field. */
+export function findLowZones(
+  grid: ValueGrid,
+  vegetationIndex: VegetationIndex,
+): Pick<IndexSummary, "lowZoneThreshold" | "lowZones"> {
+  const { z, left, top, width, height } = grid.region;
+  const smoothed = smoothValues(grid);
+  const lowZoneThreshold = calculateThreshold(smoothed, vegetationIndex);
+  const deficits = smoothed.map((value) => lowZoneThreshold - value);
+  const toLatLng = (x: number, y: number): LatLng =>
+    unprojectWorldPixel({ x: left + x, y: top + y }, z);
+
+  function describeZone({
+    polygon,
+    areaM2,
+  }: Pick<LowIndexZone, "polygon" | "areaM2">): LowIndexZone {
+    const indexes = listCellIndexes(polygon, grid.region);
+    const lowestIndex = least(indexes, (index) => smoothed[index])!;
+    const position = toLatLng((lowestIndex % width) + 0.5, Math.floor(lowestIndex / width) + 0.5);
+    return { polygon, position, areaM2, meanValue: mean(indexes, (index) => grid.values[index])! };
+  }
+
+  const lowZones = traceContours(
+    { values: deficits, columnCount: width, rowCount: height, toLatLng },
+    0,
+  )
+    .map((polygon) => ({ polygon, areaM2: calculateAreaHa(polygon) * SQUARE_METERS_PER_HECTARE }))
+    .filter(({ areaM2 }) => areaM2 >= MIN_ZONE_AREA_M2)
+    .sort((a, b) => b.areaM2 - a.areaM2)
+    .slice(0, MAX_ZONE_COUNT)
+    .map(describeZone);
+  return { lowZoneThreshold, lowZones };
+}
