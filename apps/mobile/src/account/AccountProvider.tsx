@@ -8,6 +8,8 @@ import { useDatabaseQuery } from "../database/useDatabaseQuery.ts";
 import type { Account } from "./account.ts";
 import { AccountContext, SettingsContext } from "./AccountContext.ts";
 
+export const SETTINGS_QUERY_KEY = ["settings"];
+
 /** Provides the account, its settings and its own query cache. Remount it for another account. */
 export function AccountProvider({
   account,
@@ -28,9 +30,10 @@ export function AccountProvider({
 
 function SettingsProvider({ children }: PropsWithChildren): ReactNode {
   const { data } = useDatabaseQuery({
-    queryKey: ["settings"],
+    queryKey: SETTINGS_QUERY_KEY,
     tables: [settings],
     read: readSettings,
+    throwOnError: (_error, query) => query.state.data === undefined,
   });
   return data ? <SettingsContext value={data}>{children}</SettingsContext> : null;
 }

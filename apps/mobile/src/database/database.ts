@@ -15,6 +15,7 @@ export interface Database extends Executor {
   close: () => Promise<void>;
 }
 
+/** The proxy driver reads `casing` only from its third argument. */
 const DRIZZLE_CONFIG = { casing: "snake_case" } as const;
 
 export async function openDatabase(sqlite: Sqlite, name: string): Promise<Database> {
@@ -47,8 +48,12 @@ function createDatabase(connection: SqliteConnection): Database {
     return { rows: method === "get" ? rows[0] : rows };
   };
 
-  const unlocked = drizzle(runQuery, DRIZZLE_CONFIG);
-  const locked = drizzle((...query) => runExclusive(() => runQuery(...query)), DRIZZLE_CONFIG);
+  const unlocked = drizzle(runQuery, undefined, DRIZZLE_CONFIG);
+  const locked = drizzle(
+    (...query) => runExclusive(() => runQuery(...query)),
+    undefined,
+    DRIZZLE_CONFIG,
+  );
   locked.transaction = (callback, config) =>
     runExclusive(() => unlocked.transaction(callback, config));
 

@@ -1,12 +1,13 @@
 import type { DeletableEntityType, EntityReference } from "@cropmap/contracts/sync";
-import { eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import { getRecordDirectory, type AccountStorage, type FileOwnerType } from "./account-storage.ts";
 import type { Executor } from "./database.ts";
-import { createSubtreeFilter, createSubtreeOutboxFilter } from "./descendants.ts";
+import { createSubtreeFilter, createSubtreeIdFilter } from "./descendants.ts";
 import { ENTITY_TABLES } from "./entity-tables.ts";
 import { fileDeletions } from "./schema/file-deletions.ts";
 import { outbox } from "./schema/outbox.ts";
 import { photos } from "./schema/photos.ts";
+import { remoteDeletions } from "./schema/remote-deletions.ts";
 
 const FILE_OWNER_TYPES: FileOwnerType[] = ["field", "mission", "product", "note"];
 
@@ -26,7 +27,7 @@ export async function deleteRecord(
   await deleteQueuedFiles(storage);
 }
 
-/** Deletes rows and their outbox entries, and queues their files for `deleteQueuedFiles`. */
+/** Deletes rows and their sync state, and queues their files for `deleteQueuedFiles`. */
 export async function deleteSubtree(
   transaction: Executor,
   directory: string,
@@ -35,7 +36,10 @@ export async function deleteSubtree(
   for (const path of await listSubtreePaths(transaction, directory, root)) {
     await transaction.insert(fileDeletions).values({ path }).onConflictDoNothing();
   }
-  await transaction.delete(outbox).where(createSubtreeOutboxFilter(root));
+  await transaction.delete(outbox).where(createSubtreeIdFilter(root, outbox.entityId));
+  await transaction
+    .delete(remoteDeletions)
+    .where(createSubtreeIdFilter(root, remoteDeletions.entityId));
   const table = ENTITY_TABLES[root.entityType];
   await transaction.delete(table).where(eq(table.id, root.entityId));
 }
@@ -56,12 +60,19 @@ async function listSubtreePaths(
   directory: string,
   root: EntityReference,
 ): Promise<string[]> {
-  if (root.entityType === "photo") {
-    const photo = await transaction.select().from(photos).where(eq(photos.id, root.entityId)).get();
-    return photo?.localUri ? [photo.localUri] : [];
-  }
+  // The photos of a mission that was kept as a copy are outside its directory.
+  const isOutsideDirectory = sql`instr(${photos.localUri}, ${photos.missionId}) = 0`;
+  const separatePhotos = await transaction
+    .select({ localUri: photos.localUri })
+    .from(photos)
+    .where(
+      and(
+        createSubtreeFilter(root, "photo"),
+        root.entityType === "photo" ? undefined : isOutsideDirectory,
+      ),
+    );
 
-  const paths: string[] = [];
+  const paths = separatePhotos.flatMap(({ localUri }) => localUri ?? []);
   for (const entityType of FILE_OWNER_TYPES) {
     const table = ENTITY_TABLES[entityType];
     const rows = await transaction

@@ -1,8 +1,12 @@
-import { PARENT_REFERENCES, type EntityReference, type EntityType } from "@cropmap/contracts/sync";
+import {
+  ENTITY_TYPES,
+  PARENT_REFERENCES,
+  type EntityReference,
+  type EntityType,
+} from "@cropmap/contracts/sync";
 import { eq, inArray, or, sql, type SQL, type SQLWrapper } from "drizzle-orm";
-import { QueryBuilder } from "drizzle-orm/sqlite-core";
+import { QueryBuilder, type SQLiteColumn } from "drizzle-orm/sqlite-core";
 import { ENTITY_TABLES, getEntityColumn } from "./entity-tables.ts";
-import { outbox } from "./schema/outbox.ts";
 
 /** Matches the rows of `entityType` that are `root` or descend from it. */
 export function createSubtreeFilter(root: EntityReference, entityType: EntityType): SQL {
@@ -15,10 +19,12 @@ export function createSubtreeFilter(root: EntityReference, entityType: EntityTyp
   );
 }
 
-/** Matches the outbox entries of `root` and of its descendants. */
-export function createSubtreeOutboxFilter(root: EntityReference): SQL | undefined {
-  const entityTypes: EntityType[] = ["field", "mission", "session", "photo", "note"];
-  return or(...entityTypes.map((type) => inArray(outbox.entityId, selectSubtreeIds(root, type))));
+/** Matches the rows whose `idColumn` holds the ID of `root` or of a descendant. */
+export function createSubtreeIdFilter(
+  root: EntityReference,
+  idColumn: SQLiteColumn,
+): SQL | undefined {
+  return or(...ENTITY_TYPES.map((type) => inArray(idColumn, selectSubtreeIds(root, type))));
 }
 
 function selectSubtreeIds(root: EntityReference, entityType: EntityType): SQLWrapper {

@@ -10,6 +10,7 @@ import { isEqual, pick } from "es-toolkit";
 import type { ApiClient } from "../api/api-client.ts";
 import { ApiError } from "../api/api-error.ts";
 import type { Executor } from "../database/database.ts";
+import { createSubtreeIdFilter } from "../database/descendants.ts";
 import { outbox, type OutboxEntry } from "../database/schema/outbox.ts";
 import { getChangedKeys, readQueuedRecords } from "./outbox-entries.ts";
 import { SYNC_REQUEST_TIMEOUT_MILLIS, type SyncContext } from "./sync-context.ts";
@@ -101,6 +102,7 @@ async function applyResults(
   const completedSequences: number[] = [];
   for (const entry of entries) {
     const index = sequences.indexOf(entry.sequence);
+    if (results[index].status === "accepted") await requeueOrphans(transaction, entry);
     const update = getEntryUpdate(
       entry,
       batch[index].change,
@@ -112,6 +114,16 @@ async function applyResults(
     else completedSequences.push(entry.sequence);
   }
   await transaction.delete(outbox).where(inArray(outbox.sequence, completedSequences));
+}
+
+/** The children of a new record that was first rejected can be sent once it is accepted. */
+async function requeueOrphans(transaction: Executor, parent: OutboxEntry): Promise<void> {
+  const hasChildren = parent.entityType === "field" || parent.entityType === "mission";
+  if (!hasChildren || parent.operation !== "create") return;
+  await transaction
+    .update(outbox)
+    .set({ state: "pending" })
+    .where(and(eq(outbox.state, "orphaned"), createSubtreeIdFilter(parent, outbox.entityId)));
 }
 
 /** Null if the entry is complete. */

@@ -1,10 +1,10 @@
 import { ENTITY_TYPES, type EntityReference } from "@cropmap/contracts/sync";
-import { and, eq, inArray, ne } from "drizzle-orm";
+import { and, eq, ne, notInArray } from "drizzle-orm";
 import { sortBy } from "es-toolkit";
 import type { AccountStorage } from "../database/account-storage.ts";
 import type { Executor } from "../database/database.ts";
 import { deleteQueuedFiles, deleteSubtree } from "../database/deletion.ts";
-import { createSubtreeFilter } from "../database/descendants.ts";
+import { createSubtreeFilter, createSubtreeIdFilter } from "../database/descendants.ts";
 import { ENTITY_TABLES } from "../database/entity-tables.ts";
 import { missions } from "../database/schema/missions.ts";
 import { remoteDeletions } from "../database/schema/remote-deletions.ts";
@@ -17,12 +17,13 @@ import { countUnsentWork, hasUnsentWork } from "./unsent-work.ts";
  */
 export async function applyRemoteDeletions(context: SyncContext): Promise<void> {
   const { database, directory, deviceId } = context;
+  await deleteObsoleteDeletions(database);
   const deletions = await database.select().from(remoteDeletions);
   for (const root of sortBy(deletions, [({ entityType }) => ENTITY_TYPES.indexOf(entityType)])) {
     await database.transaction(async (transaction) => {
       if (await hasMissionInFlight(transaction, root, deviceId)) return;
       if (!hasUnsentWork(await countUnsentWork(transaction, root))) {
-        await completeRemoteDeletion(transaction, directory, root);
+        await deleteSubtree(transaction, directory, root);
       } else if (!root.needsConfirmation) {
         await requestConfirmation(transaction, root);
       }
@@ -37,18 +38,17 @@ export async function confirmRemoteDeletion(
   root: EntityReference,
 ): Promise<void> {
   await storage.database.transaction((transaction) =>
-    completeRemoteDeletion(transaction, storage.directory, root),
+    deleteSubtree(transaction, storage.directory, root),
   );
   await deleteQueuedFiles(storage);
 }
 
-export async function completeRemoteDeletion(
-  transaction: Executor,
-  directory: string,
-  root: EntityReference,
-): Promise<void> {
-  await deleteSubtree(transaction, directory, root);
-  await transaction.delete(remoteDeletions).where(eq(remoteDeletions.entityId, root.entityId));
+/** A new device receives every tombstone of the account, nearly all for records it never had. */
+async function deleteObsoleteDeletions(executor: Executor): Promise<void> {
+  const isUnknown = Object.values(ENTITY_TABLES).map((table) =>
+    notInArray(remoteDeletions.entityId, executor.select({ id: table.id }).from(table)),
+  );
+  await executor.delete(remoteDeletions).where(and(...isUnknown));
 }
 
 async function hasMissionInFlight(
@@ -64,16 +64,10 @@ async function hasMissionInFlight(
 
 /** The user answers once for `root`, so the deletions of its descendants are dropped. */
 async function requestConfirmation(transaction: Executor, root: EntityReference): Promise<void> {
-  for (const entityType of ENTITY_TYPES) {
-    const table = ENTITY_TABLES[entityType];
-    const descendantIds = transaction
-      .select({ id: table.id })
-      .from(table)
-      .where(and(createSubtreeFilter(root, entityType), ne(table.id, root.entityId)));
-    await transaction
-      .delete(remoteDeletions)
-      .where(inArray(remoteDeletions.entityId, descendantIds));
-  }
+  const { entityId } = remoteDeletions;
+  await transaction
+    .delete(remoteDeletions)
+    .where(and(createSubtreeIdFilter(root, entityId), ne(entityId, root.entityId)));
   await transaction
     .update(remoteDeletions)
     .set({ needsConfirmation: true })

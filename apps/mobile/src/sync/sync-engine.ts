@@ -6,7 +6,6 @@ import { applyRemoteDeletions } from "./remote-deletions.ts";
 import type { SyncContext } from "./sync-context.ts";
 
 export interface SyncState {
-  isSyncing: boolean;
   /** Why the latest attempt failed, in the user's words. */
   failureMessage: string | null;
   /** While true, deletions from other devices are not applied. */
@@ -26,7 +25,6 @@ export interface SyncEngine {
 
 export function createSyncEngine(context: SyncContext): SyncEngine {
   const state = proxy<SyncState>({
-    isSyncing: false,
     failureMessage: null,
     isDroneAirborne: false,
   });
@@ -35,7 +33,6 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
 
   async function runSync(): Promise<void> {
     queuedRun = null;
-    state.isSyncing = true;
     try {
       await pushOutbox(context);
       await pullChanges(context);
@@ -44,8 +41,6 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
     } catch (error) {
       state.failureMessage = getUserMessage(error);
       throw error;
-    } finally {
-      state.isSyncing = false;
     }
   }
 

@@ -1,16 +1,20 @@
 import { formatCount } from "@cropmap/contracts/formatting";
 import type { EntityReference } from "@cropmap/contracts/sync";
-import { and, eq, isNotNull, ne, notInArray } from "drizzle-orm";
+import { and, inArray, isNotNull, ne, notInArray, or, eq } from "drizzle-orm";
 import type { Executor } from "../database/database.ts";
-import { createSubtreeFilter, createSubtreeOutboxFilter } from "../database/descendants.ts";
+import { createSubtreeFilter, createSubtreeIdFilter } from "../database/descendants.ts";
 import { outbox } from "../database/schema/outbox.ts";
 import { photos } from "../database/schema/photos.ts";
+import { scoutNotes } from "../database/schema/scout-notes.ts";
+import { notePhotoUploads } from "../database/schema/uploads.ts";
+
+export const UNSENT_WORK_TABLES = [outbox, photos, notePhotoUploads];
 
 /** What exists only on this device. */
 export interface UnsentWork {
   photoCount: number;
   noteCount: number;
-  /** Changed fields, missions, flight sessions and settings. */
+  /** Deletions, and changed fields, missions, flight sessions and settings. */
   changeCount: number;
 }
 
@@ -19,13 +23,21 @@ export async function countUnsentWork(
   executor: Executor,
   root?: EntityReference,
 ): Promise<UnsentWork> {
-  const outboxScope = root && createSubtreeOutboxFilter(root);
+  const outboxScope = root && createSubtreeIdFilter(root, outbox.entityId);
   const photoScope = root && createSubtreeFilter(root, "photo");
   const isUnsentPhoto = and(isNotNull(photos.localUri), ne(photos.uploadState, "uploaded"));
-  const isOtherChange = notInArray(outbox.entityType, ["note", "photo"]);
+  const noteScope = root && createSubtreeFilter(root, "note");
+  const isUnsentNote = or(
+    inArray(scoutNotes.id, executor.select({ id: outbox.entityId }).from(outbox)),
+    inArray(scoutNotes.id, executor.select({ id: notePhotoUploads.noteId }).from(notePhotoUploads)),
+  );
+  const isOtherChange = or(
+    notInArray(outbox.entityType, ["note", "photo"]),
+    eq(outbox.operation, "delete"),
+  );
   return {
     photoCount: await executor.$count(photos, and(isUnsentPhoto, photoScope)),
-    noteCount: await executor.$count(outbox, and(eq(outbox.entityType, "note"), outboxScope)),
+    noteCount: await executor.$count(scoutNotes, and(isUnsentNote, noteScope)),
     changeCount: await executor.$count(outbox, and(isOtherChange, outboxScope)),
   };
 }

@@ -80,11 +80,9 @@ function applySessionRule({ stored, values, deviceId }: Write<SessionRow>): Deci
   return { values: { ...values, deviceId } };
 }
 
+/** Two devices that import the same file give it the same ID. The first description stays. */
 function applyPhotoRule({ stored, values }: Write<PhotoRow>): Decision<PhotoRow> {
-  if (stored?.uploadState === "uploaded" && Object.keys(values).length > 0) {
-    return { rejectionReason: "This photo is already uploaded and can't be changed." };
-  }
-  return { values };
+  return { values: stored ? {} : values };
 }
 
 /** An edit that replaces text its device never saw keeps that text as a second note. */

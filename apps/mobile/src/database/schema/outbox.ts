@@ -12,7 +12,7 @@ export const outbox = sqliteTable("outbox", {
   serverValues: text({ mode: "json" }).$type<RecordValues>().notNull().default({}),
   /** For a note: the text that the edit started from. */
   baseText: text(),
-  /** An entry is `orphaned` when another device has deleted its record or an ancestor. */
+  /** An entry is `orphaned` when the server has deleted its record, or lacks its parent. */
   state: text({ enum: ["pending", "rejected", "orphaned"] })
     .notNull()
     .default("pending"),

@@ -1,0 +1,53 @@
+import { codeConfirmationSchema } from "@cropmap/contracts/auth";
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { AppText } from "../../ui/AppText.tsx";
+import { Button } from "../../ui/Button.tsx";
+import { Screen } from "../../ui/Screen.tsx";
+import type { AuthScreenProps } from "./auth-routes.ts";
+import { EmailField, PasswordField } from "./AuthFields.tsx";
+import { RequestError } from "./RequestError.tsx";
+import { useSendCodeMutation } from "./useAuthMutations.ts";
+
+const formSchema = codeConfirmationSchema.pick({ email: true, password: true });
+
+export function CreateAccountScreen({
+  navigation,
+  route,
+}: AuthScreenProps<"CreateAccount">): ReactElement {
+  const { control, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { email: route.params.email, password: "" },
+  });
+  const sendCode = useSendCodeMutation("sign-up");
+  const submitForm = handleSubmit((values) => {
+    if (sendCode.isPending) return;
+    sendCode.mutate(values.email, { onSuccess: () => navigation.navigate("VerifyEmail", values) });
+  });
+
+  return (
+    <Screen
+      title="Create an account"
+      hasBackButton
+      footer={
+        <>
+          <RequestError error={sendCode.error} />
+          <Button label="Create account" isLoading={sendCode.isPending} onPress={submitForm} />
+        </>
+      }
+    >
+      <AppText color="textSecondary">
+        One account keeps your fields, maps and notes together on the pilot's phone and the scout's.
+      </AppText>
+      <EmailField
+        control={control}
+        name="email"
+        autoFocus
+        hint="We'll send a code to check that it's yours."
+        onSubmitEditing={() => setFocus("password")}
+      />
+      <PasswordField control={control} name="password" isNew onSubmitEditing={() => submitForm()} />
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { useIsFocused } from "@react-navigation/native";
+import type { PropsWithChildren, ReactElement } from "react";
+import { Image, KeyboardAvoidingView, ScrollView, StatusBar, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { GUTTER, MAP_COLORS, RADIUS, useColors } from "../../ui/theme.ts";
+import { useIsLandscape } from "../../ui/useIsLandscape.ts";
+import heroImage from "./sign-in-hero.jpg";
+
+const MAX_FORM_WIDTH = 420;
+
+/** A panel below the picture, or beside it in landscape. The picture yields to the keyboard. */
+export function SignInLayout({ children }: PropsWithChildren): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isLandscape = useIsLandscape();
+  const isFocused = useIsFocused();
+  const panelStyle = isLandscape
+    ? [styles.sidePanel, { paddingTop: insets.top, paddingRight: insets.right }]
+    : styles.bottomPanel;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, { backgroundColor: colors.surface }]}
+    >
+      {isFocused && !isLandscape && <StatusBar barStyle="light-content" />}
+      <View style={[styles.screen, isLandscape && styles.row]}>
+        <View style={[styles.hero, { minHeight: insets.top + RADIUS.sheet }]}>
+          <Image aria-hidden source={heroImage} resizeMode="cover" style={styles.image} />
+        </View>
+        <View style={[panelStyle, { backgroundColor: colors.surface }]}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            bounces={false}
+            contentContainerStyle={[styles.form, { paddingBottom: insets.bottom }]}
+          >
+            {children}
+          </ScrollView>
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  row: { flexDirection: "row" },
+  hero: { flex: 1, overflow: "hidden", backgroundColor: MAP_COLORS.background },
+  image: { position: "absolute", width: "100%", height: "100%" },
+  bottomPanel: {
+    flexShrink: 1,
+    marginTop: -RADIUS.sheet,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    overflow: "hidden",
+  },
+  sidePanel: {
+    width: MAX_FORM_WIDTH,
+    marginLeft: -RADIUS.sheet,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderBottomLeftRadius: RADIUS.sheet,
+  },
+  form: {
+    flexGrow: 1,
+    justifyContent: "center",
+    width: "100%",
+    maxWidth: MAX_FORM_WIDTH + 2 * GUTTER,
+    alignSelf: "center",
+    gap: 12,
+    padding: GUTTER,
+  },
+});
