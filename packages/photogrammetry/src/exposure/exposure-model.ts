@@ -1,0 +1,110 @@
+import { type PhotoObservations, SHADING_TERM_COUNT } from "./observations.ts";
+
+/** Ridge penalty, in observations. It keeps brightness from drifting across a large field. */
+const RIDGE_WEIGHT = 1;
+const MAX_ITERATION_COUNT = 60;
+const RELATIVE_TOLERANCE = 1e-3;
+
+/** One value per observation, photo by photo. */
+type ObservedValues = Float32Array[];
+
+/** `parameters` holds the shading coefficients, then one log gain per photo. */
+function predictValues(photos: PhotoObservations[], parameters: Float64Array): ObservedValues {
+  return photos.map(({ shadingTerms, sampleIndexes }, photoIndex) => {
+    const values = new Float32Array(sampleIndexes.length);
+    for (let index = 0; index < values.length; index++) {
+      let value = parameters[SHADING_TERM_COUNT + photoIndex];
+      for (let term = 0; term < SHADING_TERM_COUNT; term++) {
+        value += parameters[term] * shadingTerms[index * SHADING_TERM_COUNT + term];
+      }
+      values[index] = value;
+    }
+    return values;
+  });
+}
+
+/** The weighted mean of the photos' values at each point of the sample grid. */
+export function calculateSampleMeans(
+  photos: PhotoObservations[],
+  sampleCount: number,
+  values: ObservedValues,
+  weights?: ObservedValues,
+): Float32Array {
+  const sums = new Float32Array(sampleCount);
+  const totalWeights = new Float32Array(sampleCount);
+  photos.forEach(({ sampleIndexes }, photoIndex) => {
+    for (let index = 0; index < sampleIndexes.length; index++) {
+      const weight = weights ? weights[photoIndex][index] : 1;
+      sums[sampleIndexes[index]] += weight * values[photoIndex][index];
+      totalWeights[sampleIndexes[index]] += weight;
+    }
+  });
+  for (let index = 0; index < sampleCount; index++) sums[index] /= totalWeights[index];
+  return sums;
+}
+
+/** Applies the transpose of `predictValues` to the differences of `values` from their sample means. */
+function projectDifferences(
+  photos: PhotoObservations[],
+  sampleCount: number,
+  values: ObservedValues,
+): Float64Array {
+  const means = calculateSampleMeans(photos, sampleCount, values);
+  const projection = new Float64Array(SHADING_TERM_COUNT + photos.length);
+  photos.forEach(({ shadingTerms, sampleIndexes }, photoIndex) => {
+    for (let index = 0; index < sampleIndexes.length; index++) {
+      const difference = values[photoIndex][index] - means[sampleIndexes[index]];
+      projection[SHADING_TERM_COUNT + photoIndex] += difference;
+      for (let term = 0; term < SHADING_TERM_COUNT; term++) {
+        projection[term] += difference * shadingTerms[index * SHADING_TERM_COUNT + term];
+      }
+    }
+  });
+  return projection;
+}
+
+function calculateDotProduct(first: Float64Array, second: Float64Array): number {
+  return first.reduce((sum, value, index) => sum + value * second[index], 0);
+}
+
+function addScaled(base: Float64Array, addend: Float64Array, scale: number): Float64Array {
+  return base.map((value, index) => value + scale * addend[index]);
+}
+
+function solveConjugateGradient(
+  multiplyMatrix: (vector: Float64Array) => Float64Array,
+  rightHandSide: Float64Array,
+): Float64Array {
+  let solution: Float64Array = new Float64Array(rightHandSide.length);
+  let residual = rightHandSide;
+  let direction = rightHandSide;
+  let squaredNorm = calculateDotProduct(residual, residual);
+  const tolerance = squaredNorm * RELATIVE_TOLERANCE ** 2;
+  for (let iteration = 0; iteration < MAX_ITERATION_COUNT && squaredNorm > tolerance; iteration++) {
+    const product = multiplyMatrix(direction);
+    const step = squaredNorm / calculateDotProduct(direction, product);
+    solution = addScaled(solution, direction, step);
+    residual = addScaled(residual, product, -step);
+    const previousSquaredNorm = squaredNorm;
+    squaredNorm = calculateDotProduct(residual, residual);
+    direction = addScaled(residual, direction, squaredNorm / previousSquaredNorm);
+  }
+  return solution;
+}
+
+/**
+ * Gain compensation by ridge regression. Each log value is modeled as ground + photo gain +
+ * shading; subtracting the mean at each sample eliminates the ground. Returns gain + shading.
+ */
+export function fitExposureModel(
+  photos: PhotoObservations[],
+  sampleCount: number,
+  logValues: ObservedValues,
+): ObservedValues {
+  const multiplyNormalMatrix = (parameters: Float64Array): Float64Array => {
+    const projection = projectDifferences(photos, sampleCount, predictValues(photos, parameters));
+    return addScaled(projection, parameters, RIDGE_WEIGHT);
+  };
+  const rightHandSide = projectDifferences(photos, sampleCount, logValues);
+  return predictValues(photos, solveConjugateGradient(multiplyNormalMatrix, rightHandSide));
+}

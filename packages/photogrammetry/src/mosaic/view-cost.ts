@@ -1,0 +1,30 @@
+import type { ImagePoint, WorldPoint } from "../camera/index.ts";
+import type { ViewGeometry } from "./scene.ts";
+
+/** tan² 60°. Ground seen at a flatter angle is too smeared to show. */
+const MAX_NADIR_COST = 3;
+export const MAX_BLUR_PENALTY = 1;
+/** Exceeds the cost of any matched photo. */
+export const APPROXIMATE_PENALTY = 5;
+/** Exceeds every other cost. Photos that reach a point only with their edge share it equally. */
+const EDGE_COST = 10;
+
+/**
+ * The cost of taking `ground` from `pixel` of the view: the squared tangent of the nadir angle,
+ * plus the view's penalty. The lowest costs form a power diagram, so seams are straight.
+ * Infinity where the view does not show the ground.
+ */
+export function calculateViewCost(
+  { camera, costPenalty, edgeMarginPx }: ViewGeometry,
+  ground: WorldPoint,
+  { x, y }: ImagePoint,
+): number {
+  const { lens, center } = camera;
+  const edgeDistancePx = Math.min(x, y, lens.widthPx - x, lens.heightPx - y);
+  const east = ground.eastM - center.eastM;
+  const north = ground.northM - center.northM;
+  const up = ground.upM - center.upM;
+  const nadirCost = (east * east + north * north) / (up * up);
+  if (edgeDistancePx < -edgeMarginPx || nadirCost > MAX_NADIR_COST) return Infinity;
+  return edgeDistancePx < edgeMarginPx ? EDGE_COST : nadirCost + costPenalty;
+}
