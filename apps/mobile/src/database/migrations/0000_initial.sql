@@ -1,3 +1,10 @@
+CREATE TABLE `elevation_grids` (
+	`field_id` text PRIMARY KEY NOT NULL,
+	`bounds` text NOT NULL,
+	`grid` text NOT NULL,
+	FOREIGN KEY (`field_id`) REFERENCES `fields`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `fields` (
 	`id` text PRIMARY KEY NOT NULL,
 	`user_id` text NOT NULL,

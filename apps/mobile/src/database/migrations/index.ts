@@ -3,6 +3,7 @@
 /** The statements of each migration, oldest first. */
 export const MIGRATIONS: string[][] = [
   [
+    "CREATE TABLE `elevation_grids` (\n\t`field_id` text PRIMARY KEY NOT NULL,\n\t`bounds` text NOT NULL,\n\t`grid` text NOT NULL,\n\tFOREIGN KEY (`field_id`) REFERENCES `fields`(`id`) ON UPDATE no action ON DELETE cascade\n);",
     "CREATE TABLE `fields` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`user_id` text NOT NULL,\n\t`name` text NOT NULL,\n\t`area_ha` real NOT NULL,\n\t`crop` text,\n\t`row_spacing_cm` real,\n\t`seeding_rate_per_acre` real,\n\t`obstacle_height_m` real,\n\t`refreshed_at` text,\n\t`created_at` text NOT NULL,\n\t`updated_at` text NOT NULL,\n\t`boundary` text NOT NULL\n);",
     "CREATE TABLE `file_deletions` (\n\t`path` text PRIMARY KEY NOT NULL\n);",
     "CREATE TABLE `active_flights` (\n\t`session_id` text PRIMARY KEY NOT NULL,\n\t`state` text NOT NULL,\n\t`route` text NOT NULL,\n\tFOREIGN KEY (`session_id`) REFERENCES `flight_sessions`(`id`) ON UPDATE no action ON DELETE cascade\n);",
