@@ -113,9 +113,10 @@ async function readKnownPhotos(
   flightPhotos: ScannedPhoto[],
 ): Promise<Map<string, KnownPhoto>> {
   const [west, south, east, north] = expandBounds(getBounds(flightPhotos), 1);
-  const { missionId, band, captureId, lat, lng, byteCount, uploadState, localUri } = photos;
+  const { missionId, band, captureId, lat, lng, takenAt, byteCount, uploadState, localUri } =
+    photos;
   const rows = await executor
-    .select({ missionId, band, captureId, lat, lng, byteCount, uploadState, localUri })
+    .select({ missionId, band, captureId, lat, lng, takenAt, byteCount, uploadState, localUri })
     .from(photos)
     .where(and(between(lat, south, north), between(lng, west, east)));
   return new Map(

@@ -24,9 +24,9 @@ export async function saveExpectedPhotos(
   missionId: string,
   newPhotos: ScannedPhoto[],
 ): Promise<void> {
-  const { band, captureId, lat, lng, byteCount } = photos;
+  const { band, captureId, lat, lng, takenAt, byteCount } = photos;
   const storedPhotos = await transaction
-    .select({ band, captureId, lat, lng, byteCount })
+    .select({ band, captureId, lat, lng, takenAt, byteCount })
     .from(photos)
     .where(eq(photos.missionId, missionId));
   const storedFingerprints = new Set(storedPhotos.map(getFingerprint));

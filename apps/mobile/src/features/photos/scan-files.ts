@@ -11,6 +11,8 @@ import type { ExternalFile, FileSystem } from "../../services/file-system.ts";
 import { type CaptureValues, getCaptureValues } from "./store-photo.ts";
 
 const CONCURRENT_READ_COUNT = 4;
+/** Every time zone's offset is a multiple of this. */
+const TIME_ZONE_STEP_MILLIS = 15 * 60_000;
 
 export interface ScannedPhoto extends CaptureValues {
   file: ExternalFile;
@@ -39,10 +41,11 @@ export interface ScanOptions {
 
 /** Identifies a photo by its header, whatever its file name and the phone's time zone are. */
 export function getFingerprint(
-  photo: Pick<Photo, "band" | "captureId" | "lat" | "lng" | "byteCount">,
+  photo: Pick<Photo, "band" | "captureId" | "lat" | "lng" | "takenAt" | "byteCount">,
 ): string {
   const position = [photo.lat.toFixed(8), photo.lng.toFixed(8)];
-  return [photo.band, photo.captureId, ...position, photo.byteCount].join();
+  const timeMillis = Date.parse(photo.takenAt) % TIME_ZONE_STEP_MILLIS;
+  return [photo.band, photo.captureId, ...position, timeMillis, photo.byteCount].join();
 }
 
 function readFileMetadata(
@@ -66,16 +69,17 @@ export async function scanFiles(
     files.filter(({ name }) => !name.startsWith(".")),
     [({ name }) => name.length, "name"],
   );
-  const photosByFingerprint = new Map<string, ScannedPhoto>();
+  const photosByKey = new Map<string, ScannedPhoto>();
   const rejectedFiles: RejectedFile[] = [];
 
   function addPhoto(file: ExternalFile, metadata: PhotoMetadata): void {
     const values = getCaptureValues(metadata);
     const fingerprint = getFingerprint({ ...values, byteCount: file.byteCount });
-    if (photosByFingerprint.has(fingerprint)) {
+    const key = `${fingerprint},${values.takenAt}`;
+    if (photosByKey.has(key)) {
       rejectedFiles.push({ fileName: file.name, ...createRejection("duplicate") });
     } else {
-      photosByFingerprint.set(fingerprint, { ...values, file, metadata, fingerprint });
+      photosByKey.set(key, { ...values, file, metadata, fingerprint });
     }
   }
 
@@ -86,8 +90,8 @@ export async function scanFiles(
       if (result.isUsable) addPhoto(batch[index], result.metadata);
       else rejectedFiles.push({ fileName: batch[index].name, ...result.rejection });
     });
-    const scannedCount = photosByFingerprint.size + rejectedFiles.length;
+    const scannedCount = photosByKey.size + rejectedFiles.length;
     onProgress?.({ scannedCount, fileCount: visibleFiles.length });
   }
-  return { photos: [...photosByFingerprint.values()], rejectedFiles };
+  return { photos: [...photosByKey.values()], rejectedFiles };
 }

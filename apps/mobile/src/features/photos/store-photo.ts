@@ -4,6 +4,7 @@ import {
   type PhotoRejection,
   readPhotoMetadata,
 } from "@cropmap/photo-metadata";
+import { startOfHour } from "date-fns/startOfHour";
 import { eq } from "drizzle-orm";
 import { v5 as createNameUuid } from "uuid";
 import { type AccountStorage, getRecordDirectory } from "../../database/account-storage.ts";
@@ -86,6 +87,7 @@ export function getCaptureValues(metadata: PhotoMetadata): CaptureValues {
     captureId: metadata.captureId,
     ...metadata.position,
     altM: metadata.relativeAltitudeM,
-    takenAt: metadata.takenAt ?? new Date().toISOString(),
+    // A whole hour gives an undated photo the same fingerprint at every import.
+    takenAt: metadata.takenAt ?? startOfHour(Date.now()).toISOString(),
   };
 }
