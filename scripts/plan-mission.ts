@@ -59,9 +59,10 @@ async function writeKmzFiles(
     console.log(`No KMZ written: ${plan.droneModelId} cannot execute one`);
     return;
   }
-  const routes = [...generateExportRoutes({ plan, homePoint: plan.homePoint, ...LEVEL_GROUND })];
-  for (const [index, route] of routes.entries()) {
-    const fileName = formatKmzFileName(fieldName, index, routes.length);
+  const routes = generateExportRoutes({ plan, homePoint: plan.homePoint, ...LEVEL_GROUND });
+  let fileIndex = 0;
+  for (const route of routes) {
+    const fileName = formatKmzFileName(fieldName, fileIndex++);
     await writeFile(join(outputDirectory, fileName), createKmz({ plan, route }));
     console.log(`${fileName}: take off at ${formatCoordinates(route.homePoint)}`);
   }

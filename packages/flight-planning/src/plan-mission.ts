@@ -16,7 +16,7 @@ import type { Polygon, Position } from "geojson";
 import { getPlanCamera } from "./aircraft/drone-models.ts";
 import { calculateCaptureGeometry, calculateSpeedLimit, isFlyable } from "./capture-geometry.ts";
 import { countPhotos, type FlightLine, measureDistanceM } from "./lines/flight-line.ts";
-import { findBestHeading } from "./lines/heading-search.ts";
+import { findShortestFlight } from "./lines/heading-search.ts";
 import { generateLines } from "./lines/line-generation.ts";
 import {
   getRunEntry,
@@ -72,6 +72,13 @@ export interface PlannedMission {
   safeReturnAltitudeM: number;
 }
 
+interface Flight {
+  headingDeg: number;
+  lines: FlightLine[];
+  sorties: Sortie[];
+  flightSeconds: number;
+}
+
 function assertFlyable({ settings, obstacleHeightM }: MissionRequest): void {
   const issue = missionSettingsSchema.safeParse(settings).error?.issues[0];
   if (issue) throw new RangeError(`Invalid ${issue.path.join(".")}: ${issue.message}`);
@@ -114,8 +121,12 @@ export function planMission(request: MissionRequest): PlannedMission {
   const survey = { rings, home, pattern: settings.pattern, geometry };
 
   const unproject = (point: LocalPoint): Position => toPosition(projection.toLatLng(point));
-  const splitLines = (lines: FlightLine[]): Sortie[] =>
-    splitByBattery(lines.map(toWholeRun), profile, home);
+
+  function planFlight(headingDeg: number): Flight {
+    const lines = generateLines(survey, headingDeg);
+    const sorties = splitByBattery(lines.map(toWholeRun), profile, home);
+    return { headingDeg, lines, sorties, flightSeconds: calculateMissionSeconds(sorties, profile) };
+  }
 
   function describeRun(run: LineRun): SegmentRun {
     const entry = getRunEntry(run, profile);
@@ -129,11 +140,10 @@ export function planMission(request: MissionRequest): PlannedMission {
     };
   }
 
-  const headingDeg =
-    settings.headingDeg ??
-    findBestHeading(survey, (candidate) => calculateMissionSeconds(splitLines(candidate), profile));
-  const lines = generateLines(survey, headingDeg);
-  const sorties = splitLines(lines);
+  const { headingDeg, lines, sorties, flightSeconds } =
+    settings.headingDeg === null
+      ? findShortestFlight(survey, planFlight)
+      : planFlight(settings.headingDeg);
   const plan: MissionPlan = {
     ...settings,
     speedMs,
@@ -145,7 +155,7 @@ export function planMission(request: MissionRequest): PlannedMission {
       coordinates: [unproject(start), unproject(end)],
     })),
     photoIntervalM,
-    estFlightMin: calculateMissionSeconds(sorties, profile) / 60,
+    estFlightMin: flightSeconds / 60,
     estPhotos: countPhotos(lines),
     estBatteries: sorties.length,
     gsdCm,

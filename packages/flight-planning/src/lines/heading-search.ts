@@ -1,13 +1,18 @@
 import { toDegrees, toRadians } from "@cropmap/geo";
 import { countPhotos, type FlightLine, measureDistanceM } from "./flight-line.ts";
-import { generateLines, type Survey } from "./line-generation.ts";
+import type { Survey } from "./line-generation.ts";
 
 /** Headings that differ by 180° give the same lines. */
 const HEADING_COUNT = 180;
 
-/** The total number of vertices and lines that one search may process. */
-const SEARCH_BUDGET = 1500;
-const MIN_CANDIDATE_COUNT = 2;
+/**
+ * The number of lines that one search may plan, which keeps replanning within a frame on a typical
+ * field. A larger field gets more, because a better heading saves more time there.
+ */
+const SEARCH_BUDGET = { min: 500, perKmOfPerimeter: 130, max: 3500 };
+
+/** The cost of a candidate heading besides its lines, in lines. */
+const OVERHEAD = { fixed: 4, perVertex: 0.25 };
 
 const SINES = Array.from({ length: HEADING_COUNT }, (_, degrees) => Math.sin(toRadians(degrees)));
 
@@ -32,9 +37,9 @@ function sumEdgeLengthsByDirection({ rings }: Survey): Map<number, number> {
 }
 
 /** Sorts all headings by their approximate line count: each line crosses the boundary twice. */
-function rankHeadings(survey: Survey): RankedHeading[] {
+function rankHeadings(edgeLengthsM: Map<number, number>, lineSpacingM: number): RankedHeading[] {
   const crossedLengthsM = SINES.map(() => 0);
-  sumEdgeLengthsByDirection(survey).forEach((lengthM, directionDeg) => {
+  edgeLengthsM.forEach((lengthM, directionDeg) => {
     for (let angleDeg = 0; angleDeg < HEADING_COUNT; angleDeg++) {
       crossedLengthsM[(directionDeg + angleDeg) % HEADING_COUNT] += lengthM * SINES[angleDeg];
     }
@@ -42,26 +47,38 @@ function rankHeadings(survey: Survey): RankedHeading[] {
   return crossedLengthsM
     .map((lengthM, headingDeg) => ({
       headingDeg,
-      lineCount: lengthM / 2 / survey.geometry.lineSpacingM,
+      lineCount: lengthM / 2 / lineSpacingM,
     }))
     .sort((a, b) => a.lineCount - b.lineCount);
 }
 
-/** Plans the headings with the fewest lines, and returns the one with the shortest flight. */
-export function findBestHeading(
-  survey: Survey,
-  estimateSeconds: (lines: FlightLine[]) => number,
-): number {
-  const ranked = rankHeadings(survey);
+/** Half of the budget goes to the headings with the fewest lines, and half to evenly spaced ones. */
+function listCandidateHeadings(survey: Survey): number[] {
+  const edgeLengthsM = sumEdgeLengthsByDirection(survey);
+  const ranked = rankHeadings(edgeLengthsM, survey.geometry.lineSpacingM);
+  const perimeterKm = [...edgeLengthsM.values()].reduce((sum, lengthM) => sum + lengthM) / 1000;
+  const { min, max, perKmOfPerimeter } = SEARCH_BUDGET;
+  const budget = Math.min(Math.max(perimeterKm * perKmOfPerimeter, min), max);
   const vertexCount = survey.rings.reduce((count, ring) => count + ring.length, 0);
-  const affordableCount = Math.floor(SEARCH_BUDGET / (vertexCount + ranked[0].lineCount));
-  let best = { headingDeg: 0, seconds: Infinity };
-  for (const { headingDeg } of ranked.slice(0, Math.max(MIN_CANDIDATE_COUNT, affordableCount))) {
-    const lines = generateLines(survey, headingDeg);
-    // Total time would favor a sampling grid for fitting fewer samples into the field.
-    const divisor = survey.pattern === "point_sampling" ? countPhotos(lines) : 1;
-    const seconds = estimateSeconds(lines) / divisor;
-    if (seconds < best.seconds) best = { headingDeg, seconds };
-  }
-  return best.headingDeg;
+  const cost = OVERHEAD.fixed + OVERHEAD.perVertex * vertexCount + ranked[0].lineCount;
+  const halfCount = Math.ceil(budget / cost / 2);
+
+  const leading = ranked.slice(0, halfCount).map(({ headingDeg }) => headingDeg);
+  const spaced = leading.map(
+    (_, index) => (leading[0] + Math.round((index * HEADING_COUNT) / halfCount)) % HEADING_COUNT,
+  );
+  return [...new Set([...leading, ...spaced])];
+}
+
+/** Plans each candidate heading, and returns the plan with the shortest flight. */
+export function findShortestFlight<Flight extends { lines: FlightLine[]; flightSeconds: number }>(
+  survey: Survey,
+  planFlight: (headingDeg: number) => Flight,
+): Flight {
+  // Total time would favor a sampling grid for fitting fewer samples into the field.
+  const getCost = ({ lines, flightSeconds }: Flight): number =>
+    survey.pattern === "point_sampling" ? flightSeconds / countPhotos(lines) : flightSeconds;
+  return listCandidateHeadings(survey)
+    .map(planFlight)
+    .reduce((best, flight) => (getCost(flight) < getCost(best) ? flight : best));
 }

@@ -55,14 +55,17 @@ function planLimitedRoute(
  * Yields the route of each KMZ file: at most one battery, and no more waypoints than the controller
  * can load. A route that is out of range of the home point has its first photo as its `homePoint`.
  */
-export function* generateExportRoutes(request: ExportRequest): Generator<BatteryRoute> {
+export function* generateExportRoutes(
+  request: ExportRequest,
+  firstPhotoIndex = 0,
+): Generator<BatteryRoute> {
   const { plan, homePoint } = request;
   const maxWaypointCount = MAX_WAYPOINT_COUNTS[getWpmlProfile(plan).dialect];
   const sequence = createPhotoSequence(plan);
   const profile = createFlightProfile(plan);
   const { toLocal } = sequence.projection;
   const planFromHome = createRoutePlanner(request, sequence);
-  let startIndex = 0;
+  let startIndex = firstPhotoIndex;
   while (startIndex < sequence.photoCount) {
     const firstPosition = sequence.getPosition(startIndex);
     const distanceM = measureDistanceM(toLocal(homePoint), toLocal(firstPosition));
@@ -79,13 +82,13 @@ export function* generateExportRoutes(request: ExportRequest): Generator<Battery
   }
 }
 
-/** "north-40-02-of-12.kmz". Pilot 2 rejects route names with underscores or other punctuation. */
-export function formatKmzFileName(fieldName: string, fileIndex: number, fileCount: number): string {
+/** "north-40-flight-02.kmz". ASCII without punctuation, which any memory card and controller accept. */
+export function formatKmzFileName(fieldName: string, fileIndex: number): string {
   const words = fieldName
     .normalize("NFD")
     .replace(/[\u0300-\u036f]/g, "")
     .toLowerCase()
     .match(/[a-z0-9]+/g);
-  const fileNumber = String(fileIndex + 1).padStart(String(fileCount).length, "0");
-  return `${words?.join("-") ?? "field"}-${fileNumber}-of-${fileCount}.kmz`;
+  const fileNumber = String(fileIndex + 1).padStart(2, "0");
+  return `${words?.join("-") ?? "field"}-flight-${fileNumber}.kmz`;
 }

@@ -114,10 +114,8 @@ export async function importBoundaries(
     if (result.fields.length + result.rejectedFields.length > 0) return result;
   } catch (error) {
     if (error instanceof BoundaryFileError) throw error;
-    throw new BoundaryFileError(
-      `${file.name} is damaged, or isn't a valid .${getExtension(file.name)} file. Export it again.`,
-      { cause: error },
-    );
+    const message = `${file.name} is damaged, or isn't a valid .${getExtension(file.name)} file. Export it again.`;
+    throw Object.assign(new BoundaryFileError(message), { cause: error });
   }
   throw new BoundaryFileError(`${file.name} has no field boundaries in it.`);
 }

@@ -1,0 +1,74 @@
+import { BoundaryFileError } from "@cropmap/geo/boundary-import";
+import { useMutation } from "@tanstack/react-query";
+import FileUp from "lucide-react-native/icons/file-up";
+import FileX from "lucide-react-native/icons/file-x";
+import FolderOpen from "lucide-react-native/icons/folder-open";
+import type { ReactElement } from "react";
+import { useAccount } from "../../account/AccountContext.ts";
+import { useServices } from "../../services/ServicesContext.ts";
+import { Button } from "../../ui/Button.tsx";
+import { EmptyState, IconIllustration } from "../../ui/EmptyState.tsx";
+import { Screen } from "../../ui/Screen.tsx";
+import { Skeleton } from "../../ui/Skeleton.tsx";
+import { useReadOnlyReason } from "../fields/useReadOnlyReason.ts";
+import { previewBoundaryFile } from "./boundary-file.ts";
+import { BoundaryPreview } from "./BoundaryPreview.tsx";
+
+function Introduction({ error }: { error: Error | null }): ReactElement {
+  if (!error) {
+    return (
+      <EmptyState
+        illustration={<IconIllustration icon={FileUp} />}
+        title="Bring your fields with you"
+        message="Export the boundaries from your farm software as a zipped shapefile, KML, KMZ or GeoJSON. You choose which fields to keep."
+      />
+    );
+  }
+  return (
+    <EmptyState
+      illustration={<IconIllustration icon={FileX} tone="danger" />}
+      title="Couldn't read that file"
+      message={
+        error instanceof BoundaryFileError
+          ? error.message
+          : "Check that it has finished downloading to this phone, and try again."
+      }
+    />
+  );
+}
+
+export function BoundaryImportScreen(): ReactElement {
+  const account = useAccount();
+  const { pickers } = useServices();
+  const readOnlyReason = useReadOnlyReason();
+  const {
+    data: preview,
+    error,
+    isPending,
+    mutate: chooseFile,
+  } = useMutation({
+    async mutationFn() {
+      const file = await pickers.pickFile();
+      return file && previewBoundaryFile(account, file);
+    },
+  });
+
+  if (preview) return <BoundaryPreview preview={preview} onChooseFile={chooseFile} />;
+  return (
+    <Screen
+      title="Import boundaries"
+      hasBackButton
+      footer={
+        <Button
+          label={error ? "Choose another file" : "Choose a file"}
+          icon={FolderOpen}
+          isLoading={isPending}
+          disabledReason={readOnlyReason}
+          onPress={chooseFile}
+        />
+      }
+    >
+      {isPending ? <Skeleton blockHeights={[48, 84, 84, 84]} /> : <Introduction error={error} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,122 @@
+import { formatArea, formatCount } from "@cropmap/contracts/formatting";
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { useMutation } from "@tanstack/react-query";
+import { sumBy, xor } from "es-toolkit";
+import FolderOpen from "lucide-react-native/icons/folder-open";
+import { type ReactElement, useCallback, useState } from "react";
+import { FlatList } from "react-native";
+import { useAccount, useSettings } from "../../account/AccountContext.ts";
+import { AppText } from "../../ui/AppText.tsx";
+import { Banner } from "../../ui/Banner.tsx";
+import { Button } from "../../ui/Button.tsx";
+import { IconButton } from "../../ui/IconButton.tsx";
+import { Screen, SCREEN_CONTENT_STYLE } from "../../ui/Screen.tsx";
+import { Column, Row } from "../../ui/Stack.tsx";
+import { useToast } from "../../ui/Toast.tsx";
+import { useReadOnlyReason } from "../fields/useReadOnlyReason.ts";
+import { type FieldCandidate, type ImportPreview, saveImportedFields } from "./boundary-file.ts";
+import { CandidateCard } from "./CandidateCard.tsx";
+
+interface BoundaryPreviewProps {
+  preview: ImportPreview;
+  onChooseFile: () => void;
+}
+
+/** The file's fields to choose from, followed by the rejected ones with their reasons. */
+export function BoundaryPreview({ preview, onChooseFile }: BoundaryPreviewProps): ReactElement {
+  const { fileName, candidates, rejectedFields } = preview;
+  const account = useAccount();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { units } = useSettings();
+  const readOnlyReason = useReadOnlyReason();
+  const [selected, setSelected] = useState(() =>
+    candidates.filter((candidate) => !candidate.isDuplicate),
+  );
+  const isAllSelected = selected.length === candidates.length;
+  const toggleCandidate = useCallback(
+    (candidate: FieldCandidate) => setSelected((current) => xor(current, [candidate])),
+    [],
+  );
+  const saving = useMutation({
+    mutationFn: () => saveImportedFields(account, selected),
+    onSuccess(newFields) {
+      showToast({ tone: "success", title: `Imported ${formatCount(newFields.length, "field")}` });
+      navigation.dispatch(
+        newFields.length === 1
+          ? StackActions.replace("FieldDetail", { fieldId: newFields[0].id })
+          : StackActions.popToTop(),
+      );
+    },
+  });
+
+  const summary = (
+    <Column gap={8}>
+      {rejectedFields.length > 0 && (
+        <Banner
+          tone="warning"
+          title={`${formatCount(rejectedFields.length, "field")} can't be imported`}
+          message="The reasons are at the end of the list."
+        />
+      )}
+      {candidates.length > 1 && (
+        <Row isSpread isWrapping>
+          <AppText variant="bodyStrong">
+            {`${selected.length} of ${candidates.length} · ${formatArea(
+              sumBy(selected, (field) => field.areaHa),
+              units,
+            )}`}
+          </AppText>
+          <Button
+            variant="secondary"
+            isCompact
+            label={isAllSelected ? "Select none" : "Select all"}
+            onPress={() => setSelected(isAllSelected ? [] : candidates)}
+          />
+        </Row>
+      )}
+    </Column>
+  );
+  const importButton = (
+    <>
+      {saving.isError && (
+        <Banner tone="danger" title="Couldn't save the fields. None were imported. Try again." />
+      )}
+      <Button
+        label={selected.length > 0 ? `Import ${formatCount(selected.length, "field")}` : "Import"}
+        isLoading={saving.isPending}
+        disabledReason={selected.length > 0 ? readOnlyReason : "Choose at least one field."}
+        onPress={saving.mutate}
+      />
+    </>
+  );
+  const chooseAction = { icon: FolderOpen, label: "Choose another file", onPress: onChooseFile };
+
+  return (
+    <Screen
+      title="Choose fields"
+      subtitle={fileName}
+      hasBackButton
+      isList
+      headerAction={candidates.length > 0 && <IconButton variant="outlined" {...chooseAction} />}
+      footer={candidates.length > 0 ? importButton : <Button {...chooseAction} />}
+    >
+      <FlatList
+        data={[...candidates, ...rejectedFields]}
+        contentContainerStyle={SCREEN_CONTENT_STYLE}
+        ListHeaderComponent={summary}
+        renderItem={({ item }) =>
+          "reason" in item ? (
+            <Banner tone="danger" title={item.name} message={item.reason} />
+          ) : (
+            <CandidateCard
+              candidate={item}
+              isSelected={selected.includes(item)}
+              onToggle={toggleCandidate}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}

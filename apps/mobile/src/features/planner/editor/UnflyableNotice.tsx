@@ -1,0 +1,35 @@
+import { formatHeight, formatSpeed } from "@cropmap/contracts/formatting";
+import { MISSION_LIMITS } from "@cropmap/contracts/mission-plan";
+import { findFlyableAlternatives } from "@cropmap/flight-planning";
+import type { ReactElement } from "react";
+import { useSettings } from "../../../account/AccountContext.ts";
+import { Banner } from "../../../ui/Banner.tsx";
+import { Button, ButtonRow } from "../../../ui/Button.tsx";
+import type { PlanDraft } from "./usePlanDraft.ts";
+
+/** Says why the settings cannot be flown, and offers the nearest ones that can. */
+export function UnflyableNotice({ draft }: { draft: PlanDraft }): ReactElement {
+  const { units } = useSettings();
+  const { altitudeM, frontOverlapPct } = findFlyableAlternatives(draft.settings);
+  return (
+    <>
+      <Banner
+        tone="danger"
+        title="The camera can't keep up"
+        message={`The photos are too close together, even at the slowest speed of ${formatSpeed(MISSION_LIMITS.speedMs.min, units)}.`}
+      />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={`Fly at ${formatHeight(altitudeM, units)}`}
+          onPress={() => draft.changeSettings({ altitudeM })}
+        />
+        <Button
+          variant="secondary"
+          label={`Front overlap ${frontOverlapPct}%`}
+          onPress={() => draft.changeSettings({ frontOverlapPct })}
+        />
+      </ButtonRow>
+    </>
+  );
+}

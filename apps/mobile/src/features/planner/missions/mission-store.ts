@@ -1,0 +1,118 @@
+import type { ElevationGrid } from "@cropmap/contracts/elevation";
+import type { Field } from "@cropmap/contracts/field";
+import type { Mission } from "@cropmap/contracts/mission";
+import type { MissionPlan } from "@cropmap/contracts/mission-plan";
+import { desc, eq, getTableColumns, isNotNull, sql } from "drizzle-orm";
+import { omit } from "es-toolkit";
+import { v4 as createUuid } from "uuid";
+import type { Executor } from "../../../database/database.ts";
+import { saveMission, updateMission } from "../../../database/records.ts";
+import { elevationGrids } from "../../../database/schema/elevation-grids.ts";
+import { fields } from "../../../database/schema/fields.ts";
+import { missions } from "../../../database/schema/missions.ts";
+import { readElevationGrid } from "../elevation/elevation-store.ts";
+
+export type PlanSummary = Omit<MissionPlan, "lines">;
+
+/** A mission without its geometry, which can be large. */
+export interface MissionSummary extends Omit<Mission, "plan" | "boundary"> {
+  plan: PlanSummary | null;
+}
+
+export interface FieldSite {
+  field: Field;
+  elevationGrid: ElevationGrid | null;
+}
+
+export const FIELD_SITE_TABLES = [fields, elevationGrids];
+
+const summaryColumns = {
+  ...omit(getTableColumns(missions), ["boundary"]),
+  plan: sql`json_remove(${missions.plan}, '$.lines')`.mapWith((json): PlanSummary | null =>
+    JSON.parse(json),
+  ),
+};
+
+export async function readFieldSite(
+  executor: Executor,
+  fieldId: string,
+): Promise<FieldSite | null> {
+  const field = await executor.select().from(fields).where(eq(fields.id, fieldId)).get();
+  return field ? { field, elevationGrid: await readElevationGrid(executor, fieldId) } : null;
+}
+
+/** Newest first. */
+export function listMissionSummaries(
+  executor: Executor,
+  fieldId: string,
+): Promise<MissionSummary[]> {
+  return executor
+    .select(summaryColumns)
+    .from(missions)
+    .where(eq(missions.fieldId, fieldId))
+    .orderBy(desc(missions.createdAt));
+}
+
+export function readMissionSummary(
+  executor: Executor,
+  missionId: string,
+): Promise<MissionSummary | undefined> {
+  return executor.select(summaryColumns).from(missions).where(eq(missions.id, missionId)).get();
+}
+
+/** Of any field. */
+export async function readNewestPlan(executor: Executor): Promise<PlanSummary | null> {
+  const [newest] = await executor
+    .select(summaryColumns)
+    .from(missions)
+    .where(isNotNull(missions.plan))
+    .orderBy(desc(missions.createdAt))
+    .limit(1);
+  return newest?.plan ?? null;
+}
+
+/** Photo indices refer to a plan's lines, so a plan is frozen from its first take-off. */
+export function isPlanEditable({ status, flyingDeviceId, resumeIndex }: MissionSummary): boolean {
+  return (status === "draft" || status === "ready") && flyingDeviceId === null && resumeIndex === 0;
+}
+
+interface PlanChanges {
+  /** The mission that the planner opened or last saved. */
+  missionId: string | undefined;
+  field: Field;
+  plan: MissionPlan;
+  status: "draft" | "ready";
+}
+
+/** Updates the mission if its plan is editable, and otherwise creates one. Resolves with its ID. */
+export async function savePlan(
+  executor: Executor,
+  { missionId, field, plan, status }: PlanChanges,
+): Promise<string> {
+  const { boundary, crop, rowSpacingCm, seedingRatePerAcre } = field;
+  const values = { plan, boundary, crop, rowSpacingCm, seedingRatePerAcre };
+  const existing = missionId ? await readMissionSummary(executor, missionId) : undefined;
+  if (existing && isPlanEditable(existing)) {
+    // An exported plan stays ready, so that its photos still find it.
+    await updateMission(executor, existing.id, {
+      ...values,
+      status: existing.status === "ready" ? "ready" : status,
+    });
+    return existing.id;
+  }
+  const id = createUuid();
+  const now = new Date().toISOString();
+  await saveMission(executor, {
+    ...values,
+    id,
+    fieldId: field.id,
+    status,
+    flyingDeviceId: null,
+    resumeIndex: 0,
+    resumePoint: null,
+    flownAt: null,
+    createdAt: now,
+    updatedAt: now,
+  });
+  return id;
+}
