@@ -1,5 +1,5 @@
 import { calculateDistanceM } from "@cropmap/geo";
-import exifr from "exifr";
+import { createByteSource, readPhotoMetadata } from "@cropmap/photo-metadata";
 import sharp from "sharp";
 import { expect, test } from "vitest";
 import {
@@ -23,34 +23,32 @@ const nir = await renderBand("nir");
 async function renderBand(band) {
   const file = await createPhotoRenderer(landscape).renderPhoto({ camera, capture, band });
   const bytes = await sharp(file).toColourspace("grey16").raw({ depth: "ushort" }).toBuffer();
-  const segments = await exifr.parse(file, { xmp: true, mergeOutput: false });
+  const { metadata } = await readPhotoMetadata(createByteSource(file));
   return {
     file,
-    tags: segments["drone-dji"],
+    metadata,
     values: new Uint16Array(bytes.buffer, bytes.byteOffset, bytes.length / 2),
   };
 }
 
 /** DJI's radiometric correction, averaged over 50 x 50 pixels. */
-function correctRegion({ tags, values }, center) {
-  const coefficients = tags.VignettingData.split(",").map(Number);
+function correctRegion({ metadata: { radiometry }, values }, center) {
+  const { opticalCenterPx, vignettingCoefficients, sensorGain, exposureSeconds, irradiance } =
+    radiometry;
   const signals = [];
   for (let y = center.y - 25; y < center.y + 25; y++) {
     for (let x = center.x - 25; x < center.x + 25; x++) {
-      const radius = Math.hypot(
-        x - tags.CalibratedOpticalCenterX,
-        y - tags.CalibratedOpticalCenterY,
-      );
-      const vignetting = coefficients.reduce(
+      const radius = Math.hypot(x - opticalCenterPx.x, y - opticalCenterPx.y);
+      const vignetting = vignettingCoefficients.reduce(
         (sum, coefficient, index) => sum + coefficient * radius ** (index + 1),
         1,
       );
-      signals.push((values[y * camera.widthPx + x] - tags.BlackLevel) * vignetting);
+      signals.push((values[y * camera.widthPx + x] - radiometry.blackLevel) * vignetting);
     }
   }
   return (
-    (calculateMean(signals) * tags.SensorGainAdjustment) /
-    (tags.SensorGain * tags.ExposureTime * tags.Irradiance)
+    (calculateMean(signals) * radiometry.sensorGainAdjustment) /
+    (sensorGain * exposureSeconds * irradiance)
   );
 }
 
@@ -69,12 +67,12 @@ test("a band is a geotagged 16-bit TIFF", async () => {
     width: 648,
     height: 486,
   });
-  expect((await exifr.gps(red.file)).latitude).toBeCloseTo(41.59, 8);
+  expect(red.metadata.position.lat).toBeCloseTo(41.59, 8);
 });
 
 test("the bands of a capture share its UUID", () => {
-  expect(red.tags.CaptureUUID).toMatch(/^[0-9a-f]{32}$/);
-  expect(nir.tags.CaptureUUID).toBe(red.tags.CaptureUUID);
+  expect(red.metadata.captureId).toMatch(/^[0-9a-f]{32}$/);
+  expect(nir.metadata.captureId).toBe(red.metadata.captureId);
 });
 
 test.each([
@@ -99,7 +97,7 @@ test("VignettingData removes the vignetting", () => {
 });
 
 test("CalibratedHMatrix removes most of the offset between the bands", () => {
-  const [, , shiftX, , , shiftY] = red.tags.CalibratedHMatrix.split(",").map(Number);
+  const [, , shiftX, , , shiftY] = red.metadata.radiometry.calibratedHomography;
   const redGround = projectToGround(landscape, camera, getBandPose(capture, "red"), {
     x: 324,
     y: 243,

@@ -1,5 +1,5 @@
 import { calculateDistanceM } from "@cropmap/geo";
-import exifr from "exifr";
+import { createByteSource, readPhotoMetadata } from "@cropmap/photo-metadata";
 import sharp from "sharp";
 import { expect, test } from "vitest";
 import {
@@ -8,6 +8,7 @@ import {
   createPhotoRenderer,
   createRectangle,
   FARM_CENTER,
+  getFocalLengthPx,
   projectToGround,
   resizeCamera,
 } from "../src/index.ts";
@@ -21,24 +22,18 @@ function renderPhoto(capture, landscape = createLandscape()) {
 }
 
 test("a JPEG carries EXIF and drone-dji tags", async () => {
-  const tags = await exifr.parse(await renderPhoto(createExactCapture({ yawDeg: 270 })), {
-    xmp: true,
-    reviveValues: false,
-  });
+  const photo = await renderPhoto(createExactCapture({ yawDeg: 270 }));
 
-  expect(tags).toMatchObject({
-    Make: "DJI",
-    Model: "FC8482",
-    FocalLength: 6.72,
-    FocalLengthIn35mmFormat: 24,
-    DateTimeOriginal: "2026:06:04 16:00:00",
-    latitude: expect.closeTo(41.59, 8),
-    longitude: expect.closeTo(-93.62, 8),
-    GPSAltitude: 340,
+  const { metadata } = await readPhotoMetadata(createByteSource(photo));
+
+  expect(metadata).toMatchObject({
+    position: { lat: expect.closeTo(41.59, 8), lng: expect.closeTo(-93.62, 8) },
+    takenAt: "2026-06-04T16:00:00.000Z",
+    absoluteAltitudeM: 340,
+    relativeAltitudeM: 50,
+    attitude: { yawDeg: 270, gimbalPitchDeg: -90 },
+    camera: { model: "FC8482", focalLengthPx: expect.closeTo(getFocalLengthPx(camera), 0) },
   });
-  expect([tags.RelativeAltitude, tags.GimbalYawDegree, tags.GimbalPitchDegree].map(Number)).toEqual(
-    [50, -90, -90],
-  );
 });
 
 test("the bytes of a photo do not depend on earlier photos", async () => {

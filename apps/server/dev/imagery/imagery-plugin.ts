@@ -9,8 +9,9 @@ import {
 } from "@cropmap/farm-simulator";
 import { type FastifyPluginAsyncZod, validatorCompiler } from "fastify-type-provider-zod";
 import { z } from "zod";
+import { BadRequestError } from "../../src/http/errors.ts";
 import { type PhotoQuery, photoQuerySchema } from "./photo-query.ts";
-import { createRenderPool } from "./render-pool.ts";
+import { createLifoQueue, createRenderPool } from "./render-pool.ts";
 
 const MAX_ZOOM = 24;
 const TILE_THREAD_COUNT = 2;
@@ -26,9 +27,13 @@ const tileSchema = z
 /** Serves the simulated farm as a basemap, as elevation tiles and as drone photos. */
 export const imageryPlugin: FastifyPluginAsyncZod = async (server) => {
   const landscape = createLandscape();
-  // Separate pools keep the map responsive during a photo download.
-  const tilePool = createRenderPool(TILE_THREAD_COUNT);
-  const photoPool = createRenderPool(PHOTO_THREAD_COUNT);
+  // Separate pools keep the map responsive during a photo download. The newest tile is rendered
+  // first, because after a pan or zoom the older ones are off screen.
+  const tilePool = createRenderPool({
+    maxThreads: TILE_THREAD_COUNT,
+    taskQueue: createLifoQueue(),
+  });
+  const photoPool = createRenderPool({ maxThreads: PHOTO_THREAD_COUNT });
   server.addHook("onClose", () => Promise.all([tilePool.close(), photoPool.close()]));
   server.setValidatorCompiler(validatorCompiler);
 
@@ -57,8 +62,9 @@ export const imageryPlugin: FastifyPluginAsyncZod = async (server) => {
       const request = createPhotoRequest(landscape, query);
       const { position, elevationM } = request.capture.pose;
       if (elevationM - landscape.getElevationM(position) < MIN_CAMERA_HEIGHT_M) {
-        const message = `altitudeM=${query.altitudeM} is less than ${MIN_CAMERA_HEIGHT_M} m above the terrain`;
-        return reply.code(400).send({ message });
+        throw new BadRequestError(
+          `altitudeM=${query.altitudeM} is less than ${MIN_CAMERA_HEIGHT_M} m above the terrain`,
+        );
       }
       const image = await photoPool.renderImage({ type: "photo", request });
       return reply

@@ -59,3 +59,13 @@ test.each([
   expect(response.statusCode).toBe(400);
   expect(response.json().message).toContain(expectedMessage);
 });
+
+test("answers more simultaneous tile requests than it has threads", async () => {
+  const requests = Array.from({ length: 6 }, (_, x) =>
+    server.inject(`/dev/terrarium/10/${x}/400.png`),
+  );
+
+  const responses = await Promise.all(requests);
+
+  expect(responses.map(({ statusCode }) => statusCode)).toEqual(Array(6).fill(200));
+});
