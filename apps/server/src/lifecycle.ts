@@ -9,18 +9,20 @@ export interface Service {
 
 /** Runs an entry point's service until SIGINT or SIGTERM, then stops it and exits. */
 export async function runService(startService: () => Promise<Service>): Promise<void> {
-  const service = await startService().catch(exitOnStartupError);
+  const startup = startService().catch(exitOnStartupError);
 
   let isStopping = false;
   async function stopService(): Promise<void> {
     if (isStopping) return;
     isStopping = true;
     setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MILLIS);
+    const service = await startup;
     await service.stop();
     process.exit(0);
   }
   process.on("SIGINT", stopService);
   process.on("SIGTERM", stopService);
+  await startup;
 }
 
 function exitOnStartupError(error: unknown): never {

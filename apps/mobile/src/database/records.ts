@@ -7,11 +7,13 @@ import type { Mission } from "@cropmap/contracts/mission";
 import type { FlightStatus } from "@cropmap/contracts/mission-status";
 import type { Settings } from "@cropmap/contracts/settings";
 import { SETTINGS_ID, type SyncRecord, type WritableEntityType } from "@cropmap/contracts/sync";
+import { eq } from "drizzle-orm";
 import type { AccountStorage } from "./account-storage.ts";
 import type { Executor } from "./database.ts";
 import { deleteRecord } from "./deletion.ts";
 import { insertRecords, saveRecord, updateRecord } from "./outbox-writes.ts";
 import type { flightSessions } from "./schema/flight-sessions.ts";
+import { outbox } from "./schema/outbox.ts";
 import type { photos } from "./schema/photos.ts";
 import type { scoutNotes } from "./schema/scout-notes.ts";
 
@@ -102,6 +104,26 @@ export function updateNote(
   changes: Changes<NewScoutNote>,
 ): Promise<void> {
   return updateExisting(executor, "note", { id, updatedAt: new Date().toISOString(), ...changes });
+}
+
+/**
+ * Saves an editor's text. `baseText` is the text that the editor opened with, so the server detects
+ * a conflict with an edit that another device synchronized in the meantime.
+ */
+export async function updateNoteText(
+  executor: Executor,
+  id: string,
+  { baseText, text }: { baseText: string; text: string },
+): Promise<void> {
+  if (text === baseText) return;
+  await executor.transaction(async (transaction) => {
+    const entry = await transaction.select().from(outbox).where(eq(outbox.entityId, id)).get();
+    await updateNote(transaction, id, { text });
+    await transaction
+      .update(outbox)
+      .set({ baseText: entry?.baseText ?? baseText })
+      .where(eq(outbox.entityId, id));
+  });
 }
 
 export function deleteNote(storage: AccountStorage, id: string): Promise<void> {

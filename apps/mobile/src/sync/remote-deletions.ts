@@ -21,7 +21,10 @@ export async function applyRemoteDeletions(context: SyncContext): Promise<void> 
   const deletions = await database.select().from(remoteDeletions);
   for (const root of sortBy(deletions, [({ entityType }) => ENTITY_TYPES.indexOf(entityType)])) {
     await database.transaction(async (transaction) => {
-      if (await hasMissionInFlight(transaction, root, deviceId)) return;
+      const isResolved =
+        (await transaction.$count(remoteDeletions, eq(remoteDeletions.entityId, root.entityId))) ===
+        0;
+      if (isResolved || (await hasMissionInFlight(transaction, root, deviceId))) return;
       if (!hasUnsentWork(await countUnsentWork(transaction, root))) {
         await deleteSubtree(transaction, directory, root);
       } else if (!root.needsConfirmation) {

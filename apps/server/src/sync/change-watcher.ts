@@ -9,7 +9,7 @@ const POLL_INTERVAL_MILLIS = 200;
 export interface ChangeWatcher {
   /** Resolves with true once the user has a change after `cursor`, or false when `signal` aborts. */
   waitForChange: (userId: string, cursor: number, signal: AbortSignal) => Promise<boolean>;
-  /** Ends all current waits. */
+  /** Ends all current and future waits. */
   close: () => void;
 }
 
@@ -23,6 +23,7 @@ interface Waiter {
 export function createChangeWatcher({ database, logger }: ServerContext): ChangeWatcher {
   const waiters = new Set<Waiter>();
   let isPolling = false;
+  let isClosed = false;
 
   async function notifyWaiters(): Promise<void> {
     const userIds = uniq([...waiters].map((waiter) => waiter.userId));
@@ -46,7 +47,7 @@ export function createChangeWatcher({ database, logger }: ServerContext): Change
 
   return {
     async waitForChange(userId, cursor, signal) {
-      if (signal.aborted) return false;
+      if (isClosed || signal.aborted) return false;
       const { promise, resolve } = Promise.withResolvers<boolean>();
       const waiter = { userId, cursor, resolve };
       signal.addEventListener("abort", () => resolve(false));
@@ -55,6 +56,7 @@ export function createChangeWatcher({ database, logger }: ServerContext): Change
       return promise.finally(() => waiters.delete(waiter));
     },
     close() {
+      isClosed = true;
       for (const waiter of waiters) waiter.resolve(false);
     },
   };

@@ -1,0 +1,27 @@
+import { readFileSync } from "node:fs";
+import { parseEnv } from "node:util";
+import { expect, test } from "vitest";
+import { parseConfig } from "../../src/config.ts";
+
+const example = parseEnv(readFileSync(new URL("../../.env.example", import.meta.url), "utf8"));
+
+test("accepts .env.example", () => {
+  expect(parseConfig(example)).toMatchObject({ port: 3000, sso: null });
+});
+
+test("names every missing variable in one line", () => {
+  expect(() => parseConfig({})).toThrow(/^.*DATABASE_URL.*PUBLIC_URL.*SMTP_URL.*MAIL_FROM.*$/);
+});
+
+test("treats an empty variable as unset", () => {
+  expect(parseConfig({ ...example, PORT: "" }).port).toBe(3000);
+});
+
+test.each([
+  [{ PORT: "eighty" }, "PORT"],
+  [{ S3_BUCKET: "photos" }, "exactly one of STORAGE_DIRECTORY, S3_BUCKET"],
+  [{ OIDC_CLIENT_ID: "app" }, "all or none of OIDC_ISSUER_URL"],
+  [{ OIDC_ISSUER_URL: "http://login.example.com" }, "expected an https:// URL"],
+])("refuses %o", (variables, expectedMessage) => {
+  expect(() => parseConfig({ ...example, ...variables })).toThrow(expectedMessage);
+});
