@@ -1,13 +1,19 @@
 import { createRoot } from "react-dom/client";
+import { Card } from "../../src/ui/Card.tsx";
+import { ControlPanel } from "../control-panel/ControlPanel.tsx";
 import "./main.css";
 import { PhoneFrame } from "./PhoneFrame.tsx";
 import { getSimulation } from "./simulation.ts";
 
-getSimulation();
+const { serverUrl, device, drone } = getSimulation();
 
 createRoot(document.getElementById("root")!).render(
   <>
     <PhoneFrame />
-    <aside className="control-panel" aria-label="Simulator controls"></aside>
+    <aside className="control-panel" aria-label="Simulator controls">
+      <Card>
+        <ControlPanel serverUrl={serverUrl} device={device} drone={drone} />
+      </Card>
+    </aside>
   </>,
 );

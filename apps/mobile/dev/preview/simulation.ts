@@ -1,12 +1,16 @@
 import type { Services } from "../../src/services/services.ts";
+import { type SavedDrone, startDemoDrone } from "../drone-simulator/demo-drone.ts";
+import type { DroneSimulator } from "../drone-simulator/drone-simulator.ts";
 import {
   createSimulatedDevice,
   type SimulatedDevice,
 } from "../simulated-device/simulated-device.ts";
+import { previewFileSystem } from "./services/file-system.ts";
 
 export interface Simulation {
   serverUrl: string;
   device: SimulatedDevice;
+  drone: DroneSimulator;
   /** Called at each launch of the app. */
   connectDjiSdk: () => Services["djiSdk"];
 }
@@ -17,10 +21,22 @@ declare global {
   }
 }
 
+const DRONE_STORAGE_KEY = "simulated-drone";
+
 function createSimulation(): Simulation {
   const serverUrl =
     new URLSearchParams(location.search).get("serverUrl") ?? import.meta.env.VITE_SERVER_URL;
-  return { serverUrl, device: createSimulatedDevice(), connectDjiSdk: () => null };
+  const device = createSimulatedDevice();
+  const savedDrone: SavedDrone | null = JSON.parse(
+    sessionStorage.getItem(DRONE_STORAGE_KEY) ?? "null",
+  );
+  const drone = startDemoDrone({ serverUrl, device, savedDrone, fileSystem: previewFileSystem });
+  // The drone and its memory card survive a reload of the whole page.
+  addEventListener("pagehide", () => {
+    const { aircraft, conditions } = drone.world;
+    sessionStorage.setItem(DRONE_STORAGE_KEY, JSON.stringify({ aircraft, conditions }));
+  });
+  return { serverUrl, device, drone, connectDjiSdk: drone.connectSdk };
 }
 
 /** The simulation lives in the top window, so the drone keeps flying while the app's frame reloads. */

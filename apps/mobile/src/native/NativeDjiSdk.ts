@@ -66,6 +66,8 @@ export type DjiStatus = {
   storageLeftCapacity: number | null;
   /** `WaypointMissionExecuteStateListener.onMissionStateUpdate` */
   missionState: string | null;
+  /** `WaylineExecutingInfo.getCurrentWaypointIndex()`; reset to null by `startMission` */
+  waypointIndex: number | null;
   /** `VirtualStickStateListener.onVirtualStickStateUpdate`: `isVirtualStickEnable()` */
   isVirtualStickEnabled: boolean;
   /** True from the watchdog's expiry until the next `enableVirtualStick`. */

@@ -1,0 +1,61 @@
+import { isEqual } from "es-toolkit";
+import type { DroneContext } from "./drone-context.ts";
+import { type FlightEvent, reduceFlightState } from "./flight-state.ts";
+import { saveConfirmedPhoto, saveFlightState } from "./flight-store.ts";
+import { type Flight, type LiveFlight, publishFlight } from "./live-state.ts";
+import { confirmPhoto } from "./mission-progress.ts";
+import { RETURN_MARGIN_PCT } from "./return-threshold.ts";
+
+/** Holds a flight, publishes each change, and saves in the background: no command waits for SQLite. */
+export interface FlightRecorder {
+  getFlight: () => LiveFlight;
+  updateFlight: (changes: Partial<LiveFlight>) => void;
+  applyEvent: (event: FlightEvent) => void;
+  recordPhoto: (fileIndex: number, photoIndex: number) => void;
+  /** Withdraws the flight from the live state for good. */
+  close: () => void;
+}
+
+export function createFlightRecorder(context: DroneContext, initialFlight: Flight): FlightRecorder {
+  let isClosed = false;
+  let flight: LiveFlight = {
+    ...initialFlight,
+    photoIndex: null,
+    track: [],
+    homeDistanceM: 0,
+    returnThresholdPct: RETURN_MARGIN_PCT,
+    drainPctPerSecond: 0,
+    isCameraSilent: false,
+    isResuming: false,
+    hasSaveFailed: false,
+  };
+  publishFlight(context.live, flight);
+
+  function updateFlight(changes: Partial<LiveFlight>): void {
+    flight = { ...flight, ...changes };
+    if (!isClosed) publishFlight(context.live, flight);
+  }
+
+  function reportSaveFailure(): void {
+    updateFlight({ hasSaveFailed: true });
+  }
+
+  return {
+    getFlight: () => flight,
+    updateFlight,
+    applyEvent(event) {
+      const state = reduceFlightState(flight.state, event);
+      if (isEqual(state, flight.state)) return;
+      updateFlight({ state });
+      saveFlightState(context, flight).catch(reportSaveFailure);
+    },
+    recordPhoto(fileIndex, photoIndex) {
+      updateFlight({ progress: confirmPhoto(flight.progress, photoIndex) });
+      saveConfirmedPhoto(context, flight, { fileIndex, photoIndex }).catch(reportSaveFailure);
+    },
+    close() {
+      isClosed = true;
+      publishFlight(context.live, null);
+    },
+  };
+}

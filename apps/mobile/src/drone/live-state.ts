@@ -1,0 +1,72 @@
+import type { BatteryRoute } from "@cropmap/flight-planning";
+import type { LatLng } from "@cropmap/geo";
+import { proxy, ref } from "valtio/vanilla";
+import type { DroneStatus, LinkState } from "./drone-status.ts";
+import type { FlightMission } from "./flight-mission.ts";
+import type { FlightState } from "./flight-state.ts";
+import type { MissionProgress } from "./mission-progress.ts";
+
+/** One session, from the take-off command until its outcome is saved. */
+export interface Flight {
+  sessionId: string;
+  mission: FlightMission;
+  route: BatteryRoute;
+  state: FlightState;
+  progress: MissionProgress;
+}
+
+export interface LiveFlight extends Flight {
+  /** The planned photo that the drone reached last on this route. */
+  photoIndex: number | null;
+  /** The path flown since this launch of the app. */
+  track: LatLng[];
+  homeDistanceM: number;
+  returnThresholdPct: number;
+  drainPctPerSecond: number;
+  /** The drone has passed several photo positions without announcing a file. */
+  isCameraSilent: boolean;
+  isResuming: boolean;
+  hasSaveFailed: boolean;
+}
+
+/** A valtio proxy. `status` and `flight` are immutable, and replaced on each change. */
+export interface LiveState {
+  link: LinkState;
+  /** Whole seconds since `status` was current; 0 while connected. */
+  statusAgeSeconds: number;
+  /** Increases at each connection. A reconnected drone may have lost its settings. */
+  connectionCount: number;
+  /** The last known status. */
+  status: DroneStatus | null;
+  flight: LiveFlight | null;
+  isInForeground: boolean;
+}
+
+export function createLiveState(link: LinkState): LiveState {
+  return proxy<LiveState>({
+    link,
+    statusAgeSeconds: 0,
+    connectionCount: 0,
+    status: null,
+    flight: null,
+    isInForeground: true,
+  });
+}
+
+export function publishStatus(live: LiveState, status: DroneStatus): void {
+  if (live.link !== "connected") live.connectionCount++;
+  live.link = "connected";
+  live.statusAgeSeconds = 0;
+  live.status = ref(status);
+}
+
+export function publishFlight(live: LiveState, flight: LiveFlight | null): void {
+  live.flight = flight && ref(flight);
+}
+
+export function getCurrentStatus({
+  link,
+  status,
+}: Pick<LiveState, "link" | "status">): DroneStatus | null {
+  return link === "connected" ? status : null;
+}

@@ -1,0 +1,73 @@
+import { type DroneModel, getModelFlightMinutes, KINEMATICS } from "@cropmap/flight-planning";
+import { clamp, median } from "es-toolkit";
+
+export const RETURN_MARGIN_PCT = 10;
+
+/** A drone's top airspeed exceeds its rated wind resistance by at least this much. */
+const AIRSPEED_ABOVE_WIND_RATING_MS = 4;
+const MIN_GROUND_SPEED_MS = 2;
+const EXTRA_POWER_PER_HEADWIND_MS = 0.03;
+const DRAIN_SAMPLE_COUNT = 5;
+/** A higher measured rate is a recalibration of the battery gauge. */
+const MAX_DRAIN_FACTOR = 3;
+
+export interface ReturnSituation {
+  model: DroneModel;
+  homeDistanceM: number;
+  altitudeM: number;
+  returnAltitudeM: number;
+  /** Counted in full as headwind, whatever its direction. */
+  windSpeedMs: number;
+  drainPctPerSecond: number;
+  /** The drone's own estimate. */
+  reportedNeededPct: number;
+}
+
+function calculateReturnSeconds(situation: ReturnSituation): number {
+  const { model, homeDistanceM, altitudeM, returnAltitudeM, windSpeedMs } = situation;
+  const upwindSpeedMs = model.maxWindMs + AIRSPEED_ABOVE_WIND_RATING_MS - windSpeedMs;
+  const groundSpeedMs = clamp(upwindSpeedMs, MIN_GROUND_SPEED_MS, KINEMATICS.minTransitSpeedMs);
+  const cruiseAltitudeM = Math.max(altitudeM, returnAltitudeM);
+  return (
+    (cruiseAltitudeM - altitudeM) / KINEMATICS.climbSpeedMs +
+    homeDistanceM / groundSpeedMs +
+    cruiseAltitudeM / KINEMATICS.descentSpeedMs +
+    KINEMATICS.landingSeconds
+  );
+}
+
+/** The drone returns when its charge is at or below this percentage. */
+export function calculateReturnThresholdPct(situation: ReturnSituation): number {
+  const powerFactor = 1 + EXTRA_POWER_PER_HEADWIND_MS * situation.windSpeedMs;
+  const neededPct = calculateReturnSeconds(situation) * situation.drainPctPerSecond * powerFactor;
+  return Math.max(Math.ceil(neededPct), situation.reportedNeededPct) + RETURN_MARGIN_PCT;
+}
+
+export interface DrainMeter {
+  addSample: (timeMillis: number, batteryPct: number) => void;
+  /** The recent rate, and never less than the model's nominal rate. */
+  getPctPerSecond: () => number;
+}
+
+export function createDrainMeter(model: DroneModel): DrainMeter {
+  const nominalRate = 100 / (getModelFlightMinutes(model) * 60);
+  let recentRates: number[] = [];
+  let rate = nominalRate;
+  let previousPct: number | null = null;
+  let previousDropMillis: number | null = null;
+
+  return {
+    addSample(timeMillis, batteryPct) {
+      const dropPct = (previousPct ?? batteryPct) - batteryPct;
+      previousPct = batteryPct;
+      if (dropPct <= 0) return;
+      if (previousDropMillis !== null) {
+        const latestRate = (dropPct * 1000) / (timeMillis - previousDropMillis);
+        recentRates = [...recentRates, latestRate].slice(-DRAIN_SAMPLE_COUNT);
+        rate = clamp(median(recentRates), nominalRate, nominalRate * MAX_DRAIN_FACTOR);
+      }
+      previousDropMillis = timeMillis;
+    },
+    getPctPerSecond: () => rate,
+  };
+}

@@ -1,0 +1,87 @@
+import { hasFlightEnded } from "@cropmap/contracts/mission-status";
+import { v4 as createUuid } from "uuid";
+import { getRecordDirectory } from "../database/account-storage.ts";
+import type { DroneContext } from "./drone-context.ts";
+import type { RouteExecutor } from "./executors/route-executor.ts";
+import { createVirtualStickExecutor } from "./executors/virtual-stick-executor.ts";
+import { createWaypointExecutor } from "./executors/waypoint-executor.ts";
+import { type FlightMission, readMissionProgress } from "./flight-mission.ts";
+import { INITIAL_FLIGHT_STATE } from "./flight-state.ts";
+import { insertFlight, readMissionStatus } from "./flight-store.ts";
+import { type Flight, getCurrentStatus } from "./live-state.ts";
+import {
+  isReadyForTakeoff,
+  planTakeoff,
+  type PreflightInput,
+  runPreflightChecks,
+} from "./preflight-checks.ts";
+import { DroneError } from "./sdk-client.ts";
+import { prepareDrone } from "./takeoff-preparation.ts";
+
+export const PREFLIGHT_FAILED_CODE = "PREFLIGHT_FAILED";
+export const FLIGHT_IN_PROGRESS_CODE = "FLIGHT_IN_PROGRESS";
+export const CANCELED_CODE = "CANCELED";
+
+export function createExecutor(
+  context: DroneContext,
+  { id, plan, method }: FlightMission,
+): RouteExecutor {
+  if (method === "virtual_stick") return createVirtualStickExecutor(context.client, plan);
+  return createWaypointExecutor({
+    ...context,
+    plan,
+    directory: getRecordDirectory(context, "mission", id),
+  });
+}
+
+function assertReady({ live }: DroneContext, input: Omit<PreflightInput, "link" | "status">): void {
+  const results = runPreflightChecks({ ...input, link: live.link, status: getCurrentStatus(live) });
+  if (!isReadyForTakeoff(results))
+    throw new DroneError(
+      PREFLIGHT_FAILED_CODE,
+      `Preflight checks failed: ${JSON.stringify(results)}`,
+    );
+}
+
+/**
+ * Repeats the preflight checks, loads the route and saves the new session. The drone does not move,
+ * so `signal` can cancel it at any point.
+ */
+export async function prepareFlight(
+  context: DroneContext,
+  mission: FlightMission,
+  executor: RouteExecutor,
+  signal?: AbortSignal,
+): Promise<Flight> {
+  const missionStatus = await readMissionStatus(context.database, mission.id);
+  if (hasFlightEnded(missionStatus))
+    throw new DroneError("MISSION_ENDED", `Mission ${mission.id} has status=${missionStatus}`);
+  const setup = await prepareDrone(context, mission);
+  const progress = await readMissionProgress(context, mission);
+  const { homePoint, batteryPct } = context.live.status ?? {};
+  const takeoffPlan =
+    homePoint &&
+    planTakeoff({ mission, missionStatus, progress, homePoint, batteryPct: batteryPct ?? 0 });
+  if (!takeoffPlan || setup.nextFileIndex === null)
+    throw new DroneError(
+      PREFLIGHT_FAILED_CODE,
+      "No route from the home point, or no readable card",
+    );
+
+  assertReady(context, { mission, setup, takeoffPlan });
+  await executor.loadRoute(takeoffPlan.route);
+  // An upload can take long enough for the satellite count or the connection to change.
+  assertReady(context, { mission, setup, takeoffPlan });
+  if (signal?.aborted || !context.live.isInForeground)
+    throw new DroneError(CANCELED_CODE, "Take-off was canceled before the motors started");
+
+  const flight = {
+    sessionId: createUuid(),
+    mission,
+    progress,
+    route: takeoffPlan.route,
+    state: INITIAL_FLIGHT_STATE,
+  };
+  await insertFlight(context, flight, setup.nextFileIndex);
+  return flight;
+}

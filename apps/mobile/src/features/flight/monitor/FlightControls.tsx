@@ -1,0 +1,171 @@
+import House from "lucide-react-native/icons/house";
+import Pause from "lucide-react-native/icons/pause";
+import PlaneLanding from "lucide-react-native/icons/plane-landing";
+import Play from "lucide-react-native/icons/play";
+import { memo, type ReactElement } from "react";
+import {
+  canResumeInAir,
+  hasChargeToResume,
+  NO_ROUTE_CODE,
+} from "../../../drone/airborne-resume.ts";
+import {
+  canAbort,
+  canPause,
+  canResume,
+  canReturnHome,
+  type FlightPhase,
+} from "../../../drone/flight-state.ts";
+import { getCurrentStatus, type LiveState } from "../../../drone/live-state.ts";
+import { DroneError } from "../../../drone/sdk-client.ts";
+import { AppText } from "../../../ui/AppText.tsx";
+import { Button, ButtonRow } from "../../../ui/Button.tsx";
+import { useConfirmation } from "../../../ui/Confirmation.tsx";
+import { useToast } from "../../../ui/Toast.tsx";
+import { useIsLandscape } from "../../../ui/useIsLandscape.ts";
+import { useFlightServices, useLiveState } from "../FlightContext.ts";
+
+/** After this long without a signal, the drone may have landed and been switched off. */
+const PRESUMED_LANDING_SECONDS = 60;
+
+interface ControlState {
+  phase: FlightPhase;
+  isResuming: boolean;
+  canPause: boolean;
+  canResume: boolean;
+  canReturnHome: boolean;
+  canAbort: boolean;
+  canDeclareLanding: boolean;
+  lacksChargeToResume: boolean;
+  needsLandingConfirmation: boolean;
+}
+
+function selectControlState(live: LiveState): ControlState | null {
+  const { flight } = live;
+  if (!flight) return null;
+  const { state, isResuming } = flight;
+  const status = getCurrentStatus(live);
+  const isConnected = status !== null;
+  return {
+    phase: state.phase,
+    isResuming,
+    canPause: isConnected && canPause(state),
+    canResume: isConnected && canResumeInAir(flight, status),
+    canReturnHome: isConnected && canReturnHome(state),
+    canAbort: isConnected && canAbort(state),
+    canDeclareLanding:
+      !isConnected && (!live.status || live.statusAgeSeconds >= PRESUMED_LANDING_SECONDS),
+    lacksChargeToResume: isConnected && canResume(state) && !hasChargeToResume(flight, status),
+    needsLandingConfirmation: isConnected && status.needsLandingConfirmation,
+  };
+}
+
+export const FlightControls = memo(function FlightControls(): ReactElement | null {
+  const { controller } = useFlightServices();
+  const controls = useLiveState(selectControlState);
+  const requestConfirmation = useConfirmation();
+  const showToast = useToast();
+  // The side panel fits three buttons only without their icons.
+  const hasIcons = !useIsLandscape();
+  if (!controller || !controls) return null;
+  const { phase } = controls;
+
+  function showFailure(error: unknown): void {
+    const isOutOfReach = error instanceof DroneError && error.code === NO_ROUTE_CODE;
+    showToast({
+      tone: "danger",
+      title: isOutOfReach
+        ? "Nothing more can be flown on this battery. Return home."
+        : "The drone didn't accept that. Try again.",
+    });
+  }
+
+  async function confirmAbort(): Promise<void> {
+    const effect =
+      phase === "returning"
+        ? "The drone keeps flying home."
+        : "The drone stops and hovers, and you fly it from there.";
+    const isConfirmed = await requestConfirmation({
+      title: "Abort this mission?",
+      message: `${effect} An aborted mission can't be resumed, but its photos can still be made into a map.`,
+      confirmLabel: "Abort mission",
+      cancelLabel: "Keep flying",
+      isDestructive: true,
+    });
+    if (isConfirmed) controller?.abortMission();
+  }
+
+  async function confirmLanded(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: "Is the drone on the ground?",
+      message: "The app will stop watching this flight. Your progress is saved.",
+      confirmLabel: "Yes, it has landed",
+    });
+    if (isConfirmed) controller?.declareLanding();
+  }
+
+  if (phase === "landed")
+    return (
+      <Button
+        label="Checking the photos"
+        disabledReason="Keep the drone switched on"
+        isLoading
+        onPress={controller.declareLanding}
+      />
+    );
+  if (controls.needsLandingConfirmation)
+    return (
+      <Button
+        label="Land now"
+        icon={PlaneLanding}
+        onPress={() => controller.confirmLanding().catch(showFailure)}
+      />
+    );
+  if (controls.canDeclareLanding)
+    return (
+      <Button
+        variant="secondary"
+        label="The drone has landed"
+        icon={PlaneLanding}
+        onPress={confirmLanded}
+      />
+    );
+  return (
+    <>
+      {controls.lacksChargeToResume && (
+        <AppText variant="caption" color="textSecondary" isCentered>
+          Too little battery to resume
+        </AppText>
+      )}
+      <ButtonRow>
+        {phase === "launching" || phase === "on_route" ? (
+          <Button
+            label="Pause"
+            icon={hasIcons ? Pause : undefined}
+            isDisabled={!controls.canPause}
+            onPress={controller.pauseFlight}
+          />
+        ) : (
+          <Button
+            label="Resume"
+            icon={hasIcons ? Play : undefined}
+            isDisabled={!controls.canResume || controls.isResuming}
+            onPress={() => controller.resumeFlight().catch(showFailure)}
+          />
+        )}
+        <Button
+          variant="secondary"
+          label="Return home"
+          icon={hasIcons ? House : undefined}
+          isDisabled={!controls.canReturnHome}
+          onPress={controller.returnHome}
+        />
+        <Button
+          variant="danger"
+          label="Abort"
+          isDisabled={!controls.canAbort}
+          onPress={confirmAbort}
+        />
+      </ButtonRow>
+    </>
+  );
+});

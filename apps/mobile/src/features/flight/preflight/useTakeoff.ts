@@ -1,0 +1,76 @@
+import { formatHeight } from "@cropmap/contracts/formatting";
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useEffect, useRef } from "react";
+import { useSettings } from "../../../account/AccountContext.ts";
+import type { FlightMission } from "../../../drone/flight-mission.ts";
+import { DroneError } from "../../../drone/sdk-client.ts";
+import {
+  CANCELED_CODE,
+  FLIGHT_IN_PROGRESS_CODE,
+  PREFLIGHT_FAILED_CODE,
+} from "../../../drone/takeoff.ts";
+import { useServices } from "../../../services/ServicesContext.ts";
+import { useConfirmation } from "../../../ui/Confirmation.tsx";
+import { useFlightServices } from "../FlightContext.ts";
+import { DRONE_SETUP_QUERY_KEY } from "./usePreflight.ts";
+
+export interface Takeoff {
+  /** Asks for confirmation first. */
+  requestTakeoff: () => Promise<void>;
+  cancelTakeoff: () => void;
+  isPending: boolean;
+  failureMessage: string | null;
+}
+
+function describeFailure(error: Error): string | null {
+  if (!(error instanceof DroneError))
+    return "The flight couldn't be saved on this phone. Free some space, then try again.";
+  if (error.code === CANCELED_CODE) return null;
+  if (error.code === PREFLIGHT_FAILED_CODE)
+    return "A check failed at the last moment. Look over the list, then try again.";
+  if (error.code === FLIGHT_IN_PROGRESS_CODE)
+    return "Another flight is still in progress. Finish that one first.";
+  return `Check the controller for a warning, then try again. (Code ${error.code})`;
+}
+
+/** Leaving the screen cancels a take-off whose route is still being sent. */
+export function useTakeoff(mission: FlightMission): Takeoff {
+  const { controller } = useFlightServices();
+  const { haptics } = useServices();
+  const { units } = useSettings();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const requestConfirmation = useConfirmation();
+  const abortController = useRef<AbortController | null>(null);
+  const { mutate, isPending, isSuccess, error } = useMutation({
+    mutationFn: async (signal: AbortSignal) => controller?.takeOff(mission, signal),
+    onError: () => void queryClient.invalidateQueries({ queryKey: [DRONE_SETUP_QUERY_KEY] }),
+    networkMode: "always",
+    gcTime: 0,
+    retry: false,
+  });
+  useEffect(() => () => abortController.current?.abort(), []);
+
+  function openMonitor(): void {
+    haptics.playPattern("success");
+    navigation.dispatch(StackActions.replace("FlightMonitor", { missionId: mission.id }));
+  }
+
+  return {
+    async requestTakeoff() {
+      const isConfirmed = await requestConfirmation({
+        title: "Ready to take off?",
+        message: `The propellers will start, and the drone will climb straight up to ${formatHeight(mission.plan.altitudeM, units)}. Keep people and animals clear, and check for wires and branches overhead.`,
+        confirmLabel: "Take off now",
+        cancelLabel: "Not yet",
+      });
+      if (!isConfirmed) return;
+      abortController.current = new AbortController();
+      mutate(abortController.current.signal, { onSuccess: openMonitor });
+    },
+    cancelTakeoff: () => abortController.current?.abort(),
+    isPending: isPending || isSuccess,
+    failureMessage: error && describeFailure(error),
+  };
+}

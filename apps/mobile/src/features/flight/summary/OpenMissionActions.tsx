@@ -1,0 +1,55 @@
+import { formatCount } from "@cropmap/contracts/formatting";
+import { StackActions, useNavigation } from "@react-navigation/native";
+import Play from "lucide-react-native/icons/play";
+import type { ReactElement } from "react";
+import { useAccount } from "../../../account/AccountContext.ts";
+import { updateMission } from "../../../database/records.ts";
+import { countConfirmedPhotos, countPhotos } from "../../../drone/mission-progress.ts";
+import { Button, ButtonRow } from "../../../ui/Button.tsx";
+import { useConfirmation } from "../../../ui/Confirmation.tsx";
+import { useToast } from "../../../ui/Toast.tsx";
+import type { MissionRecord } from "../useMissionRecord.ts";
+
+/** Flies the rest of a mission, or completes it with the photos that it has. */
+export function OpenMissionActions({ record }: { record: MissionRecord }): ReactElement {
+  const { mission, missionStatus, progress } = record;
+  const { database, deviceId } = useAccount();
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmation();
+  const showToast = useToast();
+
+  function openChecklist(): void {
+    navigation.dispatch(
+      StackActions.replace(missionStatus === "paused_battery" ? "BatterySwap" : "Preflight", {
+        missionId: mission.id,
+      }),
+    );
+  }
+
+  async function completeMission(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `Finish without ${formatCount(countPhotos(progress.unconfirmedRanges), "photo")}?`,
+      message:
+        "The map will be made from the photos you have, and may have gaps. You can't resume this mission afterward.",
+      confirmLabel: "Finish mission",
+    });
+    if (!isConfirmed) return;
+    await updateMission(database, mission.id, {
+      status: "completed",
+      flyingDeviceId: deviceId,
+    }).catch(() => showToast({ tone: "danger", title: "Couldn't save the mission. Try again." }));
+  }
+
+  return (
+    <ButtonRow>
+      <Button
+        label={progress.hasReachedEnd ? "Fly missed spots" : "Resume mission"}
+        icon={Play}
+        onPress={openChecklist}
+      />
+      {countConfirmedPhotos(progress) > 0 && (
+        <Button variant="secondary" label="Finish" onPress={completeMission} />
+      )}
+    </ButtonRow>
+  );
+}

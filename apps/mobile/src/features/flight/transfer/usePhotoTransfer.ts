@@ -1,0 +1,70 @@
+import { sumBy } from "es-toolkit";
+import { useSnapshot } from "valtio";
+import type { Database } from "../../../database/database.ts";
+import { sessionMedia } from "../../../database/schema/flight-progress.ts";
+import { photos } from "../../../database/schema/photos.ts";
+import { useDatabaseQuery } from "../../../database/useDatabaseQuery.ts";
+import { getCurrentStatus, type LiveState } from "../../../drone/live-state.ts";
+import { isRgbPhoto } from "../../../drone/memory-card.ts";
+import { useFlightServices, useLiveState } from "../FlightContext.ts";
+import { readDroneFiles } from "./drone-files.ts";
+import type { DownloadState } from "./photo-downloader.ts";
+
+interface TransferCounts {
+  photoCount: number;
+  transferredPhotoCount: number;
+  remainingByteCount: number;
+  isComplete: boolean;
+}
+
+export interface PhotoTransfer extends TransferCounts, Omit<DownloadState, "missionId"> {
+  /** Why a download cannot start. */
+  blocker: string | null;
+  startDownload: () => void;
+  stopDownload: () => void;
+}
+
+const IDLE_STATE = { isRunning: false, remainingSeconds: null, problem: null };
+
+async function readTransferCounts(database: Database, missionId: string): Promise<TransferCounts> {
+  const { files, hasUncheckedSession } = await readDroneFiles(database, missionId);
+  const rgbFiles = files.filter(isRgbPhoto);
+  const remainingByteCount = sumBy(files, (file) => (file.isTransferred ? 0 : file.fileSize));
+  return {
+    photoCount: rgbFiles.length,
+    transferredPhotoCount: rgbFiles.filter((file) => file.isTransferred).length,
+    remainingByteCount,
+    isComplete: !hasUncheckedSession && remainingByteCount === 0,
+  };
+}
+
+function selectBlocker(live: LiveState): string | null {
+  const status = getCurrentStatus(live);
+  if (!status) return "Connect the drone to download";
+  return status.activity === "grounded" && !live.flight ? null : "Land the drone to download";
+}
+
+/** Null while loading. */
+export function usePhotoTransfer(missionId: string): PhotoTransfer | null {
+  const { downloader } = useFlightServices();
+  const download = useSnapshot(downloader.state);
+  const droneBlocker = useLiveState(selectBlocker);
+  const { data: counts } = useDatabaseQuery({
+    queryKey: ["photo-transfer", missionId],
+    tables: [sessionMedia, photos],
+    read: (database) => readTransferCounts(database, missionId),
+    throwOnError: true,
+  });
+  if (!counts) return null;
+  const isThisMission = download.missionId === missionId;
+  return {
+    ...counts,
+    ...(isThisMission ? download : IDLE_STATE),
+    blocker:
+      download.isRunning && !isThisMission
+        ? "Another flight's photos are downloading"
+        : droneBlocker,
+    startDownload: () => void downloader.startDownload(missionId),
+    stopDownload: downloader.stopDownload,
+  };
+}

@@ -1,0 +1,54 @@
+import type { FlightSession } from "@cropmap/contracts/flight-session";
+import { hasFlightEnded, type MissionStatus } from "@cropmap/contracts/mission-status";
+import type { UseQueryResult } from "@tanstack/react-query";
+import { eq } from "drizzle-orm";
+import { useId } from "react";
+import { confirmedPhotos } from "../../database/schema/flight-progress.ts";
+import { flightSessions } from "../../database/schema/flight-sessions.ts";
+import { missions } from "../../database/schema/missions.ts";
+import { useDatabaseQuery } from "../../database/useDatabaseQuery.ts";
+import {
+  type FlightMission,
+  readFlightMission,
+  readMissionProgress,
+} from "../../drone/flight-mission.ts";
+import { readMissionStatus } from "../../drone/flight-store.ts";
+import type { MissionProgress } from "../../drone/mission-progress.ts";
+import { useFlightServices } from "./FlightContext.ts";
+
+/** A mission's stored state, for the screens that are used on the ground. */
+export interface MissionRecord {
+  mission: FlightMission;
+  missionStatus: MissionStatus;
+  progress: MissionProgress;
+  sessions: FlightSession[];
+}
+
+export function canFlyMission({ missionStatus, progress }: MissionRecord): boolean {
+  return !hasFlightEnded(missionStatus) && progress.unconfirmedRanges.length > 0;
+}
+
+export function useMissionRecord(missionId: string): UseQueryResult<MissionRecord | null> {
+  const { storage } = useFlightServices();
+  return useDatabaseQuery({
+    // These screens replace each other, and none may start from its predecessor's cached status.
+    queryKey: ["mission-record", missionId, useId()],
+    tables: [missions, flightSessions, confirmedPhotos],
+    structuralSharing: false,
+    async read(database) {
+      const mission = await readFlightMission(storage, missionId);
+      return (
+        mission && {
+          mission,
+          missionStatus: await readMissionStatus(database, missionId),
+          progress: await readMissionProgress(storage, mission),
+          sessions: await database
+            .select()
+            .from(flightSessions)
+            .where(eq(flightSessions.missionId, missionId))
+            .orderBy(flightSessions.batteryIndex),
+        }
+      );
+    },
+  });
+}
