@@ -1,0 +1,184 @@
+import type { NoResultReason } from "@cropmap/contracts/analysis-result";
+import type { Planting } from "@cropmap/contracts/field";
+import {
+  getCropLayout,
+  getMaxPlantCountGsdCm,
+  getMaxWeedGsdCm,
+} from "@cropmap/contracts/product-availability";
+import { max, mean, median, sum } from "d3-array";
+import { calculateWeightedMedian, selectEvenly } from "../numeric/statistics.ts";
+import { getGrowthHabit } from "../plants/growth-habit.ts";
+import { measureAcrossSigmaCm, type Stand } from "../plants/plant-detection.ts";
+import { createCropMap, createRowProfiles, type RowProfile } from "../plants/row-profiles.ts";
+import { BINS_PER_ROW_SPACING, estimateSeedSpacingRatio } from "../plants/seed-spacing.ts";
+import { measureCanopyRatio } from "../rows/canopy-width.ts";
+import { findRowWindows } from "../rows/row-direction.ts";
+import { findRows } from "../rows/row-field.ts";
+import { createRowSamples } from "../rows/row-samples.ts";
+import { estimateRowSpacingCm } from "../rows/row-spacing.ts";
+import type { Blob } from "../vegetation/blobs.ts";
+import { isBlurred } from "../vegetation/blur.ts";
+import { createPipeline, getRegionAround, type RgbImage } from "../vegetation/rgb-image.ts";
+import { calculateCover, findVegetation, type Vegetation } from "../vegetation/vegetation.ts";
+import {
+  type AppearanceModel,
+  measureAppearance,
+  trainAppearanceModel,
+} from "../weeds/appearance.ts";
+import { classifyBlobs } from "../weeds/classification.ts";
+import { calculatePositionLogit, type RowScene } from "../weeds/row-position.ts";
+
+export const CALIBRATION_SAMPLE_COUNT = 8;
+export const CALIBRATION_SAMPLE_SIZE_CM = 800;
+const MIN_CROP_COVER = 0.001;
+const MAX_OPEN_CANOPY_COVER = 0.6;
+/** Only for images too small to show their own spacing. */
+const DEFAULT_ROW_SPACING_CM = 76;
+/** A smaller image holds too few plants to prove that they stand in no rows. */
+const MIN_ROW_TEST_AREA_CM2 = 16e4;
+const MIN_MEAN_ROW_CONFIDENCE = 0.55;
+const MAX_APPEARANCE_EXAMPLE_COUNT = 5000;
+/** A blob this many plant sigmas in radius is a hedge of about ten plants or more. */
+const HEDGE_RADIUS_SIGMAS = 8;
+const MAX_HEDGE_SHARE = 0.5;
+
+export interface ScaledImage {
+  image: RgbImage;
+  gsdCm: number;
+}
+
+export interface RowCalibration extends Stand {
+  type: "rows";
+  rowSpacingCm: number;
+  /** Standard deviation of the crop's leaves about the row, over the row spacing. */
+  canopyRatio: number;
+  appearance: AppearanceModel;
+  /** Set where weeds can be mapped but plants cannot be counted. */
+  noCountReason: NoResultReason | null;
+}
+
+/** What a sample of a flight's photos says about its crop. Survives `JSON.stringify`. */
+export type Calibration =
+  RowCalibration | { type: "fallow" } | { type: "unusable"; reason: NoResultReason };
+
+export type CropSettings = Pick<Planting, "crop" | "rowSpacingCm">;
+
+/** The middle of `image`, which bounds the time and memory of a calibration. */
+export async function extractCalibrationSample({
+  image,
+  gsdCm,
+}: ScaledImage): Promise<ScaledImage> {
+  const center = { x: image.width / 2, y: image.height / 2 };
+  const region = getRegionAround(image, center, CALIBRATION_SAMPLE_SIZE_CM / gsdCm);
+  const data = await createPipeline(image).extract(region).raw().toBuffer();
+  return { image: { width: region.width, height: region.height, data }, gsdCm };
+}
+
+function hasRows(scenes: RowScene[]): boolean {
+  const largeScenes = scenes.filter(
+    ({ vegetation }) => vegetation.widthCm * vegetation.heightCm >= MIN_ROW_TEST_AREA_CM2,
+  );
+  const bestConfidence = max(largeScenes, ({ rows }) =>
+    mean(rows.tiles, ({ confidence }) => confidence),
+  );
+  return bestConfidence === undefined || bestConfidence >= MIN_MEAN_ROW_CONFIDENCE;
+}
+
+function learnAppearance(scenes: RowScene[]): AppearanceModel {
+  const candidates = scenes.flatMap((scene) =>
+    scene.vegetation.blobs.map((blob) => ({ scene, blob })),
+  );
+  const examples = selectEvenly(candidates, MAX_APPEARANCE_EXAMPLE_COUNT).map(
+    ({ scene, blob }) => ({
+      features: measureAppearance(blob, scene.vegetation),
+      positionLogit: calculatePositionLogit(blob, scene),
+    }),
+  );
+  return trainAppearanceModel(examples);
+}
+
+function createSeedProfiles(cropBlobs: Blob[], { vegetation, rows }: RowScene): RowProfile[] {
+  const sampling = { binCm: rows.spacingCm / BINS_PER_ROW_SPACING, marginCm: rows.spacingCm / 2 };
+  return createRowProfiles(createCropMap(vegetation, cropBlobs, 1), rows, sampling);
+}
+
+/** The share of the crop's mass that has grown together along the row. */
+function measureHedgeShare(cropBlobs: Blob[], scene: RowScene): number {
+  const minRadiusCm = HEDGE_RADIUS_SIGMAS * measureAcrossSigmaCm(cropBlobs, scene);
+  const hedges = cropBlobs.filter(({ radiusCm }) => radiusCm >= minRadiusCm);
+  return sum(hedges, ({ mass }) => mass) / sum(cropBlobs, ({ mass }) => mass);
+}
+
+function measureStand(
+  scenes: RowScene[],
+  appearance: AppearanceModel,
+): Pick<RowCalibration, "seedSpacingRatio" | "noCountReason"> {
+  const crops = scenes.map((scene) => classifyBlobs(scene, appearance).cropBlobs);
+  const seedSpacingRatio = estimateSeedSpacingRatio(
+    scenes.flatMap((scene, index) => createSeedProfiles(crops[index], scene)),
+  );
+  const hedgeShare = median(scenes, (scene, index) => measureHedgeShare(crops[index], scene)) ?? 0;
+  // Plants that touch can be counted only while each still shows as a bulge in the row.
+  const isCountable = seedSpacingRatio !== null || hedgeShare <= MAX_HEDGE_SHARE;
+  return { seedSpacingRatio, noCountReason: isCountable ? null : "closed_canopy" };
+}
+
+function calibrateRows(samples: Vegetation[], settings: CropSettings): Calibration {
+  // The photos outrank the stated spacing: a wrong one would turn whole rows into weeds.
+  const windows = samples.flatMap((vegetation) =>
+    findRowWindows(vegetation, createRowSamples(vegetation)),
+  );
+  const rowSpacingCm =
+    estimateRowSpacingCm(windows) ?? settings.rowSpacingCm ?? DEFAULT_ROW_SPACING_CM;
+  const layouts = samples.map((vegetation) => ({
+    vegetation,
+    rows: findRows(vegetation, rowSpacingCm),
+  }));
+  const canopyRatios = layouts.map(({ vegetation, rows }) => ({
+    value: measureCanopyRatio(vegetation, rows) ?? 0,
+    weight: sum(rows.tiles, ({ confidence }) => confidence),
+  }));
+  const canopyRatio = calculateWeightedMedian(canopyRatios) ?? 0;
+  const scenes = layouts.map((layout) => ({
+    ...layout,
+    canopySigmaCm: canopyRatio * layout.rows.spacingCm,
+  }));
+  if (!hasRows(scenes)) return { type: "unusable", reason: "no_rows" };
+
+  const appearance = learnAppearance(scenes);
+  const habit = getGrowthHabit(settings.crop);
+  return {
+    type: "rows",
+    habit,
+    rowSpacingCm,
+    canopyRatio,
+    appearance,
+    ...measureStand(scenes, appearance),
+  };
+}
+
+/** Learns the rows, the plants and the look of the crop from `samples`, with no labels. */
+export function calibrateDetection(
+  samples: ScaledImage[],
+  settings: CropSettings,
+  flightGsdCm: number,
+): Calibration {
+  const maxGsdCm = getMaxWeedGsdCm(settings.crop);
+  if (maxGsdCm === null) return { type: "unusable", reason: "drilled_crop" };
+  if (flightGsdCm > maxGsdCm) return { type: "unusable", reason: "too_coarse" };
+  const sharpSamples = samples.filter(({ image, gsdCm }) => !isBlurred(image, gsdCm));
+  if (sharpSamples.length === 0) return { type: "unusable", reason: "blurred" };
+  if (getCropLayout(settings.crop) === "fallow") return { type: "fallow" };
+
+  const vegetations = sharpSamples.map(({ image, gsdCm }) => findVegetation(image, gsdCm));
+  const covers = vegetations.map(calculateCover);
+  if (Math.max(...covers) < MIN_CROP_COVER) return { type: "unusable", reason: "bare_soil" };
+  if ((median(covers) ?? 0) > MAX_OPEN_CANOPY_COVER)
+    return { type: "unusable", reason: "closed_canopy" };
+
+  const calibration = calibrateRows(vegetations, settings);
+  const isTooCoarseToCount = flightGsdCm > (getMaxPlantCountGsdCm(settings.crop) ?? 0);
+  return calibration.type === "rows" && isTooCoarseToCount
+    ? { ...calibration, noCountReason: "too_coarse" }
+    : calibration;
+}

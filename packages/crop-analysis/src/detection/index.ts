@@ -1,0 +1,2 @@
+export * from "./image-files.ts";
+export * from "./overlay.ts";

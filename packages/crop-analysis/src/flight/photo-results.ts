@@ -1,0 +1,88 @@
+import type { ImagePoint } from "@cropmap/photogrammetry/camera";
+import { median } from "d3-array";
+import type { ImageAnalysis } from "../detection/image-analysis.ts";
+import { roundTo } from "../numeric/statistics.ts";
+import type { CellCount, CropAnalysisPlan, PhotoResult, PhotoTask } from "./crop-flight.ts";
+import type { PhotoWindow } from "./photo-window.ts";
+import { listGridCells } from "./population-grid.ts";
+import {
+  calculateAreaM2,
+  createRegion,
+  getCenter,
+  intersectRegions,
+  type Region,
+  selectPointsInRegion,
+  subtractRegions,
+} from "./region.ts";
+
+const MIN_ROW_GAP_COUNT = 8;
+
+export interface AnalyzedPhoto {
+  task: PhotoTask;
+  batchIndex: number;
+  indexInBatch: number;
+  window: PhotoWindow;
+  analysis: ImageAnalysis;
+}
+
+interface CellPart {
+  cellKey: string;
+  ground: Region;
+}
+
+/** The median ignores the irregular gaps between planter passes. */
+function measureRowSpacingCm({ window, analysis }: AnalyzedPhoto): number | null {
+  if (analysis.rowGaps.length < MIN_ROW_GAP_COUNT) return null;
+  function measureGapCm(gap: ImagePoint[]): number {
+    const [first, second] = gap.map(window.toGround);
+    return 100 * Math.hypot(first.eastM - second.eastM, first.northM - second.northM);
+  }
+  return median(analysis.rowGaps, measureGapCm) ?? null;
+}
+
+function divideIntoCells(
+  ground: Region,
+  photo: AnalyzedPhoto,
+  { grid }: CropAnalysisPlan,
+): CellPart[] {
+  if (ground.length === 0) return [];
+  if (!grid) return [{ cellKey: `${photo.batchIndex}_${photo.indexInBatch}`, ground }];
+  return listGridCells(grid, ground)
+    .map(({ key, square }) => ({ cellKey: key, ground: intersectRegions(ground, square) }))
+    .filter((part) => part.ground.length > 0);
+}
+
+export function countPhotoPlants(
+  photo: AnalyzedPhoto,
+  plan: CropAnalysisPlan,
+): PhotoResult["count"] {
+  const { task, window, analysis } = photo;
+  if (analysis.noCountReason) return { reason: analysis.noCountReason };
+  const overgrownAreas = analysis.overgrownAreas.map((outline) =>
+    createRegion(outline.map(window.toGround)),
+  );
+  const ground = subtractRegions(task.ground, overgrownAreas);
+  const plants = analysis.plants.map(window.toGround);
+  const cells = divideIntoCells(ground, photo, plan).map((part): CellCount => ({
+    cellKey: part.cellKey,
+    plantCount: selectPointsInRegion(plants, part.ground).length,
+    areaM2: calculateAreaM2(part.ground),
+    center: getCenter(part.ground),
+    evidenceId: `${part.cellKey}-${photo.batchIndex}`,
+  }));
+  return { ground, cells, rowSpacingCm: measureRowSpacingCm(photo), placement: task.placement };
+}
+
+export function locatePhotoWeeds({ task, window, analysis }: AnalyzedPhoto): PhotoResult["weeds"] {
+  if (analysis.noWeedMapReason) return { reason: analysis.noWeedMapReason };
+  const weeds = analysis.weeds.map((weed) => {
+    const { eastM, northM } = window.toGround(weed);
+    return {
+      eastM: roundTo(eastM, 3),
+      northM: roundTo(northM, 3),
+      areaM2: roundTo(weed.areaM2, 5),
+      weedCount: 1,
+    };
+  });
+  return { ground: task.ground, weeds: selectPointsInRegion(weeds, task.ground) };
+}

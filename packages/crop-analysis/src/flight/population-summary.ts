@@ -1,0 +1,161 @@
+import {
+  PLANT_COUNT_VERSION,
+  type PlantCount,
+  type PlantCountResult,
+  type PopulationCell,
+} from "@cropmap/contracts/plant-count";
+import { createLocalProjection, getBounds, SQUARE_METERS_PER_ACRE, toLatLng } from "@cropmap/geo";
+import { bisectRight, sort, sum } from "d3-array";
+import { roundTo } from "../numeric/statistics.ts";
+import {
+  addCoverage,
+  type CoverageTally,
+  createCoverageTally,
+  getNoResultReason,
+  summarizeCoverage,
+} from "./coverage.ts";
+import type { CellCount, CropAnalysisPlan, PhotoCount, PhotoResult } from "./crop-flight.ts";
+import { calculateClassBreaks, summarizeClasses } from "./population-classes.ts";
+import { getGridCell } from "./population-grid.ts";
+import {
+  calculateAreaM2,
+  getCenter,
+  intersectRegions,
+  type Region,
+  toMultiPolygon,
+  toRoundedLatLng,
+} from "./region.ts";
+import { calculateSamplingMargin } from "./sampling-margin.ts";
+import {
+  addArea,
+  addSpacing,
+  calculateScaledAreaM2,
+  chooseScale,
+  type Scale,
+  type SpacingTally,
+  type UnscaledArea,
+} from "./scale-correction.ts";
+
+/** About 1/400 acre. On less, one row more or fewer changes the population by a quarter. */
+const MIN_CELL_AREA_M2 = 10;
+
+interface CellTally {
+  plantCount: number;
+  area: UnscaledArea;
+  outline: Region;
+  largestPart: CellCount;
+}
+
+export interface PopulationTally {
+  coverage: CoverageTally;
+  spacing: SpacingTally;
+  cells: Map<string, CellTally>;
+}
+
+export function createPopulationTally(): PopulationTally {
+  return {
+    coverage: createCoverageTally(),
+    spacing: { areaM2: 0, matchedAreaM2: 0, weightedSpacingCm: 0 },
+    cells: new Map(),
+  };
+}
+
+function createCellTally(
+  part: CellCount,
+  photo: PhotoCount,
+  { grid, field }: CropAnalysisPlan,
+): CellTally {
+  const outline = grid
+    ? intersectRegions(getGridCell(grid, part.center).square, field)
+    : photo.ground;
+  return {
+    plantCount: 0,
+    area: { squareMeters: 0, squareRowSpacings: 0 },
+    outline,
+    largestPart: part,
+  };
+}
+
+export function addPhotoCount(
+  tally: PopulationTally,
+  photo: PhotoResult["count"],
+  plan: CropAnalysisPlan,
+): void {
+  addCoverage(tally.coverage, photo);
+  if ("reason" in photo) return;
+  for (const part of photo.cells) {
+    const cell = tally.cells.get(part.cellKey) ?? createCellTally(part, photo, plan);
+    tally.cells.set(part.cellKey, cell);
+    cell.plantCount += part.plantCount;
+    if (part.areaM2 > cell.largestPart.areaM2) cell.largestPart = part;
+    addArea(cell.area, part.areaM2, photo);
+    addSpacing(tally.spacing, part.areaM2, photo);
+  }
+}
+
+function calculatePlantsPerAcre(cells: CellTally[], scale: Scale): number {
+  const areaM2 = sum(cells, ({ area }) => calculateScaledAreaM2(area, scale));
+  return Math.round((sum(cells, ({ plantCount }) => plantCount) * SQUARE_METERS_PER_ACRE) / areaM2);
+}
+
+function describeCells(
+  allCells: CellTally[],
+  scale: Scale,
+  plan: CropAnalysisPlan,
+): Pick<PlantCount, "cells" | "classes"> {
+  const projection = createLocalProjection(plan.origin);
+  const tallies = allCells.filter(
+    ({ area }) => calculateScaledAreaM2(area, scale) >= MIN_CELL_AREA_M2,
+  );
+  const populations = tallies.map((cell) => calculatePlantsPerAcre([cell], scale));
+  const breaks = calculateClassBreaks(populations, plan.planting.seedingRatePerAcre);
+  const cells = tallies.map((cell, index): PopulationCell => {
+    const outline = toMultiPolygon(cell.outline, projection);
+    return {
+      id: cell.largestPart.evidenceId,
+      ...toRoundedLatLng(getCenter(cell.outline), projection),
+      plantsPerAcre: populations[index],
+      plantCount: cell.plantCount,
+      examinedAreaM2: roundTo(calculateScaledAreaM2(cell.area, scale), 1),
+      classIndex: bisectRight(breaks, populations[index]),
+      bounds: getBounds(outline.coordinates.flat(2).map(toLatLng)),
+      outline,
+    };
+  });
+  const areaPerSampleM2 = calculateAreaM2(plan.field) / cells.length;
+  const areasM2 = tallies.map(({ outline }) =>
+    plan.grid ? calculateAreaM2(outline) : areaPerSampleM2,
+  );
+  return { cells, classes: summarizeClasses(breaks, cells, areasM2) };
+}
+
+export function summarizePopulation(
+  tally: PopulationTally,
+  plan: CropAnalysisPlan,
+): PlantCountResult {
+  const version = PLANT_COUNT_VERSION;
+  if (tally.cells.size === 0)
+    return { version, status: "no_result", reason: getNoResultReason(tally.coverage, plan) };
+  if (tally.spacing.areaM2 === 0) return { version, status: "no_result", reason: "no_rows" };
+
+  const { rowSpacingCm, seedingRatePerAcre } = plan.planting;
+  const scale = chooseScale(tally.spacing, rowSpacingCm);
+  const tallies = sort(tally.cells.values(), ({ largestPart }) => largestPart.cellKey);
+  const plantsPerAcre = calculatePlantsPerAcre(tallies, scale);
+  const { cells, classes } = describeCells(tallies, scale, plan);
+  return {
+    version,
+    status: "counted",
+    layout: plan.grid ? "grid" : "samples",
+    plantsPerAcre,
+    marginPlantsPerAcre: plan.grid ? null : calculateSamplingMargin(cells, plantsPerAcre),
+    plantCount: sum(tallies, ({ plantCount }) => plantCount),
+    emergencePct:
+      seedingRatePerAcre === null ? null : roundTo((100 * plantsPerAcre) / seedingRatePerAcre, 1),
+    measuredRowSpacingCm: roundTo(scale.measuredRowSpacingCm, 1),
+    scaleSource: scale.scaleSource,
+    coverage: summarizeCoverage(tally.coverage, plan),
+    classes,
+    cells,
+  };
+}

@@ -1,0 +1,101 @@
+import {
+  MAX_WEED_PATCH_COUNT,
+  MAX_WEED_POINT_COUNT,
+  WEED_MAP_VERSION,
+  type WeedMapResult,
+} from "@cropmap/contracts/weeds";
+import { createLocalProjection } from "@cropmap/geo";
+import { sort, sum } from "d3-array";
+import { roundTo } from "../numeric/statistics.ts";
+import { calculateSmallestWeedDiameterCm } from "../weeds/weed-detection.ts";
+import {
+  addCoverage,
+  type CoverageTally,
+  createCoverageTally,
+  getNoResultReason,
+  summarizeCoverage,
+  toHectares,
+} from "./coverage.ts";
+import type { CropAnalysisPlan, PhotoResult, WeedGroup } from "./crop-flight.ts";
+import { toRoundedLatLng } from "./region.ts";
+import { describePatch, findPatches } from "./weed-patches.ts";
+
+const INITIAL_GROUP_SIZE_M = 0.04;
+
+/** At most `MAX_WEED_POINT_COUNT` groups, one for each occupied square of side `groupSizeM`. */
+export interface WeedTally {
+  coverage: CoverageTally;
+  groupSizeM: number;
+  groups: Map<string, WeedGroup>;
+}
+
+export function createWeedTally(): WeedTally {
+  return { coverage: createCoverageTally(), groupSizeM: INITIAL_GROUP_SIZE_M, groups: new Map() };
+}
+
+/** Keeps the position of a real weed, because a mean could fall outside the boundary. */
+function mergeGroups(first: WeedGroup, second: WeedGroup): WeedGroup {
+  const { eastM, northM } = first.areaM2 >= second.areaM2 ? first : second;
+  return {
+    eastM,
+    northM,
+    areaM2: first.areaM2 + second.areaM2,
+    weedCount: first.weedCount + second.weedCount,
+  };
+}
+
+function addGroups({ groups, groupSizeM }: WeedTally, newGroups: Iterable<WeedGroup>): void {
+  for (const group of newGroups) {
+    const key = `${Math.floor(group.eastM / groupSizeM)},${Math.floor(group.northM / groupSizeM)}`;
+    const existingGroup = groups.get(key);
+    groups.set(key, existingGroup ? mergeGroups(existingGroup, group) : group);
+  }
+}
+
+export function addPhotoWeeds(tally: WeedTally, photo: PhotoResult["weeds"]): void {
+  addCoverage(tally.coverage, photo);
+  if ("reason" in photo) return;
+  addGroups(tally, photo.weeds);
+  while (tally.groups.size > MAX_WEED_POINT_COUNT) {
+    const finerGroups = tally.groups;
+    tally.groupSizeM *= 2;
+    tally.groups = new Map();
+    addGroups(tally, finerGroups.values());
+  }
+}
+
+export function summarizeWeeds(tally: WeedTally, plan: CropAnalysisPlan): WeedMapResult {
+  const { coverage, groupSizeM } = tally;
+  const version = WEED_MAP_VERSION;
+  if (coverage.photoCount === 0)
+    return { version, status: "no_result", reason: getNoResultReason(coverage, plan) };
+
+  const projection = createLocalProjection(plan.origin);
+  const groups = sort(tally.groups.values(), ({ areaM2 }) => -areaM2);
+  const patches = findPatches({
+    groups,
+    groupSizeM,
+    examinedAreaM2: coverage.areaM2,
+    field: plan.field,
+  });
+  return {
+    version,
+    status: "mapped",
+    weedCount: sum(groups, ({ weedCount }) => weedCount),
+    leafAreaM2: roundTo(
+      sum(groups, ({ areaM2 }) => areaM2),
+      4,
+    ),
+    smallestWeedDiameterCm: calculateSmallestWeedDiameterCm(plan.gsdCm),
+    coverage: summarizeCoverage(coverage, plan),
+    points: groups.map((group) => {
+      const { lat, lng } = toRoundedLatLng(group, projection);
+      return [lng, lat, roundTo(group.areaM2, 4)];
+    }),
+    patches: patches
+      .slice(0, MAX_WEED_PATCH_COUNT)
+      .map((patch, index) => describePatch(patch, index + 1, projection)),
+    patchCount: patches.length,
+    patchAreaHa: toHectares(sum(patches, ({ areaM2 }) => areaM2)),
+  };
+}

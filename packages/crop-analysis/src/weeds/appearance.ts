@@ -1,0 +1,103 @@
+import { deviation, mean, transpose } from "d3-array";
+import { Matrix, solve } from "ml-matrix";
+import { calculateSigmoid, clamp } from "../numeric/statistics.ts";
+import { type Blob, sampleCells } from "../vegetation/blobs.ts";
+import { getCellColor, type Vegetation } from "../vegetation/vegetation.ts";
+
+const ITERATION_COUNT = 20;
+const RIDGE_PENALTY = 2;
+const MAX_STANDARD_SCORE = 3;
+
+/** Logistic regression from a blob's size, shape and color to the log odds that it is crop. */
+export interface AppearanceModel {
+  means: number[];
+  deviations: number[];
+  /** One for each term of `expandFeatures`. */
+  weights: number[];
+}
+
+export interface AppearanceExample {
+  features: number[];
+  /** Log likelihood ratio of crop to weed, from the distance to the row. */
+  positionLogit: number;
+}
+
+export function measureAppearance(blob: Blob, vegetation: Vegetation): number[] {
+  let totalWeight = 0;
+  let greenness = 0;
+  let yellowness = 0;
+  let brightness = 0;
+  for (const cell of sampleCells(blob)) {
+    const { red, green, blue } = getCellColor(vegetation, cell);
+    // The greenest cells hold the least soil.
+    const weight = vegetation.greenness[cell] ** 2;
+    totalWeight += weight;
+    greenness += weight * vegetation.greenness[cell];
+    yellowness += weight * (red - blue);
+    brightness += weight * green;
+  }
+  return [
+    Math.log(blob.mass),
+    Math.log(blob.leafAreaCm2 / blob.radiusCm ** 2),
+    Math.log(greenness / brightness),
+    yellowness / brightness,
+    Math.log(brightness / totalWeight),
+  ];
+}
+
+/** An intercept, the standardized features and their squares. */
+function expandFeatures(
+  { means, deviations }: Omit<AppearanceModel, "weights">,
+  features: number[],
+): number[] {
+  const scores = features.map((feature, index) =>
+    clamp((feature - means[index]) / deviations[index], -MAX_STANDARD_SCORE, MAX_STANDARD_SCORE),
+  );
+  return [1, ...scores, ...scores.map((score) => (score * score - 1) / 2)];
+}
+
+function calculateLogit(weights: number[], terms: number[]): number {
+  return terms.reduce((logit, term, index) => logit + term * weights[index], 0);
+}
+
+export function calculateAppearanceLogit(model: AppearanceModel, features: number[]): number {
+  return calculateLogit(model.weights, expandFeatures(model, features));
+}
+
+/** One Newton step of ridge logistic regression towards the soft `labels`. */
+function improveWeights(weights: number[], termRows: number[][], labels: number[]): number[] {
+  const gradient = weights.map((weight) => -RIDGE_PENALTY * weight);
+  const hessian = Matrix.eye(weights.length, weights.length, RIDGE_PENALTY).to2DArray();
+  termRows.forEach((terms, index) => {
+    const probability = calculateSigmoid(calculateLogit(weights, terms));
+    for (let row = 0; row < terms.length; row++) {
+      gradient[row] += (labels[index] - probability) * terms[row];
+      for (let column = 0; column < terms.length; column++) {
+        hessian[row][column] += probability * (1 - probability) * terms[row] * terms[column];
+      }
+    }
+  });
+  const step = solve(hessian, Matrix.columnVector(gradient));
+  return weights.map((weight, index) => weight + step.get(index, 0));
+}
+
+/**
+ * Expectation-maximization with labels that the rows supply: crop stands on the rows, and weeds
+ * stand anywhere. `examples` must not be empty.
+ */
+export function trainAppearanceModel(examples: AppearanceExample[]): AppearanceModel {
+  const columns = transpose<number>(examples.map(({ features }) => features));
+  const scaling = {
+    means: columns.map((column) => mean(column) ?? 0),
+    deviations: columns.map((column) => deviation(column) || 1),
+  };
+  const termRows = examples.map(({ features }) => expandFeatures(scaling, features));
+  let weights = termRows[0].map(() => 0);
+  for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
+    const labels = termRows.map((terms, index) =>
+      calculateSigmoid(calculateLogit(weights, terms) + examples[index].positionLogit),
+    );
+    weights = improveWeights(weights, termRows, labels);
+  }
+  return { ...scaling, weights };
+}

@@ -1,0 +1,40 @@
+import { sort } from "d3-array";
+import { createTileGrid, indexPoints } from "../numeric/point-grid.ts";
+import { type Blob, createBlob } from "../vegetation/blobs.ts";
+import type { Vegetation } from "../vegetation/vegetation.ts";
+
+/** Blobs this close to a larger one are leaves of the same weed. */
+const LEAF_RADIUS_CM = 6;
+/** About 5 cm² of leaf. */
+const MIN_WEED_MASS = 170;
+const MIN_WEED_PEAK = 11;
+const INDEX_TILE_SIZE_CM = 50;
+const MIN_WEED_DIAMETER_CM = 4;
+const MIN_WEED_DIAMETER_PX = 6;
+
+function mergeLeaves(blobs: Blob[], vegetation: Vegetation): Blob[] {
+  const findBlobs = indexPoints(createTileGrid(vegetation, INDEX_TILE_SIZE_CM), blobs);
+  const unmergedBlobs = new Set(sort(blobs, ({ mass }) => -mass));
+  const weeds: Blob[] = [];
+  for (const blob of unmergedBlobs) {
+    const leaves = findBlobs(blob, LEAF_RADIUS_CM).filter((leaf) => unmergedBlobs.has(leaf));
+    for (const leaf of leaves) unmergedBlobs.delete(leaf);
+    weeds.push(
+      createBlob(
+        vegetation,
+        leaves.flatMap(({ cells }) => cells),
+      ),
+    );
+  }
+  return weeds;
+}
+
+export function detectWeeds(weedBlobs: Blob[], vegetation: Vegetation): Blob[] {
+  return mergeLeaves(weedBlobs, vegetation).filter(
+    ({ mass, peakGreenness }) => mass >= MIN_WEED_MASS && peakGreenness >= MIN_WEED_PEAK,
+  );
+}
+
+export function calculateSmallestWeedDiameterCm(gsdCm: number): number {
+  return Math.max(MIN_WEED_DIAMETER_CM, Math.ceil(MIN_WEED_DIAMETER_PX * gsdCm));
+}
