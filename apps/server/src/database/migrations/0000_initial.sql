@@ -85,6 +85,7 @@ CREATE TABLE "missions" (
 	"status" text NOT NULL,
 	"plan" jsonb,
 	"boundary" jsonb NOT NULL,
+	"geometry_cursor" bigint,
 	"crop" text,
 	"row_spacing_cm" double precision,
 	"seeding_rate_per_acre" double precision,
