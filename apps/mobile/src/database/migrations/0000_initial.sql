@@ -161,6 +161,7 @@ CREATE TABLE `settings` (
 CREATE TABLE `sync_cursor` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`cursor` integer NOT NULL,
+	`is_complete` integer NOT NULL,
 	`synced_at` text NOT NULL
 );
 --> statement-breakpoint
