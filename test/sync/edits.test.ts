@@ -237,6 +237,37 @@ describe("flight progress", () => {
     expect(await pilot.database.$count(outbox)).toBe(1);
   });
 
+  test("travels without the mission's geometry", async () => {
+    let traffic = "";
+    pilot.connection.fetch = async (url, init) => {
+      const response = await fetch(url, init);
+      traffic += init.body + (await response.clone().text());
+      return response;
+    };
+    await editMission(pilot, { resumeIndex: 7 });
+
+    await synchronizeInOrder(pilot, scout);
+
+    expect(traffic).not.toContain("coordinates");
+    expect(await scout.readRows(missions)).toMatchObject([
+      { resumeIndex: 7, boundary: mission.boundary },
+    ]);
+  });
+
+  test("does not hide an earlier change of geometry", async () => {
+    const boundary = {
+      type: "Polygon",
+      coordinates: [mission.boundary.coordinates[0].toReversed()],
+    };
+    await editMission(pilot, { boundary });
+    await pilot.sync.synchronize();
+    await editMission(pilot, { resumeIndex: 7 });
+
+    await synchronizeInOrder(pilot, scout);
+
+    expect(await scout.readRows(missions)).toMatchObject([{ resumeIndex: 7, boundary }]);
+  });
+
   test("is refused from a device that is not flying", async () => {
     await editMission(scout, { status: "draft", resumeIndex: 7 });
 

@@ -75,7 +75,10 @@ export type EntityReference = z.infer<typeof entityReferenceSchema>;
 const saveChangeSchema = z.object({
   operation: z.literal("save"),
   entityType: writableEntityTypeSchema,
-  /** The whole record. It is validated separately, so that it cannot fail the whole request. */
+  /**
+   * All of a new record. For an existing one, its ID, its parent's ID and `changedKeys` are enough.
+   * It is validated separately, so that it cannot fail the whole request.
+   */
   record: z.record(z.string(), z.unknown()),
   /** The properties to write if the record exists. */
   changedKeys: z.array(z.string()).max(100),
@@ -111,6 +114,9 @@ export type ChangeResult = z.infer<typeof changeResultSchema>;
 export const pushResponseSchema = z.object({ results: z.array(changeResultSchema) });
 
 export const changeWaitResponseSchema = z.object({ hasChanges: z.boolean() });
+
+/** A mission's large properties, which a device that already has them does not receive again. */
+export const MISSION_GEOMETRY_KEYS = ["plan", "boundary"];
 
 export const changePageSchema = z.object({
   /** Current values, by entity type. They were validated when they were written. */

@@ -82,18 +82,6 @@ export function insertPhotos(executor: Executor, newPhotos: NewPhoto[]): Promise
   return insertRecords(executor, "photo", newPhotos);
 }
 
-export function updatePhoto(
-  executor: Executor,
-  id: string,
-  changes: Changes<NewPhoto>,
-): Promise<void> {
-  return updateExisting(executor, "photo", { id, ...changes });
-}
-
-export function deletePhoto(storage: AccountStorage, id: string): Promise<void> {
-  return deleteRecord(storage, "photo", id);
-}
-
 export function saveNote(executor: Executor, note: NewScoutNote): Promise<void> {
   return saveRecord(executor, "note", note);
 }

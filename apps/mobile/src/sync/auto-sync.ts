@@ -5,7 +5,7 @@ import { subscribeKey } from "valtio/vanilla/utils";
 import type { Account } from "../account/account.ts";
 import { outbox } from "../database/schema/outbox.ts";
 import type { Network } from "../services/network.ts";
-import { readCursor } from "./pull.ts";
+import { readFeedPosition } from "./pull.ts";
 
 /** A burst of changes on either side shares one run for each interval. */
 const MIN_RUN_INTERVAL_MILLIS = 400;
@@ -82,9 +82,10 @@ export function startAutoSync(account: Account, network: Network): AutoSync {
 }
 
 async function waitForServerChange({ api, database }: Account, signal: AbortSignal): Promise<void> {
+  const { cursor } = await readFeedPosition(database);
   await api.request({
     path: "/sync/wait",
-    query: { cursor: await readCursor(database) },
+    query: { cursor },
     responseSchema: changeWaitResponseSchema,
     timeoutMillis: LONG_POLL_TIMEOUT_MILLIS,
     signal,

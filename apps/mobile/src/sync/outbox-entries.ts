@@ -1,6 +1,6 @@
-import type { SyncRecord } from "@cropmap/contracts/sync";
+import { PARENT_REFERENCES, type SyncRecord } from "@cropmap/contracts/sync";
 import { getTableColumns, inArray } from "drizzle-orm";
-import { pick, uniq } from "es-toolkit";
+import { compact, groupBy, pick } from "es-toolkit";
 import type { Executor } from "../database/database.ts";
 import { ENTITY_TABLES } from "../database/entity-tables.ts";
 import { getWritableKeys } from "../database/outbox-writes.ts";
@@ -17,17 +17,25 @@ export function readOutboxEntries(executor: Executor, entityIds: string[]): Prom
   return executor.select().from(outbox).where(inArray(outbox.entityId, entityIds));
 }
 
-/** The current writable properties of each entry's record, by ID. */
+/** The properties that a push sends. The server may not have a settings record to update yet. */
+function getSentKeys(entry: OutboxEntry): string[] {
+  if (entry.entityType === "settings") return getWritableKeys("settings");
+  const parentKey = PARENT_REFERENCES[entry.entityType]?.key;
+  return compact(["id", parentKey, ...getChangedKeys(entry)]);
+}
+
+/** The current values to send for each entry, by record ID. */
 export async function readQueuedRecords(
   executor: Executor,
   entries: OutboxEntry[],
 ): Promise<Map<string, SyncRecord>> {
   const recordsById = new Map<string, SyncRecord>();
-  const entityIds = entries.map((entry) => entry.entityId);
-  for (const entityType of uniq(entries.map((entry) => entry.entityType))) {
-    const table = ENTITY_TABLES[entityType];
+  const groups = groupBy(entries, (entry) => `${entry.entityType}:${getSentKeys(entry)}`);
+  for (const group of Object.values(groups)) {
+    const table = ENTITY_TABLES[group[0].entityType];
+    const entityIds = group.map((entry) => entry.entityId);
     const records = await executor
-      .select(pick(getTableColumns(table), getWritableKeys(entityType)))
+      .select(pick(getTableColumns(table), getSentKeys(group[0])))
       .from(table)
       .where(inArray(table.id, entityIds));
     for (const record of records as SyncRecord[]) recordsById.set(record.id, record);

@@ -1,6 +1,7 @@
 import {
   changePageSchema,
   ENTITY_TYPES,
+  MISSION_GEOMETRY_KEYS,
   PARENT_REFERENCES,
   RECORD_SCHEMAS,
   type ChangePage,
@@ -9,7 +10,7 @@ import {
 } from "@cropmap/contracts/sync";
 import { eq, inArray, sql, type SQL } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
-import { chunk, pick, uniq } from "es-toolkit";
+import { chunk, partition, pick, uniq } from "es-toolkit";
 import type { Executor } from "../database/database.ts";
 import { ENTITY_TABLES } from "../database/entity-tables.ts";
 import { MAX_ROWS_PER_STATEMENT } from "../database/outbox-writes.ts";
@@ -20,17 +21,20 @@ import { syncCursor } from "../database/schema/sync-cursor.ts";
 import { getChangedKeys, readOutboxEntries, readQueuedRecords } from "./outbox-entries.ts";
 import { SYNC_REQUEST_TIMEOUT_MILLIS, type SyncContext } from "./sync-context.ts";
 
-export async function readCursor(executor: Executor): Promise<number> {
+export async function readFeedPosition(
+  executor: Executor,
+): Promise<{ cursor: number; isComplete: boolean }> {
   const position = await executor.select().from(syncCursor).get();
-  return position?.cursor ?? 0;
+  return position ?? { cursor: 0, isComplete: false };
 }
 
 /** Reads the change feed to its end. Each page and its cursor are stored in one transaction. */
 export async function pullChanges({ database, api }: SyncContext): Promise<void> {
   for (;;) {
+    const { cursor, isComplete } = await readFeedPosition(database);
     const page = await api.request({
       path: "/sync/changes",
-      query: { cursor: await readCursor(database) },
+      query: { cursor, isComplete: String(isComplete) },
       responseSchema: changePageSchema,
       timeoutMillis: SYNC_REQUEST_TIMEOUT_MILLIS,
     });
@@ -43,13 +47,18 @@ async function applyPage(transaction: Executor, page: ChangePage): Promise<void>
   for (const entityType of ENTITY_TYPES) {
     for (const batch of chunk(page.records[entityType] ?? [], MAX_ROWS_PER_STATEMENT)) {
       const records = await omitOrphans(transaction, entityType, batch);
-      await upsertRecords(transaction, entityType, await mergeLocalChanges(transaction, records));
+      await storeRecords(transaction, entityType, await mergeLocalChanges(transaction, records));
     }
   }
   for (const batch of chunk(page.tombstones, MAX_ROWS_PER_STATEMENT)) {
     await transaction.insert(remoteDeletions).values(batch).onConflictDoNothing();
   }
-  const position = { id: 1, cursor: page.cursor, syncedAt: new Date().toISOString() };
+  const position = {
+    id: 1,
+    cursor: page.cursor,
+    isComplete: !page.hasMore,
+    syncedAt: new Date().toISOString(),
+  };
   await transaction
     .insert(syncCursor)
     .values(position)
@@ -94,10 +103,30 @@ async function mergeLocalChanges(
     mergedRecords.push({ ...record, ...pick(localRecord, changedKeys) });
     await transaction
       .update(outbox)
-      .set({ operation: "update", serverValues: pick(record, changedKeys) })
+      .set({
+        operation: "update",
+        serverValues: { ...entry.serverValues, ...pick(record, changedKeys) },
+      })
       .where(eq(outbox.sequence, entry.sequence));
   }
   return mergedRecords;
+}
+
+/** A mission arrives without its geometry when this device already has it. */
+async function storeRecords(
+  transaction: Executor,
+  entityType: EntityType,
+  records: SyncRecord[],
+): Promise<void> {
+  const [partialRecords, wholeRecords] = partition(
+    records,
+    (record) => entityType === "mission" && !MISSION_GEOMETRY_KEYS.every((key) => key in record),
+  );
+  const table = ENTITY_TABLES[entityType];
+  for (const { id, ...values } of partialRecords) {
+    await transaction.update(table).set(values).where(eq(table.id, id));
+  }
+  await upsertRecords(transaction, entityType, wholeRecords);
 }
 
 /** Columns that are not synchronized keep their values. */

@@ -10,6 +10,8 @@ import { NotFoundError } from "../http/errors.ts";
 export interface AccountTransaction {
   transaction: Transaction;
   userId: string;
+  /** The account's change cursor before this transaction. */
+  initialCursor: number;
   /** Publishes inserted or updated rows to the account's devices. */
   recordChanges: (entityType: EntityType, ids: string[]) => Promise<void>;
   recordTombstones: (entityType: EntityType, ids: string[]) => Promise<void>;
@@ -55,6 +57,7 @@ export function runAccountTransaction<Result>(
     const result = await callback({
       transaction,
       userId,
+      initialCursor: user.changeCursor,
       recordChanges: (entityType, ids) => appendChanges(entityType, ids, { isTombstone: false }),
       recordTombstones: (entityType, ids) => appendChanges(entityType, ids, { isTombstone: true }),
     });

@@ -1,20 +1,28 @@
 import {
   ENTITY_TYPES,
+  MISSION_GEOMETRY_KEYS,
   PARENT_REFERENCES,
   RECORD_SCHEMAS,
   type ChangePage,
   type EntityType,
   type SyncRecord,
 } from "@cropmap/contracts/sync";
-import { and, eq, getTableColumns, gt } from "drizzle-orm";
-import { partition, pick, takeWhile, uniq } from "es-toolkit";
+import { and, eq, getTableColumns, gt, inArray, lt } from "drizzle-orm";
+import { omit, partition, pick, takeWhile, uniq } from "es-toolkit";
 import type { Database } from "../database/database.ts";
 import { changes } from "../database/schema/changes.ts";
+import { missions } from "../database/schema/missions.ts";
 import { createOwnedFilter, ENTITY_TABLES } from "./entity-tables.ts";
 
 export const PAGE_CHANGE_COUNT = 500;
 /** The plan of a large mission is hundreds of kilobytes. */
 const PAGE_MISSION_COUNT = 20;
+
+export interface FeedPosition {
+  cursor: number;
+  /** `cursor` came from a page without `hasMore`, so the device has every record as of `cursor`. */
+  isComplete: boolean;
+}
 
 type ChangeRow = typeof changes.$inferSelect;
 
@@ -25,7 +33,7 @@ type ChangeRow = typeof changes.$inferSelect;
 export async function readChangePage(
   database: Database,
   userId: string,
-  cursor: number,
+  { cursor, isComplete }: FeedPosition,
 ): Promise<ChangePage> {
   const rows = await database
     .select()
@@ -46,6 +54,9 @@ export async function readChangePage(
     const ids = uniq([...changedIds, ...(hasMore ? listParentIds(records, entityType) : [])]);
     if (ids.length > 0) records[entityType] = await readRecords(database, userId, entityType, ids);
   }
+  if (isComplete && records.mission) {
+    records.mission = await omitKnownGeometry(database, records.mission, cursor);
+  }
 
   return {
     records,
@@ -53,6 +64,24 @@ export async function readChangePage(
     cursor: pageRows.at(-1)?.sequence ?? cursor,
     hasMore,
   };
+}
+
+/** A flight changes its mission at every photo, and the plan must not travel each time. */
+async function omitKnownGeometry(
+  database: Database,
+  records: SyncRecord[],
+  cursor: number,
+): Promise<SyncRecord[]> {
+  const missionIds = records.map(({ id }) => id);
+  const known = await database
+    .select({ id: missions.id })
+    .from(missions)
+    .where(and(inArray(missions.id, missionIds), lt(missions.geometryCursor, cursor)));
+  return records.map((record) =>
+    known.some(({ id }) => id === record.id)
+      ? { ...omit(record, MISSION_GEOMETRY_KEYS), id: record.id }
+      : record,
+  );
 }
 
 function takePageRows(rows: ChangeRow[]): ChangeRow[] {

@@ -1,4 +1,5 @@
 import {
+  MISSION_GEOMETRY_KEYS,
   PARENT_REFERENCES,
   WRITABLE_SCHEMAS,
   type ChangeResult,
@@ -7,7 +8,7 @@ import {
   type WritableEntityType,
 } from "@cropmap/contracts/sync";
 import { and, eq, inArray } from "drizzle-orm";
-import { isEqual, pickBy, uniq } from "es-toolkit";
+import { isEqual, mapValues, pickBy, uniq } from "es-toolkit";
 import type { z } from "zod";
 import { changes } from "../database/schema/changes.ts";
 import type { AccountTransaction } from "./change-feed.ts";
@@ -15,6 +16,10 @@ import { createOwnedFilter, ENTITY_TABLES } from "./entity-tables.ts";
 import { applyWriteRule } from "./write-rules.ts";
 
 const IMMUTABLE_KEYS = ["id", "fieldId", "missionId", "createdAt"];
+
+const PARTIAL_SCHEMAS = mapValues(WRITABLE_SCHEMAS, (schema: z.ZodObject): z.ZodType<SyncRecord> =>
+  schema.partial().extend({ id: schema.shape.id as z.ZodString }),
+);
 
 /** Creates or updates records of one type. Returns one result for each of `saves`. */
 export async function saveRecords(
@@ -24,8 +29,7 @@ export async function saveRecords(
   saves: SaveChange[],
 ): Promise<ChangeResult[]> {
   if (saves.length === 0) return [];
-  const schema: z.ZodType<SyncRecord> = WRITABLE_SCHEMAS[entityType];
-  const validations = saves.map((save) => schema.safeParse(save.record));
+  const validations = saves.map((save) => PARTIAL_SCHEMAS[entityType].safeParse(save.record));
   const records = validations.flatMap(({ data }) => data ?? []);
   const orphanIds = await findOrphanIds(account, entityType, records);
   const storedById = await readStoredRecords(account, entityType, records);
@@ -37,6 +41,9 @@ export async function saveRecords(
     if (orphanIds.has(record.id)) return { status: "orphaned" };
 
     const stored = storedById.get(record.id);
+    if (!stored && !isWholeRecord(entityType, record)) {
+      return { status: "rejected", reason: "The server no longer has it." };
+    }
     const values = stored ? pickChangedValues(record, stored, save.changedKeys) : record;
     const decision = applyWriteRule(entityType, {
       stored,
@@ -47,7 +54,11 @@ export async function saveRecords(
     if ("rejectionReason" in decision)
       return { status: "rejected", reason: decision.rejectionReason };
 
-    (stored ? writes.updates : writes.inserts).push({ ...decision.values, id: record.id });
+    const row: SyncRecord = { ...decision.values, id: record.id };
+    if (entityType === "mission" && MISSION_GEOMETRY_KEYS.some((key) => key in row)) {
+      row.geometryCursor = account.initialCursor;
+    }
+    (stored ? writes.updates : writes.inserts).push(row);
     if (decision.conflictCopy) writes.inserts.push(decision.conflictCopy);
     return { status: "accepted" };
   });
@@ -82,6 +93,10 @@ async function executeWrites(
     entityType,
     [...inserts, ...updates].map(({ id }) => id),
   );
+}
+
+function isWholeRecord(entityType: WritableEntityType, record: SyncRecord): boolean {
+  return Object.keys(WRITABLE_SCHEMAS[entityType].shape).every((key) => key in record);
 }
 
 function pickChangedValues(

@@ -37,13 +37,13 @@ export function registerSyncRoutes(server: HttpServer, context: ServerContext): 
     {
       schema: {
         summary: "Read one page of the change feed",
-        querystring: cursorQuerySchema,
+        querystring: cursorQuerySchema.extend({ isComplete: z.stringbool().default(false) }),
         response: { 200: changePageSchema },
       },
     },
     async ({ auth, query }, reply) => {
       reply.header("Cache-Control", "no-store");
-      return readChangePage(context.database, auth.userId, query.cursor);
+      return readChangePage(context.database, auth.userId, query);
     },
   );
 

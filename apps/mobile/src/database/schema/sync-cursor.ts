@@ -4,5 +4,7 @@ import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 export const syncCursor = sqliteTable("sync_cursor", {
   id: integer().primaryKey(),
   cursor: integer().notNull(),
+  /** `cursor` was the end of the feed, so this device has every record as of `cursor`. */
+  isComplete: integer({ mode: "boolean" }).notNull(),
   syncedAt: text().notNull(),
 });

@@ -1,9 +1,10 @@
 import { signInRequestSchema } from "@cropmap/contracts/auth";
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useFocusEffect } from "@react-navigation/native";
 import KeyRound from "lucide-react-native/icons/key-round";
-import type { ReactElement } from "react";
+import { useCallback, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { BackHandler, Platform, StyleSheet, View } from "react-native";
 import type { z } from "zod";
 import { useSession } from "../../account/SessionContext.ts";
 import { AppText } from "../../ui/AppText.tsx";
@@ -21,8 +22,7 @@ import { useSignInMutation } from "./useAuthMutations.ts";
 const formSchema = signInRequestSchema.omit({ deviceId: true });
 
 export function SignInScreen({ navigation }: AuthScreenProps<"SignIn">): ReactElement {
-  const { state: session } = useSession();
-  const expiredEmail = session.account?.user.email;
+  const expiredEmail = useSession().state.account?.user.email;
   const { control, handleSubmit, getValues, setFocus } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { email: expiredEmail ?? "", password: "" },
@@ -70,6 +70,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<"SignIn">): ReactEl
           control={control}
           name="password"
           isLabelHidden
+          placeholder="Your password"
           onSubmitEditing={() => submitForm()}
         />
       </View>
@@ -86,12 +87,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<"SignIn">): ReactEl
           />
         </Column>
         {expiredEmail ? (
-          <Button
-            variant="text"
-            isCompact
-            label="Not now"
-            onPress={() => (session.isReauthenticating = false)}
-          />
+          <PostponeButton />
         ) : (
           <Touchable
             aria-label="Create an account"
@@ -109,6 +105,24 @@ export function SignInScreen({ navigation }: AuthScreenProps<"SignIn">): ReactEl
       </View>
     </SignInLayout>
   );
+}
+
+/** Returns to the account's local data, as does Android's back button. */
+function PostponeButton(): ReactElement {
+  const { state } = useSession();
+  const postponeSignIn = useCallback(() => {
+    state.isReauthenticating = false;
+    return true;
+  }, [state]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS === "android")
+        return BackHandler.addEventListener("hardwareBackPress", postponeSignIn).remove;
+    }, [postponeSignIn]),
+  );
+
+  return <Button variant="text" isCompact label="Not now" onPress={postponeSignIn} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,15 @@
 import type { EndReason } from "@cropmap/contracts/flight-session";
 import type { Mission } from "@cropmap/contracts/mission";
-import { doublePrecision, index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import {
+  bigint,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { isoTimestamp } from "../columns.ts";
 import { fields } from "./fields.ts";
 import { ownerColumns } from "./users.ts";
@@ -16,6 +25,8 @@ export const missions = pgTable(
     status: text().$type<Mission["status"]>().notNull(),
     plan: jsonb().$type<Mission["plan"]>(),
     boundary: jsonb().$type<Mission["boundary"]>().notNull(),
+    /** The account's change cursor just before `plan` or `boundary` was last written. */
+    geometryCursor: bigint({ mode: "number" }),
     crop: text(),
     rowSpacingCm: doublePrecision(),
     seedingRatePerAcre: doublePrecision(),
