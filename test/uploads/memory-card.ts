@@ -7,15 +7,14 @@ import {
   FARM_CENTER,
   resizeCamera,
 } from "@cropmap/farm-simulator";
-import { createLocalProjection } from "@cropmap/geo";
+import { createLocalProjection, type LatLng } from "@cropmap/geo";
 import sharp from "sharp";
 
-export const FLIGHT_START = "2026-06-04T15:00:00.000Z";
-
+const FLIGHT_START_MILLIS = Date.parse("2026-06-04T15:00:00.000Z");
 const CAMERA = resizeCamera(CAMERAS["mini-4-pro"], 240);
 const PHOTO_SPACING_M = 15;
-const PHOTO_INTERVAL_MILLIS = 2000;
-const BLANK_JPEG = await sharp({
+const PHOTO_INTERVAL_SECONDS = 2;
+const blankJpeg = sharp({
   create: { width: CAMERA.widthPx, height: CAMERA.heightPx, channels: 3, background: "green" },
 })
   .jpeg()
@@ -25,24 +24,29 @@ export function getFarmPosition(eastM: number, northM = 0) {
   return createLocalProjection(FARM_CENTER).toLatLng({ eastM, northM });
 }
 
+/** A small blank JPEG with a drone's tags. */
+export async function createTaggedPhoto(position: LatLng, elapsedSeconds: number, altitudeM = 100) {
+  const time = new Date(FLIGHT_START_MILLIS + elapsedSeconds * 1000);
+  const capture = createCapture({ position, altitudeM, takeoffElevationM: 290, yawDeg: 0, time });
+  return addJpegTags(await blankJpeg, CAMERA, capture);
+}
+
 /** Writes one northbound line of small geotagged photos, and resolves with their paths. */
 export async function writeFlightLine(
   directory: string,
   { photoCount = 6, eastM = 0, startMinute = 0, altitudeM = 100 } = {},
 ) {
   await mkdir(directory, { recursive: true });
-  const startMillis = Date.parse(FLIGHT_START) + startMinute * 60_000;
   const paths: string[] = [];
   for (let index = 0; index < photoCount; index++) {
-    const capture = createCapture({
-      position: getFarmPosition(eastM, index * PHOTO_SPACING_M),
+    const position = getFarmPosition(eastM, index * PHOTO_SPACING_M);
+    const content = await createTaggedPhoto(
+      position,
+      startMinute * 60 + index * PHOTO_INTERVAL_SECONDS,
       altitudeM,
-      takeoffElevationM: 290,
-      yawDeg: 0,
-      time: new Date(startMillis + index * PHOTO_INTERVAL_MILLIS),
-    });
+    );
     paths.push(join(directory, `DJI_${eastM}_${startMinute}_${index}.JPG`));
-    await writeFile(paths[index], addJpegTags(BLANK_JPEG, CAMERA, capture));
+    await writeFile(paths[index], content);
   }
   return paths;
 }

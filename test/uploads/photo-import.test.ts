@@ -101,6 +101,13 @@ describe("unusable files", () => {
     expect(await readRejections()).toEqual([[basename(path), "far_away"]]);
   });
 
+  test("lists a single photo from another day", async () => {
+    await writeLine();
+    const [path] = await writeLine({ photoCount: 1, startMinute: 24 * 60 });
+
+    expect(await readRejections()).toEqual([[basename(path), "snapshot"]]);
+  });
+
   test("ignores hidden files", async () => {
     await writeLine();
     await writeFile(join(phone.cardDirectory, "._DJI_0001.JPG"), "resource fork");

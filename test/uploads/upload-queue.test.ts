@@ -91,6 +91,16 @@ describe("transfer", () => {
     expect(patches.map(getChunkIndex)).toEqual([0, 1, 1, 2]);
   });
 
+  test("sends each photo once, although transfers run concurrently", async () => {
+    await writeFlightLine(phone.cardDirectory, { photoCount: 9, eastM: 10 });
+    await phone.importCard();
+
+    phone.startQueue();
+    await phone.waitForSummary({ uploadedCount: 10 });
+
+    expect(phone.requests.filter(isPut)).toHaveLength(10);
+  });
+
   test("uploads a photo that was in transfer when the app was killed", async () => {
     await phone.database.update(photos).set({ uploadState: "uploading" });
 

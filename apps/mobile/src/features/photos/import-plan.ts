@@ -3,6 +3,7 @@ import type { Mission } from "@cropmap/contracts/mission";
 import { expandBounds, getBounds } from "@cropmap/geo";
 import { createRejection } from "@cropmap/photo-metadata";
 import { and, between, eq } from "drizzle-orm";
+import { partition } from "es-toolkit";
 import type { Polygon } from "geojson";
 import type { Executor } from "../../database/database.ts";
 import { fields } from "../../database/schema/fields.ts";
@@ -19,6 +20,11 @@ import {
   type ScanResult,
 } from "./scan-files.ts";
 import { isPhotoAvailable } from "./store-photo.ts";
+
+const SNAPSHOT_REJECTION = {
+  code: "snapshot",
+  reason: "This photo isn't part of a mapping flight.",
+} as const;
 
 export type ImportDestination =
   | { type: "mission"; field: Field; mission: Mission }
@@ -63,21 +69,26 @@ export async function planImport(
   const matchFields = createFieldMatcher(existingFields, originMission?.field.id ?? origin.fieldId);
   const groups = groupFlights(scan.photos, matchFields);
 
-  const flights: CardFlight[] = [];
+  const candidates: CardFlight[] = [];
   for (const flightPhotos of groups.flights.reverse()) {
-    flights.push(await planFlight(executor, flightPhotos, matchFields(flightPhotos)));
+    candidates.push(await planFlight(executor, flightPhotos, matchFields(flightPhotos)));
   }
+  const [snapshots, flights] = partition(
+    candidates,
+    (flight) => candidates.length > 1 && isSnapshot(flight),
+  );
   if (originMission) offerMission(flights, originMission);
 
-  const outlierFiles = groups.outliers.map(({ file }) => ({
-    fileName: file.name,
-    ...createRejection("far_away"),
-  }));
-  return {
-    flights,
-    rejectedFiles: [...scan.rejectedFiles, ...outlierFiles],
-    existingFieldCount: existingFields.length,
-  };
+  const rejectedFiles = [
+    ...scan.rejectedFiles,
+    ...groups.outliers.map(({ file }) => ({ fileName: file.name, ...createRejection("far_away") })),
+    ...snapshots.map((flight) => ({ fileName: flight.photos[0].file.name, ...SNAPSHOT_REJECTION })),
+  ];
+  return { flights, rejectedFiles, existingFieldCount: existingFields.length };
+}
+
+function isSnapshot(flight: CardFlight): boolean {
+  return flight.photos.length === 1 && flight.destinations[0].type !== "mission";
 }
 
 type MissionDestination = Extract<ImportDestination, { type: "mission" }>;

@@ -3,7 +3,7 @@ import {
   createRejection,
   type PhotoMetadata,
   type PhotoMetadataResult,
-  type PhotoRejection,
+  type RejectionCode,
   readPhotoMetadata,
 } from "@cropmap/photo-metadata";
 import { chunk, sortBy } from "es-toolkit";
@@ -20,8 +20,11 @@ export interface ScannedPhoto extends CaptureValues {
   fingerprint: string;
 }
 
-export interface RejectedFile extends PhotoRejection {
+export interface RejectedFile {
   fileName: string;
+  code: RejectionCode | "snapshot";
+  /** In the user's words. */
+  reason: string;
 }
 
 export interface ScanResult {

@@ -1,5 +1,5 @@
 /** The transitions of a photo's `uploadState`. */
-import { and, eq, isNotNull, type SQL } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, type SQL } from "drizzle-orm";
 import type { Executor } from "../../database/database.ts";
 import { photos } from "../../database/schema/photos.ts";
 import {
@@ -51,20 +51,20 @@ async function findCandidate(executor: Executor): Promise<Candidate | undefined>
 }
 
 /** Marks the next photo `uploading` and returns it. */
-export function claimNextPhoto(executor: Executor): Promise<PhotoClaim> {
-  return executor.transaction(async (transaction) => {
-    const candidate = await findCandidate(transaction);
-    if (!candidate) return { photo: null, delayMillis: null };
-    const delayMillis = (candidate.retryAtMillis ?? 0) - Date.now();
-    if (delayMillis > 0) return { photo: null, delayMillis };
+export async function claimNextPhoto(executor: Executor): Promise<PhotoClaim> {
+  const candidate = await findCandidate(executor);
+  if (!candidate) return { photo: null, delayMillis: null };
+  const delayMillis = (candidate.retryAtMillis ?? 0) - Date.now();
+  if (delayMillis > 0) return { photo: null, delayMillis };
 
-    const [photo] = await transaction
-      .update(photos)
-      .set({ uploadState: "uploading" })
-      .where(eq(photos.id, candidate.photoId))
-      .returning();
-    return { photo: photo as StoredPhoto };
-  });
+  // Matches no row if another worker has claimed the candidate in the meantime.
+  const isUnclaimed = inArray(photos.uploadState, ["pending", "failed"]);
+  const [photo] = await executor
+    .update(photos)
+    .set({ uploadState: "uploading" })
+    .where(and(eq(photos.id, candidate.photoId), isUnclaimed))
+    .returning();
+  return photo ? { photo: photo as StoredPhoto } : { photo: null, delayMillis: 0 };
 }
 
 /** Returns one interrupted photo, or all of them, to `pending` without counting an attempt. */

@@ -30,6 +30,7 @@ export function createPhotoUploader(context: UploadContext): PhotoUploader {
   let sentByteCount = 0;
 
   async function abortDisallowedTransfers(): Promise<void> {
+    if (missionIdsByTransfer.size === 0) return;
     const blocker = await readUploadBlocker(context);
     const unpaused = await database
       .select({ missionId: missionUploads.missionId })
@@ -40,7 +41,8 @@ export function createPhotoUploader(context: UploadContext): PhotoUploader {
     }
   }
 
-  async function uploadPhoto(photo: StoredPhoto, signal: AbortSignal): Promise<void> {
+  /** Resolves with true once the photo is `uploaded` or `failed`, and with false if aborted. */
+  async function uploadPhoto(photo: StoredPhoto, signal: AbortSignal): Promise<boolean> {
     const onBytesSent = (byteCount: number): void => void (sentByteCount += byteCount);
     try {
       const remoteKey = await transferPhoto(context, { photo, signal, onBytesSent });
@@ -51,10 +53,11 @@ export function createPhotoUploader(context: UploadContext): PhotoUploader {
       // The system reports a lost network shortly after its requests have begun to fail.
       if (code === "unreachable") await waitUnlessAborted(context.retryDelayMillis / 2, signal);
       await abortDisallowedTransfers();
-      if (signal.aborted) return;
+      if (signal.aborted) return false;
       if (code !== "file_lost") backoff.recordFailure();
       await markPhotoFailed(context, photo.id, code);
     }
+    return true;
   }
 
   const uploadNextPhoto: WorkerStep = async (stopSignal) => {
@@ -67,14 +70,15 @@ export function createPhotoUploader(context: UploadContext): PhotoUploader {
     const abortTransfer = (): void => controller.abort();
     stopSignal.addEventListener("abort", abortTransfer);
     missionIdsByTransfer.set(controller, claim.photo.missionId);
+    let isSettled = false;
     try {
       // Conditions may have changed while the photo was being claimed.
       await abortDisallowedTransfers();
-      if (!stopSignal.aborted) await uploadPhoto(claim.photo, controller.signal);
+      if (!stopSignal.aborted) isSettled = await uploadPhoto(claim.photo, controller.signal);
     } finally {
       stopSignal.removeEventListener("abort", abortTransfer);
       missionIdsByTransfer.delete(controller);
-      if (controller.signal.aborted) await releasePhotos(database, claim.photo.id);
+      if (!isSettled) await releasePhotos(database, claim.photo.id);
     }
     return 0;
   };

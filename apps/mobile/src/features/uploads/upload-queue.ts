@@ -89,11 +89,12 @@ export function startUploadQueue(
     network.subscribeToStatus(handleConnectionChange),
     subscribe(account.credentials, handleConnectionChange),
     account.database.subscribeToWrites((isTableWritten) => {
-      if ([settings, missionUploads].some(isTableWritten)) abortWorker.wake();
+      // Every command, and every stored photo, writes `missionUploads`.
+      if ([settings, missionUploads].some(isTableWritten)) {
+        for (const worker of [abortWorker, ...photoWorkers]) worker.wake();
+      }
       if (isTableWritten(notePhotoUploads)) noteWorker.wake();
-      if (![settings, ...UPLOAD_SUMMARY_TABLES].some(isTableWritten)) return;
-      for (const worker of photoWorkers) worker.wake();
-      wakeMonitor();
+      if ([settings, ...UPLOAD_SUMMARY_TABLES].some(isTableWritten)) wakeMonitor();
     }),
   ];
   handleConnectionChange();

@@ -49,7 +49,7 @@ export function ImportPhotosScreen({ route }: ScreenProps<"ImportPhotos">): Reac
       ) : (
         <EmptyState
           illustration={<IconIllustration icon={HardDriveDownload} />}
-          title="Connect the drone's memory card"
+          title="Connect the memory card"
           message="Plug in a card reader and choose the DCIM folder. Each flight is matched to its field, and nothing is deleted from the card."
         />
       )}

@@ -59,12 +59,12 @@ function listActionNames(props: UploadCardActionsProps): ActionName[] {
   const { summary, importStatus, hasReadyProduct } = props;
   const isFlown = hasFlightEnded(summary.missionStatus);
   const isImporting = isImportRunning(importStatus);
-  const canProcess = isFlown && !isImporting && summary.uploadedCount > 0;
+  const fallback = isFlown && (summary.uploadedCount > 0 ? "processIncomplete" : "deleteFlight");
   const namesByPhase: Record<UploadPhase, (ActionName | false)[]> = {
     uploading: ["pause"],
     paused: ["resume", isFlown && "deleteFlight"],
-    photos_failed: ["retryPhotos", canProcess && "processIncomplete"],
-    photos_missing: [!isImporting && "importPhotos", canProcess && "processIncomplete"],
+    photos_failed: ["retryPhotos", !isImporting && fallback],
+    photos_missing: isImporting ? [] : ["importPhotos", fallback],
     flight_unfinished: [],
     request_pending: [],
     processing: [hasReadyProduct && "viewMap"],

@@ -1,0 +1,104 @@
+import { DEMO_AREA } from "@cropmap/farm-simulator";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { writeFlightLine } from "../../../../test/uploads/memory-card.ts";
+import { createField } from "../../../server/test/support/records.ts";
+import { saveField } from "../../src/database/records.ts";
+import { fields } from "../../src/database/schema/fields.ts";
+import { listExternalFiles } from "../support/node-file-system.ts";
+import { createTestApp, enterText, pressButton, type TestApp } from "../support/test-app.tsx";
+
+let app: TestApp;
+let cardDirectory: string;
+
+beforeEach(async () => {
+  app = await createTestApp();
+  app.device.setConditions({ networkStatus: "offline" });
+  cardDirectory = app.services.fileSystem.getAbsolutePath("card");
+  app.services.pickers.pickDirectory = () => listExternalFiles(cardDirectory);
+});
+
+async function pickCard(params = {}) {
+  await app.openScreen("ImportPhotos", params);
+  await pressButton("Choose card or folder");
+}
+
+test("photos without a field create one with the entered name and crop", async () => {
+  await writeFlightLine(cardDirectory);
+  await pickCard();
+
+  await enterText("Field name", "Creek Bottom");
+  await fireEvent.press(screen.getByText("Soybeans"));
+  await pressButton("Import 6 photos");
+  await screen.findByText("6 pending");
+
+  expect(await app.database.select().from(fields)).toMatchObject([
+    { name: "Creek Bottom", crop: "soybean" },
+  ]);
+});
+
+test("a new field needs a name", async () => {
+  await writeFlightLine(cardDirectory);
+  await pickCard();
+
+  await enterText("Field name", " ");
+  await pressButton("Import 6 photos");
+
+  expect(await screen.findByText("Give the field a name.")).toBeVisible();
+});
+
+test("the matching field can be replaced by a new one", async () => {
+  await saveField(app.database, createField({ boundary: DEMO_AREA }));
+  await writeFlightLine(cardDirectory);
+  await pickCard();
+
+  await pressButton(/Added as a new flight/);
+  await fireEvent.press(await screen.findByRole("radio", { name: /New field/ }));
+
+  expect(await screen.findByLabelText("Field name")).toBeVisible();
+});
+
+test("a deselected flight is left out", async () => {
+  await writeFlightLine(cardDirectory);
+  await writeFlightLine(cardDirectory, { photoCount: 5, eastM: 3000, startMinute: 30 });
+  await pickCard();
+
+  await fireEvent.press(await screen.findByRole("checkbox", { name: /6 photos/ }));
+
+  expect(await screen.findByRole("button", { name: "Import 5 photos" })).toBeEnabled();
+});
+
+test("photos of another field than the opened one show a warning", async () => {
+  const field = createField({ boundary: DEMO_AREA });
+  await saveField(app.database, field);
+  await writeFlightLine(cardDirectory, { eastM: 3000 });
+
+  await pickCard({ fieldId: field.id });
+
+  expect(await screen.findByText(/from another field/)).toBeVisible();
+});
+
+test("too little free space announces batches", async () => {
+  app.services.fileSystem.getFreeByteCount = async () => 1000;
+  await writeFlightLine(cardDirectory);
+
+  await pickCard();
+
+  expect(await screen.findByText(/copied in batches/)).toBeVisible();
+});
+
+test("a directory without photos lists its files with a reason", async () => {
+  await app.services.fileSystem.writeBytes("card/DJI_0001.MP4", new Uint8Array(100));
+
+  await pickCard();
+
+  expect(await screen.findByText("DJI_0001.MP4")).toBeVisible();
+  expect(screen.getByText("This file isn't a JPEG or TIFF photo.")).toBeVisible();
+});
+
+test("a picker error says what to do", async () => {
+  app.services.pickers.pickDirectory = () => Promise.reject(new Error("Volume is not mounted"));
+
+  await pickCard();
+
+  expect(await screen.findByText(/Check that the card is still connected/)).toBeVisible();
+});
