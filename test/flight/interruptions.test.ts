@@ -1,0 +1,175 @@
+import { describe, expect, test } from "vitest";
+import { ZERO_VECTOR } from "../../apps/mobile/src/drone/vector.ts";
+import {
+  auditPhotos,
+  createHarness,
+  EXACT_COVERAGE,
+  startMapping,
+  waitForLanding,
+} from "./support.ts";
+
+describe.each(["mavic-3m", "mini-3"] as const)("%s", (aircraftId) => {
+  test("signal loss ends the session as signal_loss, with the mission ready", async () => {
+    const harness = await startMapping(aircraftId);
+
+    harness.conditions.isSignalLost = true;
+    await harness.runSeconds(10);
+    harness.conditions.isSignalLost = false;
+    await waitForLanding(harness);
+
+    expect(await harness.readSessions()).toMatchObject([{ endReason: "signal_loss" }]);
+    expect(await harness.readMission()).toMatchObject({ status: "ready" });
+  });
+
+  test("a resume in the air after signal loss covers the plan exactly", async () => {
+    const harness = await startMapping(aircraftId);
+    harness.conditions.isSignalLost = true;
+    await harness.runSeconds(4);
+    harness.conditions.isSignalLost = false;
+    await harness.runSeconds(1);
+
+    await harness.runTask(harness.app.controller.resumeFlight());
+    await waitForLanding(harness);
+
+    expect(auditPhotos(harness.mission, harness.aircraft.captures)).toEqual(EXACT_COVERAGE);
+  });
+
+  test("after a takeover the app sends no command, even at the return threshold", async () => {
+    const { aircraft, simulator, runSeconds } = await startMapping(aircraftId);
+    simulator.takeManualControl(ZERO_VECTOR);
+    await runSeconds(6);
+
+    aircraft.batteryPct = 15;
+    await runSeconds(20);
+
+    expect(aircraft.flightMode).toBe("GPS_NORMAL");
+  });
+
+  test("a battery return that the pilot cancels stays canceled", async () => {
+    const { aircraft, simulator, runSeconds } = await startMapping(aircraftId);
+    aircraft.batteryPct = 16;
+    await runSeconds(2);
+    expect(aircraft.flightMode).toBe("GO_HOME");
+
+    simulator.takeManualControl(ZERO_VECTOR);
+    await runSeconds(20);
+
+    expect(aircraft.flightMode).toBe("GPS_NORMAL");
+  });
+
+  test("flies on when every callback is lost after the start command", async () => {
+    const harness = await startMapping(aircraftId);
+    harness.conditions.lostCallbackProbability = 1;
+
+    await harness.runUntil(() => harness.aircraft.flightMode === "AUTO_LANDING");
+    harness.conditions.lostCallbackProbability = 0;
+    await waitForLanding(harness);
+
+    expect(await harness.readMission()).toMatchObject({ status: "completed" });
+  });
+});
+
+test("moving the sticks during a pause gives the pilot control", async () => {
+  const { app, aircraft, runSeconds } = await startMapping("mavic-3m");
+  app.controller.pauseFlight();
+  await runSeconds(6);
+
+  aircraft.pilotVelocity = { ...ZERO_VECTOR, east: 3 };
+  await runSeconds(2);
+
+  expect(app.live.flight.state.phase).toBe("pilot_control");
+});
+
+test("a mission that finished while the app was dead is completed from the card", async () => {
+  const harness = await startMapping("mavic-3m");
+  harness.app.kill();
+  await harness.runUntil(() => !harness.aircraft.areMotorsOn);
+
+  await harness.relaunchApp();
+  await waitForLanding(harness);
+
+  expect(await harness.readMission()).toMatchObject({ status: "completed" });
+});
+
+test("a restarted app takes the photos of a Mini 4 Pro again", async () => {
+  const harness = await startMapping("mini-4-pro");
+
+  await harness.relaunchApp();
+  await waitForLanding(harness);
+
+  expect(auditPhotos(harness.mission, harness.aircraft.captures).missingPhotoIndices).toEqual([]);
+});
+
+test("a drone that never reconnects can be declared landed", async () => {
+  const harness = await startMapping("mavic-3m");
+  harness.conditions.isSignalLost = true;
+  await harness.runSeconds(5);
+
+  harness.app.controller.declareLanding();
+  await harness.runUntil(() => !harness.app.live.flight);
+
+  expect(await harness.readMission()).toMatchObject({ status: "ready", resumeIndex: 3 });
+});
+
+test("a second flight takes only the missed photos", async () => {
+  const harness = await createHarness({ conditions: { missedPhotoProbability: 0.3 } });
+  await harness.takeOff();
+  await waitForLanding(harness);
+  expect(await harness.readMission()).toMatchObject({ status: "ready" });
+
+  harness.conditions.missedPhotoProbability = 0;
+  await harness.takeOff();
+  await waitForLanding(harness);
+
+  expect(auditPhotos(harness.mission, harness.aircraft.captures)).toEqual(EXACT_COVERAGE);
+});
+
+test("a failing database does not prevent the battery return", async () => {
+  const { app, aircraft, runSeconds } = await startMapping("mavic-3m");
+  await app.storage.database.run("pragma query_only = on");
+
+  aircraft.batteryPct = 16;
+  await runSeconds(2);
+
+  expect(aircraft.flightMode).toBe("GO_HOME");
+  expect(app.live.flight.hasSaveFailed).toBe(true);
+});
+
+describe("virtual stick", () => {
+  test("the watchdog releases control when the app dies", async () => {
+    const { app, aircraft, runSeconds } = await startMapping("mini-3");
+
+    app.kill();
+    await runSeconds(1.4);
+
+    expect(aircraft).toMatchObject({ flightMode: "GPS_NORMAL", hasWatchdogExpired: true });
+  });
+
+  test("leaving the foreground releases control", async () => {
+    const { app, aircraft, runSeconds } = await startMapping("mini-3");
+
+    app.controller.setInForeground(false);
+    await runSeconds(0.2);
+
+    expect(aircraft).toMatchObject({ flightMode: "GPS_NORMAL", hasWatchdogExpired: false });
+  });
+
+  test("swapped roll and pitch axes stop the route before any photo", async () => {
+    const harness = await createHarness({
+      conditions: { aircraftId: "mini-3" },
+      homeDistanceM: 300,
+    });
+    const { app, aircraft } = harness;
+    await harness.takeOff();
+
+    await harness.runUntil(() => {
+      const param = aircraft.watchdog?.param;
+      if (param && !param.isSwapped)
+        Object.assign(param, { roll: param.pitch, pitch: param.roll, isSwapped: true });
+      return app.live.flight.state.phase === "paused";
+    });
+
+    expect(app.live.flight.state.pauseCause).toBe("deviation");
+    expect(app.live.flight.homeDistanceM).toBeLessThan(40);
+  });
+});

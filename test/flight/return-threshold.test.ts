@@ -1,0 +1,67 @@
+import { getDroneModel } from "@cropmap/flight-planning";
+import { expect, test } from "vitest";
+import {
+  calculateReturnThresholdPct,
+  createDrainMeter,
+} from "../../apps/mobile/src/drone/return-threshold.ts";
+
+const model = getDroneModel("mini-4-pro");
+const NOMINAL_PCT_PER_SECOND = 100 / (34 * 0.8 * 60);
+
+// 100 s of cruise, 20 s of descent and 8 s of landing.
+const SITUATION = {
+  model,
+  homeDistanceM: 1000,
+  altitudeM: 60,
+  returnAltitudeM: 60,
+  windSpeedMs: 0,
+  drainPctPerSecond: 0.1,
+  reportedNeededPct: 0,
+};
+
+test("adds a margin of 10 to the charge that the return needs", () => {
+  expect(calculateReturnThresholdPct(SITUATION)).toBe(13 + 10);
+});
+
+test("uses the drone's figure when it is higher", () => {
+  expect(calculateReturnThresholdPct({ ...SITUATION, reportedNeededPct: 25 })).toBe(35);
+});
+
+test("counts the climb to the return altitude", () => {
+  expect(calculateReturnThresholdPct({ ...SITUATION, altitudeM: 20 })).toBe(14 + 10);
+});
+
+test("a 10 m/s wind more than doubles the charge needed", () => {
+  expect(calculateReturnThresholdPct({ ...SITUATION, windSpeedMs: 10 })).toBeGreaterThan(
+    2 * 13 + 10,
+  );
+});
+
+function measureDrain(samples: [seconds: number, batteryPct: number][]) {
+  const meter = createDrainMeter(model);
+  for (const [seconds, batteryPct] of samples) meter.addSample(seconds * 1000, batteryPct);
+  return meter.getPctPerSecond();
+}
+
+test("measures a battery that drains fast", () => {
+  expect(
+    measureDrain([
+      [0, 80],
+      [3, 79],
+      [13, 78],
+      [23, 77],
+    ]),
+  ).toBeCloseTo(0.1);
+});
+
+test("ignores a single jump of the battery gauge", () => {
+  expect(
+    measureDrain([
+      [0, 80],
+      [20, 79],
+      [40, 78],
+      [60, 77],
+      [61, 60],
+    ]),
+  ).toBeCloseTo(NOMINAL_PCT_PER_SECOND);
+});

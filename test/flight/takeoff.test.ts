@@ -1,0 +1,90 @@
+import { createLocalProjection } from "@cropmap/geo";
+import { expect, test } from "vitest";
+import { createHarness, startMapping, waitForLanding } from "./support.ts";
+
+test.each([
+  ["few_satellites", { satelliteCount: 9 }],
+  ["camera_failed", { isCameraFailing: true }],
+  ["card_full", { cardCapacityMb: 20 }],
+  ["height_limit", { heightLimitM: 90 }],
+  ["distance_limit", { distanceLimitM: 100 }],
+  ["return_settings_failed", { heightLimitM: 50 }],
+])("refuses to take off with the problem %s", async (problem, conditions) => {
+  const { takeOff, aircraft } = await createHarness({ conditions });
+
+  await expect(takeOff()).rejects.toThrow(problem);
+
+  expect(aircraft.areMotorsOn).toBe(false);
+});
+
+test("refuses a battery that cannot map for two minutes and return", async () => {
+  const { takeOff, aircraft, runSeconds } = await createHarness();
+  aircraft.batteryPct = 24;
+  await runSeconds(1);
+
+  await expect(takeOff()).rejects.toThrow("battery_low");
+});
+
+test("refuses to resume after a swap with 89%", async () => {
+  const harness = await startMapping("mavic-3m");
+  harness.aircraft.batteryPct = 17;
+  await waitForLanding(harness);
+
+  harness.simulator.swapBattery(89);
+  await harness.runSeconds(3);
+
+  await expect(harness.takeOff()).rejects.toThrow("battery_low");
+});
+
+test("refuses a home point 3 km from the field", async () => {
+  const { takeOff, simulator, aircraft, runSeconds } = await createHarness();
+
+  simulator.moveAircraft(
+    createLocalProjection(aircraft.homePoint).toLatLng({ eastM: 3000, northM: 0 }),
+  );
+  await runSeconds(1);
+
+  await expect(takeOff()).rejects.toMatchObject({ code: "PREFLIGHT_FAILED" });
+});
+
+test("the drone's home point replaces the planned one", async () => {
+  const { takeOff, simulator, aircraft, runSeconds, readMission } = await createHarness();
+  const homePoint = createLocalProjection(aircraft.homePoint).toLatLng({ eastM: 200, northM: 0 });
+  simulator.moveAircraft(homePoint);
+  await runSeconds(1);
+
+  await takeOff();
+
+  expect((await readMission()).plan.homePoint).toEqual(homePoint);
+});
+
+test("sets the signal-loss action, the return height and the low-battery return", async () => {
+  const { takeOff, aircraft } = await createHarness({ settings: { returnAltitudeM: 75 } });
+
+  await takeOff();
+
+  expect(aircraft).toMatchObject({
+    failsafeAction: "GOHOME",
+    goHomeHeightM: 75,
+    isLowBatteryReturnEnabled: true,
+  });
+});
+
+test("a canceled take-off starts no motor and saves no session", async () => {
+  const { takeOff, aircraft, readSessions } = await createHarness();
+
+  await expect(takeOff(AbortSignal.abort())).rejects.toMatchObject({ code: "CANCELED" });
+
+  expect(aircraft.areMotorsOn).toBe(false);
+  expect(await readSessions()).toEqual([]);
+});
+
+test("a mission that the drone refuses to start is left as it was", async () => {
+  const harness = await createHarness();
+  harness.onMotionCommand = () => (harness.aircraft.uploadedMission = null);
+
+  await expect(harness.takeOff()).rejects.toMatchObject({ code: "WPMZ_FILE_LOAD_ERROR" });
+
+  expect(await harness.readMission()).toMatchObject({ status: "ready", flownAt: null });
+  expect(await harness.readSessions()).toEqual([]);
+});
