@@ -6,6 +6,9 @@ const experimental = { viteModuleRunner: false, nodeLoader: false };
 // Timeouts only end a hung test. Speed is measured by `npm run benchmark`.
 const timeouts = { testTimeout: 300_000, hookTimeout: 600_000 };
 
+// React Native's tools need the app's package.json without a module type, which Node warns about.
+const execArgv = ["--disable-warning=MODULE_TYPELESS_PACKAGE_JSON"];
+
 export default defineConfig({
   test: {
     projects: [
@@ -19,6 +22,7 @@ export default defineConfig({
           ],
           exclude: ["**/*.dataset.test.ts"],
           experimental,
+          execArgv,
           ...timeouts,
         },
       },
@@ -35,6 +39,7 @@ export default defineConfig({
           name: "datasets",
           include: ["{packages,apps}/*/test/**/*.dataset.test.ts", "test/**/*.dataset.test.ts"],
           experimental,
+          execArgv,
           ...timeouts,
         },
       },

@@ -8,7 +8,7 @@ export function MapUnavailableBanner(): ReactElement | null {
   const { data: isAccessRefused } = useQuery({
     queryKey: ["basemap-access"],
     queryFn: basemap.isAccessRefused,
-    staleTime: 0,
+    gcTime: 0,
   });
   if (!isAccessRefused) return null;
   return (

@@ -84,7 +84,7 @@ export function IconIllustration({
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: "center", paddingVertical: 16 },
   centered: { alignItems: "center", justifyContent: "center" },
-  text: { maxWidth: 320, alignSelf: "center" },
+  text: { maxWidth: 300, alignSelf: "center" },
   illustration: { width: 180, height: 140, borderRadius: 32, overflow: "hidden" },
   iconCircle: { width: 80, height: 80, borderWidth: 2.5, borderRadius: RADIUS.pill },
 });

@@ -13,7 +13,7 @@ export function Touchable({ style, onPress, ...pressableProps }: TouchableProps)
     <Pressable
       role="button"
       {...pressableProps}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={({ pressed }) => [style, pressed && { opacity: PRESSED_OPACITY }]}
     />
   );

@@ -20,6 +20,7 @@ import { ListRow } from "../../../ui/ListRow.tsx";
 import { QueryView } from "../../../ui/QueryView.tsx";
 import { RecordScreen } from "../../../ui/RecordScreen.tsx";
 import { Column, Row } from "../../../ui/Stack.tsx";
+import { MissionList } from "../../planner/missions/MissionList.tsx";
 import { describeCropAndArea, describeRefreshDate } from "../field-description.ts";
 import { useDeleteFieldAction } from "../useDeleteFieldAction.ts";
 import { useField } from "../useField.ts";
@@ -93,6 +94,7 @@ function FieldDetail({ field }: { field: Field }): ReactElement {
       <QueryView query={flightsQuery} subject="the maps" skeletonHeights={[24, 150]}>
         {(flights) => <FlightHistory flights={flights} />}
       </QueryView>
+      <MissionList field={field} />
       <ListCard>
         <ListRow
           icon={HardDriveDownload}

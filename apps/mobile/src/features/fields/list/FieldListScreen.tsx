@@ -20,6 +20,7 @@ import { QueryFallback } from "../../../ui/QueryView.tsx";
 import { Screen, SCREEN_CONTENT_STYLE } from "../../../ui/Screen.tsx";
 import { Column } from "../../../ui/Stack.tsx";
 import { TextField } from "../../../ui/TextField.tsx";
+import { SyncProblemBanner } from "../../sync/SyncProblemBanner.tsx";
 import { useReadOnlyReason } from "../useReadOnlyReason.ts";
 import { BoundaryIllustration } from "./BoundaryIllustration.tsx";
 import { type FieldSummary, readFieldSummaries } from "./field-summaries.ts";
@@ -42,6 +43,7 @@ export function FieldListScreen(): ReactElement {
   return (
     <Screen title="Fields">
       <OfflineBanner />
+      <SyncProblemBanner />
       <EmptyState
         illustration={<BoundaryIllustration />}
         title="No fields yet — draw your first field."
@@ -76,6 +78,7 @@ function FieldList({ summaries }: { summaries: FieldSummary[] }): ReactElement {
         ListHeaderComponent={
           <Column gap={10}>
             <OfflineBanner />
+            <SyncProblemBanner />
             <TextField
               label="Search fields"
               isLabelHidden

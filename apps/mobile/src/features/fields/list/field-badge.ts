@@ -13,7 +13,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { BadgeProps } from "../../../ui/Badge.tsx";
 import type { MissionSummary } from "./field-summaries.ts";
 
-const STATUS_BADGES: Record<Exclude<MissionStatus, "processing" | "done">, BadgeProps> = {
+export const STATUS_BADGES: Record<Exclude<MissionStatus, "processing" | "done">, BadgeProps> = {
   draft: { label: "Plan saved", icon: Route, tone: "neutral" },
   ready: { label: "Ready to fly", icon: Route, tone: "neutral" },
   flying: { label: "Flying", icon: Navigation, tone: "info" },

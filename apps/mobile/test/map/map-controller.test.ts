@@ -1,0 +1,31 @@
+import type { Bounds } from "@cropmap/geo";
+import { createMapController } from "../../src/map/map-controller.ts";
+import { projectToScreen } from "../../src/map/viewport.ts";
+
+const BOUNDS: Bounds = [-93.62, 41.59, -93.61, 41.6];
+
+function createLayout(panelHeight: number) {
+  return { width: 390, height: 844, insets: { top: 100, right: 0, bottom: panelHeight, left: 0 } };
+}
+
+test("bounds stay above a panel that grows", () => {
+  const controller = createMapController();
+  controller.setLayout(createLayout(100), BOUNDS);
+
+  controller.setLayout(createLayout(544), BOUNDS);
+
+  expect(projectToScreen({ lat: 41.59, lng: -93.62 }, controller.state.viewport!).y).toBeLessThan(
+    300,
+  );
+});
+
+test("a camera that the user moved stays when the panel grows", () => {
+  const controller = createMapController();
+  const movedCamera = { center: { lat: 41, lng: -93 }, zoom: 12 };
+  controller.setLayout(createLayout(100), BOUNDS);
+  controller.setCamera(movedCamera);
+
+  controller.setLayout(createLayout(544), BOUNDS);
+
+  expect(controller.state.viewport?.camera).toEqual(movedCamera);
+});
