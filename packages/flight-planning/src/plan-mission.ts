@@ -24,6 +24,7 @@ import {
   type LineRun,
   type Sortie,
   splitByBattery,
+  sumFlightSeconds,
 } from "./route/battery-split.ts";
 import {
   calculateUsableSeconds,
@@ -99,12 +100,13 @@ function toWholeRun(line: FlightLine, lineIndex: number): LineRun {
 }
 
 /**
- * Every battery but the last counts in full, including its few seconds that fit no further photo.
- * The mission time divided by a battery's usable time therefore rounds up to the sortie count.
+ * Each battery has a few seconds left that fit no further photo. Over many batteries these add up
+ * to a whole one, so the lower bound keeps `ceil(mission time / usable time)` at the sortie count.
  */
 function calculateMissionSeconds(sorties: Sortie[], profile: FlightProfile): number {
-  const lastIndex = sorties.length - 1;
-  return lastIndex * calculateUsableSeconds(profile) + sorties[lastIndex].flightSeconds;
+  const minSeconds =
+    (sorties.length - 1) * calculateUsableSeconds(profile) + profile.verticalSeconds;
+  return Math.max(sumFlightSeconds(sorties), minSeconds);
 }
 
 /** Throws a `RangeError` for settings that are out of limits, too low or not `isFlyable`. */

@@ -1,4 +1,4 @@
-import { toDegrees, toRadians } from "@cropmap/geo";
+import { type LocalPoint, toDegrees, toRadians } from "@cropmap/geo";
 import { countPhotos, type FlightLine, measureDistanceM } from "./flight-line.ts";
 import type { Survey } from "./line-generation.ts";
 
@@ -9,61 +9,60 @@ const HEADING_COUNT = 180;
  * The number of lines that one search may plan, which keeps replanning within a frame on a typical
  * field. A larger field gets more, because a better heading saves more time there.
  */
-const SEARCH_BUDGET = { min: 500, perKmOfPerimeter: 130, max: 3500 };
+const SEARCH_BUDGET = { min: 900, perKmOfPerimeter: 150, max: 3500 };
 
 /** The cost of a candidate heading besides its lines, in lines. */
 const OVERHEAD = { fixed: 4, perVertex: 0.25 };
 
+/** Lines bridge small notches and holes, so the ranking uses a coarse outline. */
+const MAX_RANKED_EDGE_COUNT = 60;
+
 const SINES = Array.from({ length: HEADING_COUNT }, (_, degrees) => Math.sin(toRadians(degrees)));
 
-interface RankedHeading {
-  headingDeg: number;
-  lineCount: number;
+function measurePerimeterM(ring: LocalPoint[]): number {
+  return ring.slice(1).reduce((sumM, end, index) => sumM + measureDistanceM(ring[index], end), 0);
 }
 
-/** Total edge length for each whole degree of edge direction. */
-function sumEdgeLengthsByDirection({ rings }: Survey): Map<number, number> {
+/** Total edge length for each whole degree of direction. Merges edges shorter than `minEdgeM`. */
+function sumEdgeLengthsByDirection(ring: LocalPoint[], minEdgeM: number): Map<number, number> {
   const lengthsM = new Map<number, number>();
-  for (const ring of rings) {
-    for (let index = 1; index < ring.length; index++) {
-      const start = ring[index - 1];
-      const end = ring[index];
-      const bearingDeg = toDegrees(Math.atan2(end.eastM - start.eastM, end.northM - start.northM));
-      const directionDeg = Math.round(bearingDeg + HEADING_COUNT) % HEADING_COUNT;
-      lengthsM.set(directionDeg, (lengthsM.get(directionDeg) ?? 0) + measureDistanceM(start, end));
-    }
+  let [start] = ring;
+  for (const end of ring) {
+    const lengthM = measureDistanceM(start, end);
+    if (lengthM < minEdgeM) continue;
+    const bearingDeg = toDegrees(Math.atan2(end.eastM - start.eastM, end.northM - start.northM));
+    const directionDeg = Math.round(bearingDeg + HEADING_COUNT) % HEADING_COUNT;
+    lengthsM.set(directionDeg, (lengthsM.get(directionDeg) ?? 0) + lengthM);
+    start = end;
   }
   return lengthsM;
 }
 
 /** Sorts all headings by their approximate line count: each line crosses the boundary twice. */
-function rankHeadings(edgeLengthsM: Map<number, number>, lineSpacingM: number): RankedHeading[] {
+function rankHeadings(edgeLengthsM: Map<number, number>): number[] {
   const crossedLengthsM = SINES.map(() => 0);
   edgeLengthsM.forEach((lengthM, directionDeg) => {
     for (let angleDeg = 0; angleDeg < HEADING_COUNT; angleDeg++) {
       crossedLengthsM[(directionDeg + angleDeg) % HEADING_COUNT] += lengthM * SINES[angleDeg];
     }
   });
-  return crossedLengthsM
-    .map((lengthM, headingDeg) => ({
-      headingDeg,
-      lineCount: lengthM / 2 / lineSpacingM,
-    }))
-    .sort((a, b) => a.lineCount - b.lineCount);
+  return [...crossedLengthsM.keys()].sort((a, b) => crossedLengthsM[a] - crossedLengthsM[b]);
 }
 
 /** Half of the budget goes to the headings with the fewest lines, and half to evenly spaced ones. */
 function listCandidateHeadings(survey: Survey): number[] {
-  const edgeLengthsM = sumEdgeLengthsByDirection(survey);
-  const ranked = rankHeadings(edgeLengthsM, survey.geometry.lineSpacingM);
-  const perimeterKm = [...edgeLengthsM.values()].reduce((sum, lengthM) => sum + lengthM) / 1000;
+  const [outerRing] = survey.rings;
+  const perimeterM = measurePerimeterM(outerRing);
+  const edgeLengthsM = sumEdgeLengthsByDirection(outerRing, perimeterM / MAX_RANKED_EDGE_COUNT);
+  const ranked = rankHeadings(edgeLengthsM);
   const { min, max, perKmOfPerimeter } = SEARCH_BUDGET;
-  const budget = Math.min(Math.max(perimeterKm * perKmOfPerimeter, min), max);
+  const budget = Math.min(Math.max((perimeterM / 1000) * perKmOfPerimeter, min), max);
   const vertexCount = survey.rings.reduce((count, ring) => count + ring.length, 0);
-  const cost = OVERHEAD.fixed + OVERHEAD.perVertex * vertexCount + ranked[0].lineCount;
+  const meanLineCount = perimeterM / Math.PI / survey.geometry.lineSpacingM;
+  const cost = OVERHEAD.fixed + OVERHEAD.perVertex * vertexCount + meanLineCount;
   const halfCount = Math.ceil(budget / cost / 2);
 
-  const leading = ranked.slice(0, halfCount).map(({ headingDeg }) => headingDeg);
+  const leading = ranked.slice(0, halfCount);
   const spaced = leading.map(
     (_, index) => (leading[0] + Math.round((index * HEADING_COUNT) / halfCount)) % HEADING_COUNT,
   );

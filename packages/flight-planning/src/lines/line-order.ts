@@ -14,6 +14,14 @@ interface Candidate extends DirectedLine {
   squaredDistanceM2: number;
 }
 
+interface Tour {
+  lines: DirectedLine[];
+  transitM: number;
+}
+
+/** The starting end changes a tour by about one line's length, which is negligible on a long tour. */
+const MAX_COMPARED_LINE_COUNT = 60;
+
 /** Returns the line of a row whose end is nearest to `from`, or `best` if that is nearer. */
 function findNearerLine(
   rows: LineRow[],
@@ -51,20 +59,32 @@ function findNextLine(rows: LineRow[], previous: Candidate): Candidate | null {
   return best;
 }
 
+/** The nearest-neighbor tour from `home` through `first`, and its distance between lines. */
+function planTour(lineRows: LineRow[], first: Candidate, home: FramePoint): Tour {
+  const rows = lineRows.map((row) => ({ acrossM: row.acrossM, lines: row.lines.slice() }));
+  const lines: DirectedLine[] = [];
+  let { alongM, acrossM } = home;
+  let transitM = 0;
+  for (let next: Candidate | null = first; next; next = findNextLine(rows, next)) {
+    lines.push(next);
+    rows[next.rowIndex].lines.splice(next.lineIndex, 1);
+    transitM += Math.hypot(next.entryM - alongM, next.acrossM - acrossM);
+    alongM = next.exitM;
+    acrossM = next.acrossM;
+  }
+  return { lines, transitM: transitM + Math.hypot(home.alongM - alongM, home.acrossM - acrossM) };
+}
+
 /**
- * Orders lines by nearest neighbor, from the outer line that is nearest to `home`. This gives a
- * boustrophedon on a convex field, and completes one lobe of a concave field before the next.
+ * Orders lines by nearest neighbor, from the better end of the outer line that is nearest to `home`.
+ * This gives a boustrophedon on a convex field, and one lobe after another on a concave field.
  */
 export function orderLines(lineRows: LineRow[], home: FramePoint): DirectedLine[] {
-  const rows = lineRows
-    .filter((row) => row.lines.length > 0)
-    .map((row) => ({ acrossM: row.acrossM, lines: row.lines.slice() }));
-  const ordered: DirectedLine[] = [];
-  let next = findNearerLine(rows, rows.length - 1, home, findNearerLine(rows, 0, home, null));
-  while (next) {
-    ordered.push(next);
-    rows[next.rowIndex].lines.splice(next.lineIndex, 1);
-    next = findNextLine(rows, next);
-  }
-  return ordered;
+  const rows = lineRows.filter((row) => row.lines.length > 0);
+  const first = findNearerLine(rows, rows.length - 1, home, findNearerLine(rows, 0, home, null));
+  if (!first) return [];
+  const fromNearEnd = planTour(rows, first, home);
+  if (fromNearEnd.lines.length > MAX_COMPARED_LINE_COUNT) return fromNearEnd.lines;
+  const fromFarEnd = planTour(rows, { ...first, entryM: first.exitM, exitM: first.entryM }, home);
+  return fromFarEnd.transitM < fromNearEnd.transitM ? fromFarEnd.lines : fromNearEnd.lines;
 }

@@ -36,7 +36,7 @@ function createNadirAction({ wpml }: Wayline): Action {
 
 function createPhotoAction(wayline: Wayline): Action {
   const lensParameters = wayline.wpml.dialect === "pilot_2" && {
-    fileSuffix: "cropmap",
+    fileSuffix: "",
     useGlobalPayloadLensIndex: 0,
     payloadLensIndex: getLensTokens(wayline),
   };

@@ -17,6 +17,7 @@ import { readGeoJson, readKml } from "./text-formats.ts";
 const MAX_FILE_BYTE_COUNT = 20e6;
 const MAX_FIELD_COUNT = 5000;
 const MAX_VERTEX_COUNT = 20_000;
+const NO_OUTLINE_REASON = "It has no closed outline, or its coordinates aren't numbers.";
 
 export interface ImportedField {
   name: string;
@@ -83,7 +84,7 @@ function collectFields(layers: SourceLayer[], maxNameLength: number): BoundaryIm
       );
     }
     const name = allocateName(featureName);
-    const reason = boundary ? findRejectionReason(boundary) : "It has no closed outline.";
+    const reason = boundary ? findRejectionReason(boundary) : NO_OUTLINE_REASON;
     if (reason) rejectedFields.push({ name, reason });
     else if (boundary) fields.push({ name, boundary, areaHa: calculateAreaHa(boundary) });
   }

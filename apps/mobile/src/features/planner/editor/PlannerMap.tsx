@@ -16,7 +16,7 @@ import { MapScreen } from "../../../map/MapScreen.tsx";
 import { createHomeSource, createPlanSources } from "./plan-sources.ts";
 import type { HomePoint } from "./useHomePoint.ts";
 
-const COLLAPSED_PANEL = { maxHeight: 372, windowFraction: 0.42 };
+const COLLAPSED_PANEL = { maxHeight: 400, windowFraction: 0.47 };
 
 interface PlannerMapProps extends PropsWithChildren {
   boundary: Field["boundary"];
@@ -38,7 +38,7 @@ export function PlannerMap({
   const { height } = useWindowDimensions();
   const [draggedPosition, setDraggedPosition] = useState<LatLng | null>(null);
   const markerPosition = draggedPosition ?? home.position;
-  const hasHomePoint = home.position !== null;
+  const hasHomePoint = mission?.plan.homePoint === home.position;
 
   const planSources = useMemo(
     () => (mission ? createPlanSources(mission, { hasHomePoint }) : []),
@@ -64,7 +64,7 @@ export function PlannerMap({
       controller={controller}
       bounds={bounds}
       sources={sources}
-      onMapPress={hasHomePoint ? undefined : home.moveTo}
+      onMapPress={home.position ? undefined : home.moveTo}
       collapsedPanelHeight={Math.min(
         COLLAPSED_PANEL.maxHeight,
         Math.round(height * COLLAPSED_PANEL.windowFraction),

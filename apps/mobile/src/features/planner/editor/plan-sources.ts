@@ -4,7 +4,7 @@ import {
   type PlannedMission,
 } from "@cropmap/flight-planning";
 import { calculateMetersPerPixel, type LatLng, toPosition } from "@cropmap/geo";
-import { range } from "es-toolkit";
+import { range, uniqBy } from "es-toolkit";
 import type { Feature, FeatureCollection, Geometry, Position } from "geojson";
 import { createMarkerLayers } from "../../../map/layers.ts";
 import type { MapExpression, MapLayer, ShapeSource } from "../../../services/map-view.ts";
@@ -110,9 +110,11 @@ function createTurnSource({ segments }: PlannedMission, scaleSize: SizeScale): S
 }
 
 function createTransitSource(segments: BatterySegment[], home: Position): ShapeSource {
-  const coordinates = segments
+  const endpoints = segments
     .filter((segment) => !segment.needsNewHome)
-    .map(({ runs }) => [runs[0].entry, home, runs[runs.length - 1].exit]);
+    .flatMap(({ runs }) => [runs[0].entry, runs[runs.length - 1].exit]);
+  // A battery usually starts where the previous one ended.
+  const coordinates = uniqBy(endpoints, String).map((endpoint) => [home, endpoint]);
   return createSource(
     "plan-transits",
     [createFeature({ type: "MultiLineString", coordinates }, {})],

@@ -25,6 +25,11 @@ export function useMissionActions(mission: MissionSummary): MenuAction[] {
   const options = plan && getFlightOptions(plan, services);
   const isFlownHere = mission.flyingDeviceId === deviceId;
   const openPlanner = (): void => navigate("MissionPlanner", { fieldId, missionId });
+  const summaryAction = {
+    label: "Flight summary",
+    icon: ClipboardList,
+    onPress: () => navigate("FlightSummary", { missionId }),
+  };
 
   function getNextStep(): MenuAction {
     const resume = { label: "Resume mission", icon: Play };
@@ -39,16 +44,10 @@ export function useMissionActions(mission: MissionSummary): MenuAction[] {
     if (status === "paused_battery" && options?.canFlyLive) {
       return { ...resume, onPress: () => navigate("BatterySwap", { missionId }) };
     }
+    const hasLanded = status === "completed" || status === "aborted";
+    if (isFlownHere && (hasLanded || status === "ready")) return summaryAction;
     if (status === "ready" && options?.canFlyLive) {
       return { ...resume, onPress: () => navigate("Preflight", { missionId }) };
-    }
-    const hasLanded = status === "completed" || status === "aborted";
-    if (hasLanded && isFlownHere) {
-      return {
-        label: "Flight summary",
-        icon: ClipboardList,
-        onPress: () => navigate("FlightSummary", { missionId }),
-      };
     }
     if (hasLanded || status === "uploading" || status === "processing") {
       return {
@@ -65,6 +64,8 @@ export function useMissionActions(mission: MissionSummary): MenuAction[] {
   }
 
   const actions = [getNextStep()];
+  if (isFlownHere && status !== "flying" && actions[0] !== summaryAction)
+    actions.push(summaryAction);
   if (plan && !isPlanEditable(mission))
     actions.push({ label: "Fly again", icon: Repeat, onPress: openPlanner });
   if (status === "ready" && isPlanEditable(mission) && options?.exportAppName) {

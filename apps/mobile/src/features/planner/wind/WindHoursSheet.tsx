@@ -25,7 +25,7 @@ export function WindHoursSheet({ hours, altitudeM, onClose }: WindHoursSheetProp
   return (
     <ModalSheet title={`Wind at ${formatHeight(altitudeM, units)}`} onClose={onClose}>
       <AppText variant="subtitle" color="textSecondary">
-        {`Above ${formatSpeed(WIND_WARNING_MS, units)}, batteries drain fast and the drone may struggle to get home. Wind is usually lighter lower down.`}
+        {`Above ${formatSpeed(WIND_WARNING_MS, units)}, batteries drain fast and the drone may struggle to get home. Gusts are for ground level.`}
       </AppText>
       <ListCard>
         {hours.map((hour, index) => (
@@ -50,7 +50,7 @@ function WindHourRow({ hour, title }: { hour: WindHour; title: string }): ReactE
   const colors = useColors();
   const { units } = useSettings();
   const { directionDeg, gustMs } = hour.record;
-  const gusts = gustMs === null ? "" : ` · ground gusts ${formatSpeed(gustMs, units)}`;
+  const gusts = gustMs === null ? "" : ` · gusts ${formatSpeed(gustMs, units)}`;
   const speed = formatSpeed(hour.speedMs, units);
   return (
     <ListRow
