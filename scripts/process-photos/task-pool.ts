@@ -1,5 +1,9 @@
+import { enableCompileCache } from "node:module";
 import { Piscina } from "piscina";
 import type { Tasks, WorkerData } from "./worker.ts";
+
+/** Frequent minor collections free decoded photos, which live outside the heap, promptly. */
+const YOUNG_GENERATION_MB = 6;
 
 export interface TaskPool extends AsyncDisposable {
   workerCount: number;
@@ -15,6 +19,9 @@ export function createTaskPool(workerCount: number, workerData: WorkerData): Tas
     minThreads: workerCount,
     maxThreads: workerCount,
     workerData,
+    // Otherwise every worker strips the types of, and compiles, every module again.
+    env: { ...process.env, NODE_COMPILE_CACHE: enableCompileCache().directory },
+    resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_MB },
   });
   return {
     workerCount,

@@ -8,12 +8,16 @@ import { alignBlock, mergeBlocks, planAlignment } from "@cropmap/photogrammetry/
 import { writeOrthomosaicGeoTiff } from "@cropmap/photogrammetry/mosaic";
 import { type ArtifactStore, createDirectoryStore } from "@cropmap/photogrammetry/store";
 import { workerData } from "piscina";
+import sharp from "sharp";
 
 export interface WorkerData {
   scratchDirectory: string;
   outputDirectory: string;
   filePathsByPhotoId: Record<string, string>;
 }
+
+// No image is decoded twice in a row, so the operation cache of libvips would only hold memory.
+sharp.cache(false);
 
 const { scratchDirectory, outputDirectory, filePathsByPhotoId }: WorkerData = workerData;
 const store = createDirectoryStore(scratchDirectory);

@@ -10,8 +10,11 @@ const CELLS_PER_SIDE: i32 = TILE_SIZE / CELL_SIZE;
 const NODE_BYTE_COUNT: i32 = 32;
 const GAIN_OFFSET: i32 = 16;
 const MESH_STRIDE: i32 = (CELLS_PER_SIDE + 1) * NODE_BYTE_COUNT;
-/** Bilinear weights have 7 bits on each axis. */
-const WEIGHT_ONE: i32 = 128;
+/** Fractional bits of the fixed-point formats. A gain therefore saturates at 4. */
+const POSITION_BITS: i32 = 16;
+const SAMPLE_BITS: i32 = 7;
+const GAIN_BITS: i32 = 13;
+const OPAQUE_SAMPLE: i32 = 255 << SAMPLE_BITS;
 
 function scaleVector(vector: v128, factor: f32): v128 {
   return f32x4.mul(vector, f32x4.splat(factor));
@@ -23,56 +26,74 @@ function interpolateDown(pointer: usize, fraction: f32): v128 {
   return f32x4.add(top, scaleVector(f32x4.sub(v128.load(pointer + MESH_STRIDE), top), fraction));
 }
 
-/** Samples RGB at the 16.16 fixed-point position. Returns opaque RGBA times WEIGHT_ONE². */
+function convertToFixedPoint(vector: v128, bitCount: i32): v128 {
+  return i32x4.trunc_sat_f32x4_s(f32x4.nearest(scaleVector(vector, <f32>(1 << bitCount))));
+}
+
+function convertToGains(vector: v128): v128 {
+  const integers = convertToFixedPoint(vector, GAIN_BITS);
+  return i16x8.narrow_i32x4_s(integers, integers);
+}
+
+/** The change per pixel of a value that goes from `left` to `right` across a cell. */
+function calculateStep(left: v128, right: v128): v128 {
+  return scaleVector(f32x4.sub(right, left), 1 / <f32>CELL_SIZE);
+}
+
+/** The pixel at `pointer` in the first four 16-bit lanes, and the pixel below it in the last four. */
+function loadPixelColumn(pointer: usize, stride: i32): v128 {
+  return i16x8.extend_low_i8x16_u(v128.load32_lane(pointer + stride, v128.load32_zero(pointer), 1));
+}
+
+/** Samples an RGB photo at a fixed-point position. Returns opaque RGBA in the first four lanes. */
 function sampleBilinear(photo: usize, stride: i32, x: i32, y: i32): v128 {
-  const pointer = photo + (y >> 16) * stride + (x >> 16) * 3;
-  const weightX = (x >> 9) & (WEIGHT_ONE - 1);
-  const weightY = (y >> 9) & (WEIGHT_ONE - 1);
-  const top = v128.load8x8_u(pointer);
-  const rise = i16x8.sub(v128.load8x8_u(pointer + stride), top);
-  const row = i16x8.add(i16x8.shl(top, 7), i16x8.mul(rise, i16x8.splat(<i16>weightY)));
-  const pairs = i16x8.shuffle(row, i16x8.splat(<i16>(255 * WEIGHT_ONE)), 0, 3, 1, 4, 2, 5, 8, 8);
-  return i32x4.dot_i16x8_s(pairs, i32x4.splat((weightX << 16) | (WEIGHT_ONE - weightX)));
+  const pointer = photo + (y >> POSITION_BITS) * stride + (x >> POSITION_BITS) * 3;
+  const weightX = i16x8.splat(<i16>((x & 0xffff) >> (POSITION_BITS - SAMPLE_BITS)));
+  const weightY = i16x8.splat(<i16>((y & 0xffff) >> 1));
+  const left = inline.always(loadPixelColumn(pointer, stride));
+  const right = inline.always(loadPixelColumn(pointer + 3, stride));
+  const top = i16x8.add(i16x8.shl(left, SAMPLE_BITS), i16x8.mul(i16x8.sub(right, left), weightX));
+  const bottom = i64x2.shuffle(top, top, 1, 1);
+  const color = i16x8.add(top, i16x8.q15mulr_sat_s(i16x8.sub(bottom, top), weightY));
+  return i16x8.replace_lane(color, 3, <i16>OPAQUE_SAMPLE);
 }
 
-/** Rounds an f32x4 to four saturated bytes. Adding 2^23 leaves the integer in the mantissa. */
-function roundToBytes(color: v128): v128 {
-  const bias = f32x4.splat(8388608);
-  const integers = i32x4.sub(f32x4.add(color, bias), bias);
-  const words = i16x8.narrow_i32x4_s(integers, integers);
-  return i8x16.narrow_i16x8_u(words, words);
-}
+/** Adds the pixel row that lies `fraction` of the way down the cell whose top-left node is `node`. */
+function warpRow(
+  photo: usize,
+  width: i32,
+  height: i32,
+  node: usize,
+  fraction: f32,
+  output: usize,
+): void {
+  const left = interpolateDown(node, fraction);
+  const right = interpolateDown(node + NODE_BYTE_COUNT, fraction);
+  const start = convertToFixedPoint(left, POSITION_BITS);
+  const step = convertToFixedPoint(calculateStep(left, right), POSITION_BITS);
+  const stepX = i32x4.extract_lane(step, 0);
+  const stepY = i32x4.extract_lane(step, 1);
+  const limitX = <u32>((width - 1) << POSITION_BITS);
+  const limitY = <u32>((height - 1) << POSITION_BITS);
+  let x = i32x4.extract_lane(start, 0);
+  let y = i32x4.extract_lane(start, 1);
 
-function warpCell(photo: usize, width: i32, height: i32, node: usize, output: usize): void {
-  const pixelFraction: f32 = 1 / <f32>CELL_SIZE;
-  for (let row = 0; row < CELL_SIZE; row++) {
-    const fraction = <f32>row * pixelFraction;
-    const start = interpolateDown(node, fraction);
-    const end = interpolateDown(node + NODE_BYTE_COUNT, fraction);
-    const fixedStart = i32x4.trunc_sat_f32x4_s(scaleVector(start, 65536));
-    const step = i32x4.trunc_sat_f32x4_s(scaleVector(f32x4.sub(end, start), 65536 * pixelFraction));
-    const stepX = i32x4.extract_lane(step, 0);
-    const stepY = i32x4.extract_lane(step, 1);
-    let x = i32x4.extract_lane(fixedStart, 0);
-    let y = i32x4.extract_lane(fixedStart, 1);
+  const leftGains = interpolateDown(node + GAIN_OFFSET, fraction);
+  const rightGains = interpolateDown(node + GAIN_OFFSET + NODE_BYTE_COUNT, fraction);
+  const gainSteps = convertToGains(calculateStep(leftGains, rightGains));
+  let gains = convertToGains(leftGains);
 
-    const unitGain: f32 = 1 / <f32>(WEIGHT_ONE * WEIGHT_ONE);
-    const startGain = interpolateDown(node + GAIN_OFFSET, fraction);
-    const endGain = interpolateDown(node + GAIN_OFFSET + NODE_BYTE_COUNT, fraction);
-    const gainStep = scaleVector(f32x4.sub(endGain, startGain), unitGain * pixelFraction);
-    let gain = scaleVector(startGain, unitGain);
-
-    const rowStart = output + row * TILE_STRIDE;
-    for (let pixel = rowStart; pixel < rowStart + CELL_SIZE * 4; pixel += 4) {
-      if (<u32>x < <u32>((width - 1) << 16) && <u32>y < <u32>((height - 1) << 16)) {
-        const sample = f32x4.convert_i32x4_s(inline.always(sampleBilinear(photo, width * 3, x, y)));
-        const color = inline.always(roundToBytes(f32x4.mul(sample, gain)));
-        v128.store32_lane(pixel, i8x16.add_sat_u(v128.load32_zero(pixel), color), 0);
-      }
-      x += stepX;
-      y += stepY;
-      gain = f32x4.add(gain, gainStep);
+  for (let pixel = output; pixel < output + CELL_SIZE * 4; pixel += 4) {
+    if (<u32>x < limitX && <u32>y < limitY) {
+      const sample = inline.always(sampleBilinear(photo, width * 3, x, y));
+      // The rounding multiplication drops 15 fractional bits.
+      const color = i16x8.q15mulr_sat_s(sample, i16x8.shr_s(gains, GAIN_BITS + SAMPLE_BITS - 15));
+      const bytes = i8x16.narrow_i16x8_u(color, color);
+      v128.store32_lane(pixel, i8x16.add_sat_u(v128.load32_zero(pixel), bytes), 0);
     }
+    x += stepX;
+    y += stepY;
+    gains = i16x8.add_sat_s(gains, gainSteps);
   }
 }
 
@@ -94,7 +115,10 @@ export function warpPhoto(photo: usize, width: i32, height: i32, mesh: usize, ti
     for (let column = 0; column < CELLS_PER_SIDE; column++) {
       const node = mesh + row * MESH_STRIDE + column * NODE_BYTE_COUNT;
       const output = tile + (row * TILE_STRIDE + column * 4) * CELL_SIZE;
-      if (isCellVisible(node)) warpCell(photo, width, height, node, output);
+      if (!isCellVisible(node)) continue;
+      for (let y = 0; y < CELL_SIZE; y++) {
+        warpRow(photo, width, height, node, <f32>y / <f32>CELL_SIZE, output + y * TILE_STRIDE);
+      }
     }
   }
 }
@@ -103,15 +127,16 @@ export function warpPhoto(photo: usize, width: i32, height: i32, mesh: usize, ti
 export function normalizeAlpha(tile: usize): i32 {
   let transparentCount = 0;
   for (let pixel = tile; pixel < tile + TILE_BYTE_COUNT; pixel += 4) {
-    const alpha = load<u8>(pixel, 3);
+    const alpha = <i32>load<u8>(pixel, 3);
     if (alpha === 255) continue;
     if (alpha === 0) {
       store<u32>(pixel, 0);
       transparentCount++;
       continue;
     }
-    const color = f32x4.convert_i32x4_s(i32x4.extend_low_i16x8_u(v128.load8x8_u(pixel)));
-    v128.store32_lane(pixel, roundToBytes(scaleVector(color, 255 / <f32>alpha)), 0);
+    for (let channel = pixel; channel < pixel + 4; channel++) {
+      store<u8>(channel, min((<i32>load<u8>(channel) * 255 + alpha / 2) / alpha, 255));
+    }
   }
   return transparentCount;
 }

@@ -1,8 +1,9 @@
 import { promisify } from "node:util";
 import { deflate } from "node:zlib";
+import { VEGETATION_INDEX_LABELS } from "@cropmap/contracts/index-raster";
 import {
   CLASSIC_TIFF,
-  DEFLATE_FLOAT_ENCODING,
+  createFloatEncoding,
   FLOAT_NO_DATA_VALUE,
   writeGeoTiff,
 } from "@cropmap/photogrammetry/geotiff";
@@ -17,13 +18,13 @@ export async function writeIndexGeoTiff(
   indexStore: ArtifactStore,
   filePath: string,
 ): Promise<void> {
-  const { bounds, maxZoom } = await readIndexSummary(indexStore);
+  const { vegetationIndex, bounds, maxZoom } = await readIndexSummary(indexStore);
   const readTile = await openPyramid(indexStore);
   await writeGeoTiff(filePath, {
     bounds,
     zoom: maxZoom,
     format: CLASSIC_TIFF,
-    encodings: [DEFLATE_FLOAT_ENCODING],
+    encodings: [createFloatEncoding(VEGETATION_INDEX_LABELS[vegetationIndex])],
     encodeTile: async (region) => [
       await compressBytes(await readIndexRegion(readTile, region, FLOAT_NO_DATA_VALUE)),
     ],

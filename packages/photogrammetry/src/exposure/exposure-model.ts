@@ -1,7 +1,7 @@
 import { type PhotoObservations, SHADING_TERM_COUNT } from "./observations.ts";
 
-/** Ridge penalty, in observations. It keeps brightness from drifting across a large field. */
-const RIDGE_WEIGHT = 1;
+/** Cost of changing a photo, relative to that of a mismatch. It keeps brightness from drifting. */
+const CORRECTION_PENALTY = 0.02;
 const MAX_ITERATION_COUNT = 60;
 const RELATIVE_TOLERANCE = 1e-3;
 
@@ -43,17 +43,18 @@ export function calculateSampleMeans(
   return sums;
 }
 
-/** Applies the transpose of `predictValues` to the differences of `values` from their sample means. */
+/** The transpose of `predictValues`, applied to value - sample mean + `penalty` × value. */
 function projectDifferences(
   photos: PhotoObservations[],
   sampleCount: number,
   values: ObservedValues,
+  penalty: number,
 ): Float64Array {
   const means = calculateSampleMeans(photos, sampleCount, values);
   const projection = new Float64Array(SHADING_TERM_COUNT + photos.length);
   photos.forEach(({ shadingTerms, sampleIndexes }, photoIndex) => {
     for (let index = 0; index < sampleIndexes.length; index++) {
-      const difference = values[photoIndex][index] - means[sampleIndexes[index]];
+      const difference = (1 + penalty) * values[photoIndex][index] - means[sampleIndexes[index]];
       projection[SHADING_TERM_COUNT + photoIndex] += difference;
       for (let term = 0; term < SHADING_TERM_COUNT; term++) {
         projection[term] += difference * shadingTerms[index * SHADING_TERM_COUNT + term];
@@ -93,7 +94,7 @@ function solveConjugateGradient(
 }
 
 /**
- * Gain compensation by ridge regression. Each log value is modeled as ground + photo gain +
+ * Gain compensation by regularized least squares. Each log value is modeled as ground + photo gain +
  * shading; subtracting the mean at each sample eliminates the ground. Returns gain + shading.
  */
 export function fitExposureModel(
@@ -102,9 +103,9 @@ export function fitExposureModel(
   logValues: ObservedValues,
 ): ObservedValues {
   const multiplyNormalMatrix = (parameters: Float64Array): Float64Array => {
-    const projection = projectDifferences(photos, sampleCount, predictValues(photos, parameters));
-    return addScaled(projection, parameters, RIDGE_WEIGHT);
+    const corrections = predictValues(photos, parameters);
+    return projectDifferences(photos, sampleCount, corrections, CORRECTION_PENALTY);
   };
-  const rightHandSide = projectDifferences(photos, sampleCount, logValues);
+  const rightHandSide = projectDifferences(photos, sampleCount, logValues, 0);
   return predictValues(photos, solveConjugateGradient(multiplyNormalMatrix, rightHandSide));
 }

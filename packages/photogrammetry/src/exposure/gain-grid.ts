@@ -2,11 +2,11 @@
 const COLUMN_COUNT = 17;
 const ROW_COUNT = 13;
 /** Standard deviation of the smoothing kernel, in node spacings. */
-const SMOOTHING_SIGMA = 0.7;
-const GAIN_PRECISION = 1000;
+const SMOOTHING_SIGMA = 0.9;
+const SMOOTHING_PASS_COUNT = 3;
 
 /** For red, green and blue, a row-major grid of factors on the photo's 8-bit values. */
-export type GainGrid = number[][];
+export type GainGrid = Float32Array[];
 
 /** `u` and `v` are fractions of the photo's width and height. */
 export interface GainSamples {
@@ -23,28 +23,42 @@ function calculateAxisWeights(fractions: Float32Array, nodeCount: number): Float
   );
 }
 
-/** Nadaraya-Watson kernel regression of scattered log gains onto the grid. */
-export function fitGainGrid({ us, vs, logGainsByChannel }: GainSamples): GainGrid {
+/** Returns a Nadaraya-Watson kernel regression from the samples' values to the nodes. */
+function createSmoother({ us, vs }: GainSamples): (values: Float32Array) => Float32Array {
   const columnWeights = calculateAxisWeights(us, COLUMN_COUNT);
   const rowWeights = calculateAxisWeights(vs, ROW_COUNT);
-  return logGainsByChannel.map((logGains) =>
-    rowWeights.flatMap((row) =>
-      columnWeights.map((column) => {
-        let weightedSum = 0;
-        let totalWeight = 0;
-        for (let index = 0; index < logGains.length; index++) {
-          const weight = row[index] * column[index];
-          weightedSum += weight * logGains[index];
-          totalWeight += weight;
-        }
-        return Math.round(Math.exp(weightedSum / totalWeight) * GAIN_PRECISION) / GAIN_PRECISION;
-      }),
-    ),
-  );
+  return (values) =>
+    new Float32Array(COLUMN_COUNT * ROW_COUNT).map((_, node) => {
+      const row = rowWeights[Math.floor(node / COLUMN_COUNT)];
+      const column = columnWeights[node % COLUMN_COUNT];
+      let weightedSum = 0;
+      let totalWeight = 0;
+      for (let index = 0; index < values.length; index++) {
+        weightedSum += row[index] * column[index] * values[index];
+        totalWeight += row[index] * column[index];
+      }
+      return weightedSum / totalWeight;
+    });
+}
+
+/** Smoothing the residuals again ("twicing") removes the smoother's bias at the photo's edges. */
+export function fitGainGrid(samples: GainSamples): GainGrid {
+  const { us, vs, logGainsByChannel } = samples;
+  const smoothValues = createSmoother(samples);
+  return logGainsByChannel.map((logGains) => {
+    const nodes = smoothValues(logGains);
+    for (let pass = 1; pass < SMOOTHING_PASS_COUNT; pass++) {
+      const residuals = logGains.map(
+        (gain, index) => gain - interpolateGain(nodes, us[index], vs[index]),
+      );
+      smoothValues(residuals).forEach((residual, node) => (nodes[node] += residual));
+    }
+    return nodes.map(Math.exp);
+  });
 }
 
 /** Bilinear interpolation in one channel of a gain grid. Outside the photo its edge continues. */
-export function interpolateGain(gains: number[], u: number, v: number): number {
+export function interpolateGain(gains: Float32Array, u: number, v: number): number {
   const x = Math.min(Math.max(u, 0), 1) * (COLUMN_COUNT - 1);
   const y = Math.min(Math.max(v, 0), 1) * (ROW_COUNT - 1);
   const column = Math.min(Math.floor(x), COLUMN_COUNT - 2);

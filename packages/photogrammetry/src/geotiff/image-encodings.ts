@@ -34,14 +34,20 @@ export const DEFLATE_MASK_ENCODING: ImageEncoding = {
   ],
 };
 
-export const DEFLATE_FLOAT_ENCODING: ImageEncoding = {
-  isMask: false,
-  fields: [
-    ["SamplesPerPixel", "short", [1]],
-    ["BitsPerSample", "short", [32]],
-    ["SampleFormat", "short", [FLOATING_POINT_FORMAT]],
-    ["Compression", "short", [COMPRESSION.deflate]],
-    ["PhotometricInterpretation", "short", [PHOTOMETRIC.blackIsZero]],
-    ["GdalNoData", "ascii", [...Buffer.from(`${FLOAT_NO_DATA_VALUE}\0`)]],
-  ],
-};
+/** One float32 band. GIS programs show `bandName`, which must need no XML escaping. */
+export function createFloatEncoding(bandName: string): ImageEncoding {
+  const encodeText = (text: string): number[] => [...Buffer.from(`${text}\0`)];
+  const item = `<Item name="DESCRIPTION" sample="0" role="description">${bandName}</Item>`;
+  return {
+    isMask: false,
+    fields: [
+      ["SamplesPerPixel", "short", [1]],
+      ["BitsPerSample", "short", [32]],
+      ["SampleFormat", "short", [FLOATING_POINT_FORMAT]],
+      ["Compression", "short", [COMPRESSION.deflate]],
+      ["PhotometricInterpretation", "short", [PHOTOMETRIC.blackIsZero]],
+      ["GdalMetadata", "ascii", encodeText(`<GDALMetadata>${item}</GDALMetadata>`)],
+      ["GdalNoData", "ascii", encodeText(String(FLOAT_NO_DATA_VALUE))],
+    ],
+  };
+}

@@ -26,6 +26,7 @@ const TAG_CODES = {
   ModelPixelScale: 33550,
   ModelTiepoint: 33922,
   GeoKeyDirectory: 34735,
+  GdalMetadata: 42112,
   GdalNoData: 42113,
 };
 

@@ -7,6 +7,7 @@ import { encodeTiffHeader, type TiffField, type TiffFormat } from "./tiff-direct
 
 const SUBFILE_FLAGS = { overview: 1, mask: 4 };
 const INTERLEAVED_SAMPLES = 1;
+const MAX_PADDING_SHARE = 1 / 8;
 
 /** GeoTIFF 1.0 keys: a header, then projected model, pixel is area, and EPSG:3857. */
 const WEB_MERCATOR_GEO_KEYS = [
@@ -34,9 +35,12 @@ interface TiffImage {
   tileByteCounts: number[];
 }
 
-/** The full-resolution level shares the pyramid's tile grid. Each overview halves the one before. */
+/** Each overview halves the level before. Padding keeps the first levels on the pyramid's grid. */
 function listLevelRegions(bounds: Bounds, zoom: number): PixelRegion[] {
-  let region = alignRegion(getBoundsRegion(bounds, zoom), TILE_SIZE_PX);
+  const dataRegion = getBoundsRegion(bounds, zoom);
+  const maxPaddingPx = MAX_PADDING_SHARE * Math.min(dataRegion.width, dataRegion.height);
+  const stepPx = Math.max(2 ** Math.floor(Math.log2(maxPaddingPx)), TILE_SIZE_PX);
+  let region = alignRegion(dataRegion, stepPx);
   const regions = [region];
   const lowestZoom = zoom - Math.log2(TILE_SIZE_PX);
   while (Math.max(region.width, region.height) > TILE_SIZE_PX && region.z > lowestZoom) {

@@ -38,8 +38,11 @@ import {
 import { selectPhotos } from "./photo-selection.ts";
 import type { MosaicBlock, MosaicView } from "./scene.ts";
 
-/** Zoom levels are a factor of 2 apart. The next one is used when pixels would exceed this × GSD. */
-const MAX_PIXEL_TO_GSD_RATIO = 1.1;
+/**
+ * Zoom levels are a factor of 2 apart, so pixels measure 0.6 to 1.2 GSD. A Bayer sensor resolves
+ * little detail finer than that upper limit.
+ */
+const MAX_PIXEL_TO_GSD_RATIO = 1.2;
 /** At the lowest zoom level, the whole mosaic fits in this many pixels. */
 const SMALLEST_OVERVIEW_PX = 64;
 const SAMPLES_PER_SHORT_SIDE = 12;

@@ -3,6 +3,9 @@ import type { ViewGeometry } from "./scene.ts";
 
 /** tan² 60°. Ground seen at a flatter angle is too smeared to show. */
 const MAX_NADIR_COST = 3;
+/** The outer part of a photo is softer and darker, so seams move to the middle of an overlap. */
+const MAX_PERIPHERY_COST = 0.5;
+const PERIPHERY_SHARE = 0.15;
 export const MAX_BLUR_PENALTY = 1;
 /** Exceeds the cost of any matched photo. */
 export const APPROXIMATE_PENALTY = 5;
@@ -11,7 +14,7 @@ const EDGE_COST = 10;
 
 /**
  * The cost of taking `ground` from `pixel` of the view: the squared tangent of the nadir angle,
- * plus the view's penalty. The lowest costs form a power diagram, so seams are straight.
+ * plus penalties. The lowest costs form roughly a power diagram, so seams are few and straight.
  * Infinity where the view does not show the ground.
  */
 export function calculateViewCost(
@@ -26,5 +29,7 @@ export function calculateViewCost(
   const up = ground.upM - center.upM;
   const nadirCost = (east * east + north * north) / (up * up);
   if (edgeDistancePx < -edgeMarginPx || nadirCost > MAX_NADIR_COST) return Infinity;
-  return edgeDistancePx < edgeMarginPx ? EDGE_COST : nadirCost + costPenalty;
+  if (edgeDistancePx < edgeMarginPx) return EDGE_COST;
+  const periphery = Math.max(0, 1 - edgeDistancePx / (PERIPHERY_SHARE * lens.heightPx));
+  return nadirCost + MAX_PERIPHERY_COST * periphery * periphery + costPenalty;
 }

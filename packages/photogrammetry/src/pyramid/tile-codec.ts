@@ -6,7 +6,8 @@ const JPEG_FIRST_BYTE = 0xff;
 
 /** Optimized Huffman tables would double the encoding time to save 2 % of the bytes. */
 const JPEG_OPTIONS = { quality: 82, chromaSubsampling: "4:2:0", optimizeCoding: false };
-const WEBP_OPTIONS = { quality: 82, effort: 0 };
+/** `exact` skips a pass over the transparent pixels, which are already black. */
+const WEBP_OPTIONS = { quality: 82, effort: 0, exact: true };
 
 export function encodeJpegTile(rgb: Uint8Array): Promise<Uint8Array> {
   return sharp(rgb, { raw: { ...TILE_SIZE, channels: 3 } })
@@ -29,8 +30,9 @@ export async function decodeTile(bytes: Uint8Array): Promise<Uint8Array> {
   const rgba = await sharp(bytes).ensureAlpha().raw().toBuffer();
   if (getTileContentType(bytes) === "image/jpeg") return rgba;
   // WebP keeps arbitrary colors under transparent pixels.
-  for (let offset = 0; offset < rgba.length; offset += 4) {
-    if (rgba[offset + 3] === 0) rgba[offset] = rgba[offset + 1] = rgba[offset + 2] = 0;
+  const pixels = new Int32Array(rgba.buffer, rgba.byteOffset, rgba.length / 4);
+  for (let index = 0; index < pixels.length; index++) {
+    if (pixels[index] >>> 24 === 0) pixels[index] = 0;
   }
   return rgba;
 }
