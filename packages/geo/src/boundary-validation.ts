@@ -3,9 +3,11 @@ import { getPolygonBounds } from "./bounds.ts";
 import { calculateAreaHa } from "./measurement.ts";
 
 export const MIN_FIELD_AREA_HA = 0.1;
+const MAX_VERTEX_COUNT = 20_000;
 
 export type BoundaryError =
   | "too_few_vertices"
+  | "too_many_vertices"
   | "invalid_coordinates"
   | "crosses_antimeridian"
   | "self_intersection"
@@ -13,6 +15,7 @@ export type BoundaryError =
 
 export const BOUNDARY_ERROR_MESSAGES: Record<BoundaryError, string> = {
   too_few_vertices: "A field needs at least 3 corners.",
+  too_many_vertices: `The boundary has more than ${MAX_VERTEX_COUNT} corners. Simplify it and export it again.`,
   invalid_coordinates: "The corners are not latitudes and longitudes.",
   crosses_antimeridian: "The boundary crosses the 180° meridian. Split it into two fields.",
   self_intersection: "The boundary crosses itself.",
@@ -69,6 +72,7 @@ function isValidPosition([lng, lat]: Position): boolean {
 /** Returns the first rule that `boundary` violates, or null. Its rings must be closed. */
 export function findBoundaryError(boundary: Polygon): BoundaryError | null {
   const rings = boundary.coordinates;
+  if (rings.flat().length > MAX_VERTEX_COUNT) return "too_many_vertices";
   if (rings.length === 0 || rings.some((ring) => countDistinctVertices(ring) < 3)) {
     return "too_few_vertices";
   }

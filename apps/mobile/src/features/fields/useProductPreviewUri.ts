@@ -30,7 +30,8 @@ export function useProductPreviewUri(product: Product | null): string | null {
   const account = useAccount();
   const { fileTransfer } = useServices();
   const ramp = useSettings().hasColorBlindPalette ? "viridis" : "red-yellow-green";
-  const productId = product?.status === "ready" ? product.id : null;
+  const productId =
+    product?.status === "ready" && !product.stats.noResultReason ? product.id : null;
   const { data } = useQuery({
     queryKey: ["product-preview", productId, ramp],
     queryFn: productId ? () => loadPreviewUri(account, fileTransfer, productId, ramp) : skipToken,

@@ -5,12 +5,15 @@ import { AppText } from "../../../ui/AppText.tsx";
 import { formatLongDate } from "../../../ui/dates.ts";
 import { Column, Row } from "../../../ui/Stack.tsx";
 import type { Flight } from "../useFlights.ts";
+import { FlightQuality } from "./FlightQuality.tsx";
 import { ProductCard } from "./ProductCard.tsx";
+import { ProductFailure } from "./ProductFailure.tsx";
 
 export function FlightProducts({ flight }: { flight: Flight }): ReactElement {
   const orderedProducts = productTypeSchema.options.flatMap((type) =>
     flight.products.filter((product) => product.type === type),
   );
+  const { stats } = orderedProducts.find((product) => product.stats.quality) ?? orderedProducts[0];
   return (
     <Column gap={10} style={styles.section}>
       <Row isSpread isWrapping>
@@ -23,6 +26,8 @@ export function FlightProducts({ flight }: { flight: Flight }): ReactElement {
           <ProductCard key={product.id} product={product} />
         ))}
       </View>
+      <ProductFailure flight={flight} />
+      <FlightQuality stats={stats} />
     </Column>
   );
 }

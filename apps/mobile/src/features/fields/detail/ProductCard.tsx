@@ -1,3 +1,4 @@
+import { NO_RESULT_TEXTS } from "@cropmap/contracts/analysis-result";
 import {
   formatCount,
   formatPopulation,
@@ -47,6 +48,7 @@ function getStatusBadge({ status, progress }: Product): BadgeProps {
 }
 
 function describeFinding({ stats }: Product, units: Units): string | null {
+  if (stats.noResultReason) return NO_RESULT_TEXTS[stats.noResultReason].title;
   if (stats.meanNdvi !== undefined) return `Mean ${stats.meanNdvi.toFixed(2)}`;
   if (stats.plantsPerAcre !== undefined)
     return formatPopulation(stats.plantsPerAcre, units).replace(" plants", "");

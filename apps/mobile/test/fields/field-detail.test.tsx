@@ -1,0 +1,59 @@
+import type { Product } from "@cropmap/contracts/product";
+import { screen } from "@testing-library/react-native";
+import { createField, createMission, createProduct } from "../../../server/test/support/records.ts";
+import { saveField, saveMission } from "../../src/database/records.ts";
+import { products } from "../../src/database/schema/products.ts";
+import { createTestApp, pressButton } from "../support/test-app.tsx";
+
+async function openFieldWithProduct(productValues: Partial<Product>) {
+  const app = await createTestApp();
+  const field = createField();
+  const mission = createMission(field, { status: "done" });
+  await saveField(app.database, field);
+  await saveMission(app.database, mission);
+  await app.database
+    .insert(products)
+    .values(createProduct(mission, { status: "ready", ...productValues }));
+  await app.openScreen("FieldDetail", { fieldId: field.id });
+}
+
+test("a plant count leads with its population", async () => {
+  await openFieldWithProduct({ type: "plant_count", stats: { plantsPerAcre: 31_180 } });
+
+  expect(await screen.findByText("31,200/ac")).toBeVisible();
+});
+
+test("an index from RGB photos is named Greenness (VARI)", async () => {
+  await openFieldWithProduct({ type: "ndvi", stats: { vegetationIndex: "vari" } });
+
+  expect(await screen.findByText("Greenness (VARI)")).toBeVisible();
+});
+
+test("a ready product without a number shows the reason", async () => {
+  await openFieldWithProduct({ type: "plant_count", stats: { noResultReason: "blurred" } });
+
+  expect(await screen.findByText("Photos too blurred")).toBeVisible();
+});
+
+test("a failed product shows its reason", async () => {
+  await openFieldWithProduct({ status: "failed", failureReason: "The photos don't overlap." });
+
+  expect(await screen.findByText("The photos don't overlap.")).toBeVisible();
+});
+
+test("photos that the server rejected are listed under their reason", async () => {
+  const rejectedPhotos = [{ reason: "Too dark.", photoCount: 3, fileNames: ["A.JPG", "B.JPG"] }];
+  await openFieldWithProduct({ stats: { rejectedPhotos } });
+
+  await pressButton("3 photos left out");
+
+  expect(await screen.findByText("A.JPG, B.JPG and 1 more")).toBeVisible();
+});
+
+test("a field that no longer exists says so", async () => {
+  const app = await createTestApp();
+
+  await app.openScreen("FieldDetail", { fieldId: createField().id });
+
+  expect(await screen.findByText("This field was deleted")).toBeVisible();
+});
