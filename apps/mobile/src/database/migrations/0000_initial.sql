@@ -28,6 +28,7 @@ CREATE TABLE `active_flights` (
 	`session_id` text PRIMARY KEY NOT NULL,
 	`state` text NOT NULL,
 	`route` text NOT NULL,
+	`drain_pct_per_second` real DEFAULT 0 NOT NULL,
 	FOREIGN KEY (`session_id`) REFERENCES `flight_sessions`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
