@@ -154,7 +154,7 @@ test("a finished mission offers its map", async () => {
 test("freeing a finished mission's photos removes it from the list", async () => {
   await openProcessedUpload("done", { status: "ready" });
 
-  await pressButton("Free 5 MB");
+  await pressButton("Free up 5 MB");
 
   expect(await screen.findByText("No photos waiting")).toBeVisible();
 });

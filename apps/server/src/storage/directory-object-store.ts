@@ -29,7 +29,7 @@ export function createDirectoryObjectStore(rootDirectory: string): ObjectStore {
     const temporaryPath = path.join(directory, TEMPORARY_FILE_PREFIX + randomUUID());
     await mkdir(directory, { recursive: true });
     try {
-      // The phone may delete its copy of a confirmed photo, so the bytes must survive a power loss.
+      // Without `flush`, a power loss could leave a truncated file under the final name.
       await writeFile(temporaryPath, body, { flush: true });
       await rename(temporaryPath, filePath);
     } catch (error) {

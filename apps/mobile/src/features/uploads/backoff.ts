@@ -10,6 +10,7 @@ export function calculateBackoffMillis(failureCount: number, retryDelayMillis: n
 export interface Backoff {
   recordFailure: () => void;
   reset: () => void;
+  hasFailures: () => boolean;
   getRemainingMillis: () => number;
 }
 
@@ -25,6 +26,7 @@ export function createBackoff(retryDelayMillis: number): Backoff {
       failureCount = 0;
       resumeAtMillis = 0;
     },
+    hasFailures: () => failureCount > 0,
     getRemainingMillis: () => Math.max(0, resumeAtMillis - Date.now()),
   };
 }

@@ -19,6 +19,8 @@ export interface PhotoUploader {
   /** Aborts the transfers that a pause, a deletion or an `UploadBlocker` no longer allows. */
   abortDisallowedTransfers: () => Promise<void>;
   resetBackoff: () => void;
+  /** True from a failed transfer until the next successful one. */
+  isFailing: () => boolean;
   getSentByteCount: () => number;
 }
 
@@ -87,6 +89,7 @@ export function createPhotoUploader(context: UploadContext): PhotoUploader {
     uploadNextPhoto,
     abortDisallowedTransfers,
     resetBackoff: backoff.reset,
+    isFailing: backoff.hasFailures,
     getSentByteCount: () => sentByteCount,
   };
 }

@@ -20,8 +20,10 @@ const CONCURRENT_TRANSFER_COUNT = 3;
 const MONITOR_INTERVAL_MILLIS = 1000;
 
 export interface UploadQueue {
-  /** A valtio proxy. */
+  /** A valtio proxy. The rate is null while transfers are idle or failing. */
   state: { bytesPerSecond: number | null };
+  /** Ends the queue-wide delay that failures have caused. */
+  resetBackoff: () => void;
   /** Aborts the transfers, which resume at the next start. */
   stop: () => Promise<void>;
 }
@@ -75,19 +77,20 @@ export function startUploadQueue(
       return null;
     }
     const sample = { timeMillis: Date.now(), totalByteCount: uploader.getSentByteCount() };
-    state.bytesPerSecond = meter.addSample(sample);
+    const bytesPerSecond = meter.addSample(sample);
+    state.bytesPerSecond = uploader.isFailing() ? null : bytesPerSecond;
     return MONITOR_INTERVAL_MILLIS;
   }
 
-  function handleConnectionChange(): void {
+  function resetBackoff(): void {
     uploader.resetBackoff();
     requester.resetBackoff();
     for (const worker of workers) worker.wake();
   }
 
   const unsubscribers = [
-    network.subscribeToStatus(handleConnectionChange),
-    subscribe(account.credentials, handleConnectionChange),
+    network.subscribeToStatus(resetBackoff),
+    subscribe(account.credentials, resetBackoff),
     account.database.subscribeToWrites((isTableWritten) => {
       // Every command, and every stored photo, writes `missionUploads`.
       if ([settings, missionUploads].some(isTableWritten)) {
@@ -97,7 +100,7 @@ export function startUploadQueue(
       if ([settings, ...UPLOAD_SUMMARY_TABLES].some(isTableWritten)) wakeMonitor();
     }),
   ];
-  handleConnectionChange();
+  for (const worker of workers) worker.wake();
 
   async function stop(): Promise<void> {
     for (const unsubscribe of unsubscribers) unsubscribe();
@@ -106,5 +109,5 @@ export function startUploadQueue(
     setNotice(null);
   }
 
-  return { state, stop };
+  return { state, resetBackoff, stop };
 }

@@ -5,7 +5,7 @@ import {
   formatNumber,
 } from "@cropmap/contracts/formatting";
 import type { Units } from "@cropmap/contracts/settings";
-import { compact, sumBy } from "es-toolkit";
+import { compact, sumBy, upperFirst } from "es-toolkit";
 import Check from "lucide-react-native/icons/check";
 import { type ReactElement, useMemo } from "react";
 import { type Control, useController } from "react-hook-form";
@@ -14,7 +14,7 @@ import { useSettings } from "../../../account/AccountContext.ts";
 import { AppText } from "../../../ui/AppText.tsx";
 import { Badge } from "../../../ui/Badge.tsx";
 import { ListCard } from "../../../ui/Card.tsx";
-import { formatLongDate, formatTime } from "../../../ui/dates.ts";
+import { formatShortDate, formatTime } from "../../../ui/dates.ts";
 import { Column, Row } from "../../../ui/Stack.tsx";
 import { useColors } from "../../../ui/theme.ts";
 import { Touchable } from "../../../ui/Touchable.tsx";
@@ -73,7 +73,7 @@ export function FlightCard({ flight, index, control }: FlightCardProps): ReactEl
         <Column gap={2} isFlexible>
           <Row>
             <AppText variant="heading" style={styles.date}>
-              {formatLongDate(flight.photos[0].takenAt)}
+              {upperFirst(formatShortDate(flight.photos[0].takenAt))}
             </AppText>
             {!isImported && <CheckMark isChecked={selection.value} />}
           </Row>

@@ -23,6 +23,7 @@ import {
 } from "../upload-actions.ts";
 import { getUploadPhase, type UploadPhase } from "../upload-phase.ts";
 import type { UploadSummary } from "../upload-summaries.ts";
+import { useUploads } from "../UploadsProvider.tsx";
 import { useUploadAction } from "../useUploadAction.ts";
 import type { UploadStatus } from "./upload-description.ts";
 
@@ -78,6 +79,7 @@ function useActionButtons(summary: UploadSummary): Record<ActionName, ButtonProp
   const { missionId, fieldId, failedCount, missingCount, clearableByteCount } = summary;
   const account = useAccount();
   const { database } = account;
+  const { queue } = useUploads();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const { runAction, isRunning } = useUploadAction();
@@ -113,13 +115,14 @@ function useActionButtons(summary: UploadSummary): Record<ActionName, ButtonProp
     resume: {
       label: "Resume",
       icon: Play,
-      onPress: () => runAction(() => resumeUpload(database, missionId)),
+      onPress: () => runAction(() => resumeUpload(database, missionId).then(queue.resetBackoff)),
     },
     deleteFlight: { label: "Delete flight", variant: "danger", onPress: confirmDeletion },
     retryPhotos: {
       label: `Retry ${formatCount(failedCount, "photo")}`,
       icon: RotateCw,
-      onPress: () => runAction(() => retryFailedPhotos(database, missionId)),
+      onPress: () =>
+        runAction(() => retryFailedPhotos(database, missionId).then(queue.resetBackoff)),
     },
     importPhotos: {
       label: "Import the rest",
@@ -141,7 +144,7 @@ function useActionButtons(summary: UploadSummary): Record<ActionName, ButtonProp
       onPress: () => navigation.navigate("MapViewer", { fieldId, missionId }),
     },
     dismiss: {
-      label: clearableByteCount > 0 ? `Free ${formatByteCount(clearableByteCount)}` : "Dismiss",
+      label: clearableByteCount > 0 ? `Free up ${formatByteCount(clearableByteCount)}` : "Dismiss",
       isLoading: isRunning,
       onPress: () => runAction(() => dismissUpload(account, missionId)),
     },

@@ -119,7 +119,7 @@ function StorageActions({ summaries, onImport }: StorageActionsProps): ReactElem
 
   async function confirmClearing(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: `Free ${formatByteCount(clearableByteCount)} on this phone?`,
+      title: `Free up ${formatByteCount(clearableByteCount)} on this phone?`,
       message: "Only photos that are safely on the server are removed. Your maps stay.",
       confirmLabel: "Clear photos",
     });
