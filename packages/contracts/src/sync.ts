@@ -9,7 +9,7 @@ import { scoutNoteSchema } from "./scout-note.ts";
 import { settingsSchema } from "./settings.ts";
 
 export const MAX_PUSH_CHANGE_COUNT = 500;
-export const MAX_PUSH_BYTE_COUNT = 16 * 1024 * 1024;
+export const MAX_PUSH_BYTE_COUNT = 4 * 1024 * 1024;
 export const CHANGE_WAIT_TIMEOUT_MILLIS = 25_000;
 
 /** Every account has one settings record, with this ID. */

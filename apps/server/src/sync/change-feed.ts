@@ -46,6 +46,7 @@ export function runAccountTransaction<Result>(
       const previousCursor = changeCursor;
       changeCursor += uniqueIds.length;
       await transaction.execute(sql`
+        with counter as (update ${users} set change_cursor = ${changeCursor} where id = ${userId})
         insert into ${changes} (user_id, entity_type, entity_id, sequence, is_tombstone)
         select ${userId}, ${entityType}, id, ${previousCursor} + ordinal, ${isTombstone}
         from unnest(${sql.param(uniqueIds)}::uuid[]) with ordinality as entities (id, ordinal)
@@ -54,16 +55,12 @@ export function runAccountTransaction<Result>(
         where not changes.is_tombstone`);
     }
 
-    const result = await callback({
+    return callback({
       transaction,
       userId,
       initialCursor: user.changeCursor,
       recordChanges: (entityType, ids) => appendChanges(entityType, ids, { isTombstone: false }),
       recordTombstones: (entityType, ids) => appendChanges(entityType, ids, { isTombstone: true }),
     });
-    if (changeCursor !== user.changeCursor) {
-      await transaction.update(users).set({ changeCursor }).where(eq(users.id, userId));
-    }
-    return result;
   });
 }

@@ -7,11 +7,10 @@ import {
   type EntityType,
   type SyncRecord,
 } from "@cropmap/contracts/sync";
-import { and, eq, getTableColumns, gt, inArray, lt } from "drizzle-orm";
+import { and, eq, getTableColumns, gt } from "drizzle-orm";
 import { omit, partition, pick, takeWhile, uniq } from "es-toolkit";
 import type { Database } from "../database/database.ts";
 import { changes } from "../database/schema/changes.ts";
-import { missions } from "../database/schema/missions.ts";
 import { createOwnedFilter, ENTITY_TABLES } from "./entity-tables.ts";
 
 export const PAGE_CHANGE_COUNT = 500;
@@ -54,9 +53,9 @@ export async function readChangePage(
     const ids = uniq([...changedIds, ...(hasMore ? listParentIds(records, entityType) : [])]);
     if (ids.length > 0) records[entityType] = await readRecords(database, userId, entityType, ids);
   }
-  if (isComplete && records.mission) {
-    records.mission = await omitKnownGeometry(database, records.mission, cursor);
-  }
+  records.mission &&= records.mission.map((mission) =>
+    omitKnownGeometry(mission, { cursor, isComplete }),
+  );
 
   return {
     records,
@@ -67,21 +66,12 @@ export async function readChangePage(
 }
 
 /** A flight changes its mission at every photo, and the plan must not travel each time. */
-async function omitKnownGeometry(
-  database: Database,
-  records: SyncRecord[],
-  cursor: number,
-): Promise<SyncRecord[]> {
-  const missionIds = records.map(({ id }) => id);
-  const known = await database
-    .select({ id: missions.id })
-    .from(missions)
-    .where(and(inArray(missions.id, missionIds), lt(missions.geometryCursor, cursor)));
-  return records.map((record) =>
-    known.some(({ id }) => id === record.id)
-      ? { ...omit(record, MISSION_GEOMETRY_KEYS), id: record.id }
-      : record,
-  );
+function omitKnownGeometry(
+  { geometryCursor, ...mission }: SyncRecord,
+  { cursor, isComplete }: FeedPosition,
+): SyncRecord {
+  const isKnown = isComplete && typeof geometryCursor === "number" && geometryCursor < cursor;
+  return isKnown ? { ...omit(mission, MISSION_GEOMETRY_KEYS), id: mission.id } : mission;
 }
 
 function takePageRows(rows: ChangeRow[]): ChangeRow[] {
@@ -107,7 +97,9 @@ async function readRecords(
   ids: unknown[],
 ): Promise<SyncRecord[]> {
   const table = ENTITY_TABLES[entityType];
-  const columns = pick(getTableColumns(table), Object.keys(RECORD_SCHEMAS[entityType].shape));
+  const keys = Object.keys(RECORD_SCHEMAS[entityType].shape);
+  if (entityType === "mission") keys.push("geometryCursor");
+  const columns = pick(getTableColumns(table), keys);
   const records = await database
     .select(columns)
     .from(table)

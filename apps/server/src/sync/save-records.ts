@@ -31,8 +31,9 @@ export async function saveRecords(
   if (saves.length === 0) return [];
   const validations = saves.map((save) => PARTIAL_SCHEMAS[entityType].safeParse(save.record));
   const records = validations.flatMap(({ data }) => data ?? []);
-  const orphanIds = await findOrphanIds(account, entityType, records);
   const storedById = await readStoredRecords(account, entityType, records);
+  const newRecords = records.filter(({ id }) => !storedById.has(id));
+  const orphanIds = await findOrphanIds(account, entityType, newRecords);
 
   const writes: Writes = { inserts: [], updates: [] };
   const results = saves.map((save, index): ChangeResult => {
@@ -131,6 +132,7 @@ async function findOrphanIds(
   entityType: WritableEntityType,
   records: SyncRecord[],
 ): Promise<Set<string>> {
+  if (records.length === 0) return new Set();
   const ids = records.map(({ id }) => id);
   const tombstones = await transaction
     .select({ id: changes.entityId })

@@ -84,7 +84,7 @@ export function StorageSection(): ReactElement {
             icon={Eraser}
             title={clearing.isPending ? "Clearing…" : "Clear uploaded photos"}
             subtitle={`Frees ${formatByteCount(clearableByteCount)}`}
-            onPress={clearing.isPending ? undefined : confirmClearing}
+            onPress={clearing.isPending ? undefined : () => void confirmClearing()}
           />
         )}
       </ListCard>
