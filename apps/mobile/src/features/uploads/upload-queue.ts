@@ -1,10 +1,9 @@
-import { isEqual, throttle } from "es-toolkit";
+import { throttle } from "es-toolkit";
 import { proxy, subscribe } from "valtio/vanilla";
 import { settings } from "../../database/schema/settings.ts";
 import { missionUploads, notePhotoUploads } from "../../database/schema/uploads.ts";
-import type { BackgroundNotice } from "../../services/file-transfer.ts";
 import { type ImportStatuses, isImportRunning } from "../photos/import-status.ts";
-import { createBackgroundNotice } from "./background-notice.ts";
+import { createBackgroundWork } from "./background-work.ts";
 import { uploadNextNotePhoto } from "./note-photo-uploader.ts";
 import { releasePhotos } from "./photo-upload-state.ts";
 import { createPhotoUploader } from "./photo-uploader.ts";
@@ -38,7 +37,7 @@ export function startUploadQueue(
   const uploader = createPhotoUploader(context);
   const requester = createProcessRequester(context);
   const meter = createThroughputMeter();
-  let currentNotice: BackgroundNotice | null = null;
+  const backgroundWork = createBackgroundWork(fileTransfer);
 
   // Photos that are `uploading` now were interrupted when the app last stopped.
   releasePhotos(account.database).catch((error) => console.error("releasePhotos failed", error));
@@ -53,13 +52,6 @@ export function startUploadQueue(
   const workers = [abortWorker, ...photoWorkers, noteWorker, requestWorker, monitorWorker];
   const wakeMonitor = throttle(monitorWorker.wake, MONITOR_INTERVAL_MILLIS / 4);
 
-  function setNotice(notice: BackgroundNotice | null): void {
-    if (isEqual(notice, currentNotice)) return;
-    currentNotice = notice;
-    if (notice) fileTransfer.startBackgroundWork(notice);
-    else fileTransfer.stopBackgroundWork();
-  }
-
   async function monitorProgress(): Promise<number | null> {
     const summaries = await readUploadSummaries(account.database);
     if (summaries.map(getUploadPhase).includes("request_pending")) requestWorker.wake();
@@ -69,17 +61,15 @@ export function startUploadQueue(
         ["uploading", "request_pending"].includes(getUploadPhase(summary)) ||
         (isImportRunning(importStatuses[summary.missionId]) && !summary.isPaused),
     );
-    const isActive = activeSummaries.length > 0 && !(await readUploadBlocker(context));
-    setNotice(isActive ? createBackgroundNotice(activeSummaries) : null);
-    if (!isActive) {
-      meter.reset();
-      state.bytesPerSecond = null;
-      return null;
-    }
-    const sample = { timeMillis: Date.now(), totalByteCount: uploader.getSentByteCount() };
-    const bytesPerSecond = meter.addSample(sample);
-    state.bytesPerSecond = uploader.isFailing() ? null : bytesPerSecond;
-    return MONITOR_INTERVAL_MILLIS;
+    const isBlocked = (await readUploadBlocker(context)) !== null;
+    const timeMillis = Date.now();
+
+    if (isBlocked || activeSummaries.length === 0) meter.reset();
+    const rate = meter.addSample({ timeMillis, totalByteCount: uploader.getSentByteCount() });
+    state.bytesPerSecond = uploader.isFailing() ? null : rate;
+
+    const activity = { summaries: activeSummaries, isBlocked, timeMillis };
+    return backgroundWork.applyActivity(activity) ? MONITOR_INTERVAL_MILLIS : null;
   }
 
   function resetBackoff(): void {
@@ -105,8 +95,10 @@ export function startUploadQueue(
   async function stop(): Promise<void> {
     for (const unsubscribe of unsubscribers) unsubscribe();
     wakeMonitor.cancel();
-    await Promise.all(workers.map((worker) => worker.stop()));
-    setNotice(null);
+    await Promise.all([
+      ...workers.map((worker) => worker.stop()),
+      monitorWorker.stop().then(backgroundWork.stop),
+    ]);
   }
 
   return { state, resetBackoff, stop };

@@ -35,6 +35,7 @@ type ActionName =
   | "importPhotos"
   | "processIncomplete"
   | "retryProducts"
+  | "openField"
   | "viewMap"
   | "dismiss";
 
@@ -66,7 +67,7 @@ function listActionNames(props: UploadCardActionsProps): ActionName[] {
     paused: ["resume", isFlown && "deleteFlight"],
     photos_failed: ["retryPhotos", !isImporting && fallback],
     photos_missing: isImporting ? [] : ["importPhotos", fallback],
-    flight_unfinished: [],
+    flight_unfinished: ["openField"],
     request_pending: [],
     processing: [hasReadyProduct && "viewMap"],
     processing_failed: ["retryProducts", hasReadyProduct && "viewMap", "dismiss"],
@@ -137,6 +138,11 @@ function useActionButtons(summary: UploadSummary): Record<ActionName, ButtonProp
       label: "Retry",
       icon: RotateCw,
       onPress: () => runAction(() => retryFailedProducts(database, missionId)),
+    },
+    openField: {
+      label: "Open field",
+      variant: "secondary",
+      onPress: () => navigation.navigate("FieldDetail", { fieldId }),
     },
     viewMap: {
       label: "View map",

@@ -16,7 +16,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { UploadFailureCode } from "../../../database/schema/uploads.ts";
 import type { BadgeProps } from "../../../ui/Badge.tsx";
 import { type ImportStatus, isImportRunning } from "../../photos/import-status.ts";
-import { formatPhotoProgress } from "../background-notice.ts";
+import { formatPhotoProgress } from "../background-work.ts";
 import type { UploadBlocker } from "../upload-blocker.ts";
 import { getUploadPhase, type UploadPhase } from "../upload-phase.ts";
 import type { UploadSummary } from "../upload-summaries.ts";

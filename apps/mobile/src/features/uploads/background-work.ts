@@ -1,0 +1,61 @@
+import { formatCount, formatNumber } from "@cropmap/contracts/formatting";
+import { isEqual, sumBy } from "es-toolkit";
+import type { BackgroundNotice, FileTransfer } from "../../services/file-transfer.ts";
+import type { UploadSummary } from "./upload-summaries.ts";
+
+/** Android refuses to start background work with the screen off, so it outlasts a short outage. */
+export const OUTAGE_TIMEOUT_MILLIS = 30 * 60_000;
+
+export interface QueueActivity {
+  /** The missions that have something left to send. */
+  summaries: UploadSummary[];
+  isBlocked: boolean;
+  timeMillis: number;
+}
+
+export interface BackgroundWork {
+  /** Starts, updates or stops the work, and returns whether it is running. */
+  applyActivity: (activity: QueueActivity) => boolean;
+  stop: () => void;
+}
+
+/** For example "520 of 812 photos". */
+export function formatPhotoProgress(photoCount: number, totalCount: number): string {
+  return `${formatNumber(photoCount)} of ${formatCount(totalCount, "photo")}`;
+}
+
+function createNotice({ summaries, isBlocked }: QueueActivity): BackgroundNotice {
+  const uploadedCount = sumBy(summaries, (summary) => summary.uploadedCount);
+  const totalCount = sumBy(summaries, (summary) => summary.totalCount);
+  const subject =
+    summaries.length === 1 ? summaries[0].fieldName : formatCount(summaries.length, "flight");
+  return {
+    title: isBlocked ? `Waiting to upload ${subject}` : `Uploading ${subject}`,
+    text: formatPhotoProgress(uploadedCount, totalCount),
+    progressPct: Math.floor((100 * uploadedCount) / totalCount),
+  };
+}
+
+export function createBackgroundWork(fileTransfer: FileTransfer): BackgroundWork {
+  let currentNotice: BackgroundNotice | null = null;
+  let unblockedAtMillis = 0;
+
+  function setNotice(notice: BackgroundNotice | null): void {
+    if (isEqual(notice, currentNotice)) return;
+    currentNotice = notice;
+    if (notice) fileTransfer.startBackgroundWork(notice);
+    else fileTransfer.stopBackgroundWork();
+  }
+
+  function applyActivity(activity: QueueActivity): boolean {
+    const { summaries, isBlocked, timeMillis } = activity;
+    if (!isBlocked) unblockedAtMillis = timeMillis;
+    const isShortOutage =
+      currentNotice !== null && timeMillis - unblockedAtMillis < OUTAGE_TIMEOUT_MILLIS;
+    const isRunning = summaries.length > 0 && (!isBlocked || isShortOutage);
+    setNotice(isRunning ? createNotice(activity) : null);
+    return isRunning;
+  }
+
+  return { applyActivity, stop: () => setNotice(null) };
+}
