@@ -5,7 +5,7 @@ export const KINEMATICS = {
   descentSpeedMs: 3,
   /** The trips to and from home are flown at this speed or the mapping speed, whichever is higher. */
   minTransitSpeedMs: 10,
-  /** Yaw time at each waypoint where the aircraft stops. */
+  /** Yaw time at each change of direction. */
   turnSeconds: 1,
   takeoffSeconds: 3,
   /** The slow final meters of the descent. */

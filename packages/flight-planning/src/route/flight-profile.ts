@@ -46,7 +46,8 @@ export function createFlightProfile(settings: ProfileSettings): FlightProfile {
     };
   }
   const stopSeconds = KINEMATICS.sampleHoverSeconds + getPlanCamera(settings).minIntervalSeconds;
-  const legSeconds = calculateLegSeconds(photoIntervalM, speedMs);
+  // The aircraft does not yaw between the stops of one line.
+  const legSeconds = calculateLegSeconds(photoIntervalM, speedMs) - KINEMATICS.turnSeconds;
   return {
     ...common,
     runInsetIntervals: 0.5,

@@ -1,5 +1,7 @@
+import { TextDecoder } from "@kayahr/text-encoding";
 import { unzipSync } from "fflate";
-import { read as readShapefileBytes } from "shapefile";
+// The package's main entry requires Node's fs module; this is its published standalone build.
+import { read as readShapefileBytes } from "shapefile/dist/shapefile.js";
 import {
   type BoundaryFile,
   BoundaryFileError,
@@ -8,6 +10,9 @@ import {
   type SourceLayer,
 } from "./source-layer.ts";
 import { decodeText, readGeoJson, readKml } from "./text-formats.ts";
+
+// The shapefile parser uses the global TextDecoder, which Hermes lacks.
+if (!("TextDecoder" in globalThis)) Object.assign(globalThis, { TextDecoder });
 
 const MAX_EXTRACTED_BYTE_COUNT = 50e6;
 const EXTRACTED_EXTENSIONS = ["shp", "dbf", "prj", "cpg", "kml", "geojson"];

@@ -16,7 +16,6 @@ import { readGeoJson, readKml } from "./text-formats.ts";
 
 const MAX_FILE_BYTE_COUNT = 20e6;
 const MAX_FIELD_COUNT = 5000;
-const MAX_VERTEX_COUNT = 20_000;
 const NO_OUTLINE_REASON = "It has no closed outline, or its coordinates aren't numbers.";
 
 export interface ImportedField {
@@ -57,9 +56,6 @@ async function readLayers(file: BoundaryFile): Promise<SourceLayer[]> {
 }
 
 function findRejectionReason(boundary: Polygon): string | null {
-  if (boundary.coordinates.flat().length > MAX_VERTEX_COUNT) {
-    return `The boundary has more than ${MAX_VERTEX_COUNT} corners. Simplify it and export it again.`;
-  }
   const error = findBoundaryError(boundary);
   if (error === "invalid_coordinates") {
     return `${BOUNDARY_ERROR_MESSAGES[error]} Export the file as WGS 84, or include its .prj file.`;

@@ -1,4 +1,4 @@
-import { TextDecoder } from "@kayahr/text-encoding/no-encodings";
+import { TextDecoder } from "@kayahr/text-encoding";
 import { kml } from "@tmcw/togeojson";
 import { DOMParser } from "@xmldom/xmldom";
 import epsgDefinitions from "proj4js-definitions";

@@ -1,5 +1,4 @@
-// @types/shapefile would declare Node's globals in the phone's type check.
-declare module "shapefile" {
+declare module "shapefile/dist/shapefile.js" {
   import type { FeatureCollection } from "geojson";
 
   export function read(
