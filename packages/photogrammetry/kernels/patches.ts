@@ -78,23 +78,32 @@ export function samplePatch(
   }
 }
 
+/** Converts `size` × `size` pixels to f32. `size` is a multiple of 4. */
+export function copyPatch(firstPixel: usize, width: usize, patch: usize, size: usize): void {
+  for (let row: usize = 0; row < size; row++) {
+    for (let column: usize = 0; column < size; column += 4, patch += 16) {
+      const pixels = v128.load8x8_u(firstPixel + row * width + column);
+      v128.store(patch, f32x4.convert_i32x4_s(i32x4.extend_low_i16x8_u(pixels)));
+    }
+  }
+}
+
 function getTemplateAddress(template: usize, row: usize, column: usize): usize {
   return template + (row + 1) * TEMPLATE_ROW_BYTE_COUNT + ((column + 1) << 2);
 }
 
 /** Shifts and scales a template so that its patch has mean 0 and norm 1. */
 export function normalizeTemplate(template: usize): void {
-  let sum: f64 = 0;
-  let squareSum: f64 = 0;
-  for (let row: usize = 0; row < PATCH_SIZE; row++) {
-    for (let column: usize = 0; column < PATCH_SIZE; column++) {
-      const value = <f64>load<f32>(getTemplateAddress(template, row, column));
-      sum += value;
-      squareSum += value * value;
-    }
+  let sums = f32x4.splat(0);
+  let squareSums = sums;
+  for (let index: usize = 0; index < PATCH_SIZE * PATCH_SIZE; index += 4) {
+    const values = v128.load(getTemplateAddress(template, index / PATCH_SIZE, index % PATCH_SIZE));
+    sums = f32x4.add(sums, values);
+    squareSums = multiplyAdd(squareSums, values, values);
   }
-  const mean = f32x4.splat(<f32>sum / PATCH_AREA);
-  const scale = f32x4.splat(<f32>(1 / sqrt(max(squareSum - (sum * sum) / PATCH_AREA, 1))));
+  const sum = sumLanes(sums);
+  const mean = f32x4.splat(sum / PATCH_AREA);
+  const scale = f32x4.splat(1 / sqrt(max(sumLanes(squareSums) - (sum * sum) / PATCH_AREA, 1)));
   const end = template + (PATCH_SIZE + 2) * TEMPLATE_ROW_BYTE_COUNT;
   for (let address = template; address < end; address += 16) {
     v128.store(address, f32x4.mul(f32x4.sub(v128.load(address), mean), scale));
@@ -124,19 +133,19 @@ function correlateRow(template: usize, windowRow: usize, scores: usize): void {
   v128.store(scores, sum3, 48);
 }
 
-/** Divides the 16 `scores` by the zero-mean norms of the patches that start in `windowRow`. */
-function normalizeScores(windowRow: usize, scores: usize): void {
+/** Adds a window row to the running column sums, or removes it when `sign` is -1. */
+function updateColumnSums(windowRow: usize, sign: f32): void {
   for (let offset: usize = 0; offset < WINDOW_ROW_BYTE_COUNT; offset += 16) {
-    let sum = f32x4.splat(0);
-    let squareSum = sum;
-    for (let row: usize = 0; row < PATCH_SIZE; row++) {
-      const values = v128.load(windowRow + row * WINDOW_ROW_BYTE_COUNT + offset);
-      sum = f32x4.add(sum, values);
-      squareSum = multiplyAdd(squareSum, values, values);
-    }
-    v128.store(COLUMN_SUMS + offset, sum);
-    v128.store(COLUMN_SQUARE_SUMS + offset, squareSum);
+    const values = v128.load(windowRow + offset);
+    const signed = f32x4.mul(values, f32x4.splat(sign));
+    const squareSums = multiplyAdd(v128.load(COLUMN_SQUARE_SUMS + offset), signed, values);
+    v128.store(COLUMN_SUMS + offset, f32x4.add(v128.load(COLUMN_SUMS + offset), signed));
+    v128.store(COLUMN_SQUARE_SUMS + offset, squareSums);
   }
+}
+
+/** Divides 16 `scores` by the zero-mean norms of the patches that the column sums cover. */
+function normalizeScores(scores: usize): void {
   for (let offset: usize = 0; offset < OFFSET_COUNT * 4; offset += 16) {
     let sum = f32x4.splat(0);
     let squareSum = sum;
@@ -153,51 +162,49 @@ function normalizeScores(windowRow: usize, scores: usize): void {
 
 /** Zero-mean normalized cross-correlation of a template at 16 × 16 offsets in a 32 × 32 window. */
 export function correlateTemplate(template: usize, window: usize, scores: usize): void {
+  memory.fill(COLUMN_SUMS, 0, WINDOW_ROW_BYTE_COUNT);
+  memory.fill(COLUMN_SQUARE_SUMS, 0, WINDOW_ROW_BYTE_COUNT);
+  for (let row: usize = 0; row < PATCH_SIZE; row++)
+    updateColumnSums(window + row * WINDOW_ROW_BYTE_COUNT, 1);
   for (let row: usize = 0; row < OFFSET_COUNT; row++, scores += OFFSET_COUNT * 4) {
-    correlateRow(template, window + row * WINDOW_ROW_BYTE_COUNT, scores);
-    normalizeScores(window + row * WINDOW_ROW_BYTE_COUNT, scores);
+    const windowRow = window + row * WINDOW_ROW_BYTE_COUNT;
+    correlateRow(template, windowRow, scores);
+    normalizeScores(scores);
+    updateColumnSums(windowRow, -1);
+    updateColumnSums(windowRow + PATCH_SIZE * WINDOW_ROW_BYTE_COUNT, 1);
   }
 }
 
-/**
- * One inverse-compositional Lucas-Kanade step, invariant to gain and offset. Writes the column
- * and row shift (two f32) that moves `patch` toward the template.
- */
-export function computePatchShift(template: usize, patch: usize, shift: usize): void {
-  const zero = f32x4.splat(0);
-  let sum = zero;
-  let product = zero;
-  for (let index: usize = 0; index < PATCH_SIZE * PATCH_SIZE; index += 4) {
-    const values = v128.load(patch + (index << 2));
-    const center = getTemplateAddress(template, index / PATCH_SIZE, index % PATCH_SIZE);
-    sum = f32x4.add(sum, values);
-    product = multiplyAdd(product, values, v128.load(center));
-  }
-  const mean = f32x4.splat(sumLanes(sum) / PATCH_AREA);
-  const inverseGain = f32x4.splat(1 / sumLanes(product));
+function differentiate(center: usize, byteOffset: usize): v128 {
+  return f32x4.sub(v128.load(center + byteOffset), v128.load(center - byteOffset));
+}
 
-  let xx = zero;
-  let xy = zero;
-  let yy = zero;
-  let xError = zero;
-  let yError = zero;
+/**
+ * One Lucas-Kanade step between two normalized templates. Writes the column and row shift (two
+ * f32) that moves `moving` toward `fixed`. The Hessian multiplies the gradients of both images, so
+ * that noise and blur in either one do not shorten the step.
+ */
+export function computeTemplateShift(fixed: usize, moving: usize, shift: usize): void {
+  let xx = f32x4.splat(0);
+  let xy = xx;
+  let yy = xx;
+  let xError = xx;
+  let yError = xx;
   for (let index: usize = 0; index < PATCH_SIZE * PATCH_SIZE; index += 4) {
-    const center = getTemplateAddress(template, index / PATCH_SIZE, index % PATCH_SIZE);
-    const values = f32x4.mul(f32x4.sub(v128.load(patch + (index << 2)), mean), inverseGain);
-    const error = f32x4.sub(v128.load(center), values);
-    const dx = f32x4.sub(v128.load(center + 4), v128.load(center - 4));
-    const dy = f32x4.sub(
-      v128.load(center + TEMPLATE_ROW_BYTE_COUNT),
-      v128.load(center - TEMPLATE_ROW_BYTE_COUNT),
-    );
-    xx = multiplyAdd(xx, dx, dx);
-    xy = multiplyAdd(xy, dx, dy);
-    yy = multiplyAdd(yy, dy, dy);
-    xError = multiplyAdd(xError, dx, error);
-    yError = multiplyAdd(yError, dy, error);
+    const offset = getTemplateAddress(0, index / PATCH_SIZE, index % PATCH_SIZE);
+    const error = f32x4.sub(v128.load(fixed + offset), v128.load(moving + offset));
+    const fixedX = differentiate(fixed + offset, 4);
+    const fixedY = differentiate(fixed + offset, TEMPLATE_ROW_BYTE_COUNT);
+    const movingX = differentiate(moving + offset, 4);
+    const movingY = differentiate(moving + offset, TEMPLATE_ROW_BYTE_COUNT);
+    xx = multiplyAdd(xx, fixedX, movingX);
+    xy = multiplyAdd(multiplyAdd(xy, fixedX, movingY), fixedY, movingX);
+    yy = multiplyAdd(yy, fixedY, movingY);
+    xError = multiplyAdd(xError, f32x4.add(fixedX, movingX), error);
+    yError = multiplyAdd(yError, f32x4.add(fixedY, movingY), error);
   }
-  // The factor 2 accounts for differences taken over 2 px.
-  const scale: f32 = 2 / (sumLanes(xx) * sumLanes(yy) - sumLanes(xy) * sumLanes(xy));
-  store<f32>(shift, scale * (sumLanes(yy) * sumLanes(xError) - sumLanes(xy) * sumLanes(yError)));
-  store<f32>(shift, scale * (sumLanes(xx) * sumLanes(yError) - sumLanes(xy) * sumLanes(xError)), 4);
+  const mixed = sumLanes(xy) / 2;
+  const determinant = sumLanes(xx) * sumLanes(yy) - mixed * mixed;
+  store<f32>(shift, (sumLanes(yy) * sumLanes(xError) - mixed * sumLanes(yError)) / determinant);
+  store<f32>(shift, (sumLanes(xx) * sumLanes(yError) - mixed * sumLanes(xError)) / determinant, 4);
 }

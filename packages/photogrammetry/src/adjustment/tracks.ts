@@ -48,19 +48,23 @@ export function getTrackLength({ offsets }: Tracks, track: number): number {
   return offsets[track + 1] - offsets[track];
 }
 
-export function getObservations(
-  { offsets, photoIndices, pixels }: Tracks,
-  track: number,
-): Observation[] {
+export function getObservation({ photoIndices, pixels }: Tracks, index: number): Observation {
+  return { photoIndex: photoIndices[index], x: pixels[index * 2], y: pixels[index * 2 + 1] };
+}
+
+export function getObservations(tracks: Tracks, track: number): Observation[] {
   const observations: Observation[] = [];
-  for (let index = offsets[track]; index < offsets[track + 1]; index++) {
-    observations.push({
-      photoIndex: photoIndices[index],
-      x: pixels[index * 2],
-      y: pixels[index * 2 + 1],
-    });
+  for (let index = tracks.offsets[track]; index < tracks.offsets[track + 1]; index++) {
+    observations.push(getObservation(tracks, index));
   }
   return observations;
+}
+
+/** The number of observations in each photo. */
+export function countObservations({ photoIndices }: Tracks, photoCount: number): Int32Array {
+  const counts = new Int32Array(photoCount);
+  for (const photoIndex of photoIndices) counts[photoIndex]++;
+  return counts;
 }
 
 export function listTrackIndices(tracks: Tracks): number[] {

@@ -10,6 +10,7 @@ import { trackPatches } from "../matching/patch-tracks.ts";
 import type { ArtifactStore } from "../store/index.ts";
 import { getTerrainHeightM } from "../terrain/index.ts";
 import { solveCoarseModel } from "./coarse-model.ts";
+import { selectGapTracks } from "./gap-tracks.ts";
 import type { MatchedGroup } from "./initial-poses.ts";
 import { type ProgressListener, reportStep, sliceProgress } from "./progress.ts";
 import {
@@ -58,7 +59,8 @@ async function loadBlockPhotos(
       keypoints: await keypointsArtifact.read(store, photo.photoId),
       yawRad: toRadians(photo.guessedYawDeg),
       footprintM:
-        ((photo.heightM ?? 0) * WORKING_LONG_SIDE_PX) / plan.lenses[photo.lensIndex].focalXPx,
+        ((photo.heightM ?? Infinity) * WORKING_LONG_SIDE_PX) /
+        plan.lenses[photo.lensIndex].focalXPx,
     };
   });
 }
@@ -101,12 +103,15 @@ async function solveGroup(
     model,
     photos.map((photo) => photo.keypoints),
   ).filter((patch) => photos[patch.referenceIndex].isCore);
-  const tracks = await trackPatches({
+  const patchTracks = await trackPatches({
     ...model,
     patches,
     readImage: (index) => workingImageArtifact.read(store, photos[index].photoId),
     onProgress: reportStep(onProgress, "matching", COARSE_ADJUSTMENT_SHARE, 1),
   });
+  const coreTracks = model.inlierTracks.filter((observations) =>
+    observations.some(({ photoIndex }) => photos[photoIndex].isCore),
+  );
   const photoIndices = photos.map((photo) => photo.planIndex);
   return {
     photoIndices,
@@ -115,7 +120,8 @@ async function solveGroup(
       groundUpM: getTerrainHeightM(model.terrain, pose.center),
     })),
     lenses: model.bundle.lenses,
-    tracks: renumberPhotos(tracks, photoIndices),
+    patchTracks: renumberPhotos(patchTracks, photoIndices),
+    gapTracks: renumberPhotos(selectGapTracks(model, coreTracks, patchTracks), photoIndices),
   };
 }
 

@@ -7,7 +7,7 @@ import {
 import { type Bundle, createCameras } from "../adjustment/bundle.ts";
 import { selectInliers } from "../adjustment/inliers.ts";
 import { thinTracks } from "../adjustment/track-selection.ts";
-import type { Tracks } from "../adjustment/tracks.ts";
+import type { Observation, Tracks } from "../adjustment/tracks.ts";
 import { calculateGsdM } from "../camera/index.ts";
 import type { PatchLayout } from "../matching/ground-patches.ts";
 import { fitTerrain } from "../terrain/fit-terrain.ts";
@@ -17,6 +17,8 @@ import { createPosePrior } from "./pose-priors.ts";
 /** Good to a working pixel or two: enough to predict where a ground patch appears. */
 export interface CoarseModel extends PatchLayout {
   bundle: Bundle;
+  /** The keypoint tracks that agree with `bundle`. */
+  inlierTracks: Observation[][];
 }
 
 const KEYPOINT_SIGMA_PX = 0.5;
@@ -49,7 +51,7 @@ export function solveCoarseModel(
     onProgress,
   });
 
-  const { points } = selectInliers(
+  const { points, observationLists } = selectInliers(
     triangulateProblem({ ...problem, bundle, tracks }),
     MAX_KEYPOINT_ERROR_PX,
   );
@@ -58,6 +60,7 @@ export function solveCoarseModel(
   const cameras = createCameras(bundle);
   return {
     bundle,
+    inlierTracks: observationLists,
     cameras,
     terrain,
     pixelSizeM: median(cameras, (camera) => calculateGsdM(camera, terrain))!,

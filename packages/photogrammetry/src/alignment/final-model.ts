@@ -44,17 +44,16 @@ const CHECK_POINT_INTERVAL = 10;
 const THINNING_CELL_SIZE_PX = 80;
 const MIN_SHARED_TRACK_COUNT = 6;
 
-function splitTracks(tracks: Tracks): { modelTracks: Tracks; checkTracks: Tracks } {
-  const indices = listTrackIndices(tracks);
+function splitTracks({ patchTracks, gapTracks }: Submodel): {
+  modelTracks: Tracks;
+  checkTracks: Tracks;
+} {
+  const { model = [], check = [] } = Object.groupBy(listTrackIndices(patchTracks), (track) =>
+    track % CHECK_POINT_INTERVAL === 0 ? "check" : "model",
+  );
   return {
-    modelTracks: selectTracks(
-      tracks,
-      indices.filter((track) => track % CHECK_POINT_INTERVAL !== 0),
-    ),
-    checkTracks: selectTracks(
-      tracks,
-      indices.filter((track) => track % CHECK_POINT_INTERVAL === 0),
-    ),
+    modelTracks: concatenateTracks([selectTracks(patchTracks, model), gapTracks]),
+    checkTracks: selectTracks(patchTracks, check),
   };
 }
 
@@ -100,7 +99,7 @@ export function solveFinalModel(
   submodels: Submodel[],
   onProgress: (fraction: number) => void,
 ): FinalModel {
-  const parts = submodels.map((submodel) => splitTracks(submodel.tracks));
+  const parts = submodels.map(splitTracks);
   const thinnedTracks = concatenateTracks(
     parts.map((part) => thinTracks(part.modelTracks, THINNING_CELL_SIZE_PX, 2)),
   );

@@ -34,8 +34,8 @@ function voteFromPair({ photos, lenses, yawsRad }: MatchedGroup, pair: MatchedPa
     const ray = calculateViewRay(createCamera(pose, lenses[pose.lensIndex]), pixel);
     return { eastM: ray.eastM / -ray.upM, northM: ray.northM / -ray.upM };
   }
-  const firstOffset = calculateGroundOffset(pair.first, pair.motion.firstCentroid);
-  const secondOffset = calculateGroundOffset(pair.second, pair.motion.secondCentroid);
+  const firstOffset = calculateGroundOffset(pair.first, pair.motion.from);
+  const secondOffset = calculateGroundOffset(pair.second, pair.motion.to);
   const east = firstOffset.eastM - secondOffset.eastM;
   const north = firstOffset.northM - secondOffset.northM;
   const [from, to] = [photos[pair.first].position, photos[pair.second].position];

@@ -1,4 +1,5 @@
 import { greatest, least, median } from "d3-array";
+import { countObservations } from "../adjustment/tracks.ts";
 import type { Lens } from "../camera/index.ts";
 import { calculateSeparationM } from "../matching/point-index.ts";
 import type { AlignmentPlan, PlacedPhoto, Submodel } from "./stage-artifacts.ts";
@@ -7,12 +8,6 @@ export interface JoinedModel {
   /** By index into `AlignmentPlan.photos`; a photo that matched nothing is absent. */
   placedPhotos: Map<number, PlacedPhoto>;
   lenses: Lens[];
-}
-
-function countObservations({ tracks }: Submodel, photoCount: number): Int32Array {
-  const counts = new Int32Array(photoCount);
-  for (const photoIndex of tracks.photoIndices) counts[photoIndex]++;
-  return counts;
 }
 
 /** What lifts `submodel` to the photos that it shares with `joined`, or else to the nearest ground. */
@@ -59,7 +54,7 @@ export function joinSubmodels(plan: AlignmentPlan, submodels: Submodel[]): Joine
     const submodel = greatest(remaining, countPlaced)!;
     remaining.delete(submodel);
     const offsetM = calculateHeightOffsetM(submodel, placedPhotos);
-    const counts = countObservations(submodel, plan.photos.length);
+    const counts = countObservations(submodel.patchTracks, plan.photos.length);
     submodel.photoIndices.forEach((photoIndex, index) => {
       if (counts[photoIndex] <= bestCounts[photoIndex]) return;
       bestCounts[photoIndex] = counts[photoIndex];

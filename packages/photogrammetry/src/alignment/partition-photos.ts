@@ -1,11 +1,7 @@
 import type { LocalPoint } from "@cropmap/geo";
 import { mean, range, sort, sum } from "d3-array";
-import { listCandidatePairs } from "../matching/candidate-pairs.ts";
-import { createNeighborSearch } from "../matching/point-index.ts";
+import { listNeighborhoods } from "../matching/candidate-pairs.ts";
 import type { Block } from "./stage-artifacts.ts";
-
-/** Enough to include the photos that share a core photo's ground at usual overlaps. */
-const HALO_NEIGHBOR_COUNT = 16;
 
 /** Overlapping photos end up close in this order, which keeps the Cholesky factor narrow. */
 function sortAlongPrincipalAxis<Item>(
@@ -55,14 +51,7 @@ export function partitionPhotos<Photo extends { position: LocalPoint }>(
   const cores = splitIntoCores(unorderedPhotos, Math.ceil(unorderedPhotos.length / maxCoreSize));
   const photos = cores.flat();
   const positions = photos.map((photo) => photo.position);
-  const findNeighbors = createNeighborSearch(positions);
-  const neighborsByPhoto = positions.map((position) =>
-    findNeighbors(position, HALO_NEIGHBOR_COUNT),
-  );
-  for (const { first, second } of listCandidatePairs(positions)) {
-    neighborsByPhoto[first].push(second);
-    neighborsByPhoto[second].push(first);
-  }
+  const neighborsByPhoto = listNeighborhoods(positions);
 
   let photoCount = 0;
   const blocks = cores.map((core) => {

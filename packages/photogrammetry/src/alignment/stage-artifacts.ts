@@ -48,11 +48,12 @@ export interface PlacedPhoto {
 
 /** A connected group of one block's photos, solved with its own zero height. */
 export interface Submodel {
-  /** Into `AlignmentPlan.photos`. `tracks` use the same indices. */
+  /** Into `AlignmentPlan.photos`. The tracks use the same indices. */
   photoIndices: number[];
   placedPhotos: PlacedPhoto[];
   lenses: Lens[];
-  tracks: Tracks;
+  patchTracks: Tracks;
+  gapTracks: Tracks;
 }
 
 /** A store holds one plan and one alignment. */

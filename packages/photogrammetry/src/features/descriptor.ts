@@ -5,44 +5,43 @@
 export const SECTOR_COUNT = 32;
 export const SECTOR_ANGLE_RAD = (2 * Math.PI) / SECTOR_COUNT;
 export const DESCRIPTOR_BYTE_COUNT = SECTOR_COUNT;
-const DS = 1;
-export const DESCRIPTOR_RADIUS_PX = Math.ceil(16 * DS);
+export const DESCRIPTOR_RADIUS_PX = 13;
 
 type PolarOffset = [radiusPx: number, angleDeg: number];
 
 /** The 8 pixel pairs that sector 0 compares. */
 const SECTOR_COMPARISONS: [PolarOffset, PolarOffset][] = [
   [
-    [3, 0],
-    [7, 100],
+    [2.5, 0],
+    [5.5, 100],
   ],
   [
-    [4.5, 5],
-    [5.5, 185],
+    [3.5, 5],
+    [4.5, 185],
   ],
   [
-    [6, 0],
-    [11, 28],
+    [5, 0],
+    [9, 28],
   ],
   [
-    [8, 3],
-    [9, 62],
+    [6.5, 3],
+    [7, 62],
   ],
   [
-    [7.5, 8],
-    [14, -10],
+    [6, 8],
+    [11, -10],
   ],
   [
-    [10, 6],
-    [12, -42],
+    [8, 6],
+    [9.5, -42],
   ],
   [
-    [10.5, 2],
-    [16, 21],
+    [8.5, 2],
+    [13, 21],
   ],
   [
-    [13, 9],
-    [15, 41],
+    [10.5, 9],
+    [12, 41],
   ],
 ];
 
@@ -51,22 +50,26 @@ export function createDescriptorPattern(widthPx: number): number[] {
   return Array.from({ length: SECTOR_COUNT }, (_, sector) =>
     SECTOR_COMPARISONS.flat().map(([radiusPx, angleDeg]) => {
       const angleRad = sector * SECTOR_ANGLE_RAD + (angleDeg * Math.PI) / 180;
-      const x = Math.round(DS * radiusPx * Math.cos(angleRad));
-      return Math.round(DS * radiusPx * Math.sin(angleRad)) * widthPx + x;
+      const x = Math.round(radiusPx * Math.cos(angleRad));
+      return Math.round(radiusPx * Math.sin(angleRad)) * widthPx + x;
     }),
   ).flat();
 }
 
-/** Writes the descriptors that the image would have after turning clockwise by `angleRad`. */
+/** The nearest whole number of sectors, from 0 to 31. */
+export function toSectorShift(angleRad: number): number {
+  return Math.round(angleRad / SECTOR_ANGLE_RAD) & (SECTOR_COUNT - 1);
+}
+
+/** Writes the descriptors that the image would have after turning clockwise by `sectorShift` sectors. */
 export function rotateDescriptors(
   descriptors: Uint8Array,
-  angleRad: number,
+  sectorShift: number,
   rotated: Uint8Array,
 ): void {
-  const shift = Math.round(angleRad / SECTOR_ANGLE_RAD);
   for (let start = 0; start < descriptors.length; start += DESCRIPTOR_BYTE_COUNT) {
     for (let sector = 0; sector < SECTOR_COUNT; sector++) {
-      rotated[start + ((sector + shift) & (SECTOR_COUNT - 1))] = descriptors[start + sector];
+      rotated[start + ((sector + sectorShift) & (SECTOR_COUNT - 1))] = descriptors[start + sector];
     }
   }
 }

@@ -55,25 +55,36 @@ function findMaxima({ widthPx, heightPx, response }: FilteredImage): Int32Array 
   return indices.subarray(0, count);
 }
 
+/** Inserts into a short list of pixel indices that is sorted by descending response. */
+function insertByResponse(cell: number[], pixelIndex: number, response: Float32Array): void {
+  let rank = cell.length;
+  if (rank < KEYPOINTS_PER_CELL) cell.push(pixelIndex);
+  else if (response[pixelIndex] <= response[cell[--rank]]) return;
+  for (; rank > 0 && response[cell[rank - 1]] < response[pixelIndex]; rank--)
+    cell[rank] = cell[rank - 1];
+  cell[rank] = pixelIndex;
+}
+
 function selectStrongestPerCell(
-  { widthPx, heightPx, response }: FilteredImage,
+  { widthPx, heightPx, blurred, response }: FilteredImage,
   pixelIndices: Int32Array,
-): number[] {
+): { bright: number[]; dark: number[] } {
   const columnCount = Math.ceil(widthPx / CELL_SIZE_PX);
-  const cellCount = columnCount * Math.ceil(heightPx / CELL_SIZE_PX);
-  const cells = Array.from({ length: cellCount }, (): number[] => []);
-  for (const pixelIndex of pixelIndices) {
+  const length = columnCount * Math.ceil(heightPx / CELL_SIZE_PX);
+  const brightCells = Array.from({ length }, (): number[] => []);
+  const darkCells = Array.from({ length }, (): number[] => []);
+  for (let index = 0; index < pixelIndices.length; index++) {
+    const pixelIndex = pixelIndices[index];
     const column = Math.floor(((pixelIndex % widthPx) - MARGIN_PX) / CELL_SIZE_PX);
     const row = Math.floor((pixelIndex / widthPx - MARGIN_PX) / CELL_SIZE_PX);
-    // Insertion into a short list, sorted by descending response.
-    const cell = cells[row * columnCount + column];
-    let rank = cell.length;
-    for (; rank > 0 && response[cell[rank - 1]] < response[pixelIndex]; rank--) {
-      if (rank < KEYPOINTS_PER_CELL) cell[rank] = cell[rank - 1];
-    }
-    if (rank < KEYPOINTS_PER_CELL) cell[rank] = pixelIndex;
+    const isBright = 2 * blurred[pixelIndex] > blurred[pixelIndex - 2] + blurred[pixelIndex + 2];
+    insertByResponse(
+      (isBright ? brightCells : darkCells)[row * columnCount + column],
+      pixelIndex,
+      response,
+    );
   }
-  return cells.flat();
+  return { bright: brightCells.flat(), dark: darkCells.flat() };
 }
 
 /** Offset of the vertex of the parabola through the responses at `index` and `index ± stride`. */
@@ -105,15 +116,8 @@ function describeKeypoints(
 export function detectKeypoints(image: GrayImage): Keypoints {
   freeArrays();
   const filtered = filterImage(image);
-  const { widthPx, blurred, response } = filtered;
-  const maxima = findMaxima(filtered);
-  const isBright = (index: number): boolean =>
-    2 * blurred[index] > blurred[index - 2] + blurred[index + 2];
-  const bright = selectStrongestPerCell(filtered, maxima.filter(isBright));
-  const dark = selectStrongestPerCell(
-    filtered,
-    maxima.filter((index) => !isBright(index)),
-  );
+  const { widthPx, response } = filtered;
+  const { bright, dark } = selectStrongestPerCell(filtered, findMaxima(filtered));
   const pixelIndices = bright.concat(dark);
 
   const positions = new Float32Array(pixelIndices.length * 2);

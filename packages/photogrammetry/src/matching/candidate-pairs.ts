@@ -7,10 +7,13 @@ export interface CandidatePair {
   first: number;
   second: number;
   distanceM: number;
+  /** One of the photos has no nearer neighbor. */
+  isNearest: boolean;
 }
 
 /** The triangulation omits collinear and coincident positions, which these neighbors cover. */
 const NEAREST_NEIGHBOR_COUNT = 2;
+const NEIGHBORHOOD_SIZE = 16;
 
 /**
  * The photo pairs worth matching, nearest first. Delaunay edges tie each flight line to the next,
@@ -18,12 +21,13 @@ const NEAREST_NEIGHBOR_COUNT = 2;
  */
 export function listCandidatePairs(positions: LocalPoint[]): CandidatePair[] {
   const pairsByKey = new Map<number, CandidatePair>();
-  function addPair(one: number, other: number): void {
-    if (one === other) return;
+  function addPair(one: number, other: number, isNearest = false): void {
     const first = Math.min(one, other);
     const second = Math.max(one, other);
     const distanceM = calculateSeparationM(positions[first], positions[second]);
-    pairsByKey.set(first * positions.length + second, { first, second, distanceM });
+    const key = first * positions.length + second;
+    if (isNearest || !pairsByKey.has(key))
+      pairsByKey.set(key, { first, second, distanceM, isNearest });
   }
 
   const { triangles } = new Delaunator(positions.flatMap(({ eastM, northM }) => [eastM, northM]));
@@ -32,8 +36,22 @@ export function listCandidatePairs(positions: LocalPoint[]): CandidatePair[] {
   );
   const findNeighbors = createNeighborSearch(positions);
   positions.forEach((position, index) => {
-    for (const neighbor of findNeighbors(position, NEAREST_NEIGHBOR_COUNT + 1))
-      addPair(index, neighbor);
+    findNeighbors(position, NEAREST_NEIGHBOR_COUNT + 1)
+      .filter((neighbor) => neighbor !== index)
+      .forEach((neighbor, rank) => addPair(index, neighbor, rank === 0));
   });
   return sort(pairsByKey.values(), (pair) => pair.distanceM);
+}
+
+/** For each photo, the other photos that are likely to share much of its ground. */
+export function listNeighborhoods(positions: LocalPoint[]): number[][] {
+  const findNeighbors = createNeighborSearch(positions);
+  const neighborhoods = positions.map(
+    (position) => new Set(findNeighbors(position, NEIGHBORHOOD_SIZE)),
+  );
+  for (const { first, second } of listCandidatePairs(positions)) {
+    neighborhoods[first].add(second);
+    neighborhoods[second].add(first);
+  }
+  return neighborhoods.map((members, index) => [...members].filter((member) => member !== index));
 }

@@ -1,6 +1,8 @@
+import KDBush from "kdbush";
 import { DESCRIPTOR_BYTE_COUNT, rotateDescriptors } from "../features/descriptor.ts";
 import { keypointKernel } from "../features/keypoint-kernel.ts";
 import type { Keypoints } from "../features/keypoints.ts";
+import { type AffineMap, applyAffineMap } from "./affine-map.ts";
 
 /** A keypoint of the first photo and its counterpart in the second, with their positions. */
 export interface Match {
@@ -10,53 +12,141 @@ export interface Match {
   firstY: number;
   secondX: number;
   secondY: number;
+  /** Hamming distance of the descriptors. */
+  distance: number;
+}
+
+/** Two photos' descriptors at one relative rotation. It is valid until the next comparison. */
+export interface DescriptorComparison {
+  first: Keypoints;
+  second: Keypoints;
+  queries: Uint8Array;
+  targets: Uint8Array;
+  /** For each keypoint of `first`: the nearest of equal polarity, its distance, the next distance. */
+  results: Int32Array;
 }
 
 /** Lowe's ratio test, kept loose because crop rows look alike. Verification does the rest. */
-const MAX_DISTANCE_RATIO = 0.9;
+const MAX_DISTANCE_RATIO = 0.97;
+/** At a predicted position, a keypoint need only be among the more similar of its photo. */
+const MAX_GUIDED_DISTANCE_RATIO = 1.1;
+const GUIDED_RADIUS_PX = 4;
 const RESULT_LENGTH = 3;
+const TREE_NODE_SIZE = 16;
 
 const { functions, allocateArray, freeArrays } = keypointKernel;
+const treesByKeypoints = new WeakMap<Keypoints, KDBush>();
 
-/** Matches blobs of equal polarity, given that the second image is the first turned by `angleRad`. */
-export function matchDescriptors(first: Keypoints, second: Keypoints, angleRad: number): Match[] {
+function getDescriptorPointer(descriptors: Uint8Array, index: number): number {
+  return descriptors.byteOffset + index * DESCRIPTOR_BYTE_COUNT;
+}
+
+/** Compares all blobs of equal polarity, given that the second image is the first turned by `sectorShift`. */
+export function compareDescriptors(
+  first: Keypoints,
+  second: Keypoints,
+  sectorShift: number,
+): DescriptorComparison {
   freeArrays();
   const queries = allocateArray(Uint8Array, first.descriptors.length);
   const targets = allocateArray(Uint8Array, second.descriptors.length);
   const results = allocateArray(Int32Array, first.count * RESULT_LENGTH);
-  rotateDescriptors(first.descriptors, angleRad, queries);
+  rotateDescriptors(first.descriptors, sectorShift, queries);
   targets.set(second.descriptors);
-  const matches: Match[] = [];
+  functions.findNearestDescriptors(
+    queries.byteOffset,
+    first.brightCount,
+    targets.byteOffset,
+    second.brightCount,
+    results.byteOffset,
+  );
+  functions.findNearestDescriptors(
+    getDescriptorPointer(queries, first.brightCount),
+    first.count - first.brightCount,
+    getDescriptorPointer(targets, second.brightCount),
+    second.count - second.brightCount,
+    results.subarray(first.brightCount * RESULT_LENGTH).byteOffset,
+  );
+  return { first, second, queries, targets, results };
+}
 
-  function matchRanges(
-    queryStart: number,
-    queryEnd: number,
-    targetStart: number,
-    targetEnd: number,
-  ): void {
-    functions.findNearestDescriptors(
-      queries.byteOffset + queryStart * DESCRIPTOR_BYTE_COUNT,
-      queryEnd - queryStart,
-      targets.byteOffset + targetStart * DESCRIPTOR_BYTE_COUNT,
-      targetEnd - targetStart,
-      results.byteOffset,
+function createMatch(
+  { first, second }: DescriptorComparison,
+  firstIndex: number,
+  secondIndex: number,
+  distance: number,
+): Match {
+  return {
+    firstIndex,
+    secondIndex,
+    firstX: first.positions[firstIndex * 2],
+    firstY: first.positions[firstIndex * 2 + 1],
+    secondX: second.positions[secondIndex * 2],
+    secondY: second.positions[secondIndex * 2 + 1],
+    distance,
+  };
+}
+
+/** Many keypoints of a crop row would otherwise match the same one. */
+function selectOneToOne(matches: Match[]): Match[] {
+  const bestByTarget = new Map<number, Match>();
+  for (const match of matches) {
+    const rival = bestByTarget.get(match.secondIndex);
+    if (!rival || match.distance < rival.distance) bestByTarget.set(match.secondIndex, match);
+  }
+  return [...bestByTarget.values()];
+}
+
+/** The keypoints whose nearest descriptor, anywhere in the second photo, stands out. */
+export function listDistinctMatches(comparison: DescriptorComparison): Match[] {
+  const { first, second, results } = comparison;
+  const matches: Match[] = [];
+  for (let firstIndex = 0; firstIndex < first.count; firstIndex++) {
+    const offset = firstIndex * RESULT_LENGTH;
+    if (results[offset + 1] >= MAX_DISTANCE_RATIO * results[offset + 2]) continue;
+    const rangeStart = firstIndex < first.brightCount ? 0 : second.brightCount;
+    matches.push(
+      createMatch(comparison, firstIndex, rangeStart + results[offset], results[offset + 1]),
     );
-    for (let firstIndex = queryStart; firstIndex < queryEnd; firstIndex++) {
-      const offset = (firstIndex - queryStart) * RESULT_LENGTH;
-      if (results[offset + 1] >= MAX_DISTANCE_RATIO * results[offset + 2]) continue;
-      const secondIndex = targetStart + results[offset];
-      matches.push({
-        firstIndex,
-        secondIndex,
-        firstX: first.positions[firstIndex * 2],
-        firstY: first.positions[firstIndex * 2 + 1],
-        secondX: second.positions[secondIndex * 2],
-        secondY: second.positions[secondIndex * 2 + 1],
-      });
+  }
+  return selectOneToOne(matches);
+}
+
+function getKeypointTree(keypoints: Keypoints): KDBush {
+  const cached = treesByKeypoints.get(keypoints);
+  if (cached) return cached;
+  const { count, positions } = keypoints;
+  const tree = new KDBush(count, TREE_NODE_SIZE);
+  for (let index = 0; index < count; index++)
+    tree.add(positions[index * 2], positions[index * 2 + 1]);
+  treesByKeypoints.set(keypoints, tree.finish());
+  return tree;
+}
+
+/** The keypoints that have a similar one where `map` predicts it. */
+export function listGuidedMatches(comparison: DescriptorComparison, map: AffineMap): Match[] {
+  const { first, second, queries, targets, results } = comparison;
+  const result = allocateArray(Int32Array, RESULT_LENGTH);
+  const tree = getKeypointTree(second);
+  const matches: Match[] = [];
+  for (let firstIndex = 0; firstIndex < first.count; firstIndex++) {
+    const predicted = applyAffineMap(
+      map,
+      first.positions[firstIndex * 2],
+      first.positions[firstIndex * 2 + 1],
+    );
+    const maxDistance = MAX_GUIDED_DISTANCE_RATIO * results[firstIndex * RESULT_LENGTH + 2];
+    for (const secondIndex of tree.within(predicted.x, predicted.y, GUIDED_RADIUS_PX)) {
+      functions.findNearestDescriptors(
+        getDescriptorPointer(queries, firstIndex),
+        1,
+        getDescriptorPointer(targets, secondIndex),
+        1,
+        result.byteOffset,
+      );
+      if (result[1] < maxDistance)
+        matches.push(createMatch(comparison, firstIndex, secondIndex, result[1]));
     }
   }
-
-  matchRanges(0, first.brightCount, 0, second.brightCount);
-  matchRanges(first.brightCount, first.count, second.brightCount, second.count);
-  return matches;
+  return selectOneToOne(matches);
 }

@@ -1,24 +1,26 @@
 import type { LocalPoint } from "@cropmap/geo";
 import { max } from "d3-array";
+import { SECTOR_ANGLE_RAD, toSectorShift } from "../features/descriptor.ts";
 import type { Keypoints } from "../features/keypoints.ts";
+import { type AffineMap, calculateMapAngleRad, fitAffineMap } from "./affine-map.ts";
 import { type CandidatePair, listCandidatePairs } from "./candidate-pairs.ts";
 import type { Match } from "./descriptor-matching.ts";
 import { DisjointSets } from "./disjoint-sets.ts";
 import { matchPair } from "./match-pair.ts";
-import { fitPairMotion, type PairMotion } from "./pair-motion.ts";
 
 export interface MatchablePhoto {
   position: LocalPoint;
   keypoints: Keypoints;
   /** A guess, which only decides what is tried first. */
   yawRad: number;
-  /** Length of the footprint's longer side according to the tags; 0 when they do not say. */
+  /** Length of the footprint's longer side according to the tags; infinite when they do not say. */
   footprintM: number;
 }
 
 export interface MatchedPair extends CandidatePair {
   matches: Match[];
-  motion: PairMotion;
+  /** From the first image to the second. Its angle is the first photo's yaw minus the second's. */
+  motion: AffineMap;
 }
 
 export interface MatchGraph {
@@ -28,44 +30,56 @@ export interface MatchGraph {
   yawsRad: number[];
 }
 
-/** Corrections to the guessed rotation in sixteenths of a turn, most likely first. */
-const ROTATION_SEARCH_STEPS = [0, 8, 1, -1, 7, -7, 2, -2, 4, -4, 6, -6, 3, -3, 5, -5];
-const ROTATION_STEP_RAD = Math.PI / 8;
+interface SearchRound {
+  /** Corrections to the guessed rotation, in descriptor sectors. */
+  sectorOffsets: number[];
+  scope: "nearest" | "overlapping" | "all";
+}
+
+/** The likeliest come first: a heading is mostly right, slightly off, or reversed. */
+const SEARCH_ROUNDS: SearchRound[] = [
+  { scope: "nearest", sectorOffsets: [0, 16, 2, -2] },
+  { scope: "all", sectorOffsets: [0] },
+  {
+    scope: "nearest",
+    sectorOffsets: [1, -1, 3, -3, 4, -4, 14, -14, 8, -8, 6, -6, 12, -12, 10, -10],
+  },
+  {
+    scope: "overlapping",
+    sectorOffsets: [16, 0, 2, -2, 14, -14, 4, -4, 8, -8, 12, -12, 6, -6, 10, -10],
+  },
+  { scope: "nearest", sectorOffsets: [15, -15, 5, -5, 13, -13, 7, -7, 9, -9, 11, -11] },
+];
 /** Pairs this much longer than any matched pair are still expected to overlap. */
 const REACH_MARGIN = 1.2;
 
-function turnComponent(
-  { components, yawsRad }: MatchGraph,
-  member: number,
-  angleRad: number,
-): void {
-  for (const index of yawsRad.keys()) {
-    if (components.areJoined(index, member)) yawsRad[index] += angleRad;
-  }
+function predictAngleRad({ yawsRad }: MatchGraph, { first, second }: CandidatePair): number {
+  return yawsRad[first] - yawsRad[second];
 }
 
-/** Adds `pair` to `graph` if it matches near the rotation that the graph's yaws predict. */
-function tryPair(
+/** When `pair` joins two components, the second one's yaws are turned to agree with it. */
+function addPair(graph: MatchGraph, pair: MatchedPair): void {
+  const { components, yawsRad } = graph;
+  graph.pairs.push(pair);
+  if (components.areJoined(pair.first, pair.second)) return;
+  const correctionRad = predictAngleRad(graph, pair) - calculateMapAngleRad(pair.motion);
+  for (const index of yawsRad.keys()) {
+    if (components.areJoined(index, pair.second)) yawsRad[index] += correctionRad;
+  }
+  components.joinSets(pair.first, pair.second);
+}
+
+function selectPairs(
   graph: MatchGraph,
   photos: MatchablePhoto[],
-  pair: CandidatePair,
-  correctionRad: number,
-): boolean {
-  const { first, second } = pair;
-  const predictedRad = graph.yawsRad[first] - graph.yawsRad[second];
-  const matches = matchPair(
-    photos[first].keypoints,
-    photos[second].keypoints,
-    predictedRad + correctionRad,
-  );
-  if (!matches) return false;
-  const motion = fitPairMotion(matches);
-  graph.pairs.push({ ...pair, matches, motion });
-  if (!graph.components.areJoined(first, second)) {
-    turnComponent(graph, second, predictedRad - motion.angleRad);
-    graph.components.joinSets(first, second);
-  }
-  return true;
+  pairs: CandidatePair[],
+  scope: SearchRound["scope"],
+): CandidatePair[] {
+  if (scope === "all") return pairs;
+  const provenReachM = REACH_MARGIN * (max(graph.pairs, (pair) => pair.distanceM) ?? 0);
+  return pairs
+    .filter((pair) => pair.distanceM <= Math.max(provenReachM, photos[pair.first].footprintM))
+    .filter((pair) => pair.isNearest || scope === "overlapping");
 }
 
 /**
@@ -83,32 +97,32 @@ export function buildMatchGraph(
     yawsRad: photos.map((photo) => photo.yawRad),
   };
   const candidates = listCandidatePairs(photos.map((photo) => photo.position));
-  const failedAnglesByPair = new Map(candidates.map((pair) => [pair, [] as number[]]));
+  const triedShiftsByOpenPair = new Map(candidates.map((pair) => [pair, new Set<number>()]));
 
-  function tryNewRotation(pair: CandidatePair, correctionRad: number): void {
-    const angleRad = graph.yawsRad[pair.first] - graph.yawsRad[pair.second] + correctionRad;
-    const failedAnglesRad = failedAnglesByPair.get(pair)!;
-    const isRepeat = failedAnglesRad.some(
-      (failedRad) => Math.cos(failedRad - angleRad) > Math.cos(ROTATION_STEP_RAD / 4),
+  function tryNewRotation(pair: CandidatePair, sectorOffset: number): void {
+    const angleRad = predictAngleRad(graph, pair) + sectorOffset * SECTOR_ANGLE_RAD;
+    const triedShifts = triedShiftsByOpenPair.get(pair)!;
+    if (triedShifts.has(toSectorShift(angleRad))) return;
+    triedShifts.add(toSectorShift(angleRad));
+    const matches = matchPair(
+      photos[pair.first].keypoints,
+      photos[pair.second].keypoints,
+      angleRad,
     );
-    if (isRepeat) return;
-    if (tryPair(graph, photos, pair, correctionRad)) failedAnglesByPair.delete(pair);
-    else failedAnglesRad.push(angleRad);
+    if (!matches) return;
+    triedShiftsByOpenPair.delete(pair);
+    addPair(graph, { ...pair, matches, motion: fitAffineMap(matches) });
     onProgress(graph.pairs.length / candidates.length);
   }
 
-  for (const step of ROTATION_SEARCH_STEPS) {
-    const provenReachM = REACH_MARGIN * (max(graph.pairs, (pair) => pair.distanceM) ?? 0);
-    for (const pair of failedAnglesByPair.keys()) {
-      const reachM = Math.max(provenReachM, photos[pair.first].footprintM || Infinity);
-      const isWorthSearching = step === 0 || pair.distanceM <= reachM;
-      if (isWorthSearching && !graph.components.areJoined(pair.first, pair.second)) {
-        tryNewRotation(pair, step * ROTATION_STEP_RAD);
-      }
+  const isJoined = ({ first, second }: CandidatePair): boolean =>
+    graph.components.areJoined(first, second);
+  for (const { scope, sectorOffsets } of SEARCH_ROUNDS) {
+    const pairs = selectPairs(graph, photos, [...triedShiftsByOpenPair.keys()], scope);
+    for (const sectorOffset of sectorOffsets) {
+      for (const pair of pairs) if (!isJoined(pair)) tryNewRotation(pair, sectorOffset);
     }
   }
-  for (const pair of failedAnglesByPair.keys()) {
-    if (graph.components.areJoined(pair.first, pair.second)) tryNewRotation(pair, 0);
-  }
+  for (const pair of triedShiftsByOpenPair.keys()) if (isJoined(pair)) tryNewRotation(pair, 0);
   return graph;
 }

@@ -1,16 +1,55 @@
-import { SECTOR_ANGLE_RAD } from "../features/descriptor.ts";
+import { toSectorShift } from "../features/descriptor.ts";
 import type { Keypoints } from "../features/keypoints.ts";
-import { type Match, matchDescriptors } from "./descriptor-matching.ts";
+import {
+  applyAffineMap,
+  calculateMapAngleRad,
+  createRotationMap,
+  fitAffineMap,
+  isPlausibleMap,
+} from "./affine-map.ts";
+import {
+  compareDescriptors,
+  type DescriptorComparison,
+  listDistinctMatches,
+  listGuidedMatches,
+  type Match,
+} from "./descriptor-matching.ts";
 import { selectCoherentMatches } from "./match-verification.ts";
-import { fitPairMotion } from "./pair-motion.ts";
 
 /** Allows for the error of a guessed rotation, on top of tilt and relief. */
 const SEARCH_STRAIN = 0.3;
-const VERIFICATION_STRAIN = 0.2;
-const MIN_HINT_MATCH_COUNT = 5;
-const MIN_MATCH_COUNT = 14;
-/** With this many matches, matching again at the exact rotation is not worth its time. */
-const AMPLE_MATCH_COUNT = 80;
+const VERIFICATION_STRAIN = 0.12;
+/** Unrelated photos of farmland reach 6 by chance. */
+const MIN_SEED_MATCH_COUNT = 7;
+/** This many coherent matches need no further evidence. */
+const AMPLE_MATCH_COUNT = 40;
+const MIN_MATCH_COUNT = 18;
+const GROWTH_STEP_COUNT = 3;
+const MAX_AFFINE_ERROR_PX = 2.5;
+
+function verifyMatches(candidates: Match[], seed: Match[]): Match[] {
+  return selectCoherentMatches(candidates, fitAffineMap(seed), VERIFICATION_STRAIN);
+}
+
+function selectAffineInliers(matches: Match[]): Match[] {
+  const map = fitAffineMap(matches);
+  return matches.filter((match) => {
+    const { x, y } = applyAffineMap(map, match.firstX, match.firstY);
+    return Math.hypot(x - match.secondX, y - match.secondY) < MAX_AFFINE_ERROR_PX;
+  });
+}
+
+/** Guided matching: a true seed predicts many more matches around it, and a false one does not. */
+function growMatches(comparison: DescriptorComparison, seed: Match[]): Match[] {
+  let matches = seed;
+  for (let step = 0; step < GROWTH_STEP_COUNT; step++) {
+    const map = fitAffineMap(matches);
+    const grown = isPlausibleMap(map) ? listGuidedMatches(comparison, map) : [];
+    if (grown.length <= matches.length) break;
+    matches = grown;
+  }
+  return selectAffineInliers(matches);
+}
 
 /** Matches two photos whose relative rotation is within about 15° of `guessedAngleRad`. */
 export function matchPair(
@@ -18,16 +57,23 @@ export function matchPair(
   second: Keypoints,
   guessedAngleRad: number,
 ): Match[] | null {
-  const candidates = matchDescriptors(first, second, guessedAngleRad);
-  const hint = selectCoherentMatches(candidates, guessedAngleRad, SEARCH_STRAIN);
-  if (hint.length < MIN_HINT_MATCH_COUNT) return null;
+  let comparison = compareDescriptors(first, second, toSectorShift(guessedAngleRad));
+  const seed = selectCoherentMatches(
+    listDistinctMatches(comparison),
+    createRotationMap(guessedAngleRad),
+    SEARCH_STRAIN,
+  );
+  if (seed.length < MIN_SEED_MATCH_COUNT) return null;
 
-  const { angleRad } = fitPairMotion(hint);
-  const isGuessClose = Math.cos(angleRad - guessedAngleRad) > Math.cos(SECTOR_ANGLE_RAD / 2);
-  const refined =
-    isGuessClose || hint.length >= AMPLE_MATCH_COUNT
-      ? candidates
-      : matchDescriptors(first, second, angleRad);
-  const matches = selectCoherentMatches(refined, angleRad, VERIFICATION_STRAIN);
-  return matches.length >= MIN_MATCH_COUNT ? matches : null;
+  let matches = verifyMatches(seed, seed);
+  const sectorShift = toSectorShift(calculateMapAngleRad(fitAffineMap(seed)));
+  if (matches.length < 2 * AMPLE_MATCH_COUNT && sectorShift !== toSectorShift(guessedAngleRad)) {
+    comparison = compareDescriptors(first, second, sectorShift);
+    matches = verifyMatches(listDistinctMatches(comparison), seed);
+  }
+  if (matches.length >= AMPLE_MATCH_COUNT) return matches;
+  if (matches.length < MIN_SEED_MATCH_COUNT) return null;
+  const grown = growMatches(comparison, matches);
+  const best = grown.length > matches.length ? grown : matches;
+  return best.length >= MIN_MATCH_COUNT ? best : null;
 }

@@ -1,24 +1,24 @@
 import { greatest } from "d3-array";
+import type { LinearMap } from "./affine-map.ts";
 import type { Match } from "./descriptor-matching.ts";
 import { DisjointSets } from "./disjoint-sets.ts";
 
 const MIN_NEIGHBOR_DISTANCE_PX = 12;
-const MAX_NEIGHBOR_DISTANCE_PX = 80;
+const MAX_NEIGHBOR_DISTANCE_PX = 100;
 const POSITION_TOLERANCE_PX = 1.5;
 const MIN_SUPPORT_COUNT = 2;
 
 /**
- * Returns the largest connected group of matches in which neighbors move alike, under a rotation
- * by `angleRad` and a relative deformation up to `maxStrain`. Unlike a homography, this local test
+ * Returns the largest connected group of matches in which neighbors move alike, under `map`
+ * and a relative deformation up to `maxStrain`. Unlike a homography, this local test
  * also holds on hills and through an unknown lens.
  */
 export function selectCoherentMatches(
   matches: Match[],
-  angleRad: number,
+  map: LinearMap,
   maxStrain: number,
 ): Match[] {
-  const cos = Math.cos(angleRad);
-  const sin = Math.sin(angleRad);
+  const { xByX, xByY, yByX, yByY } = map;
   const sorted = matches.toSorted((left, right) => left.firstX - right.firstX);
   const groups = new DisjointSets(sorted.length);
   const supportCounts = new Int32Array(sorted.length);
@@ -30,8 +30,8 @@ export function selectCoherentMatches(
       const x = other.firstX - match.firstX;
       if (x > MAX_NEIGHBOR_DISTANCE_PX) break;
       const y = other.firstY - match.firstY;
-      const errorX = other.secondX - match.secondX - (cos * x - sin * y);
-      const errorY = other.secondY - match.secondY - (sin * x + cos * y);
+      const errorX = other.secondX - match.secondX - (xByX * x + xByY * y);
+      const errorY = other.secondY - match.secondY - (yByX * x + yByY * y);
       const distancePx = Math.sqrt(x * x + y * y);
       const tolerancePx = POSITION_TOLERANCE_PX + maxStrain * distancePx;
       if (errorX * errorX + errorY * errorY > tolerancePx * tolerancePx) continue;

@@ -1,10 +1,17 @@
-import { max, min } from "d3-array";
-import Flatbush from "flatbush";
-import { type Observation, packTracks, type Tracks } from "../adjustment/tracks.ts";
-import { calculateFootprint, type WorldPoint } from "../camera/index.ts";
+import {
+  concatenateTracks,
+  type Observation,
+  packTracks,
+  type Tracks,
+} from "../adjustment/tracks.ts";
 import type { GrayImage } from "../features/working-image.ts";
-import { type GroundPatch, type PatchLayout, projectPatch } from "./ground-patches.ts";
-import { locateTemplate, sampleTemplate } from "./patch-matching.ts";
+import { WORKING_LONG_SIDE_PX } from "../features/working-size.ts";
+import { type AffineMap, divideMaps } from "./affine-map.ts";
+import type { GroundPatch, PatchLayout } from "./ground-patches.ts";
+import { locatePatches } from "./patch-matching.ts";
+import { projectPatch, selectPatchPhotos } from "./patch-views.ts";
+import { listNeighborhoods } from "./candidate-pairs.ts";
+import { calculateSeparationM } from "./point-index.ts";
 
 export interface PatchTrackingInput extends PatchLayout {
   patches: GroundPatch[];
@@ -12,64 +19,90 @@ export interface PatchTrackingInput extends PatchLayout {
   onProgress: (fraction: number) => void;
 }
 
-interface TrackedPatch {
-  patch: GroundPatch;
-  template: Float32Array;
+/** One patch to seek in one photo, and the track that a match extends. */
+interface PatchSearch {
+  photoIndex: number;
+  map: AffineMap;
   observations: Observation[];
 }
 
-async function sampleTemplates({
-  patches,
-  cameras,
-  readImage,
-}: PatchTrackingInput): Promise<TrackedPatch[]> {
-  const trackedPatches: TrackedPatch[] = [];
-  for (const [photoIndex, ownPatches] of Map.groupBy(patches, (patch) => patch.referenceIndex)) {
-    const image = await readImage(photoIndex);
-    for (const patch of ownPatches) {
-      const frame = projectPatch(cameras[photoIndex], patch);
-      if (!frame) continue;
-      const observations = [{ photoIndex, x: frame.center.x, y: frame.center.y }];
-      trackedPatches.push({ patch, template: sampleTemplate(image, frame), observations });
-    }
+function planSearches(
+  layout: PatchLayout,
+  patch: GroundPatch,
+  neighborIndices: number[],
+): PatchSearch[] {
+  const reference = projectPatch(layout, patch, patch.referenceIndex);
+  if (!reference) return [];
+  const observations = [
+    { photoIndex: patch.referenceIndex, x: reference.pixel.x, y: reference.pixel.y },
+  ];
+  const searches: PatchSearch[] = [];
+  for (const photoIndex of selectPatchPhotos(layout, patch, neighborIndices)) {
+    const view = projectPatch(layout, patch, photoIndex);
+    if (view)
+      searches.push({
+        photoIndex,
+        map: divideMaps(reference, view, view.pixel, reference.pixel),
+        observations,
+      });
   }
-  return trackedPatches;
+  return searches;
 }
 
-function createPatchSearch(
-  trackedPatches: TrackedPatch[],
-): (footprint: WorldPoint[]) => TrackedPatch[] {
-  if (trackedPatches.length === 0) return () => [];
-  const index = new Flatbush(trackedPatches.length);
-  for (const { patch } of trackedPatches) index.add(patch.center.eastM, patch.center.northM);
-  index.finish();
-  return (footprint) => {
-    const eastsM = footprint.map((point) => point.eastM);
-    const northsM = footprint.map((point) => point.northM);
-    return index
-      .search(min(eastsM)!, min(northsM)!, max(eastsM)!, max(northsM)!)
-      .map((patchIndex) => trackedPatches[patchIndex]);
-  };
+function runSearches(
+  searches: PatchSearch[],
+  reference: GrayImage,
+  images: Map<number, GrayImage>,
+): Tracks {
+  for (const [photoIndex, group] of Map.groupBy(searches, (search) => search.photoIndex)) {
+    const pixels = locatePatches(
+      reference,
+      images.get(photoIndex)!,
+      group.map((search) => search.map),
+    );
+    pixels.forEach((pixel, index) => {
+      if (pixel) group[index].observations.push({ photoIndex, x: pixel.x, y: pixel.y });
+    });
+  }
+  return packTracks([...new Set(searches.map((search) => search.observations))]);
+}
+
+function listOverlappingPhotos({ cameras, pixelSizeM }: PatchLayout): number[][] {
+  const centers = cameras.map((camera) => camera.center);
+  return listNeighborhoods(centers).map((neighborIndices, photoIndex) =>
+    neighborIndices.filter(
+      (other) =>
+        calculateSeparationM(centers[other], centers[photoIndex]) <
+        WORKING_LONG_SIDE_PX * pixelSizeM,
+    ),
+  );
 }
 
 /**
- * Finds each patch in every photo that should show it. Patches are compared on the ground, which
- * removes rotation, scale and tilt. A track's first observation is that of its reference photo.
- * One image is in memory at a time.
+ * Finds each patch in the photos that should show it, warped through the terrain so that rotation,
+ * scale and tilt do not matter. A track's first observation is that of its reference photo. An
+ * image stays in memory only from its first use to its last.
  */
 export async function trackPatches(input: PatchTrackingInput): Promise<Tracks> {
-  const trackedPatches = await sampleTemplates(input);
-  const findPatches = createPatchSearch(trackedPatches);
-  for (const [photoIndex, camera] of input.cameras.entries()) {
-    const image = await input.readImage(photoIndex);
-    findPatches(calculateFootprint(camera, input.terrain)).forEach(
-      ({ patch, template, observations }) => {
-        const frame = patch.referenceIndex === photoIndex ? null : projectPatch(camera, patch);
-        const pixel = frame && locateTemplate(image, frame, template);
-        if (pixel) observations.push({ photoIndex, x: pixel.x, y: pixel.y });
-      },
+  const patchesByReference = Map.groupBy(input.patches, (patch) => patch.referenceIndex);
+  const neighborhoods = listOverlappingPhotos(input);
+  const lastUses = new Map(
+    neighborhoods.flatMap((neighborIndices, user) =>
+      [user, ...neighborIndices].map((used) => [used, user]),
+    ),
+  );
+  const images = new Map<number, GrayImage>();
+  const parts: Tracks[] = [];
+  for (const [photoIndex, neighborIndices] of neighborhoods.entries()) {
+    const usedIndices = [photoIndex, ...neighborIndices];
+    for (const index of usedIndices)
+      images.set(index, images.get(index) ?? (await input.readImage(index)));
+    const searches = (patchesByReference.get(photoIndex) ?? []).flatMap((patch) =>
+      planSearches(input, patch, neighborIndices),
     );
-    input.onProgress((photoIndex + 1) / input.cameras.length);
+    parts.push(runSearches(searches, images.get(photoIndex)!, images));
+    for (const index of usedIndices) if (lastUses.get(index) === photoIndex) images.delete(index);
+    input.onProgress((photoIndex + 1) / neighborhoods.length);
   }
-  return packTracks(trackedPatches.map(({ observations }) => observations));
+  return concatenateTracks(parts);
 }

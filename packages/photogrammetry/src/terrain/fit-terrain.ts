@@ -12,8 +12,9 @@ interface Extent {
 const MAX_NODE_COUNT = 2_000_000;
 const MARGIN_CELL_COUNT = 6;
 const PASSES_PER_LEVEL = 3;
-/** A point counts little when it is off the surface by more than this fraction of a cell. */
-const OUTLIER_SLOPE = 0.05;
+/** A point counts little beyond this fraction of a cell above the surface, where trees are. */
+const MAX_RISE = 0.1;
+const MAX_DROP = 0.2;
 /** Damps the correction of a node that few points support, in points. */
 const NODE_DAMPING = 0.3;
 
@@ -60,7 +61,10 @@ function correctHeights(terrain: Terrain, points: Float64Array): void {
     const eastM = points[offset];
     const northM = points[offset + 1];
     const residualM = points[offset + 2] - getTerrainHeightM(terrain, { eastM, northM });
-    const weight = calculateCauchyWeight(residualM ** 2, OUTLIER_SLOPE * cellSizeM);
+    const weight = calculateCauchyWeight(
+      residualM ** 2,
+      (residualM > 0 ? MAX_RISE : MAX_DROP) * cellSizeM,
+    );
     const x = (eastM - westM) / cellSizeM;
     const y = (northM - southM) / cellSizeM;
     for (let corner = 0; corner < 4; corner++) {
