@@ -17,8 +17,10 @@ import { applyWriteRule } from "./write-rules.ts";
 
 const IMMUTABLE_KEYS = ["id", "fieldId", "missionId", "createdAt"];
 
-const PARTIAL_SCHEMAS = mapValues(WRITABLE_SCHEMAS, (schema: z.ZodObject): z.ZodType<SyncRecord> =>
-  schema.partial().extend({ id: schema.shape.id as z.ZodString }),
+const PARTIAL_SCHEMAS = mapValues(
+  WRITABLE_SCHEMAS,
+  (schema: z.ZodObject<{ id: z.ZodType<string> }>): z.ZodType<SyncRecord> =>
+    schema.partial().required({ id: true }),
 );
 
 /** Creates or updates records of one type. Returns one result for each of `saves`. */
