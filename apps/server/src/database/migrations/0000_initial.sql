@@ -124,6 +124,40 @@ CREATE TABLE "photos" (
 	"remote_key" text
 );
 --> statement-breakpoint
+CREATE TABLE "photo_preparations" (
+	"photo_id" uuid PRIMARY KEY NOT NULL,
+	"mission_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"rejection_reason" text
+);
+--> statement-breakpoint
+CREATE TABLE "processing_runs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"mission_id" uuid NOT NULL,
+	"photo_ids" uuid[] NOT NULL,
+	"product_ids" jsonb NOT NULL,
+	"started_at" timestamp with time zone,
+	"progress_published_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "processing_steps" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"run_id" uuid NOT NULL,
+	"stage" text NOT NULL,
+	"source" text,
+	"product_types" jsonb NOT NULL,
+	"task_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "processing_tasks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"step_id" uuid NOT NULL,
+	"task_index" integer NOT NULL,
+	"photo_id" uuid,
+	"completed_fraction" real DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "products" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -174,6 +208,14 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "weed_points" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"product_id" uuid NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"area_m2" double precision NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "auth_tokens" ADD CONSTRAINT "auth_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sso_codes" ADD CONSTRAINT "sso_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sso_identities" ADD CONSTRAINT "sso_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -186,11 +228,17 @@ ALTER TABLE "missions" ADD CONSTRAINT "missions_field_id_fields_id_fk" FOREIGN K
 ALTER TABLE "photo_uploads" ADD CONSTRAINT "photo_uploads_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_mission_id_missions_id_fk" FOREIGN KEY ("mission_id") REFERENCES "public"."missions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photo_preparations" ADD CONSTRAINT "photo_preparations_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "processing_runs" ADD CONSTRAINT "processing_runs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "processing_runs" ADD CONSTRAINT "processing_runs_mission_id_missions_id_fk" FOREIGN KEY ("mission_id") REFERENCES "public"."missions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "processing_steps" ADD CONSTRAINT "processing_steps_run_id_processing_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."processing_runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "processing_tasks" ADD CONSTRAINT "processing_tasks_step_id_processing_steps_id_fk" FOREIGN KEY ("step_id") REFERENCES "public"."processing_steps"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_mission_id_missions_id_fk" FOREIGN KEY ("mission_id") REFERENCES "public"."missions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scout_notes" ADD CONSTRAINT "scout_notes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scout_notes" ADD CONSTRAINT "scout_notes_field_id_fields_id_fk" FOREIGN KEY ("field_id") REFERENCES "public"."fields"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settings" ADD CONSTRAINT "settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "weed_points" ADD CONSTRAINT "weed_points_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "auth_tokens_user_index" ON "auth_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "changes_sequence_index" ON "changes" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "fields_user_index" ON "fields" USING btree ("user_id");--> statement-breakpoint
@@ -200,7 +248,13 @@ CREATE INDEX "missions_field_index" ON "missions" USING btree ("field_id");--> s
 CREATE INDEX "missions_user_index" ON "missions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "photos_mission_index" ON "photos" USING btree ("mission_id","upload_state");--> statement-breakpoint
 CREATE INDEX "photos_user_index" ON "photos" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "photo_preparations_mission_index" ON "photo_preparations" USING btree ("mission_id","status");--> statement-breakpoint
+CREATE INDEX "processing_runs_mission_index" ON "processing_runs" USING btree ("mission_id");--> statement-breakpoint
+CREATE INDEX "processing_steps_run_index" ON "processing_steps" USING btree ("run_id");--> statement-breakpoint
+CREATE INDEX "processing_tasks_step_index" ON "processing_tasks" USING btree ("step_id");--> statement-breakpoint
+CREATE INDEX "processing_tasks_photo_index" ON "processing_tasks" USING btree ("photo_id");--> statement-breakpoint
 CREATE INDEX "products_mission_index" ON "products" USING btree ("mission_id");--> statement-breakpoint
 CREATE INDEX "products_user_index" ON "products" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "scout_notes_field_index" ON "scout_notes" USING btree ("field_id");--> statement-breakpoint
-CREATE INDEX "scout_notes_user_index" ON "scout_notes" USING btree ("user_id");
+CREATE INDEX "scout_notes_user_index" ON "scout_notes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "weed_points_product_index" ON "weed_points" USING btree ("product_id");
