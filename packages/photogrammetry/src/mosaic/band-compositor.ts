@@ -10,18 +10,20 @@ const FEATHER_COST = 0.06;
 
 const { RED, NIR, WEIGHT, IS_SATURATED } = CANVAS_CHANNELS;
 
-function sumUnsaturatedPixels(canvas: Float32Array, cellSizePx: number, sums: Float32Array): void {
-  const cellsPerSide = TILE_SIZE_PX / cellSizePx;
-  const cellShift = Math.log2(cellSizePx);
-  sums.fill(0, 0, cellsPerSide * cellsPerSide * BAND_SUM_STRIDE);
-  for (let row = 0; row < TILE_SIZE_PX; row++) {
-    for (let column = 0; column < TILE_SIZE_PX; column++) {
-      const pixel = (row * TILE_SIZE_PX + column) * CANVAS_STRIDE;
-      if (canvas[pixel + IS_SATURATED]) continue;
-      const cell = ((row >> cellShift) * cellsPerSide + (column >> cellShift)) * BAND_SUM_STRIDE;
-      sums[cell + RED] += canvas[pixel + RED];
-      sums[cell + NIR] += canvas[pixel + NIR];
-    }
+/** Adds the unsaturated pixels of one canvas row to the row of cells that contains it. */
+function addRowToCells(
+  canvas: Float32Array,
+  row: number,
+  cellSizePx: number,
+  sums: Float32Array,
+): void {
+  const firstCell = Math.trunc(row / cellSizePx) * (TILE_SIZE_PX / cellSizePx);
+  for (let column = 0; column < TILE_SIZE_PX; column++) {
+    const pixel = (row * TILE_SIZE_PX + column) * CANVAS_STRIDE;
+    if (canvas[pixel + IS_SATURATED] > 0) continue;
+    const offset = (firstCell + Math.trunc(column / cellSizePx)) * BAND_SUM_STRIDE;
+    sums[offset + RED] += canvas[pixel + RED];
+    sums[offset + NIR] += canvas[pixel + NIR];
   }
 }
 
@@ -65,7 +67,8 @@ export function createBandCompositor(
       return (mesh, canvas) => warpCapture(capture, mesh, canvas);
     },
     sumBands(canvas, cellSizePx) {
-      sumUnsaturatedPixels(canvas, cellSizePx, sums);
+      sums.fill(0, 0, (TILE_SIZE_PX / cellSizePx) ** 2 * BAND_SUM_STRIDE);
+      for (let row = 0; row < TILE_SIZE_PX; row++) addRowToCells(canvas, row, cellSizePx, sums);
       return sums;
     },
     convertToRgba(canvas) {

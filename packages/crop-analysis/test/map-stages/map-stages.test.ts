@@ -1,0 +1,106 @@
+import {
+  createLandscape,
+  createRectangle,
+  DEFAULT_FIELD,
+  DEMO_AREA,
+  FARM_CENTER,
+  planCaptures,
+} from "@cropmap/farm-simulator";
+import { calculateDistanceM, createLocalProjection, isInPolygon } from "@cropmap/geo";
+import { alignFlight } from "@cropmap/photogrammetry/alignment";
+import { cross, least, mean, range } from "d3-array";
+import { expect, test } from "vitest";
+import { createMemoryStore } from "../../../photogrammetry/test/support/memory-store.ts";
+import {
+  finishIndexRaster,
+  getPhotoSetStore,
+  planMaps,
+  renderMapBlock,
+} from "../../src/map-stages/index.ts";
+import { readTappedValue } from "../support/tapped-value.ts";
+import { BAND_CAMERA, prepareAndGroup, renderPhotos } from "./simulated-photos.ts";
+
+const CLOSED_CANOPY = createLandscape({ canopy: "closed" });
+const STRESS_ZONE = least(DEFAULT_FIELD.stressZones, ({ center }) =>
+  calculateDistanceM(center, FARM_CENTER),
+);
+const ROW_SPACING_M = DEFAULT_FIELD.rowSpacingCm / 100;
+
+async function createIndexProduct(landscape, { bands = ["red", "nir"], area = DEMO_AREA } = {}) {
+  const captures = planCaptures({ landscape, area, bandCamera: BAND_CAMERA, altitudeM: 110 });
+  const files = await renderPhotos(landscape, captures, bands);
+  const grouping = await prepareAndGroup(files);
+  const [photoSet] = grouping.photoSets;
+  const store = getPhotoSetStore(grouping.store, photoSet.source);
+  const [orthomosaicStore, indexStore] = [createMemoryStore(), createMemoryStore()];
+  await alignFlight({ photoIds: photoSet.photoIds, store });
+  const { blockCount } = await planMaps({ photoSet, boundary: DEMO_AREA, workerCount: 2, store });
+  for (const blockIndex of range(blockCount)) {
+    await renderMapBlock({
+      blockIndex,
+      store,
+      orthomosaicStore,
+      readPhoto: async (id) => files[id],
+    });
+  }
+  return { summary: await finishIndexRaster({ store, indexStore }), indexStore };
+}
+
+function listGridPositions(center, eastOffsetsM, northOffsetsM) {
+  const points = cross(eastOffsetsM, northOffsetsM, (eastM, northM) => ({ eastM, northM }));
+  return points.map(createLocalProjection(center).toLatLng);
+}
+
+/** Compares squares of `sideM` with the truth at their map position, so GPS error counts too. */
+async function calculateMeanAbsoluteError(product, landscape, sideM = product.summary.cellSizeM) {
+  const { cellSizeM } = product.summary;
+  const offsetsM = range((cellSizeM - sideM) / 2, sideM / 2, cellSizeM);
+  const errors = [];
+  for (const center of listGridPositions(FARM_CENTER, range(-45, 46, 10), range(-35, 36, 10))) {
+    const positions = listGridPositions(center, offsetsM, offsetsM);
+    const values = await Promise.all(
+      positions.map((position) => readTappedValue(product, position)),
+    );
+    errors.push(
+      Math.abs((mean(values) ?? Infinity) - landscape.getReflectance(center, sideM).ndvi),
+    );
+  }
+  console.log(`NDVI mean absolute error over ${sideM.toFixed(2)} m: ${mean(errors).toFixed(4)}`);
+  return mean(errors);
+}
+
+const closedCanopyNdvi = await createIndexProduct(CLOSED_CANOPY);
+
+test("measures the NDVI of a closed canopy within 0.02, cell by cell", async () => {
+  expect(await calculateMeanAbsoluteError(closedCanopyNdvi, CLOSED_CANOPY)).toBeLessThanOrEqual(
+    0.02,
+  );
+});
+
+test("measures the NDVI of young corn within 0.02, over squares of three rows", async () => {
+  const landscape = createLandscape({ canopy: "open" });
+
+  const product = await createIndexProduct(landscape);
+
+  expect(
+    await calculateMeanAbsoluteError(product, landscape, 3 * ROW_SPACING_M),
+  ).toBeLessThanOrEqual(0.02);
+});
+
+test("measures NDVI within 0.02 from a single capture", async () => {
+  const product = await createIndexProduct(CLOSED_CANOPY, {
+    area: createRectangle(FARM_CENTER, 1, 1),
+  });
+
+  expect(await calculateMeanAbsoluteError(product, CLOSED_CANOPY)).toBeLessThanOrEqual(0.02);
+});
+
+test("reports the stressed crop as the largest low-NDVI zone", () => {
+  expect(isInPolygon(STRESS_ZONE.center, closedCanopyNdvi.summary.lowZones[0].polygon)).toBe(true);
+});
+
+test("reports the stressed crop as the largest low-VARI zone of a color flight", async () => {
+  const { summary } = await createIndexProduct(CLOSED_CANOPY, { bands: ["rgb"] });
+
+  expect(isInPolygon(STRESS_ZONE.center, summary.lowZones[0].polygon)).toBe(true);
+});
