@@ -42,8 +42,28 @@ export const LENS_PARAMETERS = [
 ] as const;
 
 export function createCamera({ center, rotation, stretch, shear }: Pose, lens: Lens): Camera {
+  // Listing every property gives all cameras one hidden class, which the inner loops depend on.
+  const { widthPx, heightPx, focalXPx, principalXPx, principalYPx, k1, k2, k3, p1, p2 } = lens;
   const focalYPx = lens.focalYPx * (1 + stretch);
-  return { lens: { ...lens, focalYPx, skewPx: lens.focalXPx * shear }, center, rotation };
+  const skewPx = focalXPx * shear;
+  return {
+    lens: {
+      widthPx,
+      heightPx,
+      focalXPx,
+      focalYPx,
+      skewPx,
+      principalXPx,
+      principalYPx,
+      k1,
+      k2,
+      k3,
+      p1,
+      p2,
+    },
+    center: { eastM: center.eastM, northM: center.northM, upM: center.upM },
+    rotation,
+  };
 }
 
 export function createCameras({ poses, lenses }: Bundle): Camera[] {

@@ -3,33 +3,35 @@ import { getObservations, listTrackIndices } from "../adjustment/tracks.ts";
 import { calculateReprojectionErrors } from "../adjustment/triangulation.ts";
 import { backProjectPixel } from "../camera/index.ts";
 import { calculateSeparationM } from "../matching/point-index.ts";
-import { type FinalModel, MAX_PATCH_ERROR_PX } from "./final-model.ts";
+import type { FinalModel } from "./final-model.ts";
 
-/** Measured on the check points; null without any. */
+/** In working pixels. */
 export interface CheckErrors {
-  reprojectionMeanWorkingPx: number;
-  seamMedianM: number;
-  seamP95M: number;
+  reprojectionMeanPx: number;
+  seamMedianPx: number;
+  seamP95Px: number;
 }
 
-export function measureCheckErrors({
-  cameras,
-  terrain,
-  checkScene,
-}: FinalModel): CheckErrors | null {
+/**
+ * A seam error is the distance between the two places where the map would draw one check point,
+ * from its reference photo and from another. No outlier is removed. Null without check points.
+ */
+export function measureCheckErrors(
+  { cameras, terrain, checkScene }: FinalModel,
+  pixelSizeM: number,
+): CheckErrors | null {
   const { tracks } = checkScene;
-  const seamErrorsM = listTrackIndices(tracks).flatMap((track) => {
-    const [reference, ...others] = getObservations(tracks, track).map((observation) =>
-      backProjectPixel(cameras[observation.photoIndex], terrain, observation),
+  const seamErrorsPx = listTrackIndices(tracks).flatMap((track) => {
+    const [reference, ...others] = getObservations(tracks, track).map(({ photoIndex, x, y }) =>
+      backProjectPixel(cameras[photoIndex], terrain, { x, y }),
     );
-    return others.map((other) => calculateSeparationM(reference, other));
+    return others.map((other) => calculateSeparationM(reference, other) / pixelSizeM);
   });
-  if (seamErrorsM.length === 0) return null;
+  const reprojectionMeanPx = mean(calculateReprojectionErrors(checkScene).filter(Number.isFinite));
+  if (reprojectionMeanPx === undefined) return null;
   return {
-    reprojectionMeanWorkingPx: mean(
-      calculateReprojectionErrors(checkScene).filter((errorPx) => errorPx <= MAX_PATCH_ERROR_PX),
-    )!,
-    seamMedianM: quantile(seamErrorsM, 0.5)!,
-    seamP95M: quantile(seamErrorsM, 0.95)!,
+    reprojectionMeanPx,
+    seamMedianPx: quantile(seamErrorsPx, 0.5)!,
+    seamP95Px: quantile(seamErrorsPx, 0.95)!,
   };
 }

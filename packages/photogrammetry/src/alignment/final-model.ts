@@ -36,13 +36,15 @@ export interface FinalModel {
 }
 
 const PATCH_SIGMA_PX = 0.15;
-export const MAX_PATCH_ERROR_PX = 0.9;
+const MAX_PATCH_ERROR_PX = 0.9;
 /** Blocks can disagree by this much at their borders. */
 const INITIAL_ERROR_PX = 4;
 const MAX_ITERATION_COUNT = 10;
 const CHECK_POINT_INTERVAL = 10;
 const THINNING_CELL_SIZE_PX = 80;
 const MIN_SHARED_TRACK_COUNT = 6;
+/** The cosine of 50°. A pose that tilts further comes from false matches, or sees the horizon. */
+const MIN_AXIS_DESCENT = 0.64;
 
 function splitTracks({ patchTracks, gapTracks }: Submodel): {
   modelTracks: Tracks;
@@ -85,12 +87,22 @@ function createProblem(plan: AlignmentPlan, submodels: Submodel[], tracks: Track
   };
 }
 
-function joinLinkedPhotos(components: DisjointSets, tracks: Tracks, photoCount: number): void {
-  countSharedTracks(tracks, photoCount).forEach((counts, photoIndex) => {
-    for (const [otherIndex, count] of counts) {
-      if (count >= MIN_SHARED_TRACK_COUNT) components.joinSets(photoIndex, otherIndex);
+function joinLinkedPhotos(components: DisjointSets, tracks: Tracks, cameras: Camera[]): void {
+  const isDownward = (index: number): boolean => -cameras[index].rotation[8] > MIN_AXIS_DESCENT;
+  countSharedTracks(tracks, cameras.length).forEach((counts, index) => {
+    for (const [other, count] of counts) {
+      if (count >= MIN_SHARED_TRACK_COUNT && isDownward(index) && isDownward(other))
+        components.joinSets(index, other);
     }
   });
+}
+
+function calculatePixelSizeM({ bundle, priors }: BundleProblem): number {
+  const pixelSizesM = bundle.poses.map(
+    ({ center, lensIndex }, index) =>
+      (center.upM - priors.poses[index].groundUpM) / bundle.lenses[lensIndex].focalXPx,
+  );
+  return median(pixelSizesM) ?? 0;
 }
 
 /** Adjusts all submodels together, which leaves no step at block borders, and fits the terrain. */
@@ -112,23 +124,17 @@ export function solveFinalModel(
   const triangulateTracks = (tracks: Tracks): Scene =>
     triangulateProblem({ ...problem, bundle, tracks });
 
+  const cameras = createCameras(bundle);
   const components = new DisjointSets(plan.photos.length);
   const points = parts.flatMap(({ modelTracks }) => {
     const inliers = selectInliers(triangulateTracks(modelTracks), MAX_PATCH_ERROR_PX);
-    joinLinkedPhotos(components, packTracks(inliers.observationLists), plan.photos.length);
+    joinLinkedPhotos(components, packTracks(inliers.observationLists), cameras);
     return [...inliers.points];
   });
-  const pixelSizeM = median(
-    submodels.flatMap(({ placedPhotos, lenses }) =>
-      placedPhotos.map(
-        ({ pose, groundUpM }) => (pose.center.upM - groundUpM) / lenses[pose.lensIndex].focalXPx,
-      ),
-    ),
-  );
   return {
-    cameras: createCameras(bundle),
+    cameras,
     components: components.listSets().filter((members) => members.length > 1),
-    terrain: fitTerrain(Float64Array.from(points), PATCH_SPACING_PX * (pixelSizeM ?? 1)),
+    terrain: fitTerrain(new Float64Array(points), PATCH_SPACING_PX * calculatePixelSizeM(problem)),
     checkScene: triangulateTracks(concatenateTracks(parts.map((part) => part.checkTracks))),
   };
 }

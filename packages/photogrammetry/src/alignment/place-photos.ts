@@ -1,12 +1,15 @@
+import { median } from "d3-array";
 import { createCamera } from "../adjustment/bundle.ts";
-import { type Camera, resizeLens } from "../camera/index.ts";
+import { calculateYawDeg, type Camera, resizeLens } from "../camera/index.ts";
 import { createNeighborSearch } from "../matching/point-index.ts";
+import { getTerrainHeightM } from "../terrain/index.ts";
 import type { AlignedPhoto } from "./alignment.ts";
 import type { FinalModel } from "./final-model.ts";
 import { createTaggedPose, DEFAULT_HEIGHT_M } from "./pose-priors.ts";
 import type { FlightPhoto } from "./stage-artifacts.ts";
-import { median } from "d3-array";
-import { getTerrainHeightM } from "../terrain/index.ts";
+
+/** A height tag above this multiple of the flight's median is a sensor fault. */
+const MAX_RELATIVE_HEIGHT = 3;
 
 /** Every photo's camera at full size. A photo outside the model's components is placed by its tags. */
 export function placePhotos(
@@ -14,30 +17,39 @@ export function placePhotos(
   { cameras, components, terrain }: FinalModel,
 ): AlignedPhoto[] {
   const matchedIndices = components.flat();
-  const isMatched = new Set(matchedIndices);
+  const matchedSet = new Set(matchedIndices);
   const findMatched = createNeighborSearch(matchedIndices.map((index) => photos[index].position));
-  const usualHeightM = median(photos, (photo) => photo.heightM) ?? DEFAULT_HEIGHT_M;
+  const medianHeightM = median(photos, (photo) => photo.heightM) ?? DEFAULT_HEIGHT_M;
+  const getTaggedHeightM = ({ heightM }: FlightPhoto): number =>
+    heightM !== null && heightM < MAX_RELATIVE_HEIGHT * medianHeightM ? heightM : medianHeightM;
 
-  /** The height tag, corrected in the proportion that the nearest matched photo needed. */
-  function estimateHeightM(photo: FlightPhoto): number {
-    const taggedHeightM = photo.heightM ?? usualHeightM;
+  /** The tags are assumed to be off in the same way as those of the nearest matched photo. */
+  function estimateTagErrors(photo: FlightPhoto): { heightFactor: number; yawOffsetDeg: number } {
     const [nearest] = findMatched(photo.position, 1).map((index) => matchedIndices[index]);
-    if (nearest === undefined) return taggedHeightM;
-    const solvedHeightM = cameras[nearest].center.upM - getTerrainHeightM(terrain, photo.position);
-    return (taggedHeightM * solvedHeightM) / (photos[nearest].heightM ?? usualHeightM);
+    if (nearest === undefined) return { heightFactor: 1, yawOffsetDeg: 0 };
+    const { center, rotation } = cameras[nearest];
+    return {
+      heightFactor:
+        (center.upM - getTerrainHeightM(terrain, center)) / getTaggedHeightM(photos[nearest]),
+      yawOffsetDeg: calculateYawDeg(rotation) - photos[nearest].guessedYawDeg,
+    };
   }
 
   function placeByTags(photo: FlightPhoto, index: number): Camera {
-    const upM = getTerrainHeightM(terrain, photo.position) + estimateHeightM(photo);
-    return createCamera(createTaggedPose(photo, photo.guessedYawDeg, upM), cameras[index].lens);
+    const { heightFactor, yawOffsetDeg } = estimateTagErrors(photo);
+    const upM = getTerrainHeightM(terrain, photo.position) + heightFactor * getTaggedHeightM(photo);
+    return createCamera(
+      createTaggedPose(photo, photo.guessedYawDeg + yawOffsetDeg, upM),
+      cameras[index].lens,
+    );
   }
 
   return photos.map((photo, index) => {
-    const camera = isMatched.has(index) ? cameras[index] : placeByTags(photo, index);
+    const camera = matchedSet.has(index) ? cameras[index] : placeByTags(photo, index);
     return {
       photoId: photo.photoId,
       camera: { ...camera, lens: resizeLens(camera.lens, photo.widthPx, photo.heightPx) },
-      placement: isMatched.has(index) ? "matched" : "approximate",
+      placement: matchedSet.has(index) ? "matched" : "approximate",
       sharpness: photo.sharpness,
     };
   });

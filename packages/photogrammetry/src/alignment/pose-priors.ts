@@ -1,7 +1,7 @@
-import { toDegrees, toRadians } from "@cropmap/geo";
+import { toRadians } from "@cropmap/geo";
 import type { Pose } from "../adjustment/bundle.ts";
 import type { PosePrior } from "../adjustment/priors.ts";
-import { createRotation } from "../camera/index.ts";
+import { calculateYawDeg, createRotation } from "../camera/index.ts";
 import type { FlightPhoto, PlacedPhoto } from "./stage-artifacts.ts";
 
 /** Assumed where neither the tags nor the matches give a height. */
@@ -33,7 +33,7 @@ export function createPosePrior(
   { pose, groundUpM }: PlacedPhoto,
   groupSize: number,
 ): PosePrior {
-  const yawDeg = toDegrees(Math.atan2(-pose.rotation[1], pose.rotation[0]));
+  const yawDeg = calculateYawDeg(pose.rotation);
   const { center, rotation } = createTaggedPose(photo, yawDeg, pose.center.upM);
   return {
     center,

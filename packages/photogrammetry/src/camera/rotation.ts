@@ -1,4 +1,4 @@
-import { toRadians } from "@cropmap/geo";
+import { toDegrees, toRadians } from "@cropmap/geo";
 
 /**
  * Row-major 3 × 3 matrix from east-north-up to camera coordinates. Its rows are the directions of
@@ -16,6 +16,11 @@ export function createRotation(yawDeg: number, pitchDeg: number): Rotation {
   const down = [sinYaw * sinPitch, cosYaw * sinPitch, -cosPitch];
   const forward = [sinYaw * cosPitch, cosYaw * cosPitch, sinPitch];
   return [...right, ...down, ...forward];
+}
+
+/** The bearing of the image's top edge. */
+export function calculateYawDeg(rotation: Rotation): number {
+  return toDegrees(Math.atan2(-rotation[1], rotation[0]));
 }
 
 /** Rodrigues' formula. The length of (`x`, `y`, `z`) is the angle in radians. */

@@ -36,15 +36,15 @@ export async function decodeWorkingImage(
   bytes: Uint8Array,
   metadata: PhotoMetadata,
 ): Promise<RgbImage | null> {
-  const size = calculateWorkingSize(metadata);
+  const { widthPx, heightPx } = calculateWorkingSize(metadata);
   const pipeline = sharp(bytes, { failOn: "error", limitInputPixels: MAX_PHOTO_MEGAPIXELS * 1e6 })
-    .resize(size.widthPx, size.heightPx, { fit: "fill", kernel: "linear" })
+    .resize(widthPx, heightPx, { fit: "fill", kernel: "linear" })
     .removeAlpha();
   try {
     const rgb = metadata.radiometry
       ? await decodeBand(pipeline, metadata.radiometry.blackLevel)
       : await pipeline.raw().toBuffer();
-    return { ...size, rgb };
+    return { widthPx, heightPx, rgb };
   } catch {
     return null;
   }

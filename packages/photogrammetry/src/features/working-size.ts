@@ -4,7 +4,7 @@ export interface ImageSize {
 }
 
 /** Every photo is aligned at this size, so that files of mixed sizes show the ground alike. */
-export const WORKING_LONG_SIDE_PX = 800;
+export const WORKING_LONG_SIDE_PX = 720;
 
 export function calculateWorkingSize({ widthPx, heightPx }: ImageSize): ImageSize {
   const scale = WORKING_LONG_SIDE_PX / Math.max(widthPx, heightPx);

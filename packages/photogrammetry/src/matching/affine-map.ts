@@ -67,15 +67,12 @@ export function divideMaps(
 }
 
 function calculateCentroids(matches: Match[]): { from: ImagePoint; to: ImagePoint } {
-  const from = { x: 0, y: 0 };
-  const to = { x: 0, y: 0 };
-  for (const match of matches) {
-    from.x += match.firstX / matches.length;
-    from.y += match.firstY / matches.length;
-    to.x += match.secondX / matches.length;
-    to.y += match.secondY / matches.length;
-  }
-  return { from, to };
+  const average = (getValue: (match: Match) => number): number =>
+    matches.reduce((sum, match) => sum + getValue(match), 0) / matches.length;
+  return {
+    from: { x: average((match) => match.firstX), y: average((match) => match.firstY) },
+    to: { x: average((match) => match.secondX), y: average((match) => match.secondY) },
+  };
 }
 
 function addOuterProduct(

@@ -1,51 +1,57 @@
-import { greatest } from "d3-array";
 import type { LinearMap } from "./affine-map.ts";
 import type { Match } from "./descriptor-matching.ts";
 import { DisjointSets } from "./disjoint-sets.ts";
 
+/** Nearer keypoints share their descriptors' pixels, so their agreement proves little. */
 const MIN_NEIGHBOR_DISTANCE_PX = 12;
 const MAX_NEIGHBOR_DISTANCE_PX = 100;
 const POSITION_TOLERANCE_PX = 1.5;
 const MIN_SUPPORT_COUNT = 2;
 
+function areCoherent(match: Match, other: Match, map: LinearMap, maxStrain: number): boolean {
+  const x = other.firstX - match.firstX;
+  const y = other.firstY - match.firstY;
+  const errorX = other.secondX - match.secondX - (map.xByX * x + map.xByY * y);
+  const errorY = other.secondY - match.secondY - (map.yByX * x + map.yByY * y);
+  const distancePx = Math.sqrt(x * x + y * y);
+  const tolerancePx = POSITION_TOLERANCE_PX + maxStrain * distancePx;
+  return (
+    errorX * errorX + errorY * errorY <= tolerancePx * tolerancePx &&
+    distancePx >= MIN_NEIGHBOR_DISTANCE_PX &&
+    distancePx <= MAX_NEIGHBOR_DISTANCE_PX
+  );
+}
+
 /**
- * Returns the largest connected group of matches in which neighbors move alike, under `map`
- * and a relative deformation up to `maxStrain`. Unlike a homography, this local test
- * also holds on hills and through an unknown lens.
+ * Returns the largest connected group of matches in which neighbors move alike, under `map` and a
+ * relative deformation up to `maxStrain`. Unlike a homography, this local test also holds on hills
+ * and through an unknown lens.
  */
 export function selectCoherentMatches(
   matches: Match[],
   map: LinearMap,
   maxStrain: number,
 ): Match[] {
-  const { xByX, xByY, yByX, yByY } = map;
   const sorted = matches.toSorted((left, right) => left.firstX - right.firstX);
   const groups = new DisjointSets(sorted.length);
   const supportCounts = new Int32Array(sorted.length);
-
-  for (let index = 0; index < sorted.length; index++) {
-    const match = sorted[index];
-    for (let otherIndex = index + 1; otherIndex < sorted.length; otherIndex++) {
-      const other = sorted[otherIndex];
-      const x = other.firstX - match.firstX;
-      if (x > MAX_NEIGHBOR_DISTANCE_PX) break;
-      const y = other.firstY - match.firstY;
-      const errorX = other.secondX - match.secondX - (xByX * x + xByY * y);
-      const errorY = other.secondY - match.secondY - (yByX * x + yByY * y);
-      const distancePx = Math.sqrt(x * x + y * y);
-      const tolerancePx = POSITION_TOLERANCE_PX + maxStrain * distancePx;
-      if (errorX * errorX + errorY * errorY > tolerancePx * tolerancePx) continue;
-      if (distancePx < MIN_NEIGHBOR_DISTANCE_PX || distancePx > MAX_NEIGHBOR_DISTANCE_PX) continue;
-      groups.joinSets(index, otherIndex);
+  sorted.forEach((match, index) => {
+    const endX = match.firstX + MAX_NEIGHBOR_DISTANCE_PX;
+    for (let other = index + 1; other < sorted.length && sorted[other].firstX <= endX; other++) {
+      if (!areCoherent(match, sorted[other], map, maxStrain)) continue;
+      groups.joinSets(index, other);
       supportCounts[index]++;
-      supportCounts[otherIndex]++;
+      supportCounts[other]++;
     }
-  }
+  });
 
-  const supported = [...sorted.keys()].filter((index) => supportCounts[index] >= MIN_SUPPORT_COUNT);
-  const largest = greatest(
-    Map.groupBy(supported, (index) => groups.findRoot(index)).values(),
-    (group) => group.length,
+  const groupSizes = new Int32Array(sorted.length);
+  supportCounts.forEach((count, index) => {
+    if (count >= MIN_SUPPORT_COUNT) groupSizes[groups.findRoot(index)]++;
+  });
+  const largestRoot = groupSizes.indexOf(Math.max(...groupSizes));
+  return sorted.filter(
+    (_, index) =>
+      supportCounts[index] >= MIN_SUPPORT_COUNT && groups.findRoot(index) === largestRoot,
   );
-  return (largest ?? []).map((index) => sorted[index]);
 }

@@ -52,11 +52,14 @@ function resampleTerrain(terrain: Terrain, extent: Extent, cellSizeM: number): T
   return { westM, southM, cellSizeM, columnCount, rowCount, heightsM };
 }
 
-/** Moves each node by the robust mean residual of the points in its four cells. */
-function correctHeights(terrain: Terrain, points: Float64Array): void {
-  const { westM, southM, cellSizeM, columnCount, heightsM } = terrain;
-  const residualSumsM = new Float64Array(heightsM.length);
-  const weightSums = new Float64Array(heightsM.length).fill(NODE_DAMPING);
+/** Spreads each point's robustly weighted residual over the four nodes around it. */
+function accumulateResiduals(
+  terrain: Terrain,
+  points: Float64Array,
+  residualSumsM: Float64Array,
+  weightSums: Float64Array,
+): void {
+  const { westM, southM, cellSizeM, columnCount } = terrain;
   for (let offset = 0; offset < points.length; offset += 3) {
     const eastM = points[offset];
     const northM = points[offset + 1];
@@ -75,8 +78,17 @@ function correctHeights(terrain: Terrain, points: Float64Array): void {
       weightSums[row * columnCount + column] += share;
     }
   }
-  for (let node = 0; node < heightsM.length; node++)
+}
+
+/** Moves each node by the robust mean residual of the points in its four cells. */
+function correctHeights(terrain: Terrain, points: Float64Array): void {
+  const { heightsM } = terrain;
+  const residualSumsM = new Float64Array(heightsM.length);
+  const weightSums = new Float64Array(heightsM.length).fill(NODE_DAMPING);
+  accumulateResiduals(terrain, points, residualSumsM, weightSums);
+  for (let node = 0; node < heightsM.length; node++) {
     heightsM[node] += residualSumsM[node] / weightSums[node];
+  }
 }
 
 /**
