@@ -7,6 +7,8 @@ import { registerElevationRoutes } from "./elevation/elevation-routes.ts";
 import { registerHealthRoute } from "./http/health-route.ts";
 import { registerOpenApi } from "./http/open-api.ts";
 import type { HttpServer } from "./http/server.ts";
+import { registerProcessRoute } from "./processing/process-route.ts";
+import { registerProductRoutes } from "./products/product-routes.ts";
 import { registerSyncRoutes } from "./sync/sync-routes.ts";
 import { registerUploadRoutes } from "./uploads/upload-routes.ts";
 import { registerWeatherRoutes } from "./weather/weather-routes.ts";
@@ -22,6 +24,8 @@ export async function registerApi(rootServer: HttpServer, context: ServerContext
     registerAccountRoutes(server, context);
     registerSyncRoutes(server, context);
     registerUploadRoutes(server, context);
+    registerProcessRoute(server, context);
+    registerProductRoutes(server, context);
     registerWeatherRoutes(server, context);
     registerElevationRoutes(server, context);
   });

@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { APP_SSO_REDIRECT_URL } from "@cropmap/contracts/auth";
 import { pickBy } from "es-toolkit";
 import { z } from "zod";
@@ -16,6 +17,7 @@ const environmentSchema = z.object({
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
   TRUSTED_PROXIES: z.string().optional(),
   AUTH_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(60),
+  PROCESSING_CONCURRENCY: z.coerce.number().int().positive().default(availableParallelism),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
   STORAGE_DIRECTORY: z.string().optional(),
@@ -51,6 +53,8 @@ export interface Config {
   /** Comma-separated addresses or CIDR ranges whose `X-Forwarded-For` header is trusted. */
   trustedProxies: string | undefined;
   authRequestsPerMinute: number;
+  /** The number of processing jobs that one worker runs at once. */
+  processingConcurrency: number;
   mail: { smtpUrl: string; from: string };
   storage: { directory: string } | S3Config;
   sso: SsoConfig | null;
@@ -76,6 +80,7 @@ export function parseConfig(variables: Record<string, string | undefined>): Conf
     logLevel: environment.LOG_LEVEL,
     trustedProxies: environment.TRUSTED_PROXIES,
     authRequestsPerMinute: environment.AUTH_REQUESTS_PER_MINUTE,
+    processingConcurrency: environment.PROCESSING_CONCURRENCY,
     mail: { smtpUrl: environment.SMTP_URL, from: environment.MAIL_FROM },
     storage: getStorageConfig(environment),
     sso: getSsoConfig(environment),

@@ -4,11 +4,12 @@ import type { Config } from "./config.ts";
 import { openDatabase, type Database } from "./database/database.ts";
 import { createQueues } from "./jobs.ts";
 import { createLogger } from "./logger.ts";
-import { createDirectoryObjectStore } from "./storage/directory-object-store.ts";
 import type { ObjectStore } from "./storage/object-store.ts";
-import { createS3ObjectStore } from "./storage/s3-object-store.ts";
+import { openObjectStore } from "./storage/open-object-store.ts";
 
 const QUEUE_CONNECTION_COUNT = 4;
+/** How often the queue looks for the jobs of a worker that has died. */
+const QUEUE_MONITOR_INTERVAL_SECONDS = 10;
 const JOB_SHUTDOWN_TIMEOUT_MILLIS = 30_000;
 
 /** The dependencies that the API and the worker share. */
@@ -31,15 +32,14 @@ export async function openServerContext(
     connectionString: config.databaseUrl,
     max: QUEUE_CONNECTION_COUNT,
     useListenNotify: true,
+    superviseIntervalSeconds: QUEUE_MONITOR_INTERVAL_SECONDS,
+    monitorIntervalSeconds: QUEUE_MONITOR_INTERVAL_SECONDS,
   });
   queue.on("error", (error) => logger.error({ err: error }, "Job queue error"));
   await queue.start();
   await createQueues(queue);
 
-  const objectStore =
-    "directory" in config.storage
-      ? createDirectoryObjectStore(config.storage.directory)
-      : createS3ObjectStore(config.storage);
+  const objectStore = await openObjectStore(config.storage);
   return { config, logger, database, queue, objectStore };
 }
 

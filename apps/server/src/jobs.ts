@@ -1,16 +1,20 @@
 import type { PgBoss } from "pg-boss";
 import { startExpiryCleanup } from "./auth/expiry-cleanup.ts";
 import type { ServerContext } from "./context.ts";
+import { startProcessingWorker } from "./processing/processing-worker.ts";
+import { createProcessingQueues } from "./processing/queues.ts";
 import { createObjectCleanupQueue, startObjectCleanup } from "./storage/object-cleanup.ts";
 import { startChunkCleanup } from "./uploads/chunk-cleanup.ts";
 
 /** Runs in the API and in the worker, because either may start first. */
 export async function createQueues(queue: PgBoss): Promise<void> {
   await createObjectCleanupQueue(queue);
+  await createProcessingQueues(queue);
 }
 
 export async function startJobHandlers(context: ServerContext): Promise<void> {
   await startExpiryCleanup(context);
   await startObjectCleanup(context);
   await startChunkCleanup(context);
+  await startProcessingWorker(context);
 }

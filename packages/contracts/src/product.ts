@@ -47,8 +47,6 @@ export const productStatsSchema = z.object({
   gsdCm: z.number().optional(),
   minZoom: z.int().optional(),
   maxZoom: z.int().optional(),
-  /** An orthomosaic of a flight without RGB photos shows near-infrared as red. */
-  isFalseColor: z.boolean().optional(),
   /** The index that an `ndvi` product holds. */
   vegetationIndex: vegetationIndexSchema.optional(),
   meanNdvi: z.number().optional(),

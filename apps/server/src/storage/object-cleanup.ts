@@ -1,10 +1,19 @@
 import { inArray, sql } from "drizzle-orm";
 import { fromDrizzle, type PgBoss } from "pg-boss";
 import type { ServerContext } from "../context.ts";
+import type { Transaction } from "../database/database.ts";
 import { photos } from "../database/schema/photos.ts";
+import { products } from "../database/schema/products.ts";
 import type { AccountTransaction } from "../sync/change-feed.ts";
 import type { DeletedIds } from "../sync/deletion-handlers.ts";
-import { getChunkPrefix, getMissionPrefix, getNotePrefix, getPhotoKey } from "./object-keys.ts";
+import {
+  getChunkPrefix,
+  getFeaturePrefix,
+  getMissionPrefix,
+  getNotePrefix,
+  getPhotoKey,
+  getProductPrefix,
+} from "./object-keys.ts";
 
 const QUEUE_NAME = "object-cleanup";
 /** A second pass removes what requests and jobs that were running at the deletion wrote later. */
@@ -26,7 +35,7 @@ export function createObjectCleanupQueue(queue: PgBoss): Promise<void> {
 
 /** A `DeletionHandler`: the jobs commit or roll back with the deletion. */
 export async function enqueueObjectCleanup(
-  { queue }: ServerContext,
+  context: ServerContext,
   { transaction }: AccountTransaction,
   deletedIds: DeletedIds,
 ): Promise<void> {
@@ -34,14 +43,27 @@ export async function enqueueObjectCleanup(
     .select()
     .from(photos)
     .where(inArray(photos.id, deletedIds.photo));
-  const job: CleanupJob = {
+  const deletedProducts = await transaction
+    .select({ id: products.id, missionId: products.missionId })
+    .from(products)
+    .where(inArray(products.id, deletedIds.product));
+  await enqueueObjectDeletion(context, transaction, {
     prefixes: [
       ...deletedIds.mission.map(getMissionPrefix),
       ...deletedIds.note.map(getNotePrefix),
       ...deletedPhotos.map(getChunkPrefix),
+      ...deletedPhotos.map(getFeaturePrefix),
+      ...deletedProducts.map(getProductPrefix),
     ],
     keys: deletedPhotos.map(getPhotoKey),
-  };
+  });
+}
+
+export async function enqueueObjectDeletion(
+  { queue }: ServerContext,
+  transaction: Transaction,
+  job: CleanupJob,
+): Promise<void> {
   if (job.prefixes.length === 0) return;
 
   const db = fromDrizzle(transaction, sql);

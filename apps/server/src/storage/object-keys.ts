@@ -14,6 +14,20 @@ export function getChunkPrefix(photo: Pick<Photo, "id" | "missionId">): string {
   return `${getMissionPrefix(photo.missionId)}chunks/${photo.id}/`;
 }
 
+/** Holds the features of a photo. */
+export function getFeaturePrefix(photo: Pick<Photo, "id" | "missionId">): string {
+  return `${getMissionPrefix(photo.missionId)}features/${photo.id}/`;
+}
+
+/** Holds the intermediate results of a processing run. */
+export function getRunPrefix(run: { id: string; missionId: string }): string {
+  return `${getMissionPrefix(run.missionId)}runs/${run.id}/`;
+}
+
+export function getProductPrefix(product: { id: string; missionId: string }): string {
+  return `${getMissionPrefix(product.missionId)}products/${product.id}/`;
+}
+
 export function getNotePrefix(noteId: string): string {
   return `notes/${noteId}/`;
 }

@@ -1,5 +1,6 @@
 import type { EntityType } from "@cropmap/contracts/sync";
 import type { ServerContext } from "../context.ts";
+import { releaseDeletedPhotos } from "../processing/features-step.ts";
 import { enqueueObjectCleanup } from "../storage/object-cleanup.ts";
 import type { AccountTransaction } from "./change-feed.ts";
 
@@ -13,4 +14,4 @@ export type DeletionHandler = (
   deletedIds: DeletedIds,
 ) => Promise<void>;
 
-export const DELETION_HANDLERS: DeletionHandler[] = [enqueueObjectCleanup];
+export const DELETION_HANDLERS: DeletionHandler[] = [enqueueObjectCleanup, releaseDeletedPhotos];

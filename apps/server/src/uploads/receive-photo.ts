@@ -3,6 +3,7 @@ import { and, eq } from "drizzle-orm";
 import type { ServerContext } from "../context.ts";
 import { photos } from "../database/schema/photos.ts";
 import { NotFoundError } from "../http/errors.ts";
+import { enqueuePhotoPreparation } from "../processing/photo-preparation.ts";
 import { getPhotoKey } from "../storage/object-keys.ts";
 import { runAccountTransaction } from "../sync/change-feed.ts";
 import type { PhotoRow } from "./upload-urls.ts";
@@ -40,5 +41,6 @@ function confirmPhoto(context: ServerContext, photo: PhotoRow, remoteKey: string
       .set({ uploadState: "uploaded", remoteKey })
       .where(isVerifiedPhoto);
     await account.recordChanges("photo", [photo.id]);
+    await enqueuePhotoPreparation(context, account, photo);
   });
 }

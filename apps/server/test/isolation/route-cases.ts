@@ -6,6 +6,7 @@ import {
   TUS_CONTENT_TYPE,
   UPLOAD_CONTENT_TYPE,
 } from "@cropmap/contracts/upload";
+import { PRODUCT_ROUTE_CASES } from "./product-route-cases.ts";
 
 export const PUBLIC_ROUTES = [
   "GET /health",
@@ -65,6 +66,7 @@ const NOTE_PHOTO = Buffer.from("note photo");
  * succeed with the owner's token and give 404 with another's. Cases also receive `server`.
  */
 export const OWNED_RECORD_CASES = {
+  ...PRODUCT_ROUTE_CASES,
   async "POST /photos/:photoId/upload-url"({ owner }) {
     const { photo } = await owner.startUpload();
     return { url: `/photos/${photo.id}/upload-url` };

@@ -1,0 +1,32 @@
+import type { Job } from "pg-boss";
+import type { ServerContext } from "../context.ts";
+import { failPreparationJob, runPreparationJob } from "./photo-preparation.ts";
+import { DEAD_LETTER_QUEUE, PROCESSING_QUEUE, type ProcessingJob } from "./queues.ts";
+import { failTaskJob, runTaskJob } from "./task-job.ts";
+import { createTaskProcessPool } from "./task-process-pool.ts";
+
+export async function startProcessingWorker(context: ServerContext): Promise<void> {
+  const { config, queue, logger } = context;
+  const { runTaskProcess, killIdleProcesses } = createTaskProcessPool(config.storage);
+  // By then each job has ended or been aborted, which kills its process.
+  queue.once("stopped", killIdleProcesses);
+
+  async function runJob([{ data, signal, retryCount }]: Job<ProcessingJob>[]): Promise<void> {
+    try {
+      if ("photoId" in data) await runPreparationJob(context, data.photoId, runTaskProcess, signal);
+      else await runTaskJob(context, data.taskId, runTaskProcess, signal);
+    } catch (error) {
+      logger.warn({ err: error, ...data, retryCount }, "Processing job failed");
+      throw error;
+    }
+  }
+
+  async function failJob([{ data }]: Job<ProcessingJob>[]): Promise<void> {
+    logger.error(data, "Processing job used up its retries");
+    if ("photoId" in data) await failPreparationJob(context, data.photoId);
+    else await failTaskJob(context, data.taskId);
+  }
+
+  await queue.work(PROCESSING_QUEUE, { localConcurrency: config.processingConcurrency }, runJob);
+  await queue.work(DEAD_LETTER_QUEUE, failJob);
+}

@@ -1,0 +1,65 @@
+import type { Band } from "@cropmap/contracts/photo";
+import type { ProductType } from "@cropmap/contracts/product";
+import type { FlightDescription } from "@cropmap/contracts/product-availability";
+import type { PhotoSource } from "@cropmap/crop-analysis/map-stages";
+import { alignBlock, type Alignment, mergeBlocks } from "@cropmap/photogrammetry/alignment";
+import { intersection } from "es-toolkit";
+import { NO_USABLE_PHOTOS_REASON } from "../failure-reasons.ts";
+import type { StepOutcome } from "../task.ts";
+import type { StageContext } from "./stage-context.ts";
+
+const MAP_PRODUCT_TYPES: ProductType[] = ["orthomosaic", "ndvi"];
+const CROP_PRODUCT_TYPES: ProductType[] = ["plant_count", "weeds"];
+const SOURCE_BANDS: Record<PhotoSource, Band[]> = { rgb: ["rgb"], multispectral: ["red", "nir"] };
+
+export async function matchBlock(context: StageContext): Promise<StepOutcome> {
+  await alignBlock({
+    blockIndex: context.taskIndex,
+    store: context.store,
+    onProgress: ({ fraction }) => context.onProgress(fraction),
+  });
+  return { nextSteps: [context.createStep("adjustment")] };
+}
+
+/** The quality gate. Sample photos do not overlap, so they need only their positions. */
+function findFailureReason(
+  { pattern }: StageContext,
+  { photos, quality }: Alignment,
+): string | null {
+  if (photos.length === 0) return NO_USABLE_PHOTOS_REASON;
+  const isBroken = pattern === "mapping" && quality.verdict === "failed";
+  return isBroken ? (quality.reason ?? NO_USABLE_PHOTOS_REASON) : null;
+}
+
+function describeFlight(context: StageContext, { quality }: Alignment): FlightDescription {
+  return {
+    pattern: context.pattern,
+    gsdCm: quality.gsdCm,
+    bands: context.photoSets.flatMap(({ source }) => SOURCE_BANDS[source]),
+    crop: context.planting.crop,
+  };
+}
+
+export async function adjustFlight(context: StageContext): Promise<StepOutcome> {
+  const { store, photoSet, productTypes, createStep } = context;
+  const alignment = await mergeBlocks({
+    store,
+    onProgress: ({ fraction }) => context.onProgress(fraction),
+  });
+  const { rejectedPhotos } = alignment;
+  const reason = findFailureReason(context, alignment);
+  if (reason) return { rejectedPhotos, failure: { productTypes, reason } };
+
+  const mapTypes = intersection(productTypes, MAP_PRODUCT_TYPES);
+  // Not limited to `productTypes`, because `measuredFlight` may add these products to the run.
+  const cropTypes = photoSet.source === "rgb" ? CROP_PRODUCT_TYPES : [];
+  return {
+    rejectedPhotos,
+    // Exactly one camera has the orthomosaic: the RGB camera, if there is one.
+    measuredFlight: photoSet.hasOrthomosaic ? describeFlight(context, alignment) : undefined,
+    nextSteps: [
+      createStep("map-planning", { productTypes: mapTypes }),
+      createStep("crop-planning", { productTypes: cropTypes }),
+    ],
+  };
+}
