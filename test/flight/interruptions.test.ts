@@ -173,3 +173,35 @@ describe("virtual stick", () => {
     expect(app.live.flight.homeDistanceM).toBeLessThan(40);
   });
 });
+
+test("a restarted app remembers that the battery drains fast", async () => {
+  const harness = await createHarness({ conditions: { batteryDrainFactor: 2 } });
+  await harness.takeOff();
+  await harness.runSeconds(60);
+  const { drainPctPerSecond } = harness.app.live.flight;
+
+  await harness.relaunchApp();
+  await harness.runSeconds(1);
+
+  expect(harness.app.live.flight.drainPctPerSecond).toBe(drainPctPerSecond);
+});
+
+test("a Mini 3 whose app never restarts comes home by its own low-battery return", async () => {
+  const { app, aircraft, runUntil } = await startMapping("mini-3");
+  app.kill();
+
+  await runUntil(() => !aircraft.areMotorsOn);
+
+  expect(Math.hypot(aircraft.position.east, aircraft.position.north)).toBeLessThan(1);
+});
+
+test("a resume that fails sends a returning drone home again", async () => {
+  const { app, aircraft, conditions, runSeconds, runTask } = await startMapping("mavic-3m");
+  app.controller.returnHome();
+  await runSeconds(1);
+  conditions.isCameraFailing = true;
+
+  await expect(runTask(app.controller.resumeFlight())).rejects.toThrow("setCameraValue failed");
+
+  expect(aircraft.flightMode).toBe("GO_HOME");
+});

@@ -88,3 +88,11 @@ test("a mission that the drone refuses to start is left as it was", async () => 
   expect(await harness.readMission()).toMatchObject({ status: "ready", flownAt: null });
   expect(await harness.readSessions()).toEqual([]);
 });
+
+test("refuses a plan below an obstacle that was entered after planning", async () => {
+  const { takeOff, mission } = await createHarness();
+
+  mission.obstacleHeightM = 95;
+
+  await expect(takeOff()).rejects.toThrow("obstacle_clearance");
+});

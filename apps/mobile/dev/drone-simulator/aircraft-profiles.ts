@@ -9,6 +9,7 @@ export interface AircraftProfile {
   cruiseSpeedMs: number;
   maxAirspeedMs: number;
   minPhotoIntervalMillis: number;
+  fullResolutionIntervalMillis: number;
   hasWaypointMissions: boolean;
   /** Without it, a `multipleDistance` trigger takes one photo. */
   hasDistanceTrigger: boolean;
@@ -20,6 +21,7 @@ const MINI = {
   cruiseSpeedMs: 11.5,
   maxAirspeedMs: 16,
   minPhotoIntervalMillis: 2000,
+  fullResolutionIntervalMillis: 2000,
   hasDistanceTrigger: false,
   hasBandCameras: false,
 };
@@ -34,6 +36,7 @@ export const AIRCRAFT_PROFILES = {
     cruiseSpeedMs: 15,
     maxAirspeedMs: 21,
     minPhotoIntervalMillis: 700,
+    fullResolutionIntervalMillis: 700,
     hasWaypointMissions: true,
     hasDistanceTrigger: true,
     hasBandCameras: true,
@@ -46,6 +49,7 @@ export const AIRCRAFT_PROFILES = {
     cameraType: "DJI_MINI_4_PRO",
     firmwareVersion: "01.00.09",
     enduranceMinutes: 27,
+    fullResolutionIntervalMillis: 5000,
     hasWaypointMissions: true,
     requiresLandingConfirmation: false,
   },

@@ -41,7 +41,10 @@ export function triggerCamera(world: World): void {
   const { camera, captures, elapsedMillis } = aircraft;
   const profile = getProfile(world);
   const hasBands = profile.hasBandCameras && camera.storesBands;
-  const intervalMillis = hasBands ? BAND_CAPTURE_INTERVAL_MILLIS : profile.minPhotoIntervalMillis;
+  const rgbIntervalMillis = camera.isFullResolution
+    ? profile.fullResolutionIntervalMillis
+    : profile.minPhotoIntervalMillis;
+  const intervalMillis = hasBands ? BAND_CAPTURE_INTERVAL_MILLIS : rgbIntervalMillis;
   // A trigger falls anywhere within its tick, so consecutive triggers can appear one tick closer.
   camera.readyAtMillis = elapsedMillis + intervalMillis - TICK_MILLIS;
   if (world.getRandom() < conditions.missedPhotoProbability) return;

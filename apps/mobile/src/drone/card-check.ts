@@ -2,13 +2,13 @@
 // The positions in the card's files settle what was taken.
 import { readPhotoMetadata } from "@cropmap/photo-metadata";
 import { eq, isNull } from "drizzle-orm";
-import { updateFlightSession } from "../database/records.ts";
+import { updateFlightSession, updateMission } from "../database/records.ts";
 import { confirmedPhotos, sessionMedia } from "../database/schema/flight-progress.ts";
 import { flightSessions } from "../database/schema/flight-sessions.ts";
 import type { DjiMediaFile } from "../native/NativeDjiSdk.ts";
 import type { DroneContext } from "./drone-context.ts";
-import { type FlightMission, readFlightMission } from "./flight-mission.ts";
-import { saveConfirmedPhoto, type SessionReference } from "./flight-store.ts";
+import { type FlightMission, readFlightMission, readMissionProgress } from "./flight-mission.ts";
+import { readMissionStatus, saveConfirmedPhotos, type SessionReference } from "./flight-store.ts";
 import { isRgbPhoto, isUsedFile, type MemoryCard } from "./memory-card.ts";
 import { locatePhoto } from "./photo-locator.ts";
 import { DroneError } from "./sdk-client.ts";
@@ -41,32 +41,28 @@ async function identifyFile(
   }
 }
 
-/** Saves each of `files` that is not yet confirmed. Resolves with the photo indices of all. */
+/** Resolves with the photo index of each file that shows a planned position, by file index. */
 async function confirmFiles(
   context: DroneContext,
   card: MemoryCard,
   session: SessionReference,
   files: DjiMediaFile[],
-): Promise<number[]> {
+): Promise<Map<number, number>> {
   const rows = await context.database
     .select()
     .from(confirmedPhotos)
     .where(eq(confirmedPhotos.sessionId, session.sessionId));
-  const confirmedIndices = new Map(rows.map((row) => [row.fileIndex, row.photoIndex]));
-  const photoIndices: number[] = [];
-  for (const file of files) {
-    const { fileIndex } = file;
-    const photoIndex =
-      confirmedIndices.get(fileIndex) ?? (await identifyFile(context, card, session.mission, file));
+  const photoIndices = new Map(rows.map((row) => [row.fileIndex, row.photoIndex]));
+  for (const file of files.filter(({ fileIndex }) => !photoIndices.has(fileIndex))) {
+    const photoIndex = await identifyFile(context, card, session.mission, file);
     if (photoIndex === null) continue;
-    if (!confirmedIndices.has(fileIndex))
-      await saveConfirmedPhoto(context, session, { fileIndex, photoIndex });
-    photoIndices.push(photoIndex);
+    await saveConfirmedPhotos(context, session, [{ fileIndex: file.fileIndex, photoIndex }]);
+    photoIndices.set(file.fileIndex, photoIndex);
   }
   return photoIndices;
 }
 
-/** The quick check before a resume in the air. Resolves with the session's newest photo index. */
+/** The quick check before a resume in the air. Resolves with the session's highest photo index. */
 export async function confirmNewestPhoto(
   context: DroneContext,
   card: MemoryCard,
@@ -77,14 +73,51 @@ export async function confirmNewestPhoto(
     .from(sessionMedia)
     .where(eq(sessionMedia.sessionId, session.sessionId));
   const photos = card.files.filter((file) => file.fileIndex >= firstFileIndex && isRgbPhoto(file));
-  const [photoIndex = null] = await confirmFiles(context, card, session, photos.slice(-1));
-  return photoIndex;
+  const photoIndices = await confirmFiles(context, card, session, photos.slice(-1));
+  return photoIndices.size === 0 ? null : Math.max(...photoIndices.values());
+}
+
+/** The counter in a file's name, which the files of one multispectral capture share. */
+function getCaptureNumber({ fileName }: DjiMediaFile): string {
+  return /_(\d{4})[_.]/.exec(fileName)?.[1] ?? fileName;
+}
+
+/** Records the session's files, without any photos that the pilot took elsewhere. */
+async function checkSession(
+  context: DroneContext,
+  card: MemoryCard,
+  session: SessionReference,
+  firstFileIndex: number,
+): Promise<void> {
+  const { sessionId, mission } = session;
+  const newFiles = card.files.filter(
+    (file) => file.fileIndex >= firstFileIndex && isUsedFile(file),
+  );
+  const newPhotos = newFiles.filter(isRgbPhoto);
+  const photoIndices = await confirmFiles(context, card, session, newPhotos);
+  const photos = newPhotos.filter((photo) => photoIndices.has(photo.fileIndex));
+  const captureNumbers = new Set(photos.map(getCaptureNumber));
+  const files = newFiles.filter((file) => captureNumbers.has(getCaptureNumber(file)));
+  const { unconfirmedRanges } = await readMissionProgress(context, mission);
+
+  await context.database.transaction(async (transaction) => {
+    await transaction
+      .update(sessionMedia)
+      .set({ files })
+      .where(eq(sessionMedia.sessionId, sessionId));
+    // Without any of its files, the session was flown with another card.
+    if (photos.length > 0)
+      await updateFlightSession(transaction, sessionId, { photosTaken: photos.length });
+    const status = await readMissionStatus(transaction, mission.id);
+    const hasEndedUnchecked = status === "ready" || status === "paused_battery";
+    if (hasEndedUnchecked && unconfirmedRanges.length === 0)
+      await updateMission(transaction, mission.id, { status: "completed" });
+  });
 }
 
 /** Completes the record of each session whose card has not been checked. The drone must have landed. */
 export async function checkCard(context: DroneContext, card: MemoryCard): Promise<void> {
-  const { database } = context;
-  const uncheckedSessions = await database
+  const uncheckedSessions = await context.database
     .select({
       sessionId: sessionMedia.sessionId,
       firstFileIndex: sessionMedia.firstFileIndex,
@@ -93,20 +126,8 @@ export async function checkCard(context: DroneContext, card: MemoryCard): Promis
     .from(sessionMedia)
     .innerJoin(flightSessions, eq(flightSessions.id, sessionMedia.sessionId))
     .where(isNull(sessionMedia.files));
-
   for (const { sessionId, firstFileIndex, missionId } of uncheckedSessions) {
     const mission = await readFlightMission(context, missionId);
-    const files = card.files.filter((file) => file.fileIndex >= firstFileIndex && isUsedFile(file));
-    const photos = files.filter(isRgbPhoto);
-    if (mission) await confirmFiles(context, card, { sessionId, mission }, photos);
-    await database.transaction(async (transaction) => {
-      await transaction
-        .update(sessionMedia)
-        .set({ files })
-        .where(eq(sessionMedia.sessionId, sessionId));
-      // Without any of its files, the session was flown with another card.
-      if (photos.length > 0)
-        await updateFlightSession(transaction, sessionId, { photosTaken: photos.length });
-    });
+    if (mission) await checkSession(context, card, { sessionId, mission }, firstFileIndex);
   }
 }

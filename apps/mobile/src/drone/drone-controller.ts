@@ -61,6 +61,7 @@ export function createDroneController({
   const context: DroneContext = { ...storage, client, live, cameraMutex: new Mutex() };
   let subscriptions: { remove: () => void }[] = [];
   let supervisor: FlightSupervisor | null = null;
+  let firstSampleMillis: number | null = null;
   let isTakingOff = false;
   let isStopped = false;
 
@@ -88,8 +89,8 @@ export function createDroneController({
   }
 
   function handleDisconnection(djiStatus: DjiStatus): void {
-    const ageMillis =
-      djiStatus.elapsedMillis - (live.status?.timeMillis ?? djiStatus.elapsedMillis);
+    firstSampleMillis ??= djiStatus.elapsedMillis;
+    const ageMillis = djiStatus.elapsedMillis - (live.status?.timeMillis ?? firstSampleMillis);
     if (live.link === "connected" && ageMillis < DISCONNECT_DEBOUNCE_MILLIS) return;
     const link = getLinkState(djiStatus);
     // A drone that has not reported its flight mode is not usable yet.

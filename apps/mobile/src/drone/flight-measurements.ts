@@ -7,10 +7,7 @@ import { getDistance, toVector } from "./vector.ts";
 const TRACK_SPACING_M = 5;
 const MAX_STRAIGHT_DETOUR_M = 0.05;
 
-type Measurements = Pick<
-  LiveFlight,
-  "track" | "homeDistanceM" | "returnThresholdPct" | "drainPctPerSecond"
->;
+type Measurements = Pick<LiveFlight, "track" | "homeDistanceM" | "returnThresholdPct">;
 
 function measureDistanceM({ toLocal }: LocalProjection, from: LatLng, to: LatLng): number {
   return getDistance(toVector(toLocal(from), 0), toVector(toLocal(to), 0));
@@ -30,12 +27,8 @@ function extendTrack(projection: LocalProjection, track: LatLng[], position: Lat
 }
 
 /** Without a GPS fix, the last known distance applies. */
-export function measureFlight(
-  flight: LiveFlight,
-  status: DroneStatus,
-  drainPctPerSecond: number,
-): Measurements {
-  const { mission, route, track } = flight;
+export function measureFlight(flight: LiveFlight, status: DroneStatus): Measurements {
+  const { mission, route, track, drainPctPerSecond } = flight;
   const { projection } = mission.sequence;
   const { position } = status;
 
@@ -45,7 +38,6 @@ export function measureFlight(
   return {
     track: position ? extendTrack(projection, track, position) : track,
     homeDistanceM,
-    drainPctPerSecond,
     returnThresholdPct: calculateReturnThresholdPct({
       model: mission.model,
       homeDistanceM,

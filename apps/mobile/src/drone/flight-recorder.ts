@@ -1,7 +1,12 @@
 import { isEqual } from "es-toolkit";
 import type { DroneContext } from "./drone-context.ts";
 import { type FlightEvent, reduceFlightState } from "./flight-state.ts";
-import { saveConfirmedPhoto, saveFlightState } from "./flight-store.ts";
+import {
+  type ConfirmedPhoto,
+  saveConfirmedPhotos,
+  saveFlightState,
+  saveFlightValues,
+} from "./flight-store.ts";
 import { type Flight, type LiveFlight, publishFlight } from "./live-state.ts";
 import { confirmPhoto } from "./mission-progress.ts";
 import { RETURN_MARGIN_PCT } from "./return-threshold.ts";
@@ -12,11 +17,15 @@ export interface FlightRecorder {
   updateFlight: (changes: Partial<LiveFlight>) => void;
   applyEvent: (event: FlightEvent) => void;
   recordPhoto: (fileIndex: number, photoIndex: number) => void;
+  waitForSavedPhotos: () => Promise<void>;
+  recordDrainRate: (drainPctPerSecond: number) => void;
   /** Withdraws the flight from the live state for good. */
   close: () => void;
 }
 
 export function createFlightRecorder(context: DroneContext, initialFlight: Flight): FlightRecorder {
+  const unsavedPhotos: ConfirmedPhoto[] = [];
+  let photoSaving = Promise.resolve();
   let isClosed = false;
   let flight: LiveFlight = {
     ...initialFlight,
@@ -24,7 +33,6 @@ export function createFlightRecorder(context: DroneContext, initialFlight: Fligh
     track: [],
     homeDistanceM: 0,
     returnThresholdPct: RETURN_MARGIN_PCT,
-    drainPctPerSecond: 0,
     isCameraSilent: false,
     isResuming: false,
     hasSaveFailed: false,
@@ -34,6 +42,12 @@ export function createFlightRecorder(context: DroneContext, initialFlight: Fligh
   function updateFlight(changes: Partial<LiveFlight>): void {
     flight = { ...flight, ...changes };
     if (!isClosed) publishFlight(context.live, flight);
+  }
+
+  /** The photos that arrive during one save share the next, so slow storage builds no backlog. */
+  async function savePhotos(): Promise<void> {
+    if (unsavedPhotos.length > 0)
+      await saveConfirmedPhotos(context, flight, unsavedPhotos.splice(0));
   }
 
   function reportSaveFailure(): void {
@@ -51,7 +65,14 @@ export function createFlightRecorder(context: DroneContext, initialFlight: Fligh
     },
     recordPhoto(fileIndex, photoIndex) {
       updateFlight({ progress: confirmPhoto(flight.progress, photoIndex) });
-      saveConfirmedPhoto(context, flight, { fileIndex, photoIndex }).catch(reportSaveFailure);
+      unsavedPhotos.push({ fileIndex, photoIndex });
+      photoSaving = photoSaving.then(savePhotos).catch(reportSaveFailure);
+    },
+    waitForSavedPhotos: () => photoSaving,
+    recordDrainRate(drainPctPerSecond) {
+      if (drainPctPerSecond === flight.drainPctPerSecond) return;
+      updateFlight({ drainPctPerSecond });
+      saveFlightValues(context, flight.sessionId, { drainPctPerSecond }).catch(reportSaveFailure);
     },
     close() {
       isClosed = true;

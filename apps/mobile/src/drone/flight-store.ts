@@ -1,4 +1,3 @@
-import type { BatteryRoute } from "@cropmap/flight-planning";
 import { eq } from "drizzle-orm";
 import type { Executor } from "../database/database.ts";
 import {
@@ -21,6 +20,11 @@ import type { Flight } from "./live-state.ts";
 import { getRouteRange, resolveSessionOutcome, type SessionOutcome } from "./mission-progress.ts";
 
 export type SessionReference = Pick<Flight, "sessionId" | "mission">;
+
+export interface ConfirmedPhoto {
+  fileIndex: number;
+  photoIndex: number;
+}
 
 type MissionColumns = Pick<typeof missions.$inferSelect, "status" | "resumeIndex" | "flownAt">;
 
@@ -84,11 +88,10 @@ export function insertFlight(
 }
 
 export async function readActiveFlight(storage: FlightStorage): Promise<Flight | null> {
-  const { sessionId, state, route } = activeFlights;
   const [row] = await storage.database
-    .select({ flight: { sessionId, state, route }, missionId: flightSessions.missionId })
+    .select({ flight: activeFlights, missionId: flightSessions.missionId })
     .from(activeFlights)
-    .innerJoin(flightSessions, eq(flightSessions.id, sessionId));
+    .innerJoin(flightSessions, eq(flightSessions.id, activeFlights.sessionId));
   const mission = row && (await readFlightMission(storage, row.missionId));
   return mission
     ? { ...row.flight, mission, progress: await readMissionProgress(storage, mission) }
@@ -109,24 +112,24 @@ export function saveFlightState(
   });
 }
 
-export async function saveFlightRoute(
+export async function saveFlightValues(
   { database }: FlightStorage,
   sessionId: string,
-  route: BatteryRoute,
+  values: Partial<Pick<Flight, "route" | "drainPctPerSecond">>,
 ): Promise<void> {
-  await database.update(activeFlights).set({ route }).where(eq(activeFlights.sessionId, sessionId));
+  await database.update(activeFlights).set(values).where(eq(activeFlights.sessionId, sessionId));
 }
 
 /** Also advances the mission's resume point. */
-export function saveConfirmedPhoto(
+export function saveConfirmedPhotos(
   { database }: FlightStorage,
   { sessionId, mission }: SessionReference,
-  photo: { fileIndex: number; photoIndex: number },
+  photos: ConfirmedPhoto[],
 ): Promise<void> {
   return database.transaction(async (transaction) => {
     await transaction
       .insert(confirmedPhotos)
-      .values({ sessionId, ...photo })
+      .values(photos.map((photo) => ({ sessionId, ...photo })))
       .onConflictDoNothing();
     const photosTaken = await transaction.$count(
       confirmedPhotos,
@@ -134,7 +137,7 @@ export function saveConfirmedPhoto(
     );
     await updateFlightSession(transaction, sessionId, { photosTaken });
 
-    const resumeIndex = photo.photoIndex + 1;
+    const resumeIndex = Math.max(...photos.map((photo) => photo.photoIndex)) + 1;
     if (resumeIndex <= (await readMissionColumns(transaction, mission.id)).resumeIndex) return;
     const resumePoint =
       resumeIndex < mission.sequence.photoCount ? mission.sequence.getPosition(resumeIndex) : null;

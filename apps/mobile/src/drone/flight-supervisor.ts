@@ -12,12 +12,12 @@ import type { RouteExecutor } from "./executors/route-executor.ts";
 import { measureFlight } from "./flight-measurements.ts";
 import type { FlightRecorder } from "./flight-recorder.ts";
 import { type FlightEvent, getRequiredCommand } from "./flight-state.ts";
-import { saveFlightRoute } from "./flight-store.ts";
+import { saveFlightValues } from "./flight-store.ts";
 import { getCurrentStatus } from "./live-state.ts";
 import { confirmPhoto, getRouteRange } from "./mission-progress.ts";
 import { createPhotoTracker } from "./photo-tracker.ts";
 import { createDrainMeter } from "./return-threshold.ts";
-import type { DroneError } from "./sdk-client.ts";
+import { type DroneError, ignoreDroneError } from "./sdk-client.ts";
 import { getLength } from "./vector.ts";
 
 const ACKNOWLEDGMENT_TIMEOUT_MILLIS = 15_000;
@@ -47,7 +47,7 @@ export function createFlightSupervisor(
   const { getFlight, updateFlight, applyEvent } = recorder;
   const { sessionId, mission, route: initialRoute } = getFlight();
   const commandSender = createCommandSender(client, executor);
-  const drainMeter = createDrainMeter(mission.model);
+  const drainMeter = createDrainMeter(mission.model, getFlight().drainPctPerSecond);
   let photoTracker = createPhotoTracker(client, mission, initialRoute);
   let nextPhotoIndex = getRouteRange(initialRoute).startIndex;
   let hasTelemetryGap = false;
@@ -63,7 +63,8 @@ export function createFlightSupervisor(
     minManualSpeedMs = activity === "manual" ? Math.min(minManualSpeedMs, speedMs) : Infinity;
     const isAccelerating = speedMs > minManualSpeedMs + MIN_PILOT_SPEED_GAIN_MS;
     isResumeCanceled ||= isAccelerating;
-    updateFlight(measureFlight(getFlight(), status, drainMeter.getPctPerSecond()));
+    recorder.recordDrainRate(drainMeter.getPctPerSecond());
+    updateFlight(measureFlight(getFlight(), status));
     applyEvent({
       type: "observe",
       observation: {
@@ -132,7 +133,7 @@ export function createFlightSupervisor(
     if (isResumeCanceled) return;
     const route = planResumeRoute(context, getFlight(), nextPhotoIndex);
     await executor.loadRoute(route);
-    await saveFlightRoute(context, sessionId, route);
+    await saveFlightValues(context, sessionId, { route });
     photoTracker = createPhotoTracker(client, mission, route);
     updateFlight({ route, photoIndex: null, isCameraSilent: false });
   }
@@ -164,6 +165,11 @@ export function createFlightSupervisor(
       try {
         await loadResumeRoute();
         if (!isResumeCanceled) dispatchEvent({ type: "resume" });
+      } catch (error) {
+        // A failed resume must not leave a drone hovering that was on its way home.
+        if (status.activity === "returning" && !isResumeCanceled)
+          client.sendCommand("startGoHome").catch(ignoreDroneError);
+        throw error;
       } finally {
         updateFlight({ isResuming: false });
       }

@@ -32,6 +32,7 @@ export async function concludeFlight(
   recorder: FlightRecorder,
   isStopped: () => boolean,
 ): Promise<void> {
+  await recorder.waitForSavedPhotos();
   while (!isStopped()) {
     try {
       return await saveLanding(context, recorder.getFlight());

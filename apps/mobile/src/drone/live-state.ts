@@ -13,6 +13,8 @@ export interface Flight {
   route: BatteryRoute;
   state: FlightState;
   progress: MissionProgress;
+  /** As measured on this battery; 0 before the first sample. */
+  drainPctPerSecond: number;
 }
 
 export interface LiveFlight extends Flight {
@@ -22,7 +24,6 @@ export interface LiveFlight extends Flight {
   track: LatLng[];
   homeDistanceM: number;
   returnThresholdPct: number;
-  drainPctPerSecond: number;
   /** The drone has passed several photo positions without announcing a file. */
   isCameraSilent: boolean;
   isResuming: boolean;
@@ -32,7 +33,7 @@ export interface LiveFlight extends Flight {
 /** A valtio proxy. `status` and `flight` are immutable, and replaced on each change. */
 export interface LiveState {
   link: LinkState;
-  /** Whole seconds since `status` was current; 0 while connected. */
+  /** Whole seconds since `status` was current, or else since launch; 0 while connected. */
   statusAgeSeconds: number;
   /** Increases at each connection. A reconnected drone may have lost its settings. */
   connectionCount: number;

@@ -3,6 +3,7 @@ import {
   type BatteryRoute,
   calculateTakeoffBatteryPct,
   findDroneModelBySdkTypes,
+  getMinAltitudeM,
   getPlanCamera,
   planBatteryRoute,
 } from "@cropmap/flight-planning";
@@ -14,8 +15,8 @@ import { listPendingRanges, type MissionProgress } from "./mission-progress.ts";
 import { type DroneSetup, SIGNAL_LOSS_ACTION } from "./takeoff-preparation.ts";
 
 export const MIN_SATELLITE_COUNT = 10;
-export const FRESH_BATTERY_PCT = 90;
-export const MAX_HOME_DISTANCE_M = 2000;
+const FRESH_BATTERY_PCT = 90;
+const MAX_HOME_DISTANCE_M = 2000;
 /** Virtual stick gives up control within about 30 m of the distance limit. */
 const DISTANCE_LIMIT_MARGIN_M = 50;
 
@@ -34,6 +35,7 @@ export type PreflightProblem =
   | "home_not_set"
   | "home_far"
   | "return_settings_failed"
+  | "obstacle_clearance"
   | "height_limit"
   | "distance_limit";
 
@@ -63,8 +65,11 @@ export function planTakeoff({
   homePoint,
   batteryPct,
 }: TakeoffRequest): TakeoffPlan | null {
-  if (!isInBounds(homePoint, expandBounds(getPolygonBounds(mission.boundary), MAX_HOME_DISTANCE_M)))
-    return null;
+  // Every height is relative to home, so home must lie where the terrain is known.
+  const homeBounds =
+    mission.elevationGrid?.bounds ??
+    expandBounds(getPolygonBounds(mission.boundary), MAX_HOME_DISTANCE_M);
+  if (!isInBounds(homePoint, homeBounds)) return null;
   const request = { ...mission, homePoint, photoRanges: listPendingRanges(progress) };
   const swapPct = missionStatus === "paused_battery" ? FRESH_BATTERY_PCT : 0;
   const requiredBatteryPct = Math.max(calculateTakeoffBatteryPct(request), swapPct);
@@ -143,7 +148,9 @@ const checkReturnSettings: Check = (_status, { setup, takeoffPlan }) => {
   return isApplied ? "pass" : "return_settings_failed";
 };
 
-const checkLimits: Check = (_status, { setup, takeoffPlan }) => {
+const checkLimits: Check = (_status, { mission, setup, takeoffPlan }) => {
+  if (mission.plan.altitudeM < getMinAltitudeM(mission.obstacleHeightM))
+    return "obstacle_clearance";
   if (!setup?.settings || !takeoffPlan) return "pending";
   const { heightLimit, distanceLimit, isDistanceLimitEnabled } = setup.settings;
   if (takeoffPlan.route.maxHeightM > heightLimit) return "height_limit";

@@ -49,10 +49,10 @@ export interface DrainMeter {
   getPctPerSecond: () => number;
 }
 
-export function createDrainMeter(model: DroneModel): DrainMeter {
+export function createDrainMeter(model: DroneModel, initialPctPerSecond = 0): DrainMeter {
   const nominalRate = 100 / (getModelFlightMinutes(model) * 60);
   let recentRates: number[] = [];
-  let rate = nominalRate;
+  let rate = Math.max(nominalRate, initialPctPerSecond);
   let previousPct: number | null = null;
   let previousDropMillis: number | null = null;
 

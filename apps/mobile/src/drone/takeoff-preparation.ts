@@ -59,6 +59,16 @@ function readNextFileIndex(context: DroneContext): Promise<number> {
   });
 }
 
+async function tryConfigureCamera(context: DroneContext, mission: FlightMission): Promise<boolean> {
+  try {
+    await runWithCamera(context, () => configureCamera(context.client, mission));
+    return true;
+  } catch (error) {
+    ignoreDroneError(error);
+    return false;
+  }
+}
+
 async function resolveOrNull<Result>(step: Promise<Result>): Promise<Result | null> {
   return (await step.catch(ignoreDroneError)) ?? null;
 }
@@ -81,9 +91,6 @@ export async function prepareDrone(
       applySafetySettings(client, getReturnAltitudeM(mission, status.homePoint)),
     ),
     nextFileIndex: await resolveOrNull(readNextFileIndex(context)),
-    isCameraConfigured:
-      (await resolveOrNull(
-        runWithCamera(context, () => configureCamera(client, mission)).then(() => true),
-      )) ?? false,
+    isCameraConfigured: await tryConfigureCamera(context, mission),
   };
 }

@@ -81,6 +81,7 @@ export async function prepareFlight(
     progress,
     route: takeoffPlan.route,
     state: INITIAL_FLIGHT_STATE,
+    drainPctPerSecond: 0,
   };
   await insertFlight(context, flight, setup.nextFileIndex);
   return flight;

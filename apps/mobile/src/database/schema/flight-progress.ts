@@ -1,6 +1,6 @@
 // Flight progress that stays on the flying device.
 import type { BatteryRoute } from "@cropmap/flight-planning";
-import { integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import { integer, primaryKey, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
 import type { FlightState } from "../../drone/flight-state.ts";
 import type { DjiMediaFile } from "../../native/NativeDjiSdk.ts";
 import { flightSessions } from "./flight-sessions.ts";
@@ -12,6 +12,7 @@ export const activeFlights = sqliteTable("active_flights", {
     .references(() => flightSessions.id, { onDelete: "cascade" }),
   state: text({ mode: "json" }).$type<FlightState>().notNull(),
   route: text({ mode: "json" }).$type<BatteryRoute>().notNull(),
+  drainPctPerSecond: real().notNull().default(0),
 });
 
 /** What a session wrote to the drone's memory card. */

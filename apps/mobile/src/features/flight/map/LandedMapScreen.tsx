@@ -7,6 +7,8 @@ import { useMapController } from "../../../map/map-controller.ts";
 import { MapAnchor } from "../../../map/MapAnchor.tsx";
 import { MapHeader } from "../../../map/MapHeader.tsx";
 import { MapScreen } from "../../../map/MapScreen.tsx";
+import { AppText } from "../../../ui/AppText.tsx";
+import { Column } from "../../../ui/Stack.tsx";
 import { MAP_COLORS, RADIUS } from "../../../ui/theme.ts";
 import type { MissionRecord } from "../useMissionRecord.ts";
 import {
@@ -19,11 +21,19 @@ import {
 
 interface LandedMapScreenProps extends PropsWithChildren {
   record: MissionRecord;
+  title: string;
+  message: string;
   footer: ReactNode;
 }
 
 /** A map of what has been photographed, what was missed, and where the mission resumes. */
-export function LandedMapScreen({ record, footer, children }: LandedMapScreenProps): ReactElement {
+export function LandedMapScreen({
+  record,
+  title,
+  message,
+  footer,
+  children,
+}: LandedMapScreenProps): ReactElement {
   const { mission, missionStatus, progress } = record;
   const { homePoint } = mission.plan;
   const controller = useMapController();
@@ -57,6 +67,12 @@ export function LandedMapScreen({ record, footer, children }: LandedMapScreenPro
       overlays={resumeMarker}
       footer={footer}
     >
+      <Column gap={2}>
+        <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+          {title}
+        </AppText>
+        <AppText color="textSecondary">{message}</AppText>
+      </Column>
       {children}
     </MapScreen>
   );

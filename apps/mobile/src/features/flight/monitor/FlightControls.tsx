@@ -3,6 +3,7 @@ import Pause from "lucide-react-native/icons/pause";
 import PlaneLanding from "lucide-react-native/icons/plane-landing";
 import Play from "lucide-react-native/icons/play";
 import { memo, type ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
 import {
   canResumeInAir,
   hasChargeToResume,
@@ -24,8 +25,11 @@ import { useToast } from "../../../ui/Toast.tsx";
 import { useIsLandscape } from "../../../ui/useIsLandscape.ts";
 import { useFlightServices, useLiveState } from "../FlightContext.ts";
 
+/** A narrower panel fits the three buttons in one row only without their icons. */
+const MIN_WIDTH_FOR_ICONS = 384;
+
 /** After this long without a signal, the drone may have landed and been switched off. */
-const PRESUMED_LANDING_SECONDS = 60;
+const PRESUMED_LANDING_SECONDS = 30;
 
 interface ControlState {
   phase: FlightPhase;
@@ -52,8 +56,7 @@ function selectControlState(live: LiveState): ControlState | null {
     canResume: isConnected && canResumeInAir(flight, status),
     canReturnHome: isConnected && canReturnHome(state),
     canAbort: isConnected && canAbort(state),
-    canDeclareLanding:
-      !isConnected && (!live.status || live.statusAgeSeconds >= PRESUMED_LANDING_SECONDS),
+    canDeclareLanding: !isConnected && live.statusAgeSeconds >= PRESUMED_LANDING_SECONDS,
     lacksChargeToResume: isConnected && canResume(state) && !hasChargeToResume(flight, status),
     needsLandingConfirmation: isConnected && status.needsLandingConfirmation,
   };
@@ -64,8 +67,8 @@ export const FlightControls = memo(function FlightControls(): ReactElement | nul
   const controls = useLiveState(selectControlState);
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
-  // The side panel fits three buttons only without their icons.
-  const hasIcons = !useIsLandscape();
+  const { width } = useWindowDimensions();
+  const hasIcons = !useIsLandscape() && width >= MIN_WIDTH_FOR_ICONS;
   if (!controller || !controls) return null;
   const { phase } = controls;
 

@@ -55,13 +55,13 @@ const ALERTS = {
     tone: "warning",
     icon: PlaneLanding,
     title: "Waiting to land",
-    message: "Check that the ground is clear, then tap Land now.",
+    message: "Check that the ground below is clear.",
   },
   battery_returning: {
     tone: "warning",
     icon: BatteryWarning,
     title: "Low battery",
-    message: "The drone is coming home. Your progress is saved.",
+    message: "Coming home. Your progress is saved.",
   },
   battery_manual: {
     tone: "danger",
@@ -73,7 +73,7 @@ const ALERTS = {
     tone: "warning",
     icon: WifiOff,
     title: "The signal was lost",
-    message: "The drone is coming home. Your progress is saved.",
+    message: "Coming home. Your progress is saved.",
   },
   pilot_control: {
     tone: "warning",

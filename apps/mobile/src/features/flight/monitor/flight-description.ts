@@ -46,7 +46,7 @@ export function estimateGroundToGroundSeconds(
 ): number {
   const photoRanges = clipRanges(
     progress.unconfirmedRanges,
-    photoIndex ?? getRouteRange(route).startIndex,
+    photoIndex === null ? getRouteRange(route).startIndex : photoIndex + 1,
   );
   return estimateRemainingFlight({ ...mission, homePoint: route.homePoint, photoRanges })
     .flightSeconds;

@@ -3,11 +3,10 @@ import { partition } from "es-toolkit";
 import Play from "lucide-react-native/icons/play";
 import type { ReactElement } from "react";
 import type { ScreenProps } from "../../../app/routes.ts";
-import { AppText } from "../../../ui/AppText.tsx";
 import { Button } from "../../../ui/Button.tsx";
 import { ListCard } from "../../../ui/Card.tsx";
 import { RecordScreen } from "../../../ui/RecordScreen.tsx";
-import { Column } from "../../../ui/Stack.tsx";
+import { useIsLandscape } from "../../../ui/useIsLandscape.ts";
 import { LandedMapScreen } from "../map/LandedMapScreen.tsx";
 import { RemainingFlightStats } from "../RemainingFlightStats.tsx";
 import { FlightSummary } from "../summary/FlightSummaryScreen.tsx";
@@ -43,10 +42,15 @@ function SwapChecks({ checks }: { checks: CheckDescription[] }): ReactElement {
 
 function BatterySwap({ record }: { record: MissionRecord }): ReactElement {
   const navigation = useNavigation();
+  const isLandscape = useIsLandscape();
   const takeoff = useTakeoff(record.mission);
   const { checks, blocker } = usePreflight(record, takeoff.isPending);
   const openSummary = (): void =>
     navigation.dispatch(StackActions.replace("FlightSummary", { missionId: record.mission.id }));
+  const laterButton = !takeoff.isPending && (
+    <Button variant="secondary" label="Finish later" onPress={openSummary} />
+  );
+  const stats = <RemainingFlightStats record={record} />;
   const footer = (
     <>
       <TakeoffControls
@@ -55,21 +59,21 @@ function BatterySwap({ record }: { record: MissionRecord }): ReactElement {
         icon={Play}
         isDisabled={blocker !== null}
       />
-      {!takeoff.isPending && (
-        <Button variant="secondary" label="Finish later" onPress={openSummary} />
-      )}
+      {!isLandscape && laterButton}
     </>
   );
+  // The low side panel must show the checks, which say why the button is disabled, without scrolling.
   return (
-    <LandedMapScreen record={record} footer={footer}>
-      <Column gap={2}>
-        <AppText role="heading" variant="display">
-          Swap the battery
-        </AppText>
-        <AppText color="textSecondary">The drone has landed. {describeResumePoint(record)}</AppText>
-      </Column>
-      <RemainingFlightStats record={record} />
+    <LandedMapScreen
+      record={record}
+      title="Swap the battery"
+      message={`The drone has landed. ${describeResumePoint(record)}`}
+      footer={footer}
+    >
+      {!isLandscape && stats}
       <SwapChecks checks={checks} />
+      {isLandscape && stats}
+      {isLandscape && laterButton}
     </LandedMapScreen>
   );
 }

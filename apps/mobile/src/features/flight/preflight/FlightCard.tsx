@@ -10,6 +10,8 @@ import { Column, Row } from "../../../ui/Stack.tsx";
 import { RADIUS, useColors } from "../../../ui/theme.ts";
 import type { MissionRecord } from "../useMissionRecord.ts";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 function describeNextFlight(
   { mission, progress, sessions }: MissionRecord,
   { route }: TakeoffPlan,
@@ -20,8 +22,9 @@ function describeNextFlight(
     homePoint: route.homePoint,
     photoRanges,
   });
+  const duration = formatDuration(route.flightSeconds).replaceAll(" ", NO_BREAK_SPACE);
   const batteryNumber = sessions.length + 1;
-  return `${mission.fieldName} · battery ${batteryNumber} of ${batteryNumber + laterFlights.batteryCount} · ${formatDuration(route.flightSeconds)}`;
+  return `${mission.fieldName} · battery ${batteryNumber} of ${batteryNumber + laterFlights.batteryCount} · ${duration}`;
 }
 
 export function FlightCard({

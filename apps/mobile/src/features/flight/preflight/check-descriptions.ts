@@ -1,6 +1,6 @@
 import { formatByteCount, formatDistance, formatHeight } from "@cropmap/contracts/formatting";
 import type { Units } from "@cropmap/contracts/settings";
-import { findDroneModelBySdkTypes } from "@cropmap/flight-planning";
+import { findDroneModelBySdkTypes, getMinAltitudeM } from "@cropmap/flight-planning";
 import {
   CHECK_IDS,
   type CheckId,
@@ -145,6 +145,11 @@ function listProblemTexts(
       value: "Not set",
       blocker: "The return height isn't set",
       advice: "The drone didn't accept its return settings. Check its height limit, or restart it.",
+    },
+    obstacle_clearance: {
+      value: "Flight too low",
+      blocker: "The plan doesn't clear the tallest obstacle",
+      advice: `This field's tallest obstacle needs at least ${formatHeight(getMinAltitudeM(mission.obstacleHeightM), units)}. Plan a higher flight.`,
     },
     height_limit: {
       ...limitProblem,

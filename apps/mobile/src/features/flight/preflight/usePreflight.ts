@@ -46,7 +46,9 @@ function useDroneSetup(
       : skipToken,
     enabled: isEnabled && isFocused && canPrepare,
     refetchInterval: ({ state }) =>
-      state.data?.isCameraConfigured ? SETUP_REFRESH_MILLIS : FAILED_SETUP_RETRY_MILLIS,
+      state.data?.isCameraConfigured && state.data.nextFileIndex !== null
+        ? SETUP_REFRESH_MILLIS
+        : FAILED_SETUP_RETRY_MILLIS,
     networkMode: "always",
     gcTime: 0,
     retry: false,

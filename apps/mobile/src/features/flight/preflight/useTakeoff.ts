@@ -1,5 +1,5 @@
 import { formatHeight } from "@cropmap/contracts/formatting";
-import { StackActions, useNavigation } from "@react-navigation/native";
+import { CommonActions, useNavigation } from "@react-navigation/native";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useEffect, useRef } from "react";
 import { useSettings } from "../../../account/AccountContext.ts";
@@ -54,7 +54,15 @@ export function useTakeoff(mission: FlightMission): Takeoff {
 
   function openMonitor(): void {
     haptics.playPattern("success");
-    navigation.dispatch(StackActions.replace("FlightMonitor", { missionId: mission.id }));
+    // The plan is fixed from now on, so going back must not lead to the planner.
+    navigation.dispatch((state) => {
+      const routes = state.routes.slice(0, -1).filter(({ name }) => name !== "MissionPlanner");
+      return CommonActions.reset({
+        ...state,
+        index: routes.length,
+        routes: [...routes, { name: "FlightMonitor", params: { missionId: mission.id } }],
+      });
+    });
   }
 
   return {

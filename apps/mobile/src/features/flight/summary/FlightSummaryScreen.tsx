@@ -1,8 +1,6 @@
 import type { ReactElement } from "react";
 import type { ScreenProps } from "../../../app/routes.ts";
-import { AppText } from "../../../ui/AppText.tsx";
 import { RecordScreen } from "../../../ui/RecordScreen.tsx";
-import { Column } from "../../../ui/Stack.tsx";
 import { LandedMapScreen } from "../map/LandedMapScreen.tsx";
 import { RemainingFlightStats } from "../RemainingFlightStats.tsx";
 import { TransferButton, TransferCard } from "../transfer/TransferCard.tsx";
@@ -13,10 +11,10 @@ import { describeOutcome } from "./summary-description.ts";
 
 export function FlightSummary({ record }: { record: MissionRecord }): ReactElement {
   const transfer = usePhotoTransfer(record.mission.id);
-  const { title, message } = describeOutcome(record);
   const isOpen = canFlyMission(record);
   return (
     <LandedMapScreen
+      {...describeOutcome(record)}
       record={record}
       footer={
         isOpen ? (
@@ -26,12 +24,6 @@ export function FlightSummary({ record }: { record: MissionRecord }): ReactEleme
         )
       }
     >
-      <Column gap={2}>
-        <AppText role="heading" variant="display">
-          {title}
-        </AppText>
-        <AppText color="textSecondary">{message}</AppText>
-      </Column>
       {isOpen && !record.progress.hasReachedEnd && <RemainingFlightStats record={record} />}
       {transfer && (
         <TransferCard mission={record.mission} transfer={transfer}>

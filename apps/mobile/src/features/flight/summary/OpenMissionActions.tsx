@@ -48,7 +48,11 @@ export function OpenMissionActions({ record }: { record: MissionRecord }): React
         onPress={openChecklist}
       />
       {countConfirmedPhotos(progress) > 0 && (
-        <Button variant="secondary" label="Finish" onPress={completeMission} />
+        <Button
+          variant="secondary"
+          label={progress.hasReachedEnd ? "Skip" : "End here"}
+          onPress={completeMission}
+        />
       )}
     </ButtonRow>
   );

@@ -50,20 +50,27 @@ function describeRemainder({
   return remainingByteCount > 0 ? `${formatByteCount(remainingByteCount)} to go` : "";
 }
 
+function CardImportRow({ mission }: { mission: FlightMission }): ReactElement {
+  const { navigate } = useNavigation();
+  return (
+    <ListRow
+      icon={HardDriveDownload}
+      title="Import from memory card"
+      subtitle="The fastest way for a large flight"
+      onPress={() => navigate("ImportPhotos", { fieldId: mission.fieldId, missionId: mission.id })}
+    />
+  );
+}
+
 interface TransferCardProps extends PropsWithChildren {
   mission: FlightMission;
   transfer: PhotoTransfer;
 }
 
-export function TransferCard({
-  mission,
-  transfer,
-  children,
-}: TransferCardProps): ReactElement | null {
-  const { navigate } = useNavigation();
-  const { photoCount, transferredPhotoCount, isComplete, problem } = transfer;
-  if (isComplete)
-    return photoCount === 0 ? null : (
+export function TransferCard({ mission, transfer, children }: TransferCardProps): ReactElement {
+  const { photoCount, transferredPhotoCount, hasUncheckedSession, isComplete, problem } = transfer;
+  if (isComplete && photoCount > 0)
+    return (
       <Banner
         tone="success"
         title={`${formatCount(photoCount, "photo")} copied from the drone`}
@@ -73,32 +80,32 @@ export function TransferCard({
   return (
     <>
       {problem && <Banner tone="danger" {...PROBLEM_TEXTS[problem]} />}
-      <ListCard>
-        <Column gap={10} style={styles.progress}>
-          <Row isSpread isWrapping>
-            <AppText variant="bodyStrong">
-              {photoCount === 0
-                ? "The photos are on the drone"
-                : `${formatNumber(transferredPhotoCount)} of ${formatCount(photoCount, "photo")} copied`}
-            </AppText>
-            <AppText variant="caption" color="textSecondary">
-              {describeRemainder(transfer)}
-            </AppText>
-          </Row>
-          <ProgressBar
-            label="Photos copied from the drone"
-            progressPct={(transferredPhotoCount / Math.max(1, photoCount)) * 100}
-          />
-          {children}
-        </Column>
-        <ListRow
-          icon={HardDriveDownload}
-          title="Import from memory card"
-          subtitle="Much faster for a large flight"
-          onPress={() =>
-            navigate("ImportPhotos", { fieldId: mission.fieldId, missionId: mission.id })
-          }
+      {hasUncheckedSession && (
+        <Banner
+          tone="info"
+          title="The drone may have more photos"
+          message="Switch it on and connect it, so the app can check its card."
         />
+      )}
+      <ListCard>
+        {photoCount > 0 && (
+          <Column gap={10} style={styles.progress}>
+            <Row isSpread isWrapping>
+              <AppText variant="bodyStrong">
+                {formatNumber(transferredPhotoCount)} of {formatCount(photoCount, "photo")} copied
+              </AppText>
+              <AppText variant="caption" color="textSecondary">
+                {describeRemainder(transfer)}
+              </AppText>
+            </Row>
+            <ProgressBar
+              label="Photos copied from the drone"
+              progressPct={(transferredPhotoCount / photoCount) * 100}
+            />
+            {children}
+          </Column>
+        )}
+        <CardImportRow mission={mission} />
       </ListCard>
     </>
   );

@@ -1,4 +1,5 @@
-import { sumBy } from "es-toolkit";
+import { asyncNoop, noop, sumBy } from "es-toolkit";
+import { useEffect } from "react";
 import { useSnapshot } from "valtio";
 import type { Database } from "../../../database/database.ts";
 import { sessionMedia } from "../../../database/schema/flight-progress.ts";
@@ -14,6 +15,7 @@ interface TransferCounts {
   photoCount: number;
   transferredPhotoCount: number;
   remainingByteCount: number;
+  hasUncheckedSession: boolean;
   isComplete: boolean;
 }
 
@@ -34,6 +36,7 @@ async function readTransferCounts(database: Database, missionId: string): Promis
     photoCount: rgbFiles.length,
     transferredPhotoCount: rgbFiles.filter((file) => file.isTransferred).length,
     remainingByteCount,
+    hasUncheckedSession,
     isComplete: !hasUncheckedSession && remainingByteCount === 0,
   };
 }
@@ -46,7 +49,7 @@ function selectBlocker(live: LiveState): string | null {
 
 /** Null while loading. */
 export function usePhotoTransfer(missionId: string): PhotoTransfer | null {
-  const { downloader } = useFlightServices();
+  const { controller, downloader } = useFlightServices();
   const download = useSnapshot(downloader.state);
   const droneBlocker = useLiveState(selectBlocker);
   const { data: counts } = useDatabaseQuery({
@@ -55,6 +58,13 @@ export function usePhotoTransfer(missionId: string): PhotoTransfer | null {
     read: (database) => readTransferCounts(database, missionId),
     throwOnError: true,
   });
+
+  const canCheckCard = counts?.hasUncheckedSession && droneBlocker === null;
+  useEffect(() => {
+    // Opening the card checks it. A download repeats a failed check, and reports its failure.
+    if (canCheckCard) controller?.readMemoryCard(asyncNoop).catch(noop);
+  }, [canCheckCard, controller]);
+
   if (!counts) return null;
   const isThisMission = download.missionId === missionId;
   return {

@@ -1,0 +1,118 @@
+import { setImmediate } from "node:timers/promises";
+import type { MissionSettings } from "@cropmap/contracts/mission-plan";
+import { createRandom, createRectangle, FARM_CENTER } from "@cropmap/farm-simulator/landscape";
+import { createDefaultSettings, getDroneModel, planMission } from "@cropmap/flight-planning";
+import { act, screen } from "@testing-library/react-native";
+import { createField, createMission } from "../../../server/test/support/records.ts";
+import type { PhotoSource } from "../../dev/drone-simulator/camera.ts";
+import { type Conditions, DEFAULT_CONDITIONS } from "../../dev/drone-simulator/conditions.ts";
+import { createFileAccess } from "../../dev/drone-simulator/demo-drone.ts";
+import { startDroneSimulator } from "../../dev/drone-simulator/drone-simulator.ts";
+import { HEADER_ONLY_PHOTO_SOURCE } from "../../dev/drone-simulator/jpeg-header.ts";
+import { createManualClock } from "../../dev/drone-simulator/manual-clock.ts";
+import { createAircraft } from "../../dev/drone-simulator/world.ts";
+import { saveField, saveMission } from "../../src/database/records.ts";
+import { createTestApp, pressButton } from "../support/test-app.tsx";
+
+const TICKS_PER_SECOND = 5;
+
+interface FlightAppOptions {
+  conditions?: Partial<Conditions>;
+  settings?: Partial<MissionSettings>;
+  photoSource?: PhotoSource;
+}
+
+/** The app with one planned mission, and a simulated drone whose time advances only on request. */
+export async function createFlightApp({
+  settings = {},
+  photoSource = HEADER_ONLY_PHOTO_SOURCE,
+  ...options
+}: FlightAppOptions = {}) {
+  const app = await createTestApp();
+  const clock = createManualClock(Date.now());
+  const aircraft = createAircraft(FARM_CENTER);
+  const conditions = { ...DEFAULT_CONDITIONS, ...options.conditions };
+  const drone = startDroneSimulator({
+    aircraft,
+    conditions,
+    clock,
+    photoSource,
+    getRandom: createRandom(1),
+    ...createFileAccess(app.services.fileSystem),
+  });
+  app.services.djiSdk = drone.connectSdk();
+
+  const field = createField({ boundary: createRectangle(FARM_CENTER, 35, 35) });
+  const { plan } = planMission({
+    ...field,
+    settings: {
+      ...createDefaultSettings(getDroneModel(settings.droneModelId ?? "mavic-3m")),
+      altitudeM: 60,
+      ...settings,
+    },
+    homePoint: FARM_CENTER,
+    elevationGrid: null,
+  });
+  const mission = createMission(field, { status: "ready", flownAt: null, plan });
+  await saveField(app.database, field);
+  await saveMission(app.database, mission);
+
+  async function runSeconds(seconds: number) {
+    await act(async () => {
+      for (let tickIndex = 0; tickIndex < seconds * TICKS_PER_SECOND; tickIndex++)
+        clock.runNextTimer();
+      await setImmediate();
+    });
+  }
+
+  async function runUntilText(text: string | RegExp) {
+    while (aircraft.areMotorsOn && !screen.queryByText(text)) await runSeconds(2);
+
+    return screen.findByText(text);
+  }
+
+  async function openPreflight() {
+    await app.openScreen("Preflight", { missionId: mission.id });
+    await screen.findByText("Drone");
+    await runSeconds(3);
+  }
+
+  async function confirmTakeoff() {
+    await pressButton("Take off now");
+    await screen.findByText("Starting the motors");
+    await runSeconds(1);
+    await screen.findByRole("button", { name: "Return home" });
+  }
+
+  async function takeOff() {
+    await openPreflight();
+    await pressButton("Take off");
+    await confirmTakeoff();
+  }
+
+  return {
+    ...app,
+    aircraft,
+    conditions,
+    drone,
+    mission,
+    plan,
+    runSeconds,
+    runUntilText,
+    openPreflight,
+    confirmTakeoff,
+    takeOff,
+  };
+}
+
+export async function startMapping(options?: FlightAppOptions) {
+  const app = await createFlightApp(options);
+  await app.takeOff();
+  await app.runUntilText(/^Mapping line 2/);
+  return app;
+}
+
+export const MINI_3 = {
+  conditions: { aircraftId: "mini-3" },
+  settings: { droneModelId: "mini-3" },
+} as const;
