@@ -85,14 +85,22 @@ async function selectPhotos(
   return selectedPhotos;
 }
 
-/** A forecast. The alignment measures the true GSD, which an imported flight lacks until then. */
+/**
+ * Stands in until the alignment has measured the GSD. An imported flight starts with the maps that
+ * any GSD supports, and a sampling flight is not refused on a forecast.
+ */
+function forecastGsdCm(plan: MissionRow["plan"]): number {
+  if (!plan) return Infinity;
+  return plan.pattern === "point_sampling" ? 0 : plan.gsdCm;
+}
+
 function draftProducts(
   { plan, crop }: MissionRow,
   selectedPhotos: RequestedPhoto[],
 ): ProductDraft[] {
   const flight: FlightDescription = {
     pattern: plan?.pattern ?? "mapping",
-    gsdCm: plan?.gsdCm ?? Infinity,
+    gsdCm: forecastGsdCm(plan),
     bands: uniq(selectedPhotos.map(({ band }) => band)),
     crop,
   };

@@ -58,12 +58,15 @@ export function createTaskProcessPool(storage: Config["storage"]): TaskProcessPo
   }
 
   function acquireProcess(): ChildProcess {
-    const [idleChild] = idleTimers.keys();
+    // Taking the most recently used process lets the others time out under a light load.
+    const idleChild = [...idleTimers.keys()].at(-1);
     if (idleChild) {
       removeIdleProcess(idleChild);
       return idleChild;
     }
     const child = fork(ENTRY_PATH, { env, execArgv: [] });
+    // `sendTask` reports errors. Without a listener, a later one would end the worker.
+    child.on("error", () => {});
     return child.once("exit", () => removeIdleProcess(child));
   }
 

@@ -1,5 +1,4 @@
 /** Entry point of a task process. It uses the object store, and never the database. */
-import { constants, getPriority, setPriority } from "node:os";
 import { inspect } from "node:util";
 import sharp from "sharp";
 import { openObjectStore } from "../../storage/open-object-store.ts";
@@ -16,8 +15,6 @@ function sendMessage(message: TaskMessage): void {
 
 // No image is decoded twice in a row, so the operation cache of libvips would only hold memory.
 sharp.cache(false);
-// An API or a database on the same machine gets the CPU first. A larger value is a lower priority.
-setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 
 const objectStore = openObjectStore(JSON.parse(process.env.TASK_STORAGE!));
 
