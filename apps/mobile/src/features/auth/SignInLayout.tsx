@@ -1,6 +1,14 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { PropsWithChildren, ReactElement } from "react";
-import { Image, KeyboardAvoidingView, ScrollView, StatusBar, StyleSheet, View } from "react-native";
+import {
+  Image,
+  KeyboardAvoidingView,
+  ScrollView,
+  StatusBar,
+  StyleSheet,
+  View,
+  type ImageSourcePropType,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GUTTER, MAP_COLORS, RADIUS, useColors } from "../../ui/theme.ts";
 import { useIsLandscape } from "../../ui/useIsLandscape.ts";
@@ -25,7 +33,12 @@ export function SignInLayout({ children }: PropsWithChildren): ReactElement {
       {isFocused && !isLandscape && <StatusBar barStyle="light-content" />}
       <View style={[styles.screen, isLandscape && styles.row]}>
         <View style={[styles.hero, { minHeight: insets.top + RADIUS.sheet }]}>
-          <Image aria-hidden source={heroImage} resizeMode="cover" style={styles.image} />
+          <Image
+            aria-hidden
+            source={heroImage as ImageSourcePropType}
+            resizeMode="cover"
+            style={styles.image}
+          />
         </View>
         <View style={[panelStyle, { backgroundColor: colors.surface }]}>
           <ScrollView
