@@ -5,7 +5,7 @@ import {
   formatNumber,
 } from "@cropmap/contracts/formatting";
 import type { ProcessingProgress, Product } from "@cropmap/contracts/product";
-import { maxBy } from "es-toolkit";
+import { minBy } from "es-toolkit";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Check from "lucide-react-native/icons/check";
 import Clock from "lucide-react-native/icons/clock";
@@ -110,9 +110,9 @@ const describeMissingPhotos: DescribePhase = (status) => {
 
 const describeProcessing: DescribePhase = ({ summary }, products) => {
   const badge = { label: "Processing", icon: Loader, tone: "info" } as const;
-  const progress = maxBy(
+  const progress = minBy(
     products.flatMap((product) => (product.status === "processing" && product.progress) || []),
-    ({ remainingSeconds }) => remainingSeconds ?? 0,
+    ({ progressPct }) => progressPct,
   );
   const explanation = `${formatCount(summary.uploadedCount, "photo")} uploaded. You can close the app.`;
   if (!progress) return { badge, progressPct: 0, headline: "Waiting to start", explanation };
