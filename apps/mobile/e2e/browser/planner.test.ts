@@ -28,8 +28,8 @@ async function readEstimate({ page }: Phone, name: string) {
 /** The plan of the account's mission, once the phone has sent it to the server. */
 function waitForPlan(client: TestClient) {
   return vi.waitUntil(async () => {
-    const { changes } = await client.pullChanges();
-    return changes.find((change) => change.entityType === "mission")?.record.plan;
+    const { records } = await client.pullChanges();
+    return records.mission?.[0]?.plan;
   }, POLL_OPTIONS);
 }
 

@@ -142,6 +142,16 @@ describe("obstacles", () => {
 });
 
 describe("home point", () => {
+  test("the trips from and to the phone's location are drawn", async () => {
+    await openNewPlan();
+    await screen.findByRole("button", { name: /^Export/, disabled: false });
+
+    const transits = (await getMapProps()).sources.find((source) => source.id === "plan-transits");
+
+    const origins = transits.shape.features[0].geometry.coordinates.map(([origin]) => origin);
+    expect(origins).toEqual(Array(2).fill([IOWA.lng, IOWA.lat]));
+  });
+
   test("without a GPS fix, a tap on the map places home", async () => {
     const app = await createPlannerApp();
     app.device.setConditions({ locationFix: null });

@@ -60,7 +60,7 @@ function listCandidateHeadings(survey: Survey): number[] {
   const vertexCount = survey.rings.reduce((count, ring) => count + ring.length, 0);
   const meanLineCount = perimeterM / Math.PI / survey.geometry.lineSpacingM;
   const cost = OVERHEAD.fixed + OVERHEAD.perVertex * vertexCount + meanLineCount;
-  const halfCount = Math.ceil(budget / cost / 2);
+  const halfCount = Math.max(1, Math.round(budget / cost / 2));
 
   const leading = ranked.slice(0, halfCount);
   const spaced = leading.map(

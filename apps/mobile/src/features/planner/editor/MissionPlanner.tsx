@@ -19,7 +19,7 @@ import { getFlightOptions } from "../flight-options.ts";
 import type { FieldSite } from "../missions/mission-store.ts";
 import { AircraftPicker } from "./AircraftPicker.tsx";
 import { CAPTURE_TYPE_NAMES } from "./CaptureSettings.tsx";
-import { MapNotice } from "./MapNotice.tsx";
+import { HomeNotice } from "./HomeNotice.tsx";
 import { ObstacleQuestion } from "./ObstacleQuestion.tsx";
 import { PlannerMap } from "./PlannerMap.tsx";
 import { PlannerPanel } from "./PlannerPanel.tsx";
@@ -119,19 +119,19 @@ export function MissionPlanner({
         mission={mission}
         home={home}
         header={
-          <>
-            <MapHeader
-              title={field.name}
-              subtitle={`${getDroneModel(settings.droneModelId).name} · ${CAPTURE_TYPE_NAMES[settings.captureType]}`}
-              onTitlePress={openAircraftPicker}
-              action={<ActionMenu title="Mission" actions={menuActions} />}
-            />
-            <MapNotice home={home} mission={mission} />
-          </>
+          <MapHeader
+            title={field.name}
+            subtitle={`${getDroneModel(settings.droneModelId).name} · ${CAPTURE_TYPE_NAMES[settings.captureType]}`}
+            onTitlePress={openAircraftPicker}
+            action={<ActionMenu title="Mission" actions={menuActions} />}
+          />
         }
         footer={
           isFlyable(settings) ? (
-            <Button {...primaryAction} isLoading={isSaving} />
+            <>
+              <HomeNotice home={home} mission={mission} />
+              <Button {...primaryAction} isLoading={isSaving} />
+            </>
           ) : (
             <UnflyableNotice draft={draft} />
           )

@@ -1,6 +1,7 @@
 import type { Field } from "@cropmap/contracts/field";
 import type { PlannedMission } from "@cropmap/flight-planning";
 import { getBounds, getOpenRings, type LatLng } from "@cropmap/geo";
+import { clamp } from "es-toolkit";
 import {
   type PropsWithChildren,
   type ReactElement,
@@ -16,7 +17,9 @@ import { MapScreen } from "../../../map/MapScreen.tsx";
 import { createHomeSource, createPlanSources } from "./plan-sources.ts";
 import type { HomePoint } from "./useHomePoint.ts";
 
-const COLLAPSED_PANEL = { maxHeight: 400, windowFraction: 0.47 };
+const COLLAPSED_PANEL_HEIGHT = { min: 196, max: 400 };
+/** For the header, the visible map and the footer. */
+const RESERVED_HEIGHT = 444;
 
 interface PlannerMapProps extends PropsWithChildren {
   boundary: Field["boundary"];
@@ -65,9 +68,10 @@ export function PlannerMap({
       bounds={bounds}
       sources={sources}
       onMapPress={home.position ? undefined : home.moveTo}
-      collapsedPanelHeight={Math.min(
-        COLLAPSED_PANEL.maxHeight,
-        Math.round(height * COLLAPSED_PANEL.windowFraction),
+      collapsedPanelHeight={clamp(
+        height - RESERVED_HEIGHT,
+        COLLAPSED_PANEL_HEIGHT.min,
+        COLLAPSED_PANEL_HEIGHT.max,
       )}
       overlays={
         markerPosition && (

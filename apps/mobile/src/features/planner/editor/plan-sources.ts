@@ -29,6 +29,8 @@ function createSizeScale({ plan, lineSpacingM }: PlannedMission): SizeScale {
     "interpolate",
     ["exponential", 2],
     ["zoom"],
+    zoom - 7,
+    fullSizePx / 100,
     zoom - 3,
     fullSizePx / 5,
     zoom,

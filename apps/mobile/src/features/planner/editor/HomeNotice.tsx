@@ -30,8 +30,8 @@ function LocationDeniedNotice(): ReactElement {
   );
 }
 
-/** The most urgent advice about the home point, shown over the map. */
-export function MapNotice({
+/** The most urgent advice about the home point. */
+export function HomeNotice({
   home,
   mission,
 }: {
