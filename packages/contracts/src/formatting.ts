@@ -96,6 +96,7 @@ export function getGsdQuantity(gsdCm: number): Quantity {
 }
 
 export function formatByteCount(byteCount: number): string {
+  if (byteCount >= 1e12) return `${formatNumber(byteCount / 1e12, 1)} TB`;
   if (byteCount >= 1e9) return `${formatNumber(byteCount / 1e9, 1)} GB`;
   if (byteCount >= 1e6) return `${formatNumber(byteCount / 1e6)} MB`;
   return `${formatNumber(Math.ceil(byteCount / 1e3))} kB`;
