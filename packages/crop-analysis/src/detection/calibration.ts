@@ -8,15 +8,15 @@ import {
 import { max, mean, median, sum } from "d3-array";
 import { calculateWeightedMedian, selectEvenly } from "../numeric/statistics.ts";
 import { getGrowthHabit } from "../plants/growth-habit.ts";
-import { measureAcrossSigmaCm, type Stand } from "../plants/plant-detection.ts";
-import { createCropMap, createRowProfiles, type RowProfile } from "../plants/row-profiles.ts";
-import { BINS_PER_ROW_SPACING, estimateSeedSpacingRatio } from "../plants/seed-spacing.ts";
+import type { Stand } from "../plants/plant-detection.ts";
+import { areRowsContinuous, estimateSeedSpacingRatio } from "../plants/seed-spacing.ts";
 import { measureCanopyRatio } from "../rows/canopy-width.ts";
 import { findRowWindows } from "../rows/row-direction.ts";
 import { findRows } from "../rows/row-field.ts";
 import { createRowSamples } from "../rows/row-samples.ts";
+import { createRowScene, type RowScene } from "../rows/row-scene.ts";
 import { estimateRowSpacingCm } from "../rows/row-spacing.ts";
-import type { Blob } from "../vegetation/blobs.ts";
+import { isCompound, touchesBorder } from "../vegetation/blobs.ts";
 import { isBlurred } from "../vegetation/blur.ts";
 import { createPipeline, getRegionAround, type RgbImage } from "../vegetation/rgb-image.ts";
 import { calculateCover, findVegetation, type Vegetation } from "../vegetation/vegetation.ts";
@@ -26,7 +26,7 @@ import {
   trainAppearanceModel,
 } from "../weeds/appearance.ts";
 import { classifyBlobs } from "../weeds/classification.ts";
-import { calculatePositionLogit, type RowScene } from "../weeds/row-position.ts";
+import { calculatePositionLogit } from "../weeds/row-position.ts";
 
 export const CALIBRATION_SAMPLE_COUNT = 8;
 export const CALIBRATION_SAMPLE_SIZE_CM = 800;
@@ -38,9 +38,6 @@ const DEFAULT_ROW_SPACING_CM = 76;
 const MIN_ROW_TEST_AREA_CM2 = 16e4;
 const MIN_MEAN_ROW_CONFIDENCE = 0.55;
 const MAX_APPEARANCE_EXAMPLE_COUNT = 5000;
-/** A blob this many plant sigmas in radius is a hedge of about ten plants or more. */
-const HEDGE_RADIUS_SIGMAS = 8;
-const MAX_HEDGE_SHARE = 0.5;
 
 export interface ScaledImage {
   image: RgbImage;
@@ -86,7 +83,9 @@ function hasRows(scenes: RowScene[]): boolean {
 
 function learnAppearance(scenes: RowScene[]): AppearanceModel {
   const candidates = scenes.flatMap((scene) =>
-    scene.vegetation.blobs.map((blob) => ({ scene, blob })),
+    scene.vegetation.blobs
+      .filter((blob) => !isCompound(blob) && !touchesBorder(blob, scene.vegetation))
+      .map((blob) => ({ scene, blob })),
   );
   const examples = selectEvenly(candidates, MAX_APPEARANCE_EXAMPLE_COUNT).map(
     ({ scene, blob }) => ({
@@ -95,32 +94,6 @@ function learnAppearance(scenes: RowScene[]): AppearanceModel {
     }),
   );
   return trainAppearanceModel(examples);
-}
-
-function createSeedProfiles(cropBlobs: Blob[], { vegetation, rows }: RowScene): RowProfile[] {
-  const sampling = { binCm: rows.spacingCm / BINS_PER_ROW_SPACING, marginCm: rows.spacingCm / 2 };
-  return createRowProfiles(createCropMap(vegetation, cropBlobs, 1), rows, sampling);
-}
-
-/** The share of the crop's mass that has grown together along the row. */
-function measureHedgeShare(cropBlobs: Blob[], scene: RowScene): number {
-  const minRadiusCm = HEDGE_RADIUS_SIGMAS * measureAcrossSigmaCm(cropBlobs, scene);
-  const hedges = cropBlobs.filter(({ radiusCm }) => radiusCm >= minRadiusCm);
-  return sum(hedges, ({ mass }) => mass) / sum(cropBlobs, ({ mass }) => mass);
-}
-
-function measureStand(
-  scenes: RowScene[],
-  appearance: AppearanceModel,
-): Pick<RowCalibration, "seedSpacingRatio" | "noCountReason"> {
-  const crops = scenes.map((scene) => classifyBlobs(scene, appearance).cropBlobs);
-  const seedSpacingRatio = estimateSeedSpacingRatio(
-    scenes.flatMap((scene, index) => createSeedProfiles(crops[index], scene)),
-  );
-  const hedgeShare = median(scenes, (scene, index) => measureHedgeShare(crops[index], scene)) ?? 0;
-  // Plants that touch can be counted only while each still shows as a bulge in the row.
-  const isCountable = seedSpacingRatio !== null || hedgeShare <= MAX_HEDGE_SHARE;
-  return { seedSpacingRatio, noCountReason: isCountable ? null : "closed_canopy" };
 }
 
 function calibrateRows(samples: Vegetation[], settings: CropSettings): Calibration {
@@ -139,21 +112,27 @@ function calibrateRows(samples: Vegetation[], settings: CropSettings): Calibrati
     weight: sum(rows.tiles, ({ confidence }) => confidence),
   }));
   const canopyRatio = calculateWeightedMedian(canopyRatios) ?? 0;
-  const scenes = layouts.map((layout) => ({
-    ...layout,
-    canopySigmaCm: canopyRatio * layout.rows.spacingCm,
-  }));
+  const scenes = layouts.map(({ vegetation, rows }) =>
+    createRowScene(vegetation, rows, canopyRatio),
+  );
   if (!hasRows(scenes)) return { type: "unusable", reason: "no_rows" };
 
   const appearance = learnAppearance(scenes);
-  const habit = getGrowthHabit(settings.crop);
+  const crops = scenes.map((scene) => ({
+    scene,
+    blobs: classifyBlobs(scene, appearance).cropBlobs,
+  }));
+  const seedSpacingRatio = estimateSeedSpacingRatio(crops);
+  // Plants that touch can be counted only while each still shows as a bulge in the row.
+  const isCountable = seedSpacingRatio !== null || !areRowsContinuous(crops);
   return {
     type: "rows",
-    habit,
+    habit: getGrowthHabit(settings.crop),
     rowSpacingCm,
     canopyRatio,
     appearance,
-    ...measureStand(scenes, appearance),
+    seedSpacingRatio,
+    noCountReason: isCountable ? null : "closed_canopy",
   };
 }
 

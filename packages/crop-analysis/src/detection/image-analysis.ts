@@ -5,17 +5,21 @@ import { getTileIndex, type GroundPoint, listTileCorners } from "../numeric/poin
 import { detectPlants } from "../plants/plant-detection.ts";
 import { measureCanopyRatio } from "../rows/canopy-width.ts";
 import { findRows, listRowGaps, type RowField } from "../rows/row-field.ts";
+import { createRowScene, type RowScene } from "../rows/row-scene.ts";
 import type { Blob } from "../vegetation/blobs.ts";
 import { isBlurred } from "../vegetation/blur.ts";
-import { findVegetation, type Vegetation } from "../vegetation/vegetation.ts";
-import { classifyBlobs, classifyFallowBlobs } from "../weeds/classification.ts";
-import type { RowScene } from "../weeds/row-position.ts";
+import { calculateCover, findVegetation, type Vegetation } from "../vegetation/vegetation.ts";
+import { classifyBlobs, listFallowWeedBlobs } from "../weeds/classification.ts";
 import { detectWeeds } from "../weeds/weed-detection.ts";
 import type { Calibration, RowCalibration, ScaledImage } from "./calibration.ts";
 
 const SQUARE_CENTIMETERS_PER_SQUARE_METER = 10_000;
 /** Under more weeds than this, the rows hold weeds that would be counted as crop. */
 const MAX_COUNTABLE_WEED_COVER = 0.15;
+/** With a wider canopy, the leaves of adjacent rows meet. */
+const MAX_OPEN_CANOPY_RATIO = 0.2;
+/** Twin rows are as wide, but cover less ground. */
+const MIN_CLOSED_CANOPY_COVER = 0.3;
 
 export interface ImageWeed extends ImagePoint {
   areaM2: number;
@@ -55,11 +59,18 @@ function toImageWeeds(weeds: Blob[], gsdCm: number): ImageWeed[] {
   }));
 }
 
-export function createRowScene(vegetation: Vegetation, calibration: RowCalibration): RowScene {
+export function findRowScene(vegetation: Vegetation, calibration: RowCalibration): RowScene {
   const rows = findRows(vegetation, calibration.rowSpacingCm);
   // Where the crop is larger than in the calibration sample, its leaves must not become weeds.
   const canopyRatio = Math.max(calibration.canopyRatio, measureCanopyRatio(vegetation, rows) ?? 0);
-  return { vegetation, rows, canopySigmaCm: canopyRatio * rows.spacingCm };
+  return createRowScene(vegetation, rows, canopyRatio);
+}
+
+function isCanopyClosed({ vegetation, rows, canopySigmaCm }: RowScene): boolean {
+  return (
+    canopySigmaCm > MAX_OPEN_CANOPY_RATIO * rows.spacingCm &&
+    calculateCover(vegetation) > MIN_CLOSED_CANOPY_COVER
+  );
 }
 
 function findOvergrownTiles(weeds: Blob[], { grid }: RowField): Set<number> {
@@ -79,18 +90,19 @@ function analyzeRowCrop(
   gsdCm: number,
   calibration: RowCalibration,
 ): ImageAnalysis {
-  const scene = createRowScene(vegetation, calibration);
+  const scene = findRowScene(vegetation, calibration);
   const { grid } = scene.rows;
   const { cropBlobs, weedBlobs } = classifyBlobs(scene, calibration.appearance);
+  const isClosed = isCanopyClosed(scene);
   const weeds = detectWeeds(weedBlobs, vegetation);
   const overgrownTiles = findOvergrownTiles(weeds, scene.rows);
   const plants = calibration.noCountReason ? [] : detectPlants(cropBlobs, scene, calibration);
   const visiblePlants = plants.filter((plant) => !overgrownTiles.has(getTileIndex(grid, plant)));
   return {
     plants: toImagePoints(visiblePlants, gsdCm),
-    weeds: toImageWeeds(weeds, gsdCm),
+    weeds: isClosed ? [] : toImageWeeds(weeds, gsdCm),
     noCountReason: calibration.noCountReason,
-    noWeedMapReason: null,
+    noWeedMapReason: isClosed ? "closed_canopy" : null,
     rowGaps: listRowGaps(scene.rows).map((gap) => toImagePoints(gap, gsdCm)),
     overgrownAreas: Array.from(overgrownTiles, (index) =>
       toImagePoints(listTileCorners(grid, index), gsdCm),
@@ -99,7 +111,7 @@ function analyzeRowCrop(
 }
 
 function analyzeFallow(vegetation: Vegetation, gsdCm: number): ImageAnalysis {
-  const weeds = detectWeeds(classifyFallowBlobs(vegetation).weedBlobs, vegetation);
+  const weeds = detectWeeds(listFallowWeedBlobs(vegetation), vegetation);
   return {
     ...createEmptyAnalysis("fallow"),
     weeds: toImageWeeds(weeds, gsdCm),

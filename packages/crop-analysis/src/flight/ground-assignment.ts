@@ -17,7 +17,7 @@ import {
 const BOUNDARY_MARGIN_M = 2;
 /** Keeps whole plants in the frame. */
 const FRAME_MARGIN_M = 0.5;
-const MIN_GROUND_AREA_M2 = 0.5;
+const MIN_GROUND_AREA_M2 = 0.02;
 const MIN_RELATIVE_SHARPNESS = 0.6;
 
 /** Where photos overlap, the neighbors of a blurred photo take its ground. */

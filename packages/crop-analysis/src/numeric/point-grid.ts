@@ -19,6 +19,10 @@ export interface TileGrid {
   tileHeightCm: number;
 }
 
+export function calculateDistanceCm(first: GroundPoint, second: GroundPoint): number {
+  return Math.sqrt((first.xCm - second.xCm) ** 2 + (first.yCm - second.yCm) ** 2);
+}
+
 export function createTileGrid({ widthCm, heightCm }: GroundSize, targetSizeCm: number): TileGrid {
   const columnCount = Math.max(1, Math.round(widthCm / targetSizeCm));
   const rowCount = Math.max(1, Math.round(heightCm / targetSizeCm));

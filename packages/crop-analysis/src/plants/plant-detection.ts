@@ -1,13 +1,11 @@
-import { median, sum } from "d3-array";
+import { median } from "d3-array";
 import { indexPoints } from "../numeric/point-grid.ts";
-import { calculateWeightedMedian } from "../numeric/statistics.ts";
-import { getRowOffsetCm, type RowField } from "../rows/row-field.ts";
+import { calculateWeightedMedian, selectEvenly } from "../numeric/statistics.ts";
+import type { RowField } from "../rows/row-field.ts";
+import { getCellOffsetCm, type RowScene } from "../rows/row-scene.ts";
 import { type Blob, sampleCells } from "../vegetation/blobs.ts";
-import { getCellCenter } from "../vegetation/greenness-map.ts";
-import type { RowScene } from "../weeds/row-position.ts";
 import { type GrowthHabit, PLANT_MODELS } from "./growth-habit.ts";
 import {
-  createCropMap,
   createRowProfiles,
   locateTilePlants,
   type Plant,
@@ -16,16 +14,17 @@ import {
 } from "./row-profiles.ts";
 import { type PlantShape, splitAtValleys, splitIntoPlants } from "./segmentation.ts";
 
+const MAX_MEASURED_BLOB_COUNT = 1000;
 const BINS_PER_SIGMA = 3;
-const MARGIN_SIGMAS = 2.5;
+const MARGIN_SIGMAS = 2;
 const REFINEMENT_COUNT = 2;
 /** Plant size follows soil and moisture, so the typical mass is taken within this radius. */
 const NEIGHBORHOOD_RADIUS_CM = 300;
 const MIN_NEIGHBOR_COUNT = 20;
 /** Segments below this fraction of the mass-weighted median are leaves, not typical plants. */
-const FRAGMENT_RATIO = 0.3;
+const FRAGMENT_RATIO = 0.2;
 /** A plant that touches its neighbors keeps one seed spacing of row, however wide it grows. */
-const MAX_SIGMA_PER_SEED_SPACING = 0.24;
+const MAX_SIGMA_PER_SEED_SPACING = 0.3;
 
 export interface Stand {
   habit: GrowthHabit;
@@ -33,18 +32,23 @@ export interface Stand {
   seedSpacingRatio: number | null;
 }
 
-function measureBlobSigmaCm(blob: Blob, { vegetation, rows }: RowScene): number {
-  const cells = sampleCells(blob);
-  const offsetsCm = cells.map((cell) => getRowOffsetCm(rows, getCellCenter(vegetation, cell)));
-  const getMoment = (order: number): number =>
-    sum(cells, (cell, index) => vegetation.greenness[cell] * offsetsCm[index] ** order);
-  const [total, first, second] = [0, 1, 2].map(getMoment);
-  return Math.sqrt(Math.max(0, second / total - (first / total) ** 2));
+function measureBlobSigmaCm(blob: Blob, scene: RowScene): number {
+  let total = 0;
+  let moment = 0;
+  let inertia = 0;
+  for (const cell of sampleCells(blob)) {
+    const greenness = scene.vegetation.greenness[cell];
+    const offsetCm = getCellOffsetCm(scene, cell);
+    total += greenness;
+    moment += greenness * offsetCm;
+    inertia += greenness * offsetCm * offsetCm;
+  }
+  return Math.sqrt(Math.max(0, inertia / total - (moment / total) ** 2));
 }
 
 /** The typical plant's spread across the row, where touching neighbors do not widen it. */
 export function measureAcrossSigmaCm(cropBlobs: Blob[], scene: RowScene): number {
-  const sigmas = cropBlobs.map((blob) => ({
+  const sigmas = selectEvenly(cropBlobs, MAX_MEASURED_BLOB_COUNT).map((blob) => ({
     value: measureBlobSigmaCm(blob, scene),
     weight: blob.mass,
   }));
@@ -87,14 +91,11 @@ export function detectPlants(cropBlobs: Blob[], scene: RowScene, stand: Stand): 
     1,
     Math.round(shape.alongSigmaCm / BINS_PER_SIGMA / vegetation.cellSizeCm),
   );
-  const profiles = createRowProfiles(
-    createCropMap(vegetation, cropBlobs, model.greennessExponent),
-    rows,
-    {
-      binCm: binCellCount * vegetation.cellSizeCm,
-      marginCm: MARGIN_SIGMAS * (shape.alongSigmaCm + shape.acrossSigmaCm),
-    },
-  );
+  const profiles = createRowProfiles(cropBlobs, scene, {
+    greennessExponent: model.greennessExponent,
+    binCm: binCellCount * vegetation.cellSizeCm,
+    marginCm: MARGIN_SIGMAS * (shape.alongSigmaCm + shape.acrossSigmaCm),
+  });
   const findPlants = (split: (profile: RowProfile) => Segment[]): Plant[] =>
     profiles.flatMap((profile) => locateTilePlants(profile, split(profile), rows));
 

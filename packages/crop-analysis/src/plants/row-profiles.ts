@@ -1,16 +1,21 @@
-import { getTileIndex, type GroundPoint } from "../numeric/point-grid.ts";
-import { addToProfile } from "../numeric/profile.ts";
-import type { RowField } from "../rows/row-field.ts";
-import { getAcrossCm, getAlongCm, toGroundPoint } from "../rows/row-frame.ts";
-import { findNearestLineIndex } from "../rows/row-lines.ts";
-import type { Blob } from "../vegetation/blobs.ts";
-import { getCellBox, type GreennessMap } from "../vegetation/greenness-map.ts";
+import { getTileIndex, type GroundPoint, type TileGrid } from "../numeric/point-grid.ts";
+import { getRowLines, type RowField } from "../rows/row-field.ts";
+import { getAcrossCm, getAlongCm, type RowFrame, toGroundPoint } from "../rows/row-frame.ts";
+import { findNearestLineIndex, type RowLines } from "../rows/row-lines.ts";
+import type { RowScene } from "../rows/row-scene.ts";
+import { type Blob, isCompound } from "../vegetation/blobs.ts";
+import {
+  getCellBox,
+  GREENNESS_LEVEL_COUNT,
+  type GreennessMap,
+} from "../vegetation/greenness-map.ts";
 
 /** The crop's mass along one row, through one tile and a margin around it. */
 export interface RowProfile {
   tileIndex: number;
+  frame: RowFrame;
   binCm: number;
-  /** The middle bin is at the origin of the tile's frame. */
+  /** The middle bin is at the origin of `frame`. */
   mass: Float64Array;
   /** Mass times the across coordinate. */
   acrossMoment: Float64Array;
@@ -31,22 +36,30 @@ export interface Plant extends GroundPoint {
 export interface ProfileSampling {
   binCm: number;
   marginCm: number;
+  greennessExponent: number;
 }
 
 /** A copy of `map` that holds only `blobs`, with greenness raised to `exponent`. */
-export function createCropMap(map: GreennessMap, blobs: Blob[], exponent: number): GreennessMap {
-  const powers = Float32Array.from({ length: 512 }, (_, level) => level ** exponent);
+function createCropMap(map: GreennessMap, blobs: Blob[], exponent: number): GreennessMap {
+  const powers = Float32Array.from(
+    { length: GREENNESS_LEVEL_COUNT },
+    (_, level) => level ** exponent,
+  );
   const greenness = new Float32Array(map.greenness.length);
   for (const { cells } of blobs) {
-    for (const cell of cells) greenness[cell] = powers[Math.round(map.greenness[cell])];
+    for (const cell of cells) greenness[cell] = powers[Math.floor(map.greenness[cell])];
   }
   return { ...map, greenness };
 }
 
-function createEmptyProfile(tileIndex: number, binCm: number, binCount: number): RowProfile {
+function createEmptyProfile(
+  { tileIndex, frame, binCm }: Pick<RowProfile, "tileIndex" | "frame" | "binCm">,
+  binCount: number,
+): RowProfile {
   const bins = new Float64Array(3 * binCount);
   return {
     tileIndex,
+    frame,
     binCm,
     mass: bins.subarray(0, binCount),
     acrossMoment: bins.subarray(binCount, 2 * binCount),
@@ -54,16 +67,22 @@ function createEmptyProfile(tileIndex: number, binCm: number, binCount: number):
   };
 }
 
+function addMass(profile: RowProfile, bin: number, mass: number, acrossCm: number): void {
+  profile.mass[bin] += mass;
+  profile.acrossMoment[bin] += mass * acrossCm;
+  profile.acrossInertia[bin] += mass * acrossCm * acrossCm;
+}
+
 function createTileProfiles(
   cropMap: GreennessMap,
-  rows: RowField,
-  tileIndex: number,
+  grid: TileGrid,
+  { frame, offsetsCm }: RowLines,
   { binCm, marginCm }: ProfileSampling,
 ): RowProfile[] {
   const { width, cellSizeCm, greenness } = cropMap;
-  const { frame, offsetsCm } = rows.tiles[tileIndex];
-  const widthCm = rows.grid.tileWidthCm + 2 * marginCm;
-  const heightCm = rows.grid.tileHeightCm + 2 * marginCm;
+  const layout = { tileIndex: getTileIndex(grid, frame), frame, binCm };
+  const widthCm = grid.tileWidthCm + 2 * marginCm;
+  const heightCm = grid.tileHeightCm + 2 * marginCm;
   const { left, right, top, bottom } = getCellBox(cropMap, frame, { widthCm, heightCm });
   const centerBin = Math.ceil(Math.hypot(widthCm, heightCm) / 2 / binCm) + 2;
 
@@ -75,31 +94,41 @@ function createTileProfiles(
       const center = { xCm: (column + 0.5) * cellSizeCm, yCm: (row + 0.5) * cellSizeCm };
       const acrossCm = getAcrossCm(frame, center);
       const lineIndex = findNearestLineIndex(offsetsCm, acrossCm);
-      const profile = (profilesByLine[lineIndex] ??= createEmptyProfile(
-        tileIndex,
-        binCm,
-        2 * centerBin,
-      ));
+      const profile = (profilesByLine[lineIndex] ??= createEmptyProfile(layout, 2 * centerBin));
       const position = centerBin + getAlongCm(frame, center) / binCm;
-      addToProfile(profile.mass, position, mass);
-      addToProfile(profile.acrossMoment, position, mass * acrossCm);
-      addToProfile(profile.acrossInertia, position, mass * acrossCm * acrossCm);
+      const bin = Math.floor(position);
+      addMass(profile, bin, mass * (bin + 1 - position), acrossCm);
+      addMass(profile, bin + 1, mass * (position - bin), acrossCm);
     }
   }
   return Object.values(profilesByLine);
 }
 
+/** Each blob enters the profiles of one direction only, also where two directions meet. */
 export function createRowProfiles(
-  cropMap: GreennessMap,
-  rows: RowField,
+  cropBlobs: Blob[],
+  { vegetation, rows }: RowScene,
   sampling: ProfileSampling,
 ): RowProfile[] {
-  return rows.tiles.flatMap((_, tileIndex) =>
-    createTileProfiles(cropMap, rows, tileIndex, sampling),
-  );
+  function project(blobs: Blob[], tiles: (RowLines | null)[]): RowProfile[] {
+    if (blobs.length === 0) return [];
+    const cropMap = createCropMap(vegetation, blobs, sampling.greennessExponent);
+    return tiles.flatMap((lines) =>
+      lines ? createTileProfiles(cropMap, rows.grid, lines, sampling) : [],
+    );
+  }
+
+  const crossings = new Set(rows.crossings);
+  const isOnCrossing = (blob: Blob): boolean =>
+    !isCompound(blob) && crossings.has(getRowLines(rows, blob));
+  const mainBlobs = cropBlobs.filter((blob) => !isOnCrossing(blob));
+  return [
+    ...project(mainBlobs, rows.tiles),
+    ...project(cropBlobs.filter(isOnCrossing), rows.crossings),
+  ];
 }
 
-function locatePlant(profile: RowProfile, { start, end }: Segment, rows: RowField): Plant {
+function locatePlant(profile: RowProfile, { start, end }: Segment): Plant {
   let mass = 0;
   let binMoment = 0;
   let acrossMoment = 0;
@@ -109,11 +138,7 @@ function locatePlant(profile: RowProfile, { start, end }: Segment, rows: RowFiel
     acrossMoment += profile.acrossMoment[bin];
   }
   const alongCm = (binMoment / mass - profile.mass.length / 2) * profile.binCm;
-  const { xCm, yCm } = toGroundPoint(
-    rows.tiles[profile.tileIndex].frame,
-    alongCm,
-    acrossMoment / mass,
-  );
+  const { xCm, yCm } = toGroundPoint(profile.frame, alongCm, acrossMoment / mass);
   return { xCm, yCm, mass };
 }
 
@@ -124,6 +149,6 @@ export function locateTilePlants(
   rows: RowField,
 ): Plant[] {
   return segments
-    .map((segment) => locatePlant(profile, segment, rows))
+    .map((segment) => locatePlant(profile, segment))
     .filter((plant) => plant.mass > 0 && getTileIndex(rows.grid, plant) === profile.tileIndex);
 }

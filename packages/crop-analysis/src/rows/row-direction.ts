@@ -14,8 +14,8 @@ import type { RowSample } from "./row-samples.ts";
 export const WINDOW_STEP_CM = 250;
 export const PROJECTION_BIN_CM = 4;
 const WINDOW_RADIUS_CM = 240;
-const COARSE_STEP_RAD = toRadians(2);
-const FINE_STEP_RAD = toRadians(0.4);
+const COARSE_STEP_RAD = toRadians(3);
+const FINE_STEP_RAD = toRadians(0.5);
 const RIDGE_HALF_WIDTH_BINS = 4;
 
 /** A disk of ground, with its vegetation projected along the rows. */

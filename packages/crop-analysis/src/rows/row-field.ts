@@ -1,6 +1,7 @@
 import { toRadians } from "@cropmap/geo";
-import { greatest, sort, sum } from "d3-array";
+import { maxIndex, sort, sum } from "d3-array";
 import {
+  calculateDistanceCm,
   createTileGrid,
   getTileIndex,
   type GroundPoint,
@@ -25,17 +26,19 @@ import { refineRowSpacingCm } from "./row-spacing.ts";
 const TILE_SIZE_CM = 100;
 const MIN_DISTINCT_ANGLE_RAD = toRadians(2);
 const LOCAL_FIT_SIGMA_CM = 70;
-const MIN_GAP_CONFIDENCE = 0.9;
+const MIN_CROSSING_ANGLE_RAD = toRadians(15);
+// These radii reach the eight neighbors on each grid.
+const WINDOW_SEARCH_RADIUS_CM = 1.6 * WINDOW_STEP_CM;
+const TILE_SEARCH_RADIUS_CM = 1.6 * TILE_SIZE_CM;
+const CLEAR_ROW_CONFIDENCE = 0.9;
 
 /** The rows of an image as straight lines in each tile, so that they can curve and turn. */
 export interface RowField {
   grid: TileGrid;
   tiles: RowLines[];
+  /** For each tile where rows meet a headland, the lines in the other direction. */
+  crossings: (RowLines | null)[];
   spacingCm: number;
-}
-
-function calculateDistanceCm(first: GroundPoint, second: GroundPoint): number {
-  return Math.sqrt((first.xCm - second.xCm) ** 2 + (first.yCm - second.yCm) ** 2);
 }
 
 /** The distinct directions of `windows`, nearest window first. A headland adds a second one. */
@@ -76,35 +79,60 @@ export function findRows(vegetation: Vegetation, expectedSpacingCm: number): Row
   const findSamples = indexPoints(grid, allSamples);
   const findWindows = indexPoints(grid, windows);
 
-  const tiles = listTileCenters(grid).map((center) => {
+  function fitTile(center: GroundPoint, anglesRad: number[]): RowLines {
     const samples = findSamples(center, CONTEXT_RADIUS_CM);
-    const anglesRad = listCandidateAngles(findWindows(center, 1.6 * WINDOW_STEP_CM), center);
     const candidates = anglesRad.map((angleRad) =>
       fitRowLines(samples, createRowFrame(center, angleRad), spacingCm),
     );
-    return (
-      greatest(candidates, (lines) => calculateLocalFit(lines, samples, spacingCm)) ?? candidates[0]
+    if (candidates.length === 1) return candidates[0];
+    return candidates[
+      maxIndex(candidates, (lines) => calculateLocalFit(lines, samples, spacingCm))
+    ];
+  }
+
+  const tiles = listTileCenters(grid).map((center) =>
+    fitTile(center, listCandidateAngles(findWindows(center, WINDOW_SEARCH_RADIUS_CM), center)),
+  );
+
+  const clearFrames = tiles
+    .filter(({ confidence }) => confidence >= CLEAR_ROW_CONFIDENCE)
+    .map(({ frame }) => frame);
+  const findClearFrames = indexPoints(grid, clearFrames);
+  const crossings = tiles.map(({ frame }) => {
+    const neighbor = findClearFrames(frame, TILE_SEARCH_RADIUS_CM).find(
+      ({ angleRad }) => calculateLineAngleRad(angleRad, frame.angleRad) >= MIN_CROSSING_ANGLE_RAD,
     );
+    return neighbor ? fitTile(frame, [neighbor.angleRad]) : null;
   });
-  return { grid, tiles, spacingCm };
+  return { grid, tiles, crossings, spacingCm };
 }
 
+/** The lines that hold the row nearest to `point`. */
 export function getRowLines(rows: RowField, point: GroundPoint): RowLines {
-  return rows.tiles[getTileIndex(rows.grid, point)];
+  const tileIndex = getTileIndex(rows.grid, point);
+  const lines = rows.tiles[tileIndex];
+  const crossing = rows.crossings[tileIndex];
+  if (!crossing) return lines;
+  const isCrossingNearer =
+    Math.abs(getLineOffsetCm(crossing, point)) < Math.abs(getLineOffsetCm(lines, point));
+  return isCrossingNearer ? crossing : lines;
+}
+
+function getLineOffsetCm({ frame, offsetsCm }: RowLines, point: GroundPoint): number {
+  const acrossCm = getAcrossCm(frame, point);
+  return acrossCm - offsetsCm[findNearestLineIndex(offsetsCm, acrossCm)];
 }
 
 /** Signed distance from the nearest row. */
 export function getRowOffsetCm(rows: RowField, point: GroundPoint): number {
-  const { frame, offsetsCm } = getRowLines(rows, point);
-  const acrossCm = getAcrossCm(frame, point);
-  return acrossCm - offsetsCm[findNearestLineIndex(offsetsCm, acrossCm)];
+  return getLineOffsetCm(getRowLines(rows, point), point);
 }
 
 /** For each tile with clear rows, opposite points on the two rows beside its center. */
 export function listRowGaps({ tiles }: RowField): GroundPoint[][] {
   return tiles.flatMap(({ frame, offsetsCm, confidence }) => {
     const index = offsetsCm.findIndex((offsetCm) => offsetCm > 0);
-    if (confidence < MIN_GAP_CONFIDENCE || index < 1) return [];
+    if (confidence < CLEAR_ROW_CONFIDENCE || index < 1) return [];
     return [
       offsetsCm.slice(index - 1, index + 1).map((offsetCm) => toGroundPoint(frame, 0, offsetCm)),
     ];

@@ -9,14 +9,14 @@ const ALONG_SIGMA_CM = 70;
 const ACROSS_SIGMA_CM = 120;
 const BINS_PER_SPACING = 24;
 const LINE_SIGMA_BINS = 1.3;
-const MEAN_SHIFT_SIGMA_BINS = 3;
+const MEAN_SHIFT_SIGMA_BINS = 4;
 const MEAN_SHIFT_ITERATION_COUNT = 3;
 /** The gap between two planter passes may differ from the spacing by this many bins. */
 const MAX_GAP_ERROR_BINS = 8;
 /** Cost of the largest gap error, as a fraction of the strongest line's score. */
 const GAP_ERROR_COST = 0.6;
-/** Lines fitted to randomly placed plants reach about this many standard deviations. */
-const CHANCE_SIGNIFICANCE = 2.6;
+/** Each line fitted to randomly placed plants adds about this much to the squared significance. */
+const CHANCE_FIT_PER_LINE = 1.35;
 const CONFIDENCE_SLOPE = 3;
 
 /** Parallel lines fitted around the origin of `frame`. */
@@ -119,6 +119,7 @@ export function fitRowLines(samples: RowSample[], frame: RowFrame, spacingCm: nu
     variance += (taper ** 2 * sample.variance) / 2;
   }
   const significance = variance > 0 ? agreement / Math.sqrt(variance) : 0;
-  const confidence = calculateSigmoid(CONFIDENCE_SLOPE * (significance - CHANCE_SIGNIFICANCE));
+  const chanceSignificance = Math.sqrt((CHANCE_FIT_PER_LINE * 2 * centerBin) / BINS_PER_SPACING);
+  const confidence = calculateSigmoid(CONFIDENCE_SLOPE * (significance - chanceSignificance));
   return { frame, offsetsCm, confidence };
 }

@@ -1,15 +1,15 @@
 import { createTileGrid, getTileIndex, type GroundPoint } from "../numeric/point-grid.ts";
-import { selectEvenly } from "../numeric/statistics.ts";
 import { getCellCenter, type GreennessMap } from "./greenness-map.ts";
 
 /** Blur spreads a leaf's color over the soil; cells below this fraction of the peak are soil. */
 const LEAF_PEAK_FRACTION = 0.35;
-const MAX_SAMPLE_COUNT = 128;
+const MAX_PLANT_RADIUS_CM = 25;
+const DEFAULT_SAMPLE_COUNT = 48;
 
 /** Connected vegetation, at its center of mass: a leaf, a plant or several touching plants. */
 export interface Blob extends GroundPoint {
   /** Indices into the greenness map. */
-  cells: number[];
+  cells: Int32Array;
   /** Greenness integrated over area (cm²). Unlike the area, it does not change with blur. */
   mass: number;
   peakGreenness: number;
@@ -18,7 +18,7 @@ export interface Blob extends GroundPoint {
   radiusCm: number;
 }
 
-export function createBlob(map: GreennessMap, cells: number[]): Blob {
+export function createBlob(map: GreennessMap, cells: Int32Array): Blob {
   let total = 0;
   let xMoment = 0;
   let yMoment = 0;
@@ -47,22 +47,39 @@ export function createBlob(map: GreennessMap, cells: number[]): Blob {
   };
 }
 
-function countCellsAbove({ greenness }: GreennessMap, cells: number[], threshold: number): number {
+function countCellsAbove(
+  { greenness }: GreennessMap,
+  cells: Int32Array,
+  threshold: number,
+): number {
   let count = 0;
   for (const cell of cells) if (greenness[cell] >= threshold) count++;
   return count;
 }
 
+/** A compound blob is several plants, and can hold both crop and weeds. */
+export function isCompound({ radiusCm }: Blob): boolean {
+  return radiusCm > MAX_PLANT_RADIUS_CM;
+}
+
 /** Cuts `cells` into blobs along a square grid. */
-export function splitCells(map: GreennessMap, cells: number[], pieceSizeCm: number): Blob[] {
+export function splitCells(
+  map: GreennessMap,
+  cells: Iterable<number>,
+  pieceSizeCm: number,
+): Blob[] {
   const grid = createTileGrid(map, pieceSizeCm);
   const pieces = Map.groupBy(cells, (cell) => getTileIndex(grid, getCellCenter(map, cell)));
-  return Array.from(pieces.values(), (pieceCells) => createBlob(map, pieceCells));
+  return Array.from(pieces.values(), (pieceCells) => createBlob(map, new Int32Array(pieceCells)));
 }
 
 /** An even subsample, for statistics that do not need every cell of a large blob. */
-export function sampleCells({ cells }: Blob): number[] {
-  return selectEvenly(cells, MAX_SAMPLE_COUNT);
+export function sampleCells({ cells }: Blob, maxCount = DEFAULT_SAMPLE_COUNT): number[] {
+  const step = Math.max(1, cells.length / maxCount);
+  const samples: number[] = [];
+  for (let position = step / 2; position < cells.length; position += step)
+    samples.push(cells[Math.floor(position)]);
+  return samples;
 }
 
 export function touchesBorder({ cells }: Blob, { width, height }: GreennessMap): boolean {

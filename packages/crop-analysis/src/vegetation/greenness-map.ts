@@ -7,6 +7,9 @@ const MIN_CELL_SIZE_CM = 0.8;
 /** Excess green uses 0.5, which scores yellow crop residue as vegetation. */
 const RED_WEIGHT = 0.65;
 
+/** Bounds the difference between two greenness values of 8-bit colors. */
+export const GREENNESS_LEVEL_COUNT = 512;
+
 /** The greenness of an image, averaged over square cells. */
 export interface GreennessMap extends GroundSize {
   width: number;
@@ -23,7 +26,7 @@ export interface Color {
 }
 
 /** 0 for gray. Linear, so a cell that is half leaf has half the greenness. */
-export function calculateGreenness({ red, green, blue }: Color): number {
+export function calculateGreenness(red: number, green: number, blue: number): number {
   return green - RED_WEIGHT * red - (1 - RED_WEIGHT) * blue;
 }
 
@@ -48,18 +51,32 @@ export function readCellColor(
   return { red: red * pixelWeight, green: green * pixelWeight, blue: blue * pixelWeight };
 }
 
+function addPixelRow(cells: Float32Array, pixels: Uint8Array, cellSizePx: number): void {
+  const pixelWeight = 1 / (cellSizePx * cellSizePx);
+  const cellByteCount = (3 * cellSizePx) | 0;
+  let offset = 0;
+  for (let column = 0; column < cells.length; column++) {
+    let total = 0;
+    for (const end = offset + cellByteCount; offset < end; offset += 3) {
+      total += calculateGreenness(pixels[offset], pixels[offset + 1], pixels[offset + 2]);
+    }
+    cells[column] += total * pixelWeight;
+  }
+}
+
 export function createGreennessMap(image: RgbImage, gsdCm: number): GreennessMap {
   const cellSizePx = Math.ceil(MIN_CELL_SIZE_CM / gsdCm);
   const cellSizeCm = cellSizePx * gsdCm;
   const width = Math.floor(image.width / cellSizePx);
   const height = Math.floor(image.height / cellSizePx);
   const greenness = new Float32Array(width * height);
-  for (let row = 0; row < height; row++) {
-    for (let column = 0; column < width; column++) {
-      greenness[row * width + column] = calculateGreenness(
-        readCellColor(image, cellSizePx, column, row),
-      );
-    }
+  for (let y = 0; y < height * cellSizePx; y++) {
+    const row = Math.floor(y / cellSizePx);
+    addPixelRow(
+      greenness.subarray(row * width, (row + 1) * width),
+      image.data.subarray(3 * y * image.width),
+      cellSizePx,
+    );
   }
   return {
     width,

@@ -1,4 +1,4 @@
-import { median } from "d3-array";
+import { median, range } from "d3-array";
 import {
   createTileGrid,
   type GroundPoint,
@@ -42,29 +42,52 @@ function sampleSoil(map: GreennessMap, grid: TileGrid, center: GroundPoint): Soi
   return { level, noise: level - sorted[Math.floor(count * LOWER_QUANTILE)] };
 }
 
-/** Linear interpolation between tile centers; `position` is in tiles. */
-function interpolateLevel(levels: number[], position: number): number {
-  const clamped = clamp(position - 0.5, 0, levels.length - 1);
-  const first = Math.floor(clamped);
-  const second = Math.min(first + 1, levels.length - 1);
-  return levels[first] + (levels[second] - levels[first]) * (clamped - first);
+interface Interpolation {
+  first: number;
+  second: number;
+  fraction: number;
 }
 
+/** The two tile centers around a cell, along one axis. */
+function locateBetweenTiles(cell: number, cellCount: number, tileCount: number): Interpolation {
+  const position = clamp(((cell + 0.5) / cellCount) * tileCount - 0.5, 0, tileCount - 1);
+  const first = Math.floor(position);
+  return { first, second: Math.ceil(position), fraction: position - first };
+}
+
+function subtractBlend(
+  values: Float32Array,
+  first: Float32Array,
+  second: Float32Array,
+  fraction: number,
+): void {
+  for (let x = 0; x < values.length; x++) values[x] -= first[x] + (second[x] - first[x]) * fraction;
+}
+
+/** Bilinear interpolation of `levels`, which has one value for each tile. */
 function subtractLevels(
   { width, height, greenness }: GreennessMap,
   grid: TileGrid,
   levels: number[],
 ): void {
-  const columns = Array.from({ length: grid.columnCount }, (): number[] => []);
-  levels.forEach((level, index) => columns[index % grid.columnCount].push(level));
-  const tilesPerCell = grid.columnCount / width;
+  const { columnCount, rowCount } = grid;
+  const levelRows = range(rowCount).map((row) =>
+    new Float32Array(width).map((_, x) => {
+      const { first, second, fraction } = locateBetweenTiles(x, width, columnCount);
+      return (
+        (1 - fraction) * levels[row * columnCount + first] +
+        fraction * levels[row * columnCount + second]
+      );
+    }),
+  );
   for (let y = 0; y < height; y++) {
-    const rowLevels = columns.map((column) =>
-      interpolateLevel(column, ((y + 0.5) / height) * grid.rowCount),
+    const { first, second, fraction } = locateBetweenTiles(y, height, rowCount);
+    subtractBlend(
+      greenness.subarray(y * width, (y + 1) * width),
+      levelRows[first],
+      levelRows[second],
+      fraction,
     );
-    for (let x = 0; x < width; x++) {
-      greenness[y * width + x] -= interpolateLevel(rowLevels, (x + 0.5) * tilesPerCell);
-    }
   }
 }
 

@@ -1,5 +1,5 @@
 import { sum } from "d3-array";
-import { type Blob, createBlob } from "./blobs.ts";
+import { type Blob, createBlob, sampleCells } from "./blobs.ts";
 import {
   calculateGreenness,
   type Color,
@@ -15,8 +15,8 @@ import { findBasins } from "./watershed.ts";
 const MIN_EDGE_GREENNESS = 4;
 const EDGE_NOISE_FACTOR = 3;
 const MIN_PEAK_GREENNESS = 8;
-const PEAK_NOISE_FACTOR = 5.5;
-const MIN_GREEN_SATURATION = 0.08;
+const PEAK_NOISE_FACTOR = 4.5;
+const MIN_GREEN_SATURATION = 0.07;
 
 /** An image's greenness above the soil's, and the blobs in it. */
 export interface Vegetation extends GreennessMap {
@@ -24,24 +24,48 @@ export interface Vegetation extends GreennessMap {
   blobs: Blob[];
 }
 
-export function getCellColor({ image, width, cellSizePx }: Vegetation, cell: number): Color {
-  return readCellColor(image, cellSizePx, cell % width, Math.floor(cell / width));
+export interface LeafColor extends Color {
+  /** Above the soil's. */
+  greenness: number;
+}
+
+/** A mean that favors the greenest cells, which hold the least soil. */
+export function measureLeafColor(blob: Blob, vegetation: Vegetation): LeafColor {
+  const { image, width, cellSizePx } = vegetation;
+  const cells = sampleCells(blob);
+  const totalWeight = sum(cells, (cell) => vegetation.greenness[cell] ** 2);
+  const mean = { red: 0, green: 0, blue: 0, greenness: 0 };
+  for (const cell of cells) {
+    const greenness = vegetation.greenness[cell];
+    const weight = (greenness * greenness) / totalWeight;
+    const { red, green, blue } = readCellColor(
+      image,
+      cellSizePx,
+      cell % width,
+      Math.floor(cell / width),
+    );
+    mean.red += weight * red;
+    mean.green += weight * green;
+    mean.blue += weight * blue;
+    mean.greenness += weight * greenness;
+  }
+  return mean;
 }
 
 /** On red soil, gray stones and straw are greener than the soil without being green. */
-function isGreen(color: Color): boolean {
-  return calculateGreenness(color) > MIN_GREEN_SATURATION * color.green;
+function isGreen({ red, green, blue }: Color): boolean {
+  return calculateGreenness(red, green, blue) > MIN_GREEN_SATURATION * green;
 }
 
 export function findVegetation(image: RgbImage, gsdCm: number): Vegetation {
   const vegetation: Vegetation = { ...createGreennessMap(image, gsdCm), image, blobs: [] };
   const noise = subtractSoilLevel(vegetation);
   const peakThreshold = Math.max(MIN_PEAK_GREENNESS, PEAK_NOISE_FACTOR * noise);
-  const isLeafCore = (cell: number): boolean =>
-    vegetation.greenness[cell] >= peakThreshold && isGreen(getCellColor(vegetation, cell));
   vegetation.blobs = findBasins(vegetation, Math.max(MIN_EDGE_GREENNESS, EDGE_NOISE_FACTOR * noise))
-    .filter((cells) => cells.some(isLeafCore))
-    .map((cells) => createBlob(vegetation, cells));
+    .map((cells) => createBlob(vegetation, cells))
+    .filter(
+      (blob) => blob.peakGreenness >= peakThreshold && isGreen(measureLeafColor(blob, vegetation)),
+    );
   return vegetation;
 }
 

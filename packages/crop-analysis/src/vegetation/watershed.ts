@@ -1,23 +1,77 @@
-import type { GreennessMap } from "./greenness-map.ts";
+import { GREENNESS_LEVEL_COUNT, type GreennessMap } from "./greenness-map.ts";
 
 /** Two basins merge where their saddle reaches this fraction of the lower peak. */
 const MIN_SADDLE_RATIO = 0.45;
-const LEVELS_PER_UNIT = 2;
-const LEVEL_COUNT = 512;
+const SOIL_LABEL = 0;
 
-/** Bucket sort of the cells above `threshold`, greenest level first. */
-function groupCellsByLevel(greenness: Float32Array, threshold: number): number[][] {
-  const levels = Array.from({ length: LEVEL_COUNT }, (): number[] => []);
-  for (let index = 0; index < greenness.length; index++) {
-    if (greenness[index] < threshold) continue;
-    levels[Math.min(LEVEL_COUNT - 1, Math.floor(greenness[index] * LEVELS_PER_UNIT))].push(index);
-  }
-  return levels.reverse();
+/** The cells that lead uphill to one peak share a label, which indexes `peaks` and `parents`. */
+interface Basins {
+  labels: Int32Array;
+  peaks: number[];
+  /** Union-find forest. A root has the highest peak of its tree. */
+  parents: number[];
 }
 
-/** Union-find with path halving. The root of a basin is its peak. */
-function findPeak(parents: Int32Array, index: number): number {
-  let current = index;
+function listCellsAbove({ greenness }: GreennessMap, threshold: number): Int32Array {
+  const cells = new Int32Array(greenness.length);
+  let count = 0;
+  for (let cell = 0; cell < greenness.length; cell++) {
+    if (greenness[cell] >= threshold) cells[count++] = cell;
+  }
+  return cells.subarray(0, count);
+}
+
+/** The greenest of `cell` and its four neighbors. */
+function findUphillCell({ width, greenness }: GreennessMap, cell: number): number {
+  const column = cell % width;
+  let best = cell;
+  if (column > 0 && greenness[cell - 1] > greenness[best]) best = cell - 1;
+  if (column < width - 1 && greenness[cell + 1] > greenness[best]) best = cell + 1;
+  if (cell >= width && greenness[cell - width] > greenness[best]) best = cell - width;
+  if (cell + width < greenness.length && greenness[cell + width] > greenness[best])
+    best = cell + width;
+  return best;
+}
+
+/** The recursion ends because greenness rises strictly with each step. */
+function labelCell(map: GreennessMap, basins: Basins, cell: number): number {
+  const { labels, peaks, parents } = basins;
+  if (labels[cell] !== SOIL_LABEL) return labels[cell];
+  const uphillCell = findUphillCell(map, cell);
+  if (uphillCell === cell) {
+    labels[cell] = peaks.length;
+    peaks.push(map.greenness[cell]);
+    parents.push(labels[cell]);
+  } else {
+    labels[cell] = labelCell(map, basins, uphillCell);
+  }
+  return labels[cell];
+}
+
+/** Flat pairs of adjacent labels, bucketed by the greenness of their saddle. */
+function listSaddles(
+  { width, greenness }: GreennessMap,
+  { labels }: Basins,
+  cells: Int32Array,
+): number[][] {
+  const pairsByLevel = Array.from({ length: GREENNESS_LEVEL_COUNT }, (): number[] => []);
+  function addSaddle(cell: number, neighbor: number): void {
+    if (labels[neighbor] === labels[cell] || labels[neighbor] === SOIL_LABEL) return;
+    pairsByLevel[Math.round(Math.min(greenness[cell], greenness[neighbor]))].push(
+      labels[cell],
+      labels[neighbor],
+    );
+  }
+  for (let index = 0; index < cells.length; index++) {
+    const cell = cells[index];
+    if (cell % width > 0) addSaddle(cell, cell - 1);
+    if (cell >= width) addSaddle(cell, cell - width);
+  }
+  return pairsByLevel;
+}
+
+function findRoot({ parents }: Basins, label: number): number {
+  let current = label;
   while (parents[current] !== current) {
     parents[current] = parents[parents[current]];
     current = parents[current];
@@ -25,37 +79,53 @@ function findPeak(parents: Int32Array, index: number): number {
   return current;
 }
 
-function floodCell(
-  { width, height, greenness }: GreennessMap,
-  parents: Int32Array,
-  index: number,
-): void {
-  const column = index % width;
-  const row = (index - column) / width;
-  let peak = index;
-  parents[index] = index;
-  for (let y = Math.max(0, row - 1); y <= Math.min(height - 1, row + 1); y++) {
-    for (let x = Math.max(0, column - 1); x <= Math.min(width - 1, column + 1); x++) {
-      if (parents[y * width + x] < 0) continue;
-      const otherPeak = findPeak(parents, y * width + x);
-      const lowerPeak = greenness[otherPeak] < greenness[peak] ? otherPeak : peak;
-      if (otherPeak === peak || greenness[index] < MIN_SADDLE_RATIO * greenness[lowerPeak])
+function mergeShallowBasins(basins: Basins, pairsByLevel: number[][]): void {
+  const { peaks, parents } = basins;
+  for (let level = GREENNESS_LEVEL_COUNT - 1; level >= 0; level--) {
+    const pairs = pairsByLevel[level];
+    for (let index = 0; index < pairs.length; index += 2) {
+      const first = findRoot(basins, pairs[index]);
+      const second = findRoot(basins, pairs[index + 1]);
+      if (first === second || level < MIN_SADDLE_RATIO * Math.min(peaks[first], peaks[second]))
         continue;
-      if (lowerPeak === peak) peak = otherPeak;
-      parents[lowerPeak] = peak;
+      if (peaks[first] < peaks[second]) parents[first] = second;
+      else parents[second] = first;
     }
   }
 }
 
-/**
- * Watershed by flooding from the peaks of greenness down to `threshold`, which separates plants
- * that touch only at faint edges. Returns the cell indices of each basin.
- */
-export function findBasins(map: GreennessMap, threshold: number): number[][] {
-  const levels = groupCellsByLevel(map.greenness, threshold);
-  const parents = new Int32Array(map.greenness.length).fill(-1);
-  for (const level of levels) {
-    for (const index of level) floodCell(map, parents, index);
+/** Counting sort of `cells` by the root of their label. */
+function groupCellsByBasin(basins: Basins, cells: Int32Array): Int32Array[] {
+  const { labels } = basins;
+  const roots = new Int32Array(basins.parents.map((label) => findRoot(basins, label)));
+  const counts = new Int32Array(roots.length);
+  for (let index = 0; index < cells.length; index++) counts[roots[labels[cells[index]]]]++;
+
+  const sortedCells = new Int32Array(cells.length);
+  const offsets = new Int32Array(roots.length + 1);
+  const groups: Int32Array[] = [];
+  for (let root = 0; root < roots.length; root++) {
+    offsets[root + 1] = offsets[root] + counts[root];
+    if (counts[root] > 0) groups.push(sortedCells.subarray(offsets[root], offsets[root + 1]));
   }
-  return [...Map.groupBy(levels.flat(), (index) => findPeak(parents, index)).values()];
+  for (let index = 0; index < cells.length; index++) {
+    sortedCells[offsets[roots[labels[cells[index]]]]++] = cells[index];
+  }
+  return groups;
+}
+
+/**
+ * Watershed by steepest ascent over the cells above `threshold`, which separates plants that touch
+ * only at faint edges. Returns the cells of each basin.
+ */
+export function findBasins(map: GreennessMap, threshold: number): Int32Array[] {
+  const cells = listCellsAbove(map, threshold);
+  const basins: Basins = {
+    labels: new Int32Array(map.greenness.length),
+    peaks: [0],
+    parents: [SOIL_LABEL],
+  };
+  for (let index = 0; index < cells.length; index++) labelCell(map, basins, cells[index]);
+  mergeShallowBasins(basins, listSaddles(map, basins, cells));
+  return groupCellsByBasin(basins, cells);
 }

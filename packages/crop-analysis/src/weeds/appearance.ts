@@ -1,9 +1,10 @@
-import { deviation, mean, transpose } from "d3-array";
+import { deviation, mean, range } from "d3-array";
 import { Matrix, solve } from "ml-matrix";
 import { calculateSigmoid, clamp } from "../numeric/statistics.ts";
-import { type Blob, sampleCells } from "../vegetation/blobs.ts";
-import { getCellColor, type Vegetation } from "../vegetation/vegetation.ts";
+import type { Blob } from "../vegetation/blobs.ts";
+import { measureLeafColor, type Vegetation } from "../vegetation/vegetation.ts";
 
+const FEATURE_COUNT = 5;
 const ITERATION_COUNT = 20;
 const RIDGE_PENALTY = 2;
 const MAX_STANDARD_SCORE = 3;
@@ -22,26 +23,15 @@ export interface AppearanceExample {
   positionLogit: number;
 }
 
+/** Size, compactness, saturation, yellowness and brightness. */
 export function measureAppearance(blob: Blob, vegetation: Vegetation): number[] {
-  let totalWeight = 0;
-  let greenness = 0;
-  let yellowness = 0;
-  let brightness = 0;
-  for (const cell of sampleCells(blob)) {
-    const { red, green, blue } = getCellColor(vegetation, cell);
-    // The greenest cells hold the least soil.
-    const weight = vegetation.greenness[cell] ** 2;
-    totalWeight += weight;
-    greenness += weight * vegetation.greenness[cell];
-    yellowness += weight * (red - blue);
-    brightness += weight * green;
-  }
+  const { red, green, blue, greenness } = measureLeafColor(blob, vegetation);
   return [
     Math.log(blob.mass),
     Math.log(blob.leafAreaCm2 / blob.radiusCm ** 2),
-    Math.log(greenness / brightness),
-    yellowness / brightness,
-    Math.log(brightness / totalWeight),
+    Math.log(greenness / green),
+    (red - blue) / green,
+    Math.log(green),
   ];
 }
 
@@ -83,16 +73,18 @@ function improveWeights(weights: number[], termRows: number[][], labels: number[
 
 /**
  * Expectation-maximization with labels that the rows supply: crop stands on the rows, and weeds
- * stand anywhere. `examples` must not be empty.
+ * stand anywhere.
  */
 export function trainAppearanceModel(examples: AppearanceExample[]): AppearanceModel {
-  const columns = transpose<number>(examples.map(({ features }) => features));
+  const columns = range(FEATURE_COUNT).map((index) =>
+    examples.map(({ features }) => features[index]),
+  );
   const scaling = {
     means: columns.map((column) => mean(column) ?? 0),
     deviations: columns.map((column) => deviation(column) || 1),
   };
   const termRows = examples.map(({ features }) => expandFeatures(scaling, features));
-  let weights = termRows[0].map(() => 0);
+  let weights = expandFeatures(scaling, scaling.means).fill(0);
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
     const labels = termRows.map((terms, index) =>
       calculateSigmoid(calculateLogit(weights, terms) + examples[index].positionLogit),

@@ -1,82 +1,92 @@
-import { clamp } from "../numeric/statistics.ts";
-import { getRowOffsetCm } from "../rows/row-field.ts";
-import { type Blob, createBlob, splitCells, touchesBorder } from "../vegetation/blobs.ts";
-import { getCellCenter } from "../vegetation/greenness-map.ts";
+import { calculateDistanceCm, type FindNearby, indexPoints } from "../numeric/point-grid.ts";
+import { calculateWeightedMedian, clamp } from "../numeric/statistics.ts";
+import type { RowScene } from "../rows/row-scene.ts";
+import { type Blob, isCompound, touchesBorder } from "../vegetation/blobs.ts";
 import type { Vegetation } from "../vegetation/vegetation.ts";
+import { getRowOffsetCm } from "../rows/row-field.ts";
 import { type AppearanceModel, calculateAppearanceLogit, measureAppearance } from "./appearance.ts";
-import { calculatePositionLogit, type RowScene } from "./row-position.ts";
+import { type ClassifiedBlobs, splitCompoundBlob, splitIntoWeeds } from "./compound-blobs.ts";
+import { calculatePositionLogit } from "./row-position.ts";
 
 /** Bounds the appearance, so that a plant well off a clear row is a weed whatever it looks like. */
-const MAX_APPEARANCE_LOGIT = 5;
-const WEED_ODDS = 1;
-/** A larger blob is several plants, and can hold both crop and weeds. */
-const MAX_PLANT_RADIUS_CM = 25;
-const CANOPY_REACH_SIGMAS = 2.5;
-const MAX_CANOPY_REACH_SPACINGS = 0.4;
-const PIECE_SIZE_CM = 40;
-/** A smaller piece beyond the canopy's reach is the tip of a long crop leaf. */
-const MIN_PIECE_AREA_CM2 = 25;
+const MAX_APPEARANCE_LOGIT = 4;
+/** Above 0, because a missed weed costs a grower more than a crop plant marked as one. */
+const MIN_CROP_LOGIT = 1;
+const CLEAR_WEED_LOGIT = -1.5;
+/** Weeds grow in patches, so a plant in the row is suspect only this near a weed off the row. */
+const PATCH_RADIUS_CM = 300;
+const SIZE_COMPARISON_RADIUS_CM = 150;
+const MAX_UNDERSIZED_MASS_RATIO = 0.1;
+const LEAF_REACH_RADII = 1.7;
+const UNDERSIZED_LOGIT = -3;
 
-export interface ClassifiedBlobs {
-  cropBlobs: Blob[];
-  weedBlobs: Blob[];
+function scoreAppearance(blob: Blob, { vegetation }: RowScene, model: AppearanceModel): number {
+  const logit = calculateAppearanceLogit(model, measureAppearance(blob, vegetation));
+  return clamp(logit, -MAX_APPEARANCE_LOGIT, MAX_APPEARANCE_LOGIT);
 }
 
-function isCrop(blob: Blob, scene: RowScene, model: AppearanceModel): boolean {
-  const appearanceLogit = calculateAppearanceLogit(
-    model,
-    measureAppearance(blob, scene.vegetation),
-  );
+/** A blob cut by the frame, within reach of a row, may be a leaf of a plant outside the frame. */
+function isCutCropLeaf(blob: Blob, scene: RowScene, model: AppearanceModel): boolean {
   return (
-    clamp(appearanceLogit, -MAX_APPEARANCE_LOGIT, MAX_APPEARANCE_LOGIT) +
-      calculatePositionLogit(blob, scene) >
-    Math.log(WEED_ODDS)
+    Math.abs(getRowOffsetCm(scene.rows, blob)) <= scene.canopyReachCm &&
+    touchesBorder(blob, scene.vegetation) &&
+    scoreAppearance(blob, scene, model) > CLEAR_WEED_LOGIT
   );
 }
 
-/** Separates the weeds that have grown into a row: whatever lies beyond the crop's reach. */
-function splitAtCanopyEdge(
-  blob: Blob,
-  { vegetation, rows, canopySigmaCm }: RowScene,
-): ClassifiedBlobs {
-  const reachCm = Math.min(
-    CANOPY_REACH_SIGMAS * canopySigmaCm,
-    MAX_CANOPY_REACH_SPACINGS * rows.spacingCm,
-  );
-  const innerCells: number[] = [];
-  const outerCells: number[] = [];
-  for (const cell of blob.cells) {
-    const isInner = Math.abs(getRowOffsetCm(rows, getCellCenter(vegetation, cell))) <= reachCm;
-    (isInner ? innerCells : outerCells).push(cell);
-  }
-  const pieces = splitCells(vegetation, outerCells, PIECE_SIZE_CM);
-  return {
-    cropBlobs: innerCells.length > 0 ? [createBlob(vegetation, innerCells)] : [],
-    weedBlobs: pieces.filter(({ leafAreaCm2 }) => leafAreaCm2 >= MIN_PIECE_AREA_CM2),
-  };
-}
-
-function classifyBlob(blob: Blob, scene: RowScene, model: AppearanceModel): ClassifiedBlobs {
-  if (blob.radiusCm > MAX_PLANT_RADIUS_CM) return splitAtCanopyEdge(blob, scene);
-  if (isCrop(blob, scene, model)) return { cropBlobs: [blob], weedBlobs: [] };
-  // A blob cut by the frame may be a leaf of a crop plant outside it.
-  return { cropBlobs: [], weedBlobs: touchesBorder(blob, scene.vegetation) ? [] : [blob] };
+/** True for a plant that stands alone and is far smaller than the plants around it. */
+function isUndersized(blob: Blob, findBlobs: FindNearby<Blob>): boolean {
+  const neighbors = findBlobs(blob, SIZE_COMPARISON_RADIUS_CM);
+  const typicalMass =
+    calculateWeightedMedian(neighbors.map(({ mass }) => ({ value: mass, weight: mass }))) ?? 0;
+  const isLeafOf = (other: Blob): boolean =>
+    other.mass > blob.mass && calculateDistanceCm(blob, other) < LEAF_REACH_RADII * other.radiusCm;
+  return blob.mass < MAX_UNDERSIZED_MASS_RATIO * typicalMass && !neighbors.some(isLeafOf);
 }
 
 /** Naive Bayes on each blob's distance from the row and its appearance. */
+function selectWeeds(blobs: Blob[], scene: RowScene, model: AppearanceModel): Set<Blob> {
+  const positionLogits = blobs.map((blob) => calculatePositionLogit(blob, scene));
+  const findBlobs = indexPoints(scene.rows.grid, blobs);
+  function isWeed(index: number): boolean {
+    const logit = positionLogits[index] + scoreAppearance(blobs[index], scene, model);
+    return (
+      logit < MIN_CROP_LOGIT ||
+      (logit + UNDERSIZED_LOGIT < MIN_CROP_LOGIT && isUndersized(blobs[index], findBlobs))
+    );
+  }
+
+  const offRowWeeds = blobs.filter(
+    (_, index) => positionLogits[index] < MIN_CROP_LOGIT && isWeed(index),
+  );
+  const findOffRowWeeds = indexPoints(scene.rows.grid, offRowWeeds);
+  const inRowWeeds = blobs.filter(
+    (blob, index) =>
+      positionLogits[index] >= MIN_CROP_LOGIT &&
+      findOffRowWeeds(blob, PATCH_RADIUS_CM).length > 0 &&
+      isWeed(index),
+  );
+  return new Set([...offRowWeeds, ...inRowWeeds]);
+}
+
 export function classifyBlobs(scene: RowScene, model: AppearanceModel): ClassifiedBlobs {
-  const parts = scene.vegetation.blobs.map((blob) => classifyBlob(blob, scene, model));
+  const { blobs } = scene.vegetation;
+  const simpleBlobs = blobs.filter((blob) => !isCompound(blob));
+  const weeds = selectWeeds(simpleBlobs, scene, model);
+  const parts = blobs.filter(isCompound).map((blob) => splitCompoundBlob(blob, scene));
   return {
-    cropBlobs: parts.flatMap(({ cropBlobs }) => cropBlobs),
-    weedBlobs: parts.flatMap(({ weedBlobs }) => weedBlobs),
+    cropBlobs: simpleBlobs
+      .filter((blob) => !weeds.has(blob))
+      .concat(parts.flatMap((part) => part.cropBlobs)),
+    weedBlobs: [...weeds]
+      .filter((blob) => !isCutCropLeaf(blob, scene, model))
+      .concat(parts.flatMap((part) => part.weedBlobs)),
   };
 }
 
-export function classifyFallowBlobs(vegetation: Vegetation): ClassifiedBlobs {
-  const weedBlobs = vegetation.blobs.flatMap((blob) =>
-    blob.radiusCm > MAX_PLANT_RADIUS_CM
-      ? splitCells(vegetation, blob.cells, PIECE_SIZE_CM)
-      : [blob],
+/** On fallow ground all vegetation is weeds. */
+export function listFallowWeedBlobs(vegetation: Vegetation): Blob[] {
+  return vegetation.blobs.flatMap((blob) =>
+    isCompound(blob) ? splitIntoWeeds(vegetation, blob.cells) : [blob],
   );
-  return { cropBlobs: [], weedBlobs };
 }

@@ -4,10 +4,9 @@ import { type Blob, createBlob } from "../vegetation/blobs.ts";
 import type { Vegetation } from "../vegetation/vegetation.ts";
 
 /** Blobs this close to a larger one are leaves of the same weed. */
-const LEAF_RADIUS_CM = 6;
+const LEAF_RADIUS_CM = 8;
 /** About 5 cm² of leaf. */
-const MIN_WEED_MASS = 170;
-const MIN_WEED_PEAK = 11;
+const MIN_WEED_MASS = 200;
 const INDEX_TILE_SIZE_CM = 50;
 const MIN_WEED_DIAMETER_CM = 4;
 const MIN_WEED_DIAMETER_PX = 6;
@@ -19,20 +18,13 @@ function mergeLeaves(blobs: Blob[], vegetation: Vegetation): Blob[] {
   for (const blob of unmergedBlobs) {
     const leaves = findBlobs(blob, LEAF_RADIUS_CM).filter((leaf) => unmergedBlobs.has(leaf));
     for (const leaf of leaves) unmergedBlobs.delete(leaf);
-    weeds.push(
-      createBlob(
-        vegetation,
-        leaves.flatMap(({ cells }) => cells),
-      ),
-    );
+    weeds.push(createBlob(vegetation, new Int32Array(leaves.flatMap(({ cells }) => [...cells]))));
   }
   return weeds;
 }
 
 export function detectWeeds(weedBlobs: Blob[], vegetation: Vegetation): Blob[] {
-  return mergeLeaves(weedBlobs, vegetation).filter(
-    ({ mass, peakGreenness }) => mass >= MIN_WEED_MASS && peakGreenness >= MIN_WEED_PEAK,
-  );
+  return mergeLeaves(weedBlobs, vegetation).filter(({ mass }) => mass >= MIN_WEED_MASS);
 }
 
 export function calculateSmallestWeedDiameterCm(gsdCm: number): number {
