@@ -9,6 +9,7 @@ import { Screen } from "../../ui/Screen.tsx";
 import { SyncProblemCards } from "../sync/SyncProblemCards.tsx";
 import { SyncStatusRow } from "../sync/SyncStatusRow.tsx";
 import { useIsDroneAirborne } from "../sync/useSyncStatus.ts";
+import { DataSourcesSection } from "./DataSourcesSection.tsx";
 import { DeleteAccountSheet } from "./DeleteAccountSheet.tsx";
 import { MapColorsSection, OverlapSection, UnitsSection } from "./PreferenceSections.tsx";
 import { SettingsSection } from "./SettingsSection.tsx";
@@ -30,6 +31,7 @@ export function SettingsScreen(): ReactElement {
       <OverlapSection />
       <MapColorsSection />
       <StorageSection />
+      <DataSourcesSection />
       <AccountSection />
     </Screen>
   );
