@@ -1,6 +1,8 @@
 // Blob detection, description and descriptor matching. Images are row-major f32 unless stated.
 
 const DESCRIPTOR_BYTE_COUNT: usize = 32;
+/** Just above the response to the one-level steps that quantization leaves on calm water. */
+const MIN_RESPONSE: f32 = 0.25;
 
 /** Writes (r + 2g + b) / 4 of each u8 pixel as u8. */
 export function convertRgbToGray(rgb: usize, gray: usize, pixelCount: usize): void {
@@ -59,7 +61,7 @@ function maxNeighbors(center: usize, byteOffset: usize): v128 {
   return f32x4.pmax(v128.load(center - byteOffset), v128.load(center + byteOffset));
 }
 
-/** Writes the u32 pixel index of each positive 3 × 3 maximum, and returns their count. */
+/** Writes the u32 pixel index of each 3 × 3 maximum, and returns their count. */
 export function findMaxima(
   response: usize,
   width: usize,
@@ -74,7 +76,7 @@ export function findMaxima(
       const center = response + ((y * width + x) << 2);
       const straight = f32x4.pmax(maxNeighbors(center, 4), maxNeighbors(center, down));
       const diagonal = f32x4.pmax(maxNeighbors(center, down - 4), maxNeighbors(center, down + 4));
-      const threshold = f32x4.pmax(f32x4.pmax(straight, diagonal), f32x4.splat(0));
+      const threshold = f32x4.pmax(f32x4.pmax(straight, diagonal), f32x4.splat(MIN_RESPONSE));
       let lanes = i32x4.bitmask(f32x4.gt(v128.load(center), threshold));
       for (; lanes !== 0; lanes &= lanes - 1) {
         store<u32>(indices + (count++ << 2), y * width + x + ctz(lanes));

@@ -15,7 +15,7 @@ import { SchurComplement } from "./schur-complement.ts";
 import { countSharedTracks, type Tracks } from "./tracks.ts";
 import {
   calculateSceneCost,
-  refinePoints,
+  type GroundPrior,
   type Scene,
   triangulateTracks,
 } from "./triangulation.ts";
@@ -39,28 +39,52 @@ interface Estimate {
   bundle: Bundle;
   scene: Scene;
   priorTerms: PriorTerm[];
+  /** Weighs the priors against the observations. */
+  pixelSigma: number;
   cost: number;
 }
 
 const LOSS_SCALE_SIGMAS = 2;
 const LOSS_SCALE_DECAY = 0.4;
+const SETTLED_LOSS_SCALE_PX = 5;
 const INITIAL_DAMPING = 1e-5;
 const MIN_DAMPING = 1e-9;
-const DAMPING_FACTOR = 10;
+const MAX_DAMPING = 100;
+const DAMPING_DECAY = 0.1;
+const DAMPING_GROWTH = 30;
 const MIN_RELATIVE_IMPROVEMENT = 0.005;
 /** The ground prior of this many points weighs as much as the height prior of one photo. */
 const POINTS_PER_PHOTO = 100;
+const RELATIVE_RELIEF_SIGMA = 0.3;
 const ALTITUDE_PAIRS_PER_PHOTO = 4;
+
+/** The error that comes from poses being far off, on top of measurement noise. */
+function calculateExcessSigmaPx(lossScalePx: number): number {
+  return Math.max(lossScalePx - SETTLED_LOSS_SCALE_PX, 0) / LOSS_SCALE_SIGMAS;
+}
+
+/** Poses that are far off would triangulate points at infinity, so those start near the ground. */
+function createGroundPrior(
+  { center, groundUpM, verticalSigmaM }: PosePrior,
+  pixelSigma: number,
+  lossScalePx: number,
+): GroundPrior {
+  const datumWeight = (pixelSigma / verticalSigmaM) ** 2 / POINTS_PER_PHOTO;
+  const reliefSigmaM = RELATIVE_RELIEF_SIGMA * (center.upM - groundUpM);
+  return {
+    upM: groundUpM,
+    weight: datumWeight + (calculateExcessSigmaPx(lossScalePx) / reliefSigmaM) ** 2,
+  };
+}
 
 /** The points of `problem.tracks` under `problem.bundle`. */
 export function triangulateProblem(
   problem: BundleProblem,
   lossScalePx = LOSS_SCALE_SIGMAS * problem.pixelSigma,
 ): Scene {
-  const groundPriors = problem.priors.poses.map(({ groundUpM, verticalSigmaM }) => ({
-    upM: groundUpM,
-    weight: (problem.pixelSigma / verticalSigmaM) ** 2 / POINTS_PER_PHOTO,
-  }));
+  const groundPriors = problem.priors.poses.map((prior) =>
+    createGroundPrior(prior, problem.pixelSigma, lossScalePx),
+  );
   return triangulateTracks({
     cameras: createCameras(problem.bundle),
     groundPriors,
@@ -83,7 +107,7 @@ function selectAltitudePairs(
 
 /** Returns a function that computes the damped Gauss-Newton step of poses and lenses. */
 function createStepSolver(
-  { bundle: { poses, lenses }, pixelSigma }: BundleProblem,
+  { bundle: { poses, lenses } }: BundleProblem,
   sharedCounts: Map<number, number>[],
 ): (estimate: Estimate, damping: number) => Float64Array {
   freeArrays();
@@ -96,7 +120,7 @@ function createStepSolver(
     poses.map((pose) => poses.length + pose.lensIndex),
   );
   const solveEquations = createLinearSolver(equations);
-  return ({ scene, priorTerms }, damping) => {
+  return ({ scene, priorTerms, pixelSigma }, damping) => {
     equations.values.fill(0);
     equations.rightHandSide.fill(0);
     schurComplement.addScene(scene);
@@ -121,46 +145,41 @@ export function adjustBundle(problem: BundleProblem, options: AdjustmentOptions)
   const solveStep = createStepSolver(problem, sharedCounts);
 
   function evaluateEstimate(bundle: Bundle, scene: Scene): Estimate {
+    const pixelSigma = problem.pixelSigma + calculateExcessSigmaPx(scene.lossScalePx);
     const priorTerms = listPriorTerms(bundle, priors);
-    const cost = calculateSceneCost(scene) + calculatePriorCost(priorTerms, problem.pixelSigma);
-    return { bundle, scene, priorTerms, cost };
+    const cost = calculateSceneCost(scene) + calculatePriorCost(priorTerms, pixelSigma);
+    return { bundle, scene, priorTerms, pixelSigma, cost };
   }
 
-  function takeStep(estimate: Estimate, damping: number): Estimate {
-    const bundle = updateBundle(estimate.bundle, solveStep(estimate, damping));
-    const scene = {
-      ...estimate.scene,
-      cameras: createCameras(bundle),
-      points: estimate.scene.points.slice(),
-    };
-    // The whole model can move far in one step, so the first refinement must not see outliers.
-    refinePoints({ ...scene, lossScalePx: 1000 });
-    refinePoints(scene);
-    refinePoints(scene);
-    return evaluateEstimate(bundle, scene);
+  function triangulateEstimate(bundle: Bundle, lossScalePx: number): Estimate {
+    return evaluateEstimate(bundle, triangulateProblem({ ...problem, bundle }, lossScalePx));
   }
 
-  let estimate = evaluateEstimate(
-    problem.bundle,
-    triangulateProblem(problem, options.initialErrorPx),
-  );
+  let estimate = triangulateEstimate(problem.bundle, options.initialErrorPx);
   let damping = INITIAL_DAMPING;
-  for (let iteration = 1; iteration <= options.maxIterationCount; iteration++) {
-    const candidate = takeStep(estimate, damping);
+  for (
+    let iteration = 1;
+    iteration <= options.maxIterationCount && damping <= MAX_DAMPING;
+    iteration++
+  ) {
+    const { lossScalePx } = estimate.scene;
+    const candidate = triangulateEstimate(
+      updateBundle(estimate.bundle, solveStep(estimate, damping)),
+      lossScalePx,
+    );
     options.onProgress?.(iteration / options.maxIterationCount);
     const improvement = 1 - candidate.cost / estimate.cost;
-    const isAccepted = improvement > 0;
-    damping = isAccepted
-      ? Math.max(damping / DAMPING_FACTOR, MIN_DAMPING)
-      : damping * DAMPING_FACTOR ** 2;
-    if (isAccepted) estimate = candidate;
+    if (improvement > 0) estimate = candidate;
+    damping =
+      improvement > 0 ? Math.max(damping * DAMPING_DECAY, MIN_DAMPING) : damping * DAMPING_GROWTH;
 
     const isConverged = Math.abs(improvement) < MIN_RELATIVE_IMPROVEMENT;
-    if (estimate.scene.lossScalePx <= finalLossScalePx) {
-      if (isConverged) break;
-    } else if (isAccepted || isConverged) {
-      const lossScalePx = Math.max(estimate.scene.lossScalePx * LOSS_SCALE_DECAY, finalLossScalePx);
-      estimate = evaluateEstimate(estimate.bundle, { ...estimate.scene, lossScalePx });
+    const narrowedPx = Math.max(lossScalePx * LOSS_SCALE_DECAY, finalLossScalePx);
+    const rmsErrorPx = Math.sqrt(estimate.cost / problem.tracks.photoIndices.length);
+    if (narrowedPx < lossScalePx && (narrowedPx > rmsErrorPx || isConverged)) {
+      estimate = evaluateEstimate(estimate.bundle, { ...estimate.scene, lossScalePx: narrowedPx });
+    } else if (isConverged) {
+      break;
     }
   }
   return estimate.bundle;

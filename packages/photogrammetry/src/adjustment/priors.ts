@@ -21,6 +21,7 @@ export interface PosePrior {
   groundUpM: number;
   /** The altitude tag. Only differences between overlapping photos are used. */
   altitudeM: number | null;
+  altitudeSigmaM: number;
 }
 
 export interface Priors {
@@ -45,7 +46,7 @@ export interface PriorTerm {
 /** For tags that can be plainly wrong: a GPS glitch, or the altitude offset of another battery. */
 const ROBUST_LOSS_SCALE = 3;
 const QUADRATIC_LOSS_SCALE = 1000;
-const ALTITUDE_DIFFERENCE_SIGMA_M = 1;
+
 const ALTITUDE_LOSS_SCALE = 1.5;
 const ROLLING_SHUTTER_SIGMA = 0.001;
 
@@ -117,7 +118,7 @@ function listAltitudeTerms({ poses }: Bundle, priors: Priors): PriorTerm[] {
     baseBlock,
     parameter: POSE_PARAMETER.center + 2,
     error: getOffsetM(block) - getOffsetM(baseBlock),
-    sigma: ALTITUDE_DIFFERENCE_SIGMA_M,
+    sigma: priors.poses[block].altitudeSigmaM,
     lossScale: ALTITUDE_LOSS_SCALE,
   }));
 }

@@ -30,7 +30,9 @@ export interface PointSystem {
   whitenedGradient: Float64Array;
 }
 
-const INITIAL_LOSS_SCALES_PX = [1000, 4];
+const MAX_ERROR_PX = 1000;
+/** A point starts far off on a hill, so its first steps must not take any view for an outlier. */
+const INITIAL_LOSS_SCALES_PX = [MAX_ERROR_PX, 4];
 
 const reprojection = new Reprojection();
 const pointSystem: PointSystem = {
@@ -76,7 +78,7 @@ export function linearizePoint(scene: Scene, track: number): PointSystem {
 }
 
 /** Moves every point by one Gauss-Newton step. */
-export function refinePoints(scene: Scene): void {
+function refinePoints(scene: Scene): void {
   const { points } = scene;
   for (let track = 0; track < scene.tracks.count; track++) {
     const { inverseFactor: factor, whitenedGradient: gradient } = linearizePoint(scene, track);
@@ -107,8 +109,7 @@ export function triangulateTracks(input: Omit<Scene, "points">): Scene {
     points[track * 3 + 2] = upM;
   }
   for (const scalePx of [...INITIAL_LOSS_SCALES_PX, lossScalePx]) {
-    scene.lossScalePx = Math.max(scalePx, lossScalePx);
-    refinePoints(scene);
+    refinePoints({ ...scene, lossScalePx: Math.max(scalePx, lossScalePx) });
   }
   return scene;
 }
@@ -130,8 +131,6 @@ export function calculateReprojectionErrors({ cameras, tracks, points }: Scene):
   }
   return errorsPx;
 }
-
-const MAX_ERROR_PX = 1000;
 
 export function calculateSceneCost(scene: Scene): number {
   const errorsPx = calculateReprojectionErrors(scene);

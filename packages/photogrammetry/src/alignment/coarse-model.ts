@@ -35,9 +35,9 @@ export function solveCoarseModel(
   onProgress: (fraction: number) => void,
 ): CoarseModel {
   const { photos, lenses } = group;
-  const poses = estimateInitialPoses(group);
+  const { poses, uncertainty } = estimateInitialPoses(group);
   const posePriors = poses.map((pose, index) =>
-    createPosePrior(photos[index], { pose, groundUpM: 0 }, photos.length),
+    createPosePrior(photos[index], { pose, groundUpM: 0 }, uncertainty),
   );
   const problem: BundleProblem = {
     bundle: { poses, lenses },

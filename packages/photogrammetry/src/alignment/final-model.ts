@@ -1,4 +1,4 @@
-import { median } from "d3-array";
+import { median, sort } from "d3-array";
 import {
   adjustBundle,
   type BundleProblem,
@@ -22,7 +22,13 @@ import { PATCH_SPACING_PX } from "../matching/ground-patches.ts";
 import { fitTerrain } from "../terrain/fit-terrain.ts";
 import type { Terrain } from "../terrain/index.ts";
 import { joinSubmodels } from "./join-submodels.ts";
-import { createPosePrior, createTaggedPose, DEFAULT_HEIGHT_M } from "./pose-priors.ts";
+import {
+  assumeUncertainty,
+  createPosePrior,
+  createTaggedPose,
+  DEFAULT_HEIGHT_M,
+  measureUncertainty,
+} from "./pose-priors.ts";
 import type { AlignmentPlan, Submodel } from "./stage-artifacts.ts";
 
 export interface FinalModel {
@@ -61,10 +67,16 @@ function splitTracks({ patchTracks, gapTracks }: Submodel): {
 
 function createProblem(plan: AlignmentPlan, submodels: Submodel[], tracks: Tracks): BundleProblem {
   const joined = joinSubmodels(plan, submodels);
-  const groupSizes = plan.photos.map(() => 1);
-  for (const { photoIndices } of submodels) {
-    for (const index of photoIndices)
-      groupSizes[index] = Math.max(groupSizes[index], photoIndices.length);
+  const uncertainties = plan.photos.map(() => assumeUncertainty(1));
+  for (const { photoIndices, placedPhotos } of sort(
+    submodels,
+    (submodel) => submodel.photoIndices.length,
+  )) {
+    const uncertainty = measureUncertainty(
+      photoIndices.map((index) => plan.photos[index]),
+      placedPhotos.map(({ pose }) => pose),
+    );
+    for (const index of photoIndices) uncertainties[index] = uncertainty;
   }
   // An unmatched photo has no tie points, so its pose here is neither solved nor used.
   const placedPhotos = plan.photos.map(
@@ -78,7 +90,7 @@ function createProblem(plan: AlignmentPlan, submodels: Submodel[], tracks: Track
     bundle: { poses: placedPhotos.map(({ pose }) => pose), lenses: joined.lenses },
     priors: {
       poses: placedPhotos.map((placed, index) =>
-        createPosePrior(plan.photos[index], placed, groupSizes[index]),
+        createPosePrior(plan.photos[index], placed, uncertainties[index]),
       ),
       lenses: plan.lenses,
     },

@@ -1,9 +1,14 @@
 import { type LocalPoint, toDegrees, toRadians } from "@cropmap/geo";
-import { median, sort, sum } from "d3-array";
+import { median, sort, sum, variance } from "d3-array";
 import { createCamera, type Pose } from "../adjustment/bundle.ts";
 import { calculateViewRay, type ImagePoint, type Lens } from "../camera/index.ts";
 import type { MatchedPair } from "../matching/match-graph.ts";
-import { createTaggedPose, DEFAULT_HEIGHT_M } from "./pose-priors.ts";
+import {
+  assumeUncertainty,
+  createTaggedPose,
+  DEFAULT_HEIGHT_M,
+  type GroupUncertainty,
+} from "./pose-priors.ts";
 import type { FlightPhoto } from "./stage-artifacts.ts";
 
 /** Photos that matches connect. `pairs` index `photos`. */
@@ -26,6 +31,18 @@ interface DatumVote {
 const TAG_BASELINE_M = 5;
 /** Longer baselines count no more, since a GPS glitch makes a long one. */
 const MAX_BASELINE_M = 20;
+/** Above these values of `calculateGpsLeverageM`, GPS gives yaw and height better than the tags. */
+const MIN_YAW_LEVERAGE_M = 7;
+const MIN_HEIGHT_LEVERAGE_M = 25;
+const LOOSE_SIGMA_FACTOR = 10;
+
+/** The root of the summed squared distances from the centroid. GPS error divides by it. */
+function calculateGpsLeverageM(photos: FlightPhoto[]): number {
+  const varianceM2 =
+    variance(photos, ({ position }) => position.eastM)! +
+    variance(photos, ({ position }) => position.northM)!;
+  return Math.sqrt(varianceM2 * (photos.length - 1));
+}
 
 function voteFromPair({ photos, lenses, yawsRad }: MatchedGroup, pair: MatchedPair): DatumVote {
   /** Where `pixel` meets the ground, relative to a camera 1 m above it. */
@@ -65,14 +82,25 @@ function calculateWeightedMedianHeightM(votes: DatumVote[]): number {
  * Poses at the GPS positions over flat ground at height 0. Comparing each pair's image motion with
  * its GPS baseline gives the flying height and true north.
  */
-export function estimateInitialPoses(group: MatchedGroup): Pose[] {
+export function estimateInitialPoses(group: MatchedGroup): {
+  poses: Pose[];
+  uncertainty: GroupUncertainty;
+} {
   const votes = [voteFromTags(group), ...group.pairs.map((pair) => voteFromPair(group, pair))];
-  const heightM = calculateWeightedMedianHeightM(votes);
+  const leverageM = calculateGpsLeverageM(group.photos);
+  const isYawFromGps = leverageM > MIN_YAW_LEVERAGE_M;
+  const hasHeightTags = group.photos.some((photo) => photo.heightM !== null);
+  const isHeightFromGps = hasHeightTags ? leverageM > MIN_HEIGHT_LEVERAGE_M : isYawFromGps;
+  const heightM = isHeightFromGps ? calculateWeightedMedianHeightM(votes) : votes[0].heightM;
   const yawOffsetRad = Math.atan2(
     sum(votes, (vote) => vote.weight * Math.sin(vote.yawOffsetRad)),
     sum(votes, (vote) => vote.weight * Math.cos(vote.yawOffsetRad)),
   );
-  return group.photos.map((photo, index) =>
+  const uncertainty = assumeUncertainty(group.photos.length);
+  if (isYawFromGps) uncertainty.yawSigmaDeg *= LOOSE_SIGMA_FACTOR;
+  if (isHeightFromGps) uncertainty.relativeHeightSigma *= LOOSE_SIGMA_FACTOR;
+  const poses = group.photos.map((photo, index) =>
     createTaggedPose(photo, toDegrees(group.yawsRad[index] + yawOffsetRad), heightM),
   );
+  return { poses, uncertainty };
 }

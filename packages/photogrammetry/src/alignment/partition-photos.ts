@@ -46,9 +46,9 @@ function splitIntoCores<Photo extends { position: LocalPoint }>(
 /** Splits a flight into overlapping blocks, and reorders its photos core by core. */
 export function partitionPhotos<Photo extends { position: LocalPoint }>(
   unorderedPhotos: Photo[],
-  maxCoreSize: number,
+  blockCount: number,
 ): { photos: Photo[]; blocks: Block[] } {
-  const cores = splitIntoCores(unorderedPhotos, Math.ceil(unorderedPhotos.length / maxCoreSize));
+  const cores = splitIntoCores(unorderedPhotos, blockCount);
   const photos = cores.flat();
   const positions = photos.map((photo) => photo.position);
   const neighborsByPhoto = listNeighborhoods(positions);

@@ -9,12 +9,19 @@ export interface PlanningInput {
   /** Each has been through `extractPhotoFeatures`. */
   photoIds: string[];
   store: ArtifactStore;
-  /** Photos in a block, without its overlap. */
-  maxBlockSize?: number;
+  /** Workers that can each take a block. More blocks finish sooner, but repeat their overlap. */
+  workerCount?: number;
 }
 
-const DEFAULT_MAX_BLOCK_SIZE = 400;
+/** Photos in a block, without its overlap. */
+const MIN_BLOCK_SIZE = 24;
+const MAX_BLOCK_SIZE = 400;
 const CONCURRENT_READ_COUNT = 32;
+
+function calculateBlockCount(photoCount: number, workerCount: number): number {
+  const parallelCount = Math.min(workerCount, Math.floor(photoCount / MIN_BLOCK_SIZE));
+  return Math.max(parallelCount, Math.ceil(photoCount / MAX_BLOCK_SIZE));
+}
 
 async function readSummaries(store: ArtifactStore, photoIds: string[]): Promise<PhotoSummary[]> {
   const summaries: PhotoSummary[] = [];
@@ -29,14 +36,17 @@ async function readSummaries(store: ArtifactStore, photoIds: string[]): Promise<
 
 /** Screens a flight's photos and splits them into the blocks that `alignBlock` solves. */
 export async function planAlignment(input: PlanningInput): Promise<{ blockCount: number }> {
-  const { photoIds, store, maxBlockSize = DEFAULT_MAX_BLOCK_SIZE } = input;
+  const { photoIds, store, workerCount = 1 } = input;
   const {
     center: origin,
     usablePhotos,
     rejectedPhotos,
   } = screenPhotos(await readSummaries(store, photoIds));
   const flight = createFlightPhotos(usablePhotos, origin);
-  const { photos, blocks } = partitionPhotos(flight.photos, maxBlockSize);
+  const { photos, blocks } = partitionPhotos(
+    flight.photos,
+    calculateBlockCount(flight.photos.length, workerCount),
+  );
   await planArtifact.write(store, FLIGHT_ID, {
     origin,
     photos,

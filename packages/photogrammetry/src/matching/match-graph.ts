@@ -52,6 +52,18 @@ const SEARCH_ROUNDS: SearchRound[] = [
 ];
 /** Pairs this much longer than any matched pair are still expected to overlap. */
 const REACH_MARGIN = 1.2;
+const MAX_STATIONARY_SHIFT_PX = 4;
+const MAX_STATIONARY_DISTANCE_M = 5;
+
+/** Dirt on the lens and the drone's shadow keep their pixels while the drone moves on. */
+function isCameraArtifact({ matches, distanceM }: MatchedPair): boolean {
+  const stationary = matches.filter(
+    (match) =>
+      Math.hypot(match.secondX - match.firstX, match.secondY - match.firstY) <
+      MAX_STATIONARY_SHIFT_PX,
+  );
+  return distanceM > MAX_STATIONARY_DISTANCE_M && stationary.length > matches.length / 2;
+}
 
 function predictAngleRad({ yawsRad }: MatchGraph, { first, second }: CandidatePair): number {
   return yawsRad[first] - yawsRad[second];
@@ -110,8 +122,10 @@ export function buildMatchGraph(
       angleRad,
     );
     if (!matches) return;
+    const matchedPair = { ...pair, matches, motion: fitAffineMap(matches) };
+    if (isCameraArtifact(matchedPair)) return;
     triedShiftsByOpenPair.delete(pair);
-    addPair(graph, { ...pair, matches, motion: fitAffineMap(matches) });
+    addPair(graph, matchedPair);
     onProgress(graph.pairs.length / candidates.length);
   }
 
