@@ -79,6 +79,20 @@ CREATE TABLE `missions` (
 );
 --> statement-breakpoint
 CREATE INDEX `missions_field_index` ON `missions` (`field_id`);--> statement-breakpoint
+CREATE TABLE `offline_products` (
+	`product_id` text PRIMARY KEY NOT NULL,
+	`levels` text NOT NULL,
+	`saved_byte_count` integer NOT NULL,
+	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `offline_requests` (
+	`mission_id` text PRIMARY KEY NOT NULL,
+	`extent` text NOT NULL,
+	`is_cellular_allowed` integer NOT NULL,
+	FOREIGN KEY (`mission_id`) REFERENCES `missions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `outbox` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`entity_type` text NOT NULL,
