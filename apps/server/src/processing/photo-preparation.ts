@@ -9,7 +9,7 @@ import { type AccountTransaction, runAccountTransaction } from "../sync/change-f
 import { UNREADABLE_PHOTO_REASON } from "./failure-reasons.ts";
 import { releaseAwaitedPhotos } from "./features-step.ts";
 import { updateMissionStatus } from "./mission-status.ts";
-import { enqueueJobs } from "./queues.ts";
+import { enqueueJobs, type JobReport } from "./queues.ts";
 import { ignoreDeletedAccount } from "./run.ts";
 import type { RunTaskProcess } from "./task-process-pool.ts";
 
@@ -73,12 +73,13 @@ export async function runPreparationJob(
   photoId: string,
   runTaskProcess: RunTaskProcess,
   signal: AbortSignal,
-): Promise<void> {
+): Promise<JobReport | null> {
   const photo = await findPhoto(context, photoId);
-  if (!photo) return;
+  if (!photo) return null;
   try {
-    await runTaskProcess({ stage: "features", photo }, { signal });
+    const { cpuMillis } = await runTaskProcess({ stage: "features", photo }, { signal });
     await endPreparation(context, photo, "done");
+    return { missionId: photo.missionId, stage: "features", cpuMillis };
   } finally {
     // The cleanup job of a deletion may have run before this job's last write.
     const isDeleted = !(await findPhoto(context, photoId));

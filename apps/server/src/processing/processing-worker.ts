@@ -1,7 +1,12 @@
 import type { Job } from "pg-boss";
 import type { ServerContext } from "../context.ts";
 import { failPreparationJob, runPreparationJob } from "./photo-preparation.ts";
-import { DEAD_LETTER_QUEUE, PROCESSING_QUEUE, type ProcessingJob } from "./queues.ts";
+import {
+  DEAD_LETTER_QUEUE,
+  type JobReport,
+  PROCESSING_QUEUE,
+  type ProcessingJob,
+} from "./queues.ts";
 import { failTaskJob, runTaskJob } from "./task-job.ts";
 import { createTaskProcessPool } from "./task-process-pool.ts";
 
@@ -11,10 +16,15 @@ export async function startProcessingWorker(context: ServerContext): Promise<voi
   // By then each job has ended or been aborted, which kills its process.
   queue.once("stopped", killIdleProcesses);
 
-  async function runJob([{ data, signal, retryCount }]: Job<ProcessingJob>[]): Promise<void> {
+  async function runJob([job]: Job<ProcessingJob>[]): Promise<JobReport | null> {
+    const { data, signal, retryCount } = job;
     try {
-      if ("photoId" in data) await runPreparationJob(context, data.photoId, runTaskProcess, signal);
-      else await runTaskJob(context, data.taskId, runTaskProcess, signal);
+      const report =
+        "photoId" in data
+          ? await runPreparationJob(context, data.photoId, runTaskProcess, signal)
+          : await runTaskJob(context, data.taskId, runTaskProcess, signal);
+      logger.info({ ...data, ...report }, "Processing job ended");
+      return report;
     } catch (error) {
       logger.warn({ err: error, ...data, retryCount }, "Processing job failed");
       throw error;

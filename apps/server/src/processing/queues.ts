@@ -1,12 +1,20 @@
 import { sql } from "drizzle-orm";
 import { fromDrizzle, type PgBoss } from "pg-boss";
 import type { Transaction } from "../database/database.ts";
+import type { StageName } from "./task.ts";
 
 export const PROCESSING_QUEUE = "processing";
 /** Receives each job that has used up its retries. */
 export const DEAD_LETTER_QUEUE = "processing-dead-letter";
 
 export type ProcessingJob = { photoId: string } | { taskId: string };
+
+/** The output of a job that ran its task. */
+export interface JobReport {
+  missionId: string;
+  stage: StageName;
+  cpuMillis: number;
+}
 
 export async function createProcessingQueues(queue: PgBoss): Promise<void> {
   await queue.createQueue(DEAD_LETTER_QUEUE, { notify: true, retryLimit: 100, retryDelay: 30 });

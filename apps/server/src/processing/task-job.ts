@@ -6,6 +6,7 @@ import { getProductPrefix, getRunPrefix } from "../storage/object-keys.ts";
 import { getServerFaultReason } from "./failure-reasons.ts";
 import { STAGE_PROFILES } from "./progress-estimate.ts";
 import { claimProgressUpdate, publishProgress } from "./progress.ts";
+import type { JobReport } from "./queues.ts";
 import { type Run, updateRun } from "./run.ts";
 import { applyStepOutcome } from "./step-outcome.ts";
 import { completeTask, deleteStep } from "./steps.ts";
@@ -66,24 +67,22 @@ export async function runTaskJob(
   taskId: string,
   runTaskProcess: RunTaskProcess,
   jobSignal: AbortSignal,
-): Promise<void> {
+): Promise<JobReport | null> {
   const loadedTask = await loadTask(context, taskId);
-  if (!loadedTask) return;
+  if (!loadedTask) return null;
   const { run, task } = loadedTask;
-  const startMillis = Date.now();
   const { cancelSignal, onProgress, stop } = startTaskMonitor(context, run, taskId);
   try {
     const signal = AbortSignal.any([jobSignal, cancelSignal]);
-    const outcome = await runTaskProcess(task, { signal, onProgress }).finally(stop);
+    const { outcome, cpuMillis } = await runTaskProcess(task, { signal, onProgress }).finally(stop);
     await updateRun(context, run, async (runTransaction) => {
       const hasStepEnded = await completeTask(runTransaction.transaction, taskId);
       if (hasStepEnded) await applyStepOutcome(runTransaction, outcome);
     });
-    const { missionId, stage } = task;
-    const durationMillis = Date.now() - startMillis;
-    context.logger.info({ missionId, taskId, stage, durationMillis }, "Task completed");
+    return { missionId: run.missionId, stage: task.stage, cpuMillis };
   } catch (error) {
-    if (!cancelSignal.aborted) throw error;
+    if (cancelSignal.aborted) return null;
+    throw error;
   } finally {
     await cleanUpIfDeleted(context, run);
   }

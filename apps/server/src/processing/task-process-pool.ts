@@ -3,7 +3,7 @@ import { on } from "node:events";
 import { enableCompileCache } from "node:module";
 import { join } from "node:path";
 import type { Config } from "../config.ts";
-import type { ProgressListener, StepOutcome, Task, TaskMessage } from "./task.ts";
+import type { ProgressListener, Task, TaskMessage, TaskResult } from "./task.ts";
 
 const ENTRY_PATH = join(import.meta.dirname, "stages/task-process.ts");
 /** An idle process ends after this time, which returns its memory to the system. */
@@ -13,7 +13,7 @@ const IDLE_TIMEOUT_MILLIS = 5 * 60_000;
 export type RunTaskProcess = (
   task: Task,
   options: { signal: AbortSignal; onProgress?: ProgressListener },
-) => Promise<StepOutcome>;
+) => Promise<TaskResult>;
 
 export interface TaskProcessPool {
   runTaskProcess: RunTaskProcess;
@@ -24,11 +24,11 @@ async function sendTask(
   child: ChildProcess,
   task: Task,
   onProgress?: ProgressListener,
-): Promise<StepOutcome> {
+): Promise<TaskResult> {
   child.send(task);
   for await (const event of on(child, "message", { close: ["exit"] })) {
     const message: TaskMessage = event[0];
-    if (message.type === "outcome") return message.outcome;
+    if (message.type === "result") return message.result;
     if (message.type === "error") throw new Error(message.description);
     onProgress?.(message.fraction);
   }

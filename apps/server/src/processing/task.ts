@@ -92,7 +92,12 @@ export interface StepOutcome {
 /** Receives the completed fraction of a task, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
+export interface TaskResult {
+  outcome: StepOutcome;
+  cpuMillis: number;
+}
+
 export type TaskMessage =
   | { type: "progress"; fraction: number }
-  | { type: "outcome"; outcome: StepOutcome }
+  | { type: "result"; result: TaskResult }
   | { type: "error"; description: string };

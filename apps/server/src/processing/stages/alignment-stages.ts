@@ -21,16 +21,6 @@ export async function matchBlock(context: StageContext): Promise<StepOutcome> {
   return { nextSteps: [context.createStep("adjustment")] };
 }
 
-/** The quality gate. Sample photos do not overlap, so they need only their positions. */
-function findFailureReason(
-  { pattern }: StageContext,
-  { photos, quality }: Alignment,
-): string | null {
-  if (photos.length === 0) return NO_USABLE_PHOTOS_REASON;
-  const isBroken = pattern === "mapping" && quality.verdict === "failed";
-  return isBroken ? (quality.reason ?? NO_USABLE_PHOTOS_REASON) : null;
-}
-
 function describeFlight(context: StageContext, { quality }: Alignment): FlightDescription {
   return {
     pattern: context.pattern,
@@ -46,9 +36,11 @@ export async function adjustFlight(context: StageContext): Promise<StepOutcome> 
     store,
     onProgress: ({ fraction }) => context.onProgress(fraction),
   });
-  const { rejectedPhotos } = alignment;
-  const reason = findFailureReason(context, alignment);
-  if (reason) return { rejectedPhotos, failure: { productTypes, reason } };
+  const { rejectedPhotos, quality } = alignment;
+  if (quality.verdict === "failed") {
+    const reason = quality.reason ?? NO_USABLE_PHOTOS_REASON;
+    return { rejectedPhotos, failure: { productTypes, reason } };
+  }
 
   const mapTypes = intersection(productTypes, MAP_PRODUCT_TYPES);
   // Not limited to `productTypes`, because `measuredFlight` may add these products to the run.

@@ -62,7 +62,7 @@ export async function colorIndexTiles(context: StageContext): Promise<StepOutcom
   for (const tile of (await listTileBatches(indexStore))[context.taskIndex]) {
     const values = await indexStore.read(getTileKey(tile));
     const writes = TILE_STYLES.map(async ({ ramp, scale, directory }) => {
-      const image = await colorIndexTile(values, { ramp, range: getScaleRange(summary, scale) });
+      const image = colorIndexTile(values, { ramp, range: getScaleRange(summary, scale) });
       await indexStore.write(`${directory}/${formatTilePath(tile)}`, image);
       return { ...tile, byteCount: image.byteLength, directory };
     });

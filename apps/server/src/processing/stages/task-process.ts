@@ -27,7 +27,10 @@ process.on("message", async (task: Task) => {
   }
 
   try {
-    sendMessage({ type: "outcome", outcome: await runTask(task, await objectStore, sendProgress) });
+    const startUsage = process.cpuUsage();
+    const outcome = await runTask(task, await objectStore, sendProgress);
+    const { user, system } = process.cpuUsage(startUsage);
+    sendMessage({ type: "result", result: { outcome, cpuMillis: (user + system) / 1000 } });
   } catch (error) {
     sendMessage({ type: "error", description: inspect(error) });
   }
