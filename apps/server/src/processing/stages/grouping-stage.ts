@@ -51,6 +51,7 @@ export async function groupRunPhotos(
     if (productTypes.length === 0) continue;
     const { blockCount } = await planAlignment({
       photoIds: photoSet.photoIds,
+      workerCount: task.concurrency,
       store: getPhotoSetStore(store, source),
     });
     // Without a block, the adjustment only reports why each photo is unusable.
