@@ -51,6 +51,17 @@ CREATE TABLE "changes" (
 	CONSTRAINT "changes_user_id_entity_type_entity_id_pk" PRIMARY KEY("user_id","entity_type","entity_id")
 );
 --> statement-breakpoint
+CREATE TABLE "field_exports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"field_id" uuid NOT NULL,
+	"request" jsonb NOT NULL,
+	"status" text DEFAULT 'preparing' NOT NULL,
+	"progress_pct" integer DEFAULT 0 NOT NULL,
+	"file_name" text NOT NULL,
+	"byte_count" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "fields" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -220,6 +231,8 @@ ALTER TABLE "auth_tokens" ADD CONSTRAINT "auth_tokens_user_id_users_id_fk" FOREI
 ALTER TABLE "sso_codes" ADD CONSTRAINT "sso_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sso_identities" ADD CONSTRAINT "sso_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "changes" ADD CONSTRAINT "changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "field_exports" ADD CONSTRAINT "field_exports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "field_exports" ADD CONSTRAINT "field_exports_field_id_fields_id_fk" FOREIGN KEY ("field_id") REFERENCES "public"."fields"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fields" ADD CONSTRAINT "fields_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flight_sessions" ADD CONSTRAINT "flight_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flight_sessions" ADD CONSTRAINT "flight_sessions_mission_id_missions_id_fk" FOREIGN KEY ("mission_id") REFERENCES "public"."missions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -241,6 +254,7 @@ ALTER TABLE "settings" ADD CONSTRAINT "settings_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "weed_points" ADD CONSTRAINT "weed_points_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "auth_tokens_user_index" ON "auth_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "changes_sequence_index" ON "changes" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE INDEX "field_exports_user_index" ON "field_exports" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "fields_user_index" ON "fields" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "flight_sessions_mission_index" ON "flight_sessions" USING btree ("mission_id");--> statement-breakpoint
 CREATE INDEX "flight_sessions_user_index" ON "flight_sessions" USING btree ("user_id");--> statement-breakpoint
