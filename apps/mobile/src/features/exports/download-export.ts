@@ -1,0 +1,144 @@
+import { type ExportRequest, type ExportState, exportStateSchema } from "@cropmap/contracts/export";
+import { formatByteCount } from "@cropmap/contracts/formatting";
+import type { Account } from "../../account/account.ts";
+import { ApiError } from "../../api/api-error.ts";
+import type { Services } from "../../services/services.ts";
+import { countUnsentWork } from "../../sync/unsent-work.ts";
+import type { ConfirmationRequest } from "../../ui/Confirmation.tsx";
+import { waitUnlessAborted } from "../uploads/wait-unless-aborted.ts";
+import { deleteExportFiles, getExportDirectory } from "./export-files.ts";
+
+const POLL_INTERVAL_MILLIS = 300;
+const NOTE_UPLOAD_TIMEOUT_MILLIS = 30_000;
+/** Left free for the database and for note photos. */
+const RESERVED_BYTE_COUNT = 20_000_000;
+const MAX_UNCONFIRMED_CELLULAR_BYTE_COUNT = 25_000_000;
+
+export type ExportProgress =
+  | { stage: "syncing" }
+  | { stage: "preparing"; progressPct: number }
+  | { stage: "downloading"; progressPct: number; byteCount: number };
+
+export interface ExportContext extends Pick<Services, "fileTransfer" | "network"> {
+  account: Account;
+  isWifiOnly: boolean;
+  signal: AbortSignal;
+  onProgress: (progress: ExportProgress) => void;
+  /** Aborts `signal` and rejects if the user declines. */
+  requireConfirmation: (request: ConfirmationRequest) => Promise<void>;
+}
+
+export class InsufficientSpaceError extends Error {
+  readonly missingByteCount: number;
+
+  constructor(missingByteCount: number) {
+    super(`The export exceeds the free space by missingByteCount=${missingByteCount}`);
+    this.missingByteCount = missingByteCount;
+  }
+}
+
+/** The upload queue sends the photos; this only waits for it. */
+async function waitForNotePhotos(context: ExportContext, fieldId: string): Promise<void> {
+  const { account, signal } = context;
+  const deadlineMillis = Date.now() + NOTE_UPLOAD_TIMEOUT_MILLIS;
+  const root = { entityType: "field", entityId: fieldId } as const;
+  while ((await countUnsentWork(account.database, root)).noteCount > 0 && !signal.aborted) {
+    if (Date.now() > deadlineMillis) {
+      return context.requireConfirmation({
+        title: "Some notes are still being sent",
+        message: "The report will lack the notes and photos that haven't reached the server.",
+        confirmLabel: "Export anyway",
+      });
+    }
+    await waitUnlessAborted(POLL_INTERVAL_MILLIS, signal);
+  }
+}
+
+async function requireFreeSpace({ fileSystem }: Account, byteCount: number): Promise<void> {
+  const missingByteCount = byteCount + RESERVED_BYTE_COUNT - (await fileSystem.getFreeByteCount());
+  if (missingByteCount > 0) throw new InsufficientSpaceError(missingByteCount);
+}
+
+async function waitUntilReady(context: ExportContext, exportId: string): Promise<ExportState> {
+  const { account, signal, onProgress } = context;
+  for (;;) {
+    await waitUnlessAborted(POLL_INTERVAL_MILLIS, signal);
+    const path = `/exports/${exportId}`;
+    const state = await account.api.request({ path, responseSchema: exportStateSchema, signal });
+    if (state.status === "ready") return state;
+    if (state.status === "failed") {
+      throw new ApiError(500, {
+        code: "export_failed",
+        message: `Export id=${exportId} has status=failed`,
+        userMessage: "The server couldn't make this file. Try again in a few minutes.",
+      });
+    }
+    onProgress({ stage: "preparing", progressPct: state.progressPct });
+  }
+}
+
+async function confirmCellularDownload(context: ExportContext, byteCount: number): Promise<void> {
+  const isCellular = context.network.getStatus() === "cellular";
+  if (!context.isWifiOnly || !isCellular || byteCount <= MAX_UNCONFIRMED_CELLULAR_BYTE_COUNT)
+    return;
+  await context.requireConfirmation({
+    title: "Use mobile data?",
+    message: `This file is ${formatByteCount(byteCount)}, and you aren't on Wi-Fi.`,
+    confirmLabel: "Download",
+  });
+}
+
+async function downloadFile(context: ExportContext, state: ExportState): Promise<string> {
+  const { account, fileTransfer, signal, onProgress } = context;
+  const { id, fileName, byteCount } = state;
+  const path = `${getExportDirectory(account)}/${fileName}`;
+  const reportProgress = (transferredByteCount: number): void =>
+    onProgress({
+      stage: "downloading",
+      progressPct: (100 * transferredByteCount) / byteCount,
+      byteCount,
+    });
+  reportProgress(0);
+  const { statusCode } = await fileTransfer.downloadFile({
+    url: account.api.getUrl(`/exports/${id}/file`),
+    headers: account.api.getAuthHeaders(),
+    path,
+    signal,
+    onProgress: reportProgress,
+  });
+  if (statusCode === 200) return path;
+  const message = `Download of export id=${id} returned statusCode=${statusCode}`;
+  throw new ApiError(statusCode, { code: "http_error", message });
+}
+
+/** Has the server prepare the file, and resolves with the `FileSystem` path of its download. */
+export async function downloadExport(
+  context: ExportContext,
+  fieldId: string,
+  request: ExportRequest,
+): Promise<string> {
+  const { account, signal, onProgress } = context;
+  onProgress({ stage: "syncing" });
+  await deleteExportFiles(account);
+  await account.sync.synchronize();
+  if (request.content === "report") await waitForNotePhotos(context, fieldId);
+
+  onProgress({ stage: "preparing", progressPct: 0 });
+  const { id, byteCount: estimatedByteCount } = await account.api.request({
+    method: "POST",
+    path: `/fields/${fieldId}/exports`,
+    body: request,
+    responseSchema: exportStateSchema,
+    signal,
+  });
+  try {
+    await requireFreeSpace(account, estimatedByteCount);
+    const state = await waitUntilReady(context, id);
+    await requireFreeSpace(account, state.byteCount);
+    await confirmCellularDownload(context, state.byteCount);
+    return await downloadFile(context, state);
+  } finally {
+    // If this request fails, the export expires on the server.
+    account.api.request({ method: "DELETE", path: `/exports/${id}` }).catch(() => {});
+  }
+}

@@ -1,0 +1,96 @@
+import { EXPORT_FILE_TYPES, type ExportRequest } from "@cropmap/contracts/export";
+import { formatByteCount } from "@cropmap/contracts/formatting";
+import { useEffect, useRef, useState } from "react";
+import { useAccount, useSettings } from "../../account/AccountContext.ts";
+import { getUserMessage } from "../../api/api-error.ts";
+import { useColorRamp } from "../../map/useColorRamp.ts";
+import { useServices } from "../../services/ServicesContext.ts";
+import { useConfirmation } from "../../ui/Confirmation.tsx";
+import {
+  downloadExport,
+  type ExportContext,
+  type ExportProgress,
+  InsufficientSpaceError,
+} from "./download-export.ts";
+
+export interface ExportedFile {
+  path: string;
+  mimeType: string;
+}
+
+type ExportChoice = Pick<ExportRequest, "content" | "format" | "missionId">;
+
+interface FileExport {
+  /** Null unless an export is running. */
+  progress: ExportProgress | null;
+  errorMessage: string | null;
+  startExport: (choice: ExportChoice) => Promise<void>;
+  cancelExport: () => void;
+}
+
+function describeError(error: unknown): string {
+  return error instanceof InsufficientSpaceError
+    ? `This phone is too full. Free up ${formatByteCount(error.missingByteCount)} and try again.`
+    : getUserMessage(error, "The download stopped. Check your connection and try again.");
+}
+
+/** Unmounting cancels a running export. */
+export function useFileExport(
+  fieldId: string,
+  onExported: (file: ExportedFile) => void,
+): FileExport {
+  const account = useAccount();
+  const { fileTransfer, network, wakeLock } = useServices();
+  const { units, isWifiOnly } = useSettings();
+  const ramp = useColorRamp();
+  const requestConfirmation = useConfirmation();
+  const [progress, setProgress] = useState<ExportProgress | null>(null);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const controllerRef = useRef<AbortController | null>(null);
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  function cancelExport(): void {
+    controllerRef.current?.abort();
+    setProgress(null);
+  }
+
+  function createContext(signal: AbortSignal): ExportContext {
+    return {
+      account,
+      fileTransfer,
+      network,
+      isWifiOnly,
+      signal,
+      onProgress(nextProgress) {
+        if (!signal.aborted) setProgress(nextProgress);
+      },
+      async requireConfirmation(request) {
+        if (await requestConfirmation(request)) return;
+        cancelExport();
+        throw new Error(`The user declined confirmation title=${request.title}`);
+      },
+    };
+  }
+
+  async function startExport(choice: ExportChoice): Promise<void> {
+    controllerRef.current?.abort();
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
+    const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+    const releaseLock = wakeLock.acquireLock();
+    setErrorMessage(null);
+    try {
+      const request = { ...choice, units, ramp, timeZone };
+      const path = await downloadExport(createContext(signal), fieldId, request);
+      if (!signal.aborted)
+        onExported({ path, mimeType: EXPORT_FILE_TYPES[choice.format].mimeType });
+    } catch (error) {
+      if (!signal.aborted) setErrorMessage(describeError(error));
+    } finally {
+      releaseLock();
+      if (!signal.aborted) setProgress(null);
+    }
+  }
+
+  return { progress, errorMessage, startExport, cancelExport };
+}
