@@ -2,6 +2,8 @@ import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { onTestFinished } from "vitest";
+import { createSimulatedBasemap } from "../../apps/mobile/dev/simulated-device/simulated-basemap.ts";
+import { createSimulatedDevice } from "../../apps/mobile/dev/simulated-device/simulated-device.ts";
 import { createSessionController } from "../../apps/mobile/src/account/session-controller.ts";
 import { getRecordDirectory } from "../../apps/mobile/src/database/account-storage.ts";
 import { insertPhotos } from "../../apps/mobile/src/database/records.ts";
@@ -20,6 +22,7 @@ export function createPhoneServices(serverUrl) {
     serverUrl,
     connection,
     fetch: (url, init) => connection.fetch(url, init),
+    basemap: createSimulatedBasemap(createSimulatedDevice(), serverUrl),
     sqlite: createNodeSqlite(directory),
     fileSystem: createNodeFileSystem(directory),
     secureStorage: {

@@ -6,6 +6,7 @@ import { openDatabase } from "../database/database.ts";
 import { insertDefaultSettings } from "../database/settings.ts";
 import type { Services } from "../services/services.ts";
 import { createSyncEngine, type SyncEngine } from "../sync/sync-engine.ts";
+import { deleteAccountPacks } from "./basemap-packs.ts";
 
 export interface Credentials {
   token: string;
@@ -46,11 +47,12 @@ export async function openAccount(
 
 /** The account's database must be closed. */
 export async function deleteAccountData(
-  { sqlite }: AccountServices,
+  { sqlite, basemap }: Pick<Services, "sqlite" | "basemap">,
   account: Account,
 ): Promise<void> {
   await sqlite.deleteDatabase(getDatabaseName(account.user));
   await account.fileSystem.deletePath(account.directory);
+  await deleteAccountPacks(basemap, account.user);
 }
 
 function getDatabaseName(user: User): string {

@@ -34,7 +34,7 @@ export interface SessionController {
 }
 
 export function createSessionController(
-  services: AccountServices & Pick<Services, "secureStorage">,
+  services: AccountServices & Pick<Services, "basemap" | "secureStorage">,
 ): SessionController {
   const { secureStorage } = services;
   const state = proxy<SessionState>({

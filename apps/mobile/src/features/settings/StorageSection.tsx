@@ -8,6 +8,7 @@ import Smartphone from "lucide-react-native/icons/smartphone";
 import Wifi from "lucide-react-native/icons/wifi";
 import type { ReactElement } from "react";
 import { useAccount } from "../../account/AccountContext.ts";
+import { useServices } from "../../services/ServicesContext.ts";
 import { Banner } from "../../ui/Banner.tsx";
 import { ListCard } from "../../ui/Card.tsx";
 import { useConfirmation } from "../../ui/Confirmation.tsx";
@@ -24,6 +25,7 @@ function formatMeasurement(byteCount: number | undefined): string {
 
 export function StorageSection(): ReactElement {
   const account = useAccount();
+  const { basemap } = useServices();
   const requestConfirmation = useConfirmation();
   const { settings, changeSettings } = useSettingsForm();
   // Measuring visits every file, so it runs when the tab is opened and not at each write.
@@ -33,7 +35,7 @@ export function StorageSection(): ReactElement {
     refetch,
   } = useQuery({
     queryKey: ["storageUse"],
-    queryFn: () => measureStorageUse(account),
+    queryFn: () => measureStorageUse(account, basemap),
     enabled: useIsFocused(),
     gcTime: 0,
     retry: false,
@@ -60,7 +62,7 @@ export function StorageSection(): ReactElement {
         <SwitchRow
           icon={Wifi}
           title="Upload on Wi-Fi only"
-          subtitle="A flight's photos can be several GB"
+          subtitle="Map downloads wait for Wi-Fi too"
           isOn={settings.isWifiOnly}
           onChange={(isWifiOnly) => changeSettings({ isWifiOnly })}
         />

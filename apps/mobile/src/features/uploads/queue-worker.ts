@@ -18,7 +18,7 @@ export function createQueueWorker(runStep: WorkerStep): QueueWorker {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function handleStepError(error: unknown): number {
-    if (!stopController.signal.aborted) console.error("An upload queue step failed", error);
+    if (!stopController.signal.aborted) console.error("A queue step failed", error);
     return ERROR_DELAY_MILLIS;
   }
 

@@ -1,4 +1,5 @@
 import type { Field } from "@cropmap/contracts/field";
+import { ORTHOMOSAIC_TILE_DIRECTORY } from "@cropmap/contracts/product-files";
 import { getPolygonBounds } from "@cropmap/geo";
 import { useNavigation } from "@react-navigation/native";
 import HardDriveDownload from "lucide-react-native/icons/hard-drive-download";
@@ -11,6 +12,7 @@ import type { ScreenProps } from "../../../app/routes.ts";
 import { createBoundarySource } from "../../../map/layers.ts";
 import { useMapController } from "../../../map/map-controller.ts";
 import { MapScreen } from "../../../map/MapScreen.tsx";
+import type { MapSource } from "../../../services/map-view.ts";
 import { ActionMenu } from "../../../ui/ActionMenu.tsx";
 import { AppText } from "../../../ui/AppText.tsx";
 import { BackButton } from "../../../ui/BackButton.tsx";
@@ -20,11 +22,13 @@ import { ListRow } from "../../../ui/ListRow.tsx";
 import { QueryView } from "../../../ui/QueryView.tsx";
 import { RecordScreen } from "../../../ui/RecordScreen.tsx";
 import { Column, Row } from "../../../ui/Stack.tsx";
+import { hasMap } from "../../offline-maps/offline-store.ts";
+import { useTileSources } from "../../offline-maps/useTileSources.ts";
 import { MissionList } from "../../planner/missions/MissionList.tsx";
 import { describeCropAndArea, describeRefreshDate } from "../field-description.ts";
 import { useDeleteFieldAction } from "../useDeleteFieldAction.ts";
 import { useField } from "../useField.ts";
-import { useFlights } from "../useFlights.ts";
+import { type Flight, useFlights } from "../useFlights.ts";
 import { useReadOnlyReason } from "../useReadOnlyReason.ts";
 import { FlightHistory } from "./FlightHistory.tsx";
 
@@ -36,13 +40,25 @@ export function FieldDetailScreen({ route }: ScreenProps<"FieldDetail">): ReactE
   );
 }
 
+/** The boundary over the newest orthomosaic. */
+function useStripSources({ id, boundary }: Field, flights: Flight[]): MapSource[] {
+  const tileSources = useTileSources(id, {
+    product: flights
+      .flatMap(({ products }) => products)
+      .find((product) => product.type === "orthomosaic" && hasMap(product)),
+    tileDirectory: ORTHOMOSAIC_TILE_DIRECTORY,
+    opacity: 1,
+  });
+  return useMemo(() => [...tileSources, createBoundarySource(boundary)], [tileSources, boundary]);
+}
+
 function FieldDetail({ field }: { field: Field }): ReactElement {
   const navigation = useNavigation();
   const controller = useMapController();
   const readOnlyReason = useReadOnlyReason();
   const deleteAction = useDeleteFieldAction(field);
   const flightsQuery = useFlights(field.id);
-  const sources = useMemo(() => [createBoundarySource(field.boundary)], [field.boundary]);
+  const sources = useStripSources(field, flightsQuery.data ?? []);
   const fieldParams = { fieldId: field.id };
   const openMap = (): void => navigation.navigate("MapViewer", fieldParams);
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../ui/AppText.tsx";
 import { formatLongDate } from "../../../ui/dates.ts";
 import { Column, Row } from "../../../ui/Stack.tsx";
+import { OfflineBadge } from "../../offline-maps/OfflineBadge.tsx";
 import type { Flight } from "../useFlights.ts";
 import { FlightQuality } from "./FlightQuality.tsx";
 import { ProductCard } from "./ProductCard.tsx";
@@ -20,6 +21,7 @@ export function FlightProducts({ flight }: { flight: Flight }): ReactElement {
         <AppText role="heading" variant="heading">
           {formatLongDate(flight.flownAt)}
         </AppText>
+        <OfflineBadge flight={flight} />
       </Row>
       <View style={styles.grid}>
         {orderedProducts.map((product) => (

@@ -6,6 +6,7 @@ import { type ReactElement, useMemo } from "react";
 import { Keyboard } from "react-native";
 import type { ScreenProps } from "../../../app/routes.ts";
 import { useMapController } from "../../../map/map-controller.ts";
+import { LocateButton } from "../../../map/LocateButton.tsx";
 import { MapHeader } from "../../../map/MapHeader.tsx";
 import { MapScreen } from "../../../map/MapScreen.tsx";
 import { Banner } from "../../../ui/Banner.tsx";
@@ -23,7 +24,6 @@ import { BoundaryHandles } from "./BoundaryHandles.tsx";
 import { CoordinatesButton } from "./CoordinatesButton.tsx";
 import { CropPicker } from "./CropPicker.tsx";
 import { createEditorSources } from "./editor-sources.ts";
-import { LocateButton } from "./LocateButton.tsx";
 import { useFieldEditor } from "./useFieldEditor.ts";
 import { getSurroundingBounds, useStartBounds } from "./useStartBounds.ts";
 
@@ -102,7 +102,10 @@ function FieldEditor({ field, bounds }: { field?: Field; bounds: Bounds }): Reac
             />
           )}
           <CoordinatesButton onSubmit={showSurroundings} />
-          <LocateButton onLocated={showSurroundings} />
+          <LocateButton
+            permissionMessage="Allow location to move the map to where you are. You can also reach your farm by entering its coordinates."
+            onLocated={showSurroundings}
+          />
         </Row>
       }
       footer={

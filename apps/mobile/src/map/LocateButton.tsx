@@ -2,17 +2,19 @@ import type { LatLng } from "@cropmap/geo";
 import { useMutation } from "@tanstack/react-query";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import type { ReactElement } from "react";
-import { useServices } from "../../../services/ServicesContext.ts";
-import { usePermission } from "../../../services/usePermission.ts";
-import { IconButton } from "../../../ui/IconButton.tsx";
-import { PermissionExplanation } from "../../../ui/PermissionExplanation.tsx";
-import { useToast } from "../../../ui/Toast.tsx";
+import { useServices } from "../services/ServicesContext.ts";
+import { usePermission } from "../services/usePermission.ts";
+import { IconButton } from "../ui/IconButton.tsx";
+import { PermissionExplanation } from "../ui/PermissionExplanation.tsx";
+import { useToast } from "../ui/Toast.tsx";
 
-export function LocateButton({
-  onLocated,
-}: {
+interface LocateButtonProps {
+  /** Shown when the permission is denied. */
+  permissionMessage: string;
   onLocated: (position: LatLng) => void;
-}): ReactElement {
+}
+
+export function LocateButton({ permissionMessage, onLocated }: LocateButtonProps): ReactElement {
   const { location } = useServices();
   const { requestPermission } = usePermission("location");
   const showToast = useToast();
@@ -26,7 +28,7 @@ export function LocateButton({
       showToast({
         tone: "warning",
         title: "No GPS position yet",
-        message: "Try again in the open, or enter coordinates.",
+        message: "Try again in the open.",
       }),
   });
   return (
@@ -40,7 +42,7 @@ export function LocateButton({
       {request.data === "denied" && (
         <PermissionExplanation
           permission="location"
-          message="Allow location to move the map to where you are. You can also reach your farm by entering its coordinates."
+          message={permissionMessage}
           dismissLabel="Not now"
           onDismiss={request.reset}
         />

@@ -1,0 +1,48 @@
+import { createLocalProjection, isInPolygon, type LatLng, toPosition } from "@cropmap/geo";
+import type {
+  Feature,
+  FeatureCollection,
+  GeoJsonProperties,
+  Geometry,
+  MultiPolygon,
+} from "geojson";
+
+export function createFeature(geometry: Geometry, properties: GeoJsonProperties = {}): Feature {
+  return { type: "Feature", geometry, properties };
+}
+
+export function createPointFeature(position: LatLng, properties?: GeoJsonProperties): Feature {
+  return createFeature({ type: "Point", coordinates: toPosition(position) }, properties);
+}
+
+export function createCollection(features: Feature[]): FeatureCollection {
+  return { type: "FeatureCollection", features };
+}
+
+export function isInMultiPolygon(position: LatLng, { coordinates }: MultiPolygon): boolean {
+  return coordinates.some((rings) =>
+    isInPolygon(position, { type: "Polygon", coordinates: rings }),
+  );
+}
+
+/** Uses a flat-earth distance, which is exact enough to rank the points of one field. */
+export function findNearest<Point extends LatLng>(
+  points: readonly Point[],
+  origin: LatLng,
+  maxDistanceM = Infinity,
+): Point | null {
+  const meterOffset = createLocalProjection(origin).toLatLng({ eastM: 1, northM: 1 });
+  const latPerMeter = meterOffset.lat - origin.lat;
+  const lngPerMeter = meterOffset.lng - origin.lng;
+  let nearestPoint: Point | null = null;
+  let nearestSquaredM2 = maxDistanceM ** 2;
+  for (const point of points) {
+    const northM = (point.lat - origin.lat) / latPerMeter;
+    const eastM = (point.lng - origin.lng) / lngPerMeter;
+    const squaredM2 = northM * northM + eastM * eastM;
+    if (squaredM2 >= nearestSquaredM2) continue;
+    nearestPoint = point;
+    nearestSquaredM2 = squaredM2;
+  }
+  return nearestPoint;
+}

@@ -1,0 +1,96 @@
+import { formatHexColor } from "@cropmap/contracts/color-ramps";
+import { formatPatchArea } from "@cropmap/contracts/formatting";
+import {
+  calculateAreaBelowM2,
+  getScaleRange,
+  type IndexScale,
+  type IndexStyle,
+  listIndexClasses,
+} from "@cropmap/contracts/index-legend";
+import type { IndexStatistics } from "@cropmap/contracts/index-summary";
+import { SQUARE_METERS_PER_HECTARE } from "@cropmap/geo";
+import { type ReactElement, useMemo } from "react";
+import { useSettings } from "../../../account/AccountContext.ts";
+import { useColorRamp } from "../../../map/useColorRamp.ts";
+import { AppText } from "../../../ui/AppText.tsx";
+import { Banner } from "../../../ui/Banner.tsx";
+import { SegmentedControl } from "../../../ui/SegmentedControl.tsx";
+import type { IndexLayer } from "../layers/layer-data.ts";
+import type { Viewer } from "../useViewer.ts";
+import { type ClassArea, ClassAreas } from "./ClassAreas.tsx";
+import { IndexHistogram } from "./IndexHistogram.tsx";
+import { Finding, OpacityRow } from "./PanelParts.tsx";
+import { TargetList } from "./TargetList.tsx";
+
+const SCALE_OPTIONS = [
+  { value: "fixed", label: "Fixed scale" },
+  { value: "field", label: "Stretch to field" },
+] as const;
+
+const SCALE_HINTS: Record<IndexScale, string> = {
+  fixed: "A color means the same value in every field and on every date.",
+  field: "The colors span this flight's values, which brings out small differences.",
+};
+
+function listClassAreas(statistics: IndexStatistics, style: IndexStyle): ClassArea[] {
+  return listIndexClasses(statistics, style).map(({ min, max, areaM2, color }, index, classes) => ({
+    min: index === 0 ? null : min.toFixed(2),
+    max: index === classes.length - 1 ? null : max.toFixed(2),
+    color: formatHexColor(color),
+    areaHa: areaM2 / SQUARE_METERS_PER_HECTARE,
+  }));
+}
+
+export function IndexPanel({ viewer, layer }: { viewer: Viewer; layer: IndexLayer }): ReactElement {
+  const { units } = useSettings();
+  const ramp = useColorRamp();
+  const { scale } = viewer.state;
+  const { summary, targets } = layer;
+  const { statistics, lowZoneThreshold, vegetationIndex } = summary;
+  const indexStyle = useMemo(
+    () => ({ ramp, range: getScaleRange(summary, scale) }),
+    [ramp, summary, scale],
+  );
+  const lowArea = formatPatchArea(calculateAreaBelowM2(statistics, lowZoneThreshold), units);
+  return (
+    <>
+      <Finding
+        title={`Mean ${statistics.mean.toFixed(2)}`}
+        aside={`${lowArea} below ${lowZoneThreshold.toFixed(2)}`}
+      />
+      <IndexHistogram statistics={statistics} indexStyle={indexStyle} />
+      <OpacityRow viewer={viewer} />
+      <SegmentedControl
+        label="Color scale"
+        options={SCALE_OPTIONS}
+        value={scale}
+        onChange={viewer.actions.setScale}
+      />
+      <AppText variant="caption" color="textSecondary">
+        {SCALE_HINTS[scale]}
+      </AppText>
+      <ClassAreas classes={listClassAreas(statistics, indexStyle)} />
+      {vegetationIndex === "vari" && (
+        <Banner
+          tone="neutral"
+          title="Greenness (VARI)"
+          message="Made from ordinary color photos. It shows differences within this flight. NDVI needs a multispectral camera."
+        />
+      )}
+      {targets.length > 0 ? (
+        <>
+          <AppText role="heading" variant="heading">
+            Low zones, largest first
+          </AppText>
+          <TargetList viewer={viewer} targets={targets} />
+        </>
+      ) : (
+        <Banner
+          tone="success"
+          title="No low zones"
+          message="No sizable part of the field is clearly weaker than the rest."
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { formatNumber, getGsdQuantity, getHeightQuantity } from "@cropmap/contracts/formatting";
+import type { ReactElement } from "react";
+import { useSettings } from "../../../account/AccountContext.ts";
+import { Banner } from "../../../ui/Banner.tsx";
+import { Row } from "../../../ui/Stack.tsx";
+import { Stat } from "../../../ui/Stat.tsx";
+import { MAP_COLORS } from "../../../ui/theme.ts";
+import type { OrthomosaicLayer } from "../layers/layer-data.ts";
+import type { Viewer } from "../useViewer.ts";
+import { formatCoverage } from "./panel-formatting.ts";
+import { Finding, LegendNote, OpacityRow } from "./PanelParts.tsx";
+
+interface OrthomosaicPanelProps {
+  viewer: Viewer;
+  layer: OrthomosaicLayer;
+}
+
+export function OrthomosaicPanel({ viewer, layer }: OrthomosaicPanelProps): ReactElement {
+  const { units } = useSettings();
+  const { gsdCm, coveragePct, approximateAreas, isFalseColor } = layer.summary;
+  const quality = viewer.product?.stats.quality;
+  return (
+    <>
+      <Finding
+        title="Orthomosaic"
+        aside={coveragePct === null ? "" : `Covers ${formatCoverage(coveragePct)} of the field`}
+      />
+      {approximateAreas.length > 0 && (
+        <LegendNote
+          color={MAP_COLORS.homePoint}
+          text="Outlined areas are approximate: their photos are placed by the drone's GPS alone."
+        />
+      )}
+      <Row isSpread isWrapping>
+        <Stat label="Detail" {...getGsdQuantity(gsdCm)} />
+        {quality && <Stat label="Photos" value={formatNumber(quality.usedPhotoCount)} />}
+        {quality && (
+          <Stat
+            label="Position within"
+            {...getHeightQuantity(Math.ceil(quality.positionAccuracyM), units)}
+          />
+        )}
+      </Row>
+      <OpacityRow viewer={viewer} />
+      {isFalseColor && (
+        <Banner
+          tone="neutral"
+          title="Healthy plants show red"
+          message="This flight has no color photos, so the map is made from near-infrared."
+        />
+      )}
+    </>
+  );
+}

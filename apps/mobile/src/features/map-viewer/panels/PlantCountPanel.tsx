@@ -1,0 +1,90 @@
+import type { ColorRamp } from "@cropmap/contracts/color-ramps";
+import {
+  formatCount,
+  formatNumber,
+  formatPopulation,
+  getPopulationQuantity,
+} from "@cropmap/contracts/formatting";
+import type { PlantCount } from "@cropmap/contracts/plant-count";
+import { getPopulationClassColor } from "@cropmap/contracts/product-colors";
+import type { Units } from "@cropmap/contracts/settings";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useSettings } from "../../../account/AccountContext.ts";
+import { useColorRamp } from "../../../map/useColorRamp.ts";
+import { Banner } from "../../../ui/Banner.tsx";
+import { ListCard } from "../../../ui/Card.tsx";
+import { ListRow } from "../../../ui/ListRow.tsx";
+import type { PlantCountLayer } from "../layers/layer-data.ts";
+import type { Viewer } from "../useViewer.ts";
+import { type ClassArea, ClassAreas } from "./ClassAreas.tsx";
+import { formatShortLength } from "./panel-formatting.ts";
+import { CoverageNote, Finding, OpacityRow } from "./PanelParts.tsx";
+
+interface PlantCountPanelProps {
+  viewer: Viewer;
+  layer: PlantCountLayer;
+}
+
+function listClassAreas({ classes }: PlantCount, ramp: ColorRamp, units: Units): ClassArea[] {
+  const formatLimit = (plantsPerAcre: number | null): string | null =>
+    plantsPerAcre === null ? null : getPopulationQuantity(plantsPerAcre, units).value;
+  return classes.map(({ minPlantsPerAcre, maxPlantsPerAcre, areaHa }, index) => ({
+    min: formatLimit(minPlantsPerAcre),
+    max: formatLimit(maxPlantsPerAcre),
+    color: getPopulationClassColor(index, ramp),
+    areaHa,
+  }));
+}
+
+/** The field's seeding rate stands in where the flight was made before it was entered. */
+function getEmergencePct(plantCount: PlantCount, seedingRatePerAcre: number | null): number | null {
+  if (plantCount.emergencePct !== null || !seedingRatePerAcre) return plantCount.emergencePct;
+  return (100 * plantCount.plantsPerAcre) / seedingRatePerAcre;
+}
+
+export function PlantCountPanel({ viewer, layer }: PlantCountPanelProps): ReactElement {
+  const navigation = useNavigation();
+  const { units } = useSettings();
+  const ramp = useColorRamp();
+  const { field } = viewer;
+  const { plantCount } = layer;
+  const { coverage, layout, marginPlantsPerAcre } = plantCount;
+  const emergencePct = getEmergencePct(plantCount, field.seedingRatePerAcre);
+  const rowSpacing = formatShortLength(plantCount.measuredRowSpacingCm, units);
+  const editField = (): void => navigation.navigate("FieldEditor", { fieldId: field.id });
+  return (
+    <>
+      <Finding
+        title={formatPopulation(plantCount.plantsPerAcre, units)}
+        aside={emergencePct === null ? "" : `${formatNumber(emergencePct)}% emerged`}
+      />
+      {layout === "samples" && <CoverageNote coverage={coverage} />}
+      <ClassAreas classes={listClassAreas(plantCount, ramp, units)} />
+      <OpacityRow viewer={viewer} />
+      {layout === "grid" && <CoverageNote coverage={coverage} />}
+      {emergencePct === null && (
+        <Banner tone="info" title="Add the seeding rate to see emergence" onPress={editField} />
+      )}
+      {plantCount.scaleSource === "row_spacing_mismatch" && (
+        <Banner
+          tone="warning"
+          title="Check the field's row spacing"
+          message={`The rows in the photos are ${rowSpacing} apart, so the count uses that.`}
+          onPress={editField}
+        />
+      )}
+      <ListCard>
+        <ListRow title="Plants counted" value={formatNumber(plantCount.plantCount)} />
+        {marginPlantsPerAcre !== null && (
+          <ListRow
+            title="Sampling margin"
+            subtitle={`95% confidence, ${formatCount(plantCount.cells.length, "sample")}`}
+            value={`± ${formatPopulation(marginPlantsPerAcre, units)}`}
+          />
+        )}
+        <ListRow title="Measured row spacing" value={rowSpacing} />
+      </ListCard>
+    </>
+  );
+}

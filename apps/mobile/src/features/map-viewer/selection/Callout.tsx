@@ -1,0 +1,61 @@
+import type { LatLng } from "@cropmap/geo";
+import { clamp } from "es-toolkit";
+import X from "lucide-react-native/icons/x";
+import { type PropsWithChildren, type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { type MapController, useViewport } from "../../../map/map-controller.ts";
+import { isOnScreen, projectToScreen } from "../../../map/viewport.ts";
+import { IconButton } from "../../../ui/IconButton.tsx";
+import { FLOATING_SHADOW, RADIUS, useColors } from "../../../ui/theme.ts";
+
+interface CalloutProps extends PropsWithChildren {
+  controller: MapController;
+  position: LatLng;
+  onClose: () => void;
+}
+
+const MARKER_CLEARANCE = 20;
+const EDGE_MARGIN = 8;
+
+/** A card above `position`, or below it where the header would cover it. */
+export function Callout({
+  controller,
+  position,
+  onClose,
+  children,
+}: CalloutProps): ReactElement | null {
+  const colors = useColors();
+  const viewport = useViewport(controller);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  if (!viewport) return null;
+  const point = projectToScreen(position, viewport);
+  if (!isOnScreen(point, viewport)) return null;
+
+  const minLeft = viewport.insets.left + EDGE_MARGIN;
+  const maxRight = viewport.width - viewport.insets.right - EDGE_MARGIN;
+  const topAbove = point.y - MARKER_CLEARANCE - height;
+  const translateX = clamp(point.x - width / 2, minLeft, Math.max(minLeft, maxRight - width));
+  const translateY =
+    topAbove > viewport.insets.top + EDGE_MARGIN ? topAbove : point.y + MARKER_CLEARANCE;
+  const placement = { transform: [{ translateX }, { translateY }], maxWidth: maxRight - minLeft };
+  return (
+    <View
+      aria-live="polite"
+      style={[styles.callout, placement, { backgroundColor: colors.surface }]}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+    >
+      <View style={styles.content}>{children}</View>
+      <IconButton variant="plain" icon={X} label="Clear selection" onPress={onClose} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  callout: {
+    position: "absolute",
+    flexDirection: "row",
+    borderRadius: RADIUS.button,
+    boxShadow: FLOATING_SHADOW,
+  },
+  content: { flexShrink: 1, paddingLeft: 12, paddingVertical: 10 },
+});

@@ -1,0 +1,39 @@
+import type { Account } from "../../account/account.ts";
+import { readSettings } from "../../database/settings.ts";
+import type { Services } from "../../services/services.ts";
+import {
+  findUploadBlocker,
+  type UploadBlocker,
+  type UploadConditions,
+} from "../uploads/upload-blocker.ts";
+import type { OfflineMap } from "./offline-store.ts";
+import type { ProductFiles } from "./product-files.ts";
+
+export interface OfflineContext extends Pick<Services, "basemap" | "network"> {
+  account: Account;
+  files: ProductFiles;
+}
+
+/** Downloads wait under the same conditions as uploads. */
+export type DownloadBlocker = UploadBlocker;
+export type DownloadConditions = UploadConditions;
+
+export async function readDownloadConditions({
+  account,
+  network,
+}: OfflineContext): Promise<DownloadConditions> {
+  const { isWifiOnly } = await readSettings(account.database);
+  return {
+    networkStatus: network.getStatus(),
+    isWifiOnly,
+    isSignInExpired: account.credentials.isExpired,
+  };
+}
+
+export function findDownloadBlocker(
+  { request }: OfflineMap,
+  conditions: DownloadConditions,
+): DownloadBlocker | null {
+  const isWifiOnly = conditions.isWifiOnly && !request?.isCellularAllowed;
+  return findUploadBlocker({ ...conditions, isWifiOnly });
+}
