@@ -24,7 +24,7 @@ const MIN_NEIGHBOR_COUNT = 20;
 /** Segments below this fraction of the mass-weighted median are leaves, not typical plants. */
 const FRAGMENT_RATIO = 0.2;
 /** A plant that touches its neighbors keeps one seed spacing of row, however wide it grows. */
-const MAX_SIGMA_PER_SEED_SPACING = 0.3;
+const MAX_SIGMA_PER_SEED_SPACING = 0.28;
 
 export interface Stand {
   habit: GrowthHabit;

@@ -2,7 +2,7 @@ import { smoothProfile } from "../numeric/profile.ts";
 import type { PlantModel } from "./growth-habit.ts";
 import type { RowProfile, Segment } from "./row-profiles.ts";
 
-const MAX_PLANT_LENGTH_SIGMAS = 6.5;
+const MAX_PLANT_LENGTH_SIGMAS = 5.5;
 /** Keeps the elongation of a speck finite. */
 const MIN_RELATIVE_VARIANCE = 0.1;
 

@@ -1,9 +1,11 @@
 import { mean, sum } from "d3-array";
+import { selectEvenly } from "../numeric/statistics.ts";
 import { getCellCenter } from "../vegetation/greenness-map.ts";
 import { sampleCells } from "../vegetation/blobs.ts";
 import type { Vegetation } from "../vegetation/vegetation.ts";
 import { getRowLines, getRowOffsetCm, type RowField } from "./row-field.ts";
 
+const MAX_BLOB_COUNT = 2000;
 const BIN_COUNT = 40;
 const BACKGROUND_BIN_COUNT = 8;
 /** Standard deviation over median absolute deviation, in a normal distribution. */
@@ -12,7 +14,7 @@ const SIGMA_PER_MEDIAN = 1.48;
 /** Vegetation by distance from the row, up to half the spacing. */
 function createOffsetHistogram(vegetation: Vegetation, rows: RowField): Float64Array {
   const histogram = new Float64Array(BIN_COUNT);
-  for (const blob of vegetation.blobs) {
+  for (const blob of selectEvenly(vegetation.blobs, MAX_BLOB_COUNT)) {
     const cells = sampleCells(blob);
     for (const cell of cells) {
       const center = getCellCenter(vegetation, cell);

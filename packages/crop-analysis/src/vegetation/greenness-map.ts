@@ -3,6 +3,8 @@ import { clamp } from "../numeric/statistics.ts";
 import type { RgbImage } from "./rgb-image.ts";
 
 /** JPEG stores color at half resolution, so finer cells add only noise and time. */
+const MIN_CELL_SIZE_PX = 2;
+/** About the width of a seedling's leaf. */
 const MIN_CELL_SIZE_CM = 0.8;
 /** Excess green uses 0.5, which scores yellow crop residue as vegetation. */
 const RED_WEIGHT = 0.65;
@@ -65,7 +67,7 @@ function addPixelRow(cells: Float32Array, pixels: Uint8Array, cellSizePx: number
 }
 
 export function createGreennessMap(image: RgbImage, gsdCm: number): GreennessMap {
-  const cellSizePx = Math.ceil(MIN_CELL_SIZE_CM / gsdCm);
+  const cellSizePx = Math.max(MIN_CELL_SIZE_PX, Math.ceil(MIN_CELL_SIZE_CM / gsdCm));
   const cellSizeCm = cellSizePx * gsdCm;
   const width = Math.floor(image.width / cellSizePx);
   const height = Math.floor(image.height / cellSizePx);

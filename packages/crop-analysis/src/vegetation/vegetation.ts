@@ -16,7 +16,7 @@ const MIN_EDGE_GREENNESS = 4;
 const EDGE_NOISE_FACTOR = 3;
 const MIN_PEAK_GREENNESS = 8;
 const PEAK_NOISE_FACTOR = 4.5;
-const MIN_GREEN_SATURATION = 0.07;
+const MIN_GREEN_SATURATION = 0.045;
 
 /** An image's greenness above the soil's, and the blobs in it. */
 export interface Vegetation extends GreennessMap {
@@ -52,9 +52,10 @@ export function measureLeafColor(blob: Blob, vegetation: Vegetation): LeafColor 
   return mean;
 }
 
-/** On red soil, gray stones and straw are greener than the soil without being green. */
-function isGreen({ red, green, blue }: Color): boolean {
-  return calculateGreenness(red, green, blue) > MIN_GREEN_SATURATION * green;
+/** Not relative to the soil: on red soil, gray stones are greener than the soil but not green. */
+export function measureGreenSaturation(blob: Blob, vegetation: Vegetation): number {
+  const { red, green, blue } = measureLeafColor(blob, vegetation);
+  return calculateGreenness(red, green, blue) / green;
 }
 
 export function findVegetation(image: RgbImage, gsdCm: number): Vegetation {
@@ -64,7 +65,9 @@ export function findVegetation(image: RgbImage, gsdCm: number): Vegetation {
   vegetation.blobs = findBasins(vegetation, Math.max(MIN_EDGE_GREENNESS, EDGE_NOISE_FACTOR * noise))
     .map((cells) => createBlob(vegetation, cells))
     .filter(
-      (blob) => blob.peakGreenness >= peakThreshold && isGreen(measureLeafColor(blob, vegetation)),
+      (blob) =>
+        blob.peakGreenness >= peakThreshold &&
+        measureGreenSaturation(blob, vegetation) >= MIN_GREEN_SATURATION,
     );
   return vegetation;
 }

@@ -12,12 +12,15 @@ import { calculatePositionLogit } from "./row-position.ts";
 const MAX_APPEARANCE_LOGIT = 4;
 /** Above 0, because a missed weed costs a grower more than a crop plant marked as one. */
 const MIN_CROP_LOGIT = 1;
+/** Below this appearance, a blob is a weed even where the frame cuts it. */
 const CLEAR_WEED_LOGIT = -1.5;
 /** Weeds grow in patches, so a plant in the row is suspect only this near a weed off the row. */
 const PATCH_RADIUS_CM = 300;
 const SIZE_COMPARISON_RADIUS_CM = 150;
 const MAX_UNDERSIZED_MASS_RATIO = 0.1;
+/** A small blob within this many radii of a larger one is a leaf of it. */
 const LEAF_REACH_RADII = 1.7;
+/** Added to the log odds of crop for an undersized plant. */
 const UNDERSIZED_LOGIT = -3;
 
 function scoreAppearance(blob: Blob, { vegetation }: RowScene, model: AppearanceModel): number {
@@ -56,13 +59,11 @@ function selectWeeds(blobs: Blob[], scene: RowScene, model: AppearanceModel): Se
     );
   }
 
-  const offRowWeeds = blobs.filter(
-    (_, index) => positionLogits[index] < MIN_CROP_LOGIT && isWeed(index),
-  );
+  const offRowWeeds = blobs.filter((_, index) => positionLogits[index] < 0 && isWeed(index));
   const findOffRowWeeds = indexPoints(scene.rows.grid, offRowWeeds);
   const inRowWeeds = blobs.filter(
     (blob, index) =>
-      positionLogits[index] >= MIN_CROP_LOGIT &&
+      positionLogits[index] >= 0 &&
       findOffRowWeeds(blob, PATCH_RADIUS_CM).length > 0 &&
       isWeed(index),
   );

@@ -1,12 +1,14 @@
 import { sort } from "d3-array";
 import { createTileGrid, indexPoints } from "../numeric/point-grid.ts";
 import { type Blob, createBlob } from "../vegetation/blobs.ts";
-import type { Vegetation } from "../vegetation/vegetation.ts";
+import { measureGreenSaturation, type Vegetation } from "../vegetation/vegetation.ts";
 
 /** Blobs this close to a larger one are leaves of the same weed. */
 const LEAF_RADIUS_CM = 8;
 /** About 5 cm² of leaf. */
 const MIN_WEED_MASS = 200;
+/** Excludes yellow straw. A crop plant may be fainter, because its row is evidence too. */
+const MIN_WEED_SATURATION = 0.07;
 const INDEX_TILE_SIZE_CM = 50;
 const MIN_WEED_DIAMETER_CM = 4;
 const MIN_WEED_DIAMETER_PX = 6;
@@ -24,7 +26,10 @@ function mergeLeaves(blobs: Blob[], vegetation: Vegetation): Blob[] {
 }
 
 export function detectWeeds(weedBlobs: Blob[], vegetation: Vegetation): Blob[] {
-  return mergeLeaves(weedBlobs, vegetation).filter(({ mass }) => mass >= MIN_WEED_MASS);
+  const greenBlobs = weedBlobs.filter(
+    (blob) => measureGreenSaturation(blob, vegetation) >= MIN_WEED_SATURATION,
+  );
+  return mergeLeaves(greenBlobs, vegetation).filter(({ mass }) => mass >= MIN_WEED_MASS);
 }
 
 export function calculateSmallestWeedDiameterCm(gsdCm: number): number {
