@@ -23,6 +23,8 @@ export type PhotoMetadataResult =
   { isUsable: true; metadata: PhotoMetadata } | { isUsable: false; rejection: PhotoRejection };
 
 const MIN_LONG_SIDE_PX = 200;
+/** A stitched sphere is 2:1; no single photo is that wide. */
+const PANORAMA_ASPECT_RATIO = 2;
 /** 40° from straight down; beyond it a wide lens sees the horizon. */
 const MAX_GIMBAL_PITCH_DEG = -50;
 const MAX_DIGITAL_ZOOM = 1.05;
@@ -53,10 +55,12 @@ function findTiffFault(tags: Tags, fileByteCount: number): RejectionCode | null 
 }
 
 function findCaptureFault(tags: Tags, metadata: PhotoMetadata): RejectionCode | null {
-  const { position, attitude, band, radiometry } = metadata;
+  const { widthPx, heightPx, position, attitude, band, radiometry } = metadata;
   const isOnEarth = Math.abs(position.lat) <= 90 && Math.abs(position.lng) <= 180;
   if (!isOnEarth || tags.getXmpText("GpsStatus") === "Invalid") return "invalid_position";
-  if (Math.max(metadata.widthPx, metadata.heightPx) < MIN_LONG_SIDE_PX) return "too_small";
+  const longSidePx = Math.max(widthPx, heightPx);
+  if (longSidePx < MIN_LONG_SIDE_PX) return "too_small";
+  if (longSidePx >= PANORAMA_ASPECT_RATIO * Math.min(widthPx, heightPx)) return "not_downward";
   if ((attitude.gimbalPitchDeg ?? -90) > MAX_GIMBAL_PITCH_DEG) return "not_downward";
   if ((tags.getExifNumber("DigitalZoomRatio") ?? 1) > MAX_DIGITAL_ZOOM) return "digital_zoom";
   if (tags.getXmpText("ImageSource") === "InfraredCamera") return "thermal";

@@ -1,4 +1,4 @@
-import { range, sort } from "d3-array";
+import { range } from "d3-array";
 import { freeArrays } from "./block-algebra.ts";
 import { type Bundle, createCameras, updateBundle } from "./bundle.ts";
 import { createLinearSolver } from "./linear-solver.ts";
@@ -10,6 +10,7 @@ import {
   type PosePrior,
   type Priors,
   type PriorTerm,
+  selectAltitudePairs,
 } from "./priors.ts";
 import { SchurComplement } from "./schur-complement.ts";
 import { countSharedTracks, type Tracks } from "./tracks.ts";
@@ -56,7 +57,6 @@ const MIN_RELATIVE_IMPROVEMENT = 0.005;
 /** The ground prior of this many points weighs as much as the height prior of one photo. */
 const POINTS_PER_PHOTO = 100;
 const RELATIVE_RELIEF_SIGMA = 0.3;
-const ALTITUDE_PAIRS_PER_PHOTO = 4;
 
 /** The error that comes from poses being far off, on top of measurement noise. */
 function calculateExcessSigmaPx(lossScalePx: number): number {
@@ -91,18 +91,6 @@ export function triangulateProblem(
     tracks: problem.tracks,
     lossScalePx,
   });
-}
-
-function selectAltitudePairs(
-  priors: PosePrior[],
-  sharedCounts: Map<number, number>[],
-): Priors["altitudePairs"] {
-  return sharedCounts.flatMap((counts, photoIndex) =>
-    sort(counts.keys(), (other) => -counts.get(other)!)
-      .filter((other) => priors[other].altitudeM !== null && priors[photoIndex].altitudeM !== null)
-      .slice(0, ALTITUDE_PAIRS_PER_PHOTO)
-      .map((other): [number, number] => [other, photoIndex]),
-  );
 }
 
 /** Returns a function that computes the damped Gauss-Newton step of poses and lenses. */
@@ -140,7 +128,7 @@ export function adjustBundle(problem: BundleProblem, options: AdjustmentOptions)
   const sharedCounts = countSharedTracks(problem.tracks, problem.bundle.poses.length);
   const priors = {
     ...problem.priors,
-    altitudePairs: selectAltitudePairs(problem.priors.poses, sharedCounts),
+    altitudePairs: selectAltitudePairs(problem.bundle, problem.priors.poses, sharedCounts),
   };
   const solveStep = createStepSolver(problem, sharedCounts);
 

@@ -1,3 +1,4 @@
+import { sort } from "d3-array";
 import {
   invertRotation,
   type Lens,
@@ -43,11 +44,14 @@ export interface PriorTerm {
   lossScale: number;
 }
 
-/** For tags that can be plainly wrong: a GPS glitch, or the altitude offset of another battery. */
+/** For tags that can be plainly wrong: a GPS glitch, a stuck gimbal, a false focal length. */
 const ROBUST_LOSS_SCALE = 3;
 const QUADRATIC_LOSS_SCALE = 1000;
 
 const ALTITUDE_LOSS_SCALE = 1.5;
+const ALTITUDE_PAIRS_PER_PHOTO = 4;
+/** A larger disagreement between neighbors is another battery's offset, or an outlier. */
+const MAX_ALTITUDE_JUMP_M = 6;
 const ROLLING_SHUTTER_SIGMA = 0.001;
 
 function createTerm(
@@ -106,18 +110,37 @@ function listLensTerms(lens: Lens, prior: Lens, block: number): PriorTerm[] {
     p2: 0.002,
   };
   return LENS_PARAMETERS.map((name, parameter) =>
-    createTerm(block, parameter, prior[name] - lens[name], sigmas[name]),
+    createTerm(block, parameter, prior[name] - lens[name], sigmas[name], ROBUST_LOSS_SCALE),
   );
 }
 
-function listAltitudeTerms({ poses }: Bundle, priors: Priors): PriorTerm[] {
-  const getOffsetM = (index: number): number =>
-    priors.poses[index].altitudeM! - poses[index].center.upM;
+/** Tagged minus solved altitude; NaN without a tag. */
+function calculateAltitudeOffsetsM({ poses }: Bundle, priors: PosePrior[]): number[] {
+  return poses.map((pose, index) => (priors[index].altitudeM ?? NaN) - pose.center.upM);
+}
+
+/** Pairs each photo with those that share the most tracks with it, and its altitude offset. */
+export function selectAltitudePairs(
+  bundle: Bundle,
+  priors: PosePrior[],
+  sharedCounts: Map<number, number>[],
+): Priors["altitudePairs"] {
+  const offsetsM = calculateAltitudeOffsetsM(bundle, priors);
+  return sharedCounts.flatMap((counts, photoIndex) =>
+    sort(counts.keys(), (other) => -counts.get(other)!)
+      .filter((other) => Math.abs(offsetsM[other] - offsetsM[photoIndex]) < MAX_ALTITUDE_JUMP_M)
+      .slice(0, ALTITUDE_PAIRS_PER_PHOTO)
+      .map((other): [number, number] => [other, photoIndex]),
+  );
+}
+
+function listAltitudeTerms(bundle: Bundle, priors: Priors): PriorTerm[] {
+  const offsetsM = calculateAltitudeOffsetsM(bundle, priors.poses);
   return priors.altitudePairs.map(([baseBlock, block]) => ({
     block,
     baseBlock,
     parameter: POSE_PARAMETER.center + 2,
-    error: getOffsetM(block) - getOffsetM(baseBlock),
+    error: offsetsM[block] - offsetsM[baseBlock],
     sigma: priors.poses[block].altitudeSigmaM,
     lossScale: ALTITUDE_LOSS_SCALE,
   }));

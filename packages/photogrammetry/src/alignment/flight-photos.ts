@@ -1,6 +1,6 @@
 import { createLocalProjection, type LatLng, type LocalPoint, toDegrees } from "@cropmap/geo";
 import type { PhotoMetadata } from "@cropmap/photo-metadata";
-import { greatest, least, median } from "d3-array";
+import { count, greatest, least, median } from "d3-array";
 import { createPinholeLens, type Lens, resizeLens } from "../camera/index.ts";
 import type { UsablePhotoSummary } from "../features/photo-artifacts.ts";
 import { calculateWorkingSize } from "../features/working-size.ts";
@@ -38,6 +38,15 @@ function calculateCourseDeg(path: LocalPoint[], index: number): number {
   return toDegrees(Math.atan2(to.eastM - from.eastM, to.northM - from.northM));
 }
 
+/** The barometric height drifts less than the GPS altitude. Without either, flight is taken as level. */
+function selectAltitudesM(allMetadata: PhotoMetadata[]): (number | null)[] {
+  const isUsable = (altitudesM: (number | null)[]): boolean =>
+    count(altitudesM) > altitudesM.length / 2;
+  const relativeM = allMetadata.map((metadata) => metadata.relativeAltitudeM);
+  const absoluteM = allMetadata.map((metadata) => metadata.absoluteAltitudeM);
+  return [relativeM, absoluteM].find(isUsable) ?? allMetadata.map(() => 0);
+}
+
 export function createFlightPhotos(
   summaries: UsablePhotoSummary[],
   origin: LatLng,
@@ -50,10 +59,7 @@ export function createFlightPhotos(
   const lensKeys = [...lensGroups.keys()];
   const { toLocal } = createLocalProjection(origin);
   const path = allMetadata.map((metadata) => toLocal(metadata.position));
-  // The barometric height drifts less between batteries than the GPS altitude.
-  const hasRelativeAltitudes =
-    allMetadata.filter((metadata) => metadata.relativeAltitudeM !== null).length >
-    sequence.length / 2;
+  const altitudesM = selectAltitudesM(allMetadata);
 
   const photos = sequence.map(({ photoId, metadata, sharpness }, index) => ({
     photoId,
@@ -63,7 +69,7 @@ export function createFlightPhotos(
     lensIndex: lensKeys.indexOf(getLensKey(metadata)),
     position: path[index],
     hasRtkFix: metadata.hasRtkFix,
-    altitudeM: hasRelativeAltitudes ? metadata.relativeAltitudeM : metadata.absoluteAltitudeM,
+    altitudeM: altitudesM[index],
     heightM:
       (metadata.relativeAltitudeM ?? 0) >= MIN_PLAUSIBLE_HEIGHT_M
         ? metadata.relativeAltitudeM

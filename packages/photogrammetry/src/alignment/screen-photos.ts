@@ -61,8 +61,8 @@ function findBlurredPhotos(photos: UsablePhotoSummary[], center: LatLng): Usable
   const { toLocal } = createLocalProjection(center);
   const points = photos.map((photo) => toLocal(photo.metadata.position));
   const findNeighbors = createNeighborSearch(points);
-  return photos.filter(({ sharpness }, index) => {
-    if (sharpness >= BLURRED_SHARPNESS) return false;
+  return photos.filter(({ sharpness, hasDetail }, index) => {
+    if (sharpness >= BLURRED_SHARPNESS || !hasDetail) return false;
     const neighbors = findNeighbors(points[index], SHARPNESS_NEIGHBOR_COUNT + 1).filter(
       (other) => other !== index,
     );

@@ -53,7 +53,8 @@ async function analyzePhoto({
     thumbnailArtifact.write(store, photoId, createThumbnail(colorImage)),
   ]);
   const pixelHash = hash("sha256", image.gray);
-  return { photoId, isUsable: true, metadata, sharpness: statistics.sharpness, pixelHash };
+  const { sharpness, hasDetail } = statistics;
+  return { photoId, isUsable: true, metadata, sharpness, hasDetail, pixelHash };
 }
 
 /**

@@ -5,10 +5,15 @@ export interface ImageStatistics {
   meanGray: number;
   /** RMS Laplacian over 1 px, divided by that over 4 px. White noise has 1; blur lowers it. */
   sharpness: number;
+  /** False for calm water and the like, whose sharpness says nothing about the camera. */
+  hasDetail: boolean;
 }
 
 const SAMPLE_STEP_PX = 4;
 const COARSE_DISTANCE_PX = 4;
+/** Mean squared Laplacian that quantization alone causes. */
+const NOISE_ENERGY = 3;
+const MIN_DETAIL_ENERGY = 2 * NOISE_ENERGY;
 const MIN_MEAN_GRAY = 10;
 const MAX_MEAN_GRAY = 250;
 
@@ -40,7 +45,10 @@ export function measureImage(image: GrayImage): ImageStatistics {
   }
   return {
     meanGray: graySum / sampleCount,
-    sharpness: Math.sqrt(fineEnergy / Math.max(coarseEnergy, 1)),
+    sharpness: Math.sqrt(
+      Math.max(fineEnergy - NOISE_ENERGY * sampleCount, 1) / Math.max(coarseEnergy, sampleCount),
+    ),
+    hasDetail: coarseEnergy / sampleCount > MIN_DETAIL_ENERGY,
   };
 }
 

@@ -10,6 +10,7 @@ export interface UsablePhotoSummary {
   isUsable: true;
   metadata: PhotoMetadata;
   sharpness: number;
+  hasDetail: boolean;
   /** Equal for copies of a photo, whatever their tags. */
   pixelHash: string;
 }

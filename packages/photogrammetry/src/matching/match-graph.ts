@@ -1,6 +1,6 @@
 import type { LocalPoint } from "@cropmap/geo";
-import { max } from "d3-array";
-import { SECTOR_ANGLE_RAD, toSectorShift } from "../features/descriptor.ts";
+import { max, range } from "d3-array";
+import { SECTOR_ANGLE_RAD, SECTOR_COUNT, toSectorShift } from "../features/descriptor.ts";
 import type { Keypoints } from "../features/keypoints.ts";
 import { type AffineMap, calculateMapAngleRad, fitAffineMap } from "./affine-map.ts";
 import { type CandidatePair, listCandidatePairs } from "./candidate-pairs.ts";
@@ -48,7 +48,8 @@ const SEARCH_ROUNDS: SearchRound[] = [
     scope: "overlapping",
     sectorOffsets: [16, 0, 2, -2, 14, -14, 4, -4, 8, -8, 12, -12, 6, -6, 10, -10],
   },
-  { scope: "nearest", sectorOffsets: [15, -15, 5, -5, 13, -13, 7, -7, 9, -9, 11, -11] },
+  { scope: "nearest", sectorOffsets: range(SECTOR_COUNT) },
+  { scope: "overlapping", sectorOffsets: range(SECTOR_COUNT) },
 ];
 /** Pairs this much longer than any matched pair are still expected to overlap. */
 const REACH_MARGIN = 1.2;
