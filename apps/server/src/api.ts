@@ -4,6 +4,7 @@ import { registerPasswordRoutes } from "./auth/password-routes.ts";
 import { registerSsoRoutes } from "./auth/sso-routes.ts";
 import type { ServerContext } from "./context.ts";
 import { registerElevationRoutes } from "./elevation/elevation-routes.ts";
+import { registerExportRoutes } from "./exports/export-routes.ts";
 import { registerHealthRoute } from "./http/health-route.ts";
 import { registerOpenApi } from "./http/open-api.ts";
 import type { HttpServer } from "./http/server.ts";
@@ -26,6 +27,7 @@ export async function registerApi(rootServer: HttpServer, context: ServerContext
     registerUploadRoutes(server, context);
     registerProcessRoute(server, context);
     registerProductRoutes(server, context);
+    registerExportRoutes(server, context);
     registerWeatherRoutes(server, context);
     registerElevationRoutes(server, context);
   });

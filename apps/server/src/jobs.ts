@@ -1,6 +1,7 @@
 import type { PgBoss } from "pg-boss";
 import { startExpiryCleanup } from "./auth/expiry-cleanup.ts";
 import type { ServerContext } from "./context.ts";
+import { createExportQueues, startExportWorker } from "./exports/export-jobs.ts";
 import { startProcessingWorker } from "./processing/processing-worker.ts";
 import { createProcessingQueues } from "./processing/queues.ts";
 import { createObjectCleanupQueue, startObjectCleanup } from "./storage/object-cleanup.ts";
@@ -10,6 +11,7 @@ import { startChunkCleanup } from "./uploads/chunk-cleanup.ts";
 export async function createQueues(queue: PgBoss): Promise<void> {
   await createObjectCleanupQueue(queue);
   await createProcessingQueues(queue);
+  await createExportQueues(queue);
 }
 
 export async function startJobHandlers(context: ServerContext): Promise<void> {
@@ -17,4 +19,5 @@ export async function startJobHandlers(context: ServerContext): Promise<void> {
   await startObjectCleanup(context);
   await startChunkCleanup(context);
   await startProcessingWorker(context);
+  await startExportWorker(context);
 }

@@ -6,6 +6,7 @@ import {
   TUS_CONTENT_TYPE,
   UPLOAD_CONTENT_TYPE,
 } from "@cropmap/contracts/upload";
+import { EXPORT_ROUTE_CASES } from "./export-route-cases.ts";
 import { PRODUCT_ROUTE_CASES } from "./product-route-cases.ts";
 
 export const PUBLIC_ROUTES = [
@@ -67,6 +68,7 @@ const NOTE_PHOTO = Buffer.from("note photo");
  */
 export const OWNED_RECORD_CASES = {
   ...PRODUCT_ROUTE_CASES,
+  ...EXPORT_ROUTE_CASES,
   async "POST /photos/:photoId/upload-url"({ owner }) {
     const { photo } = await owner.startUpload();
     return { url: `/photos/${photo.id}/upload-url` };
