@@ -1,5 +1,15 @@
-module.exports = {
-  presets: ["module:@react-native/babel-preset"],
-  // zod needs the first plugin. The worklets plugin must be last.
-  plugins: ["@babel/plugin-transform-export-namespace-from", "react-native-worklets/plugin"],
+const { BUNDLE_VARIABLE_NAMES, validateReleaseSettings } = require("./bundle-settings.js");
+
+module.exports = (api) => {
+  if (api.env("production")) validateReleaseSettings(process.env);
+  return {
+    presets: ["module:@react-native/babel-preset"],
+    plugins: [
+      ["transform-inline-environment-variables", { include: BUNDLE_VARIABLE_NAMES }],
+      // For zod.
+      "@babel/plugin-transform-export-namespace-from",
+      // Must be last.
+      "react-native-worklets/plugin",
+    ],
+  };
 };

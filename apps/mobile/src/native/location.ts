@@ -1,0 +1,68 @@
+import Geolocation, { type GeolocationResponse } from "@react-native-community/geolocation";
+import { debounce } from "es-toolkit";
+import type { LocationFix, LocationService } from "../services/location.ts";
+import type { Unsubscribe } from "../services/subscription.ts";
+import NativeCompass from "./NativeCompass.ts";
+import { shareSubscription } from "./shared-subscription.ts";
+
+const CURRENT_FIX_OPTIONS = { enableHighAccuracy: true, timeout: 20_000, maximumAge: 10_000 };
+const WATCH_OPTIONS = { enableHighAccuracy: true, distanceFilter: 0 };
+const WATCH_RETRY_MILLIS = 5000;
+
+function convertPosition({ coords }: GeolocationResponse): LocationFix {
+  return { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy };
+}
+
+function getCurrentFix(): Promise<LocationFix> {
+  return new Promise((resolve, reject) => {
+    Geolocation.getCurrentPosition(
+      (position) => resolve(convertPosition(position)),
+      ({ code, message }) => reject(new Error(`No location fix: code=${code}, ${message}`)),
+      CURRENT_FIX_OPTIONS,
+    );
+  });
+}
+
+function watchFixes(listener: (fix: LocationFix) => void): Unsubscribe {
+  // On Android, a watch that starts while location is switched off never recovers by itself.
+  const scheduleRestart = debounce(() => {
+    Geolocation.clearWatch(watchId);
+    watchId = startWatch();
+  }, WATCH_RETRY_MILLIS);
+
+  function startWatch(): number {
+    const onPosition = (position: GeolocationResponse): void => listener(convertPosition(position));
+    return Geolocation.watchPosition(onPosition, scheduleRestart, WATCH_OPTIONS);
+  }
+
+  let watchId = startWatch();
+  return () => {
+    scheduleRestart.cancel();
+    Geolocation.clearWatch(watchId);
+  };
+}
+
+function watchHeading(listener: (headingDeg: number) => void): Unsubscribe {
+  const subscription = NativeCompass.onHeading(({ headingDeg }) => listener(headingDeg));
+  NativeCompass.startHeadingUpdates();
+  return () => {
+    NativeCompass.stopHeadingUpdates();
+    subscription.remove();
+  };
+}
+
+export function createLocationService(): LocationService {
+  Geolocation.setRNConfiguration({
+    skipPermissionRequests: true,
+    authorizationLevel: "whenInUse",
+    enableBackgroundLocationUpdates: false,
+    // DJI's controllers have no Google Play services.
+    locationProvider: "android",
+  });
+  return {
+    getCurrentFix,
+    // The library can give two concurrent watches the same ID, so the app keeps only one.
+    subscribeToFixes: shareSubscription(watchFixes),
+    subscribeToHeading: shareSubscription(watchHeading),
+  };
+}
