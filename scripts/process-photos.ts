@@ -8,6 +8,8 @@ function parseWorkerCount(text: string): number {
 }
 
 async function runCommand(options: ProcessOptions): Promise<void> {
+  // All workers share libuv's thread pool for sharp and file access. Its default size is 4.
+  process.env.UV_THREADPOOL_SIZE ??= String(options.workerCount);
   const report = await processPhotos(options);
   console.log(
     `report.json: ${report.registeredPhotoCount} of ${report.photoCount} files registered, ` +

@@ -27,7 +27,7 @@ export async function processPhotoSet(
     );
   }
 
-  await runBlocks("alignBlock", await runTask("planAlignment", photoSet));
+  await runBlocks("alignBlock", await runTask("planAlignment", photoSet, workerCount));
   const alignment = await runTask("mergeBlocks", photoSet);
   if (alignment.quality.verdict === "failed") {
     throw new Error(

@@ -40,8 +40,8 @@ const tasks = {
   preparePhoto: async (photoId: string) =>
     maps.preparePhoto({ photoId, bytes: await readPhoto(photoId), store }),
   groupPhotos: (photoIds: string[]) => maps.groupPhotos({ photoIds, store }),
-  planAlignment: (photoSet: maps.PhotoSet) =>
-    planAlignment({ photoIds: photoSet.photoIds, store: getSetStore(photoSet) }),
+  planAlignment: (photoSet: maps.PhotoSet, workerCount: number) =>
+    planAlignment({ photoIds: photoSet.photoIds, workerCount, store: getSetStore(photoSet) }),
   alignBlock: (photoSet: maps.PhotoSet, blockIndex: number) =>
     alignBlock({ blockIndex, store: getSetStore(photoSet) }),
   mergeBlocks: (photoSet: maps.PhotoSet) => mergeBlocks({ store: getSetStore(photoSet) }),

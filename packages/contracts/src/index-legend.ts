@@ -61,10 +61,17 @@ function findIntervalIndex(value: number, { min, max }: IndexRange, intervalCoun
   return Math.min(intervalCount - 1, Math.max(0, intervalIndex));
 }
 
+export function findColorStep(value: number, range: IndexRange): number {
+  return findIntervalIndex(value, range, COLOR_STEP_COUNT);
+}
+
+export function getStepColor(step: number, ramp: ColorRamp): RgbColor {
+  return interpolateRampColor(ramp, step / (COLOR_STEP_COUNT - 1));
+}
+
 /** The color of `value` on the map and in the legend. */
 export function getIndexColor(value: number, { ramp, range }: IndexStyle): RgbColor {
-  const step = findIntervalIndex(value, range, COLOR_STEP_COUNT);
-  return interpolateRampColor(ramp, step / (COLOR_STEP_COUNT - 1));
+  return getStepColor(findColorStep(value, range), ramp);
 }
 
 export function getIndexClassLabel(value: number, range: IndexRange): string {

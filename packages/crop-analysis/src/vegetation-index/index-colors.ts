@@ -1,4 +1,9 @@
-import { getIndexColor, type IndexStyle } from "@cropmap/contracts/index-legend";
+import {
+  COLOR_STEP_COUNT,
+  findColorStep,
+  getStepColor,
+  type IndexStyle,
+} from "@cropmap/contracts/index-legend";
 import { INDEX_NO_DATA_SAMPLE, INDEX_SAMPLES_PER_UNIT } from "@cropmap/contracts/index-raster";
 import { TILE_SIZE_PX } from "@cropmap/geo";
 import {
@@ -8,34 +13,42 @@ import {
   renderPreview,
 } from "@cropmap/photogrammetry/pyramid";
 import type { ArtifactStore } from "@cropmap/photogrammetry/store";
-import sharp from "sharp";
+import { encode as encodePng } from "fast-png";
 import { readIndexSummary } from "./index-reader.ts";
 import { decodeIndexTile } from "./index-tile.ts";
 
-function calculatePackedColor(sample: number, style: IndexStyle): number {
-  const [red, green, blue] = getIndexColor(sample / INDEX_SAMPLES_PER_UNIT, style);
-  return red | (green << 8) | (blue << 16) | (0xff << 24);
+/** RGBA colors: transparent, then each step of the ramp. */
+function createPalette({ ramp }: IndexStyle): number[][] {
+  const colors = Array.from({ length: COLOR_STEP_COUNT }, (_, step) => getStepColor(step, ramp));
+  return [[0, 0, 0, 0], ...colors.map((color) => [...color, 255])];
+}
+
+function findPaletteIndexes(tileBytes: Uint8Array, { range }: IndexStyle): Uint8Array {
+  const samples = decodeIndexTile(tileBytes);
+  const paletteIndexes = new Uint8Array(samples.length);
+  for (let index = 0; index < samples.length; index++) {
+    if (samples[index] === INDEX_NO_DATA_SAMPLE) continue;
+    paletteIndexes[index] = 1 + findColorStep(samples[index] / INDEX_SAMPLES_PER_UNIT, range);
+  }
+  return paletteIndexes;
 }
 
 function convertToRgba(tileBytes: Uint8Array, style: IndexStyle): Uint8Array {
-  const samples = decodeIndexTile(tileBytes);
-  const colorsBySample = new Int32Array(2 * INDEX_SAMPLES_PER_UNIT + 1);
-  const pixels = new Int32Array(samples.length);
-  for (let index = 0; index < samples.length; index++) {
-    const sample = samples[index];
-    if (sample === INDEX_NO_DATA_SAMPLE) continue;
-    colorsBySample[sample + INDEX_SAMPLES_PER_UNIT] ||= calculatePackedColor(sample, style);
-    pixels[index] = colorsBySample[sample + INDEX_SAMPLES_PER_UNIT];
-  }
-  return new Uint8Array(pixels.buffer);
+  const packedColors = new Int32Array(Uint8Array.from(createPalette(style).flat()).buffer);
+  const paletteIndexes = new Int32Array(findPaletteIndexes(tileBytes, style));
+  return new Uint8Array(paletteIndexes.map((paletteIndex) => packedColors[paletteIndex]).buffer);
 }
 
 /** Colors a numeric tile as a PNG, transparent outside the boundary and wherever data is missing. */
-export function colorIndexTile(tileBytes: Uint8Array, style: IndexStyle): Promise<Uint8Array> {
-  const raw = { width: TILE_SIZE_PX, height: TILE_SIZE_PX, channels: 4 } as const;
-  return sharp(convertToRgba(tileBytes, style), { raw })
-    .png({ palette: true, dither: 0, effort: 4 })
-    .toBuffer();
+export function colorIndexTile(tileBytes: Uint8Array, style: IndexStyle): Uint8Array {
+  const image = {
+    width: TILE_SIZE_PX,
+    height: TILE_SIZE_PX,
+    channels: 1,
+    data: findPaletteIndexes(tileBytes, style),
+    palette: createPalette(style),
+  };
+  return encodePng(image, { zlib: { level: 1 } });
 }
 
 export async function renderIndexPreview(

@@ -139,9 +139,7 @@ test.each([
   const style = { ramp, range: getScaleRange(gradient.summary, scale) };
   const tileBytes = await gradient.indexStore.read(getTileKey(getTileAt(FARM_CENTER, 16)));
 
-  const rgba = await sharp(await colorIndexTile(tileBytes, style))
-    .raw()
-    .toBuffer();
+  const rgba = await sharp(colorIndexTile(tileBytes, style)).raw().toBuffer();
 
   const mismatches = decodeIndexTile(tileBytes).filter((sample, index) => {
     const value = decodeIndexSample(sample);

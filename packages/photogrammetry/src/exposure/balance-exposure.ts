@@ -1,3 +1,4 @@
+import pMap from "p-map";
 import type { AlignedPhoto } from "../alignment/index.ts";
 import type { Thumbnail } from "../features/index.ts";
 import { calculateSampleMeans, fitExposureModel } from "./exposure-model.ts";
@@ -8,6 +9,7 @@ import { COLOR_CHANNELS, observePhoto, type PhotoObservations } from "./observat
 /** Larger local differences, in log units, are parallax or moving objects rather than light. */
 const MAX_LOCAL_CORRECTION = 0.3;
 const MIN_BLEND_WEIGHT = 1e-6;
+const READ_CONCURRENCY = 16;
 
 /** Falls to zero at the photo's edge, so that the blend has no step where a photo ends. */
 function calculateBlendWeights({ us, vs }: PhotoObservations): Float32Array {
@@ -52,10 +54,11 @@ export async function balanceExposure(
   grid: SampleGrid,
   readThumbnail: (photoId: string) => Promise<Thumbnail>,
 ): Promise<GainGrid[]> {
-  const observations: PhotoObservations[] = [];
-  for (const { photoId, camera } of photos) {
-    observations.push(observePhoto(grid, camera, await readThumbnail(photoId)));
-  }
+  const observations = await pMap(
+    photos,
+    async ({ photoId, camera }) => observePhoto(grid, camera, await readThumbnail(photoId)),
+    { concurrency: READ_CONCURRENCY },
+  );
   const logGains = COLOR_CHANNELS.map((channel) =>
     calculateLogGains(observations, grid.sampleCount, channel),
   );

@@ -92,10 +92,7 @@ function createImage(region: PixelRegion, encoding: ImageEncoding): TiffImage {
   return { region, encoding, tileOffsets: [...zeros], tileByteCounts: [...zeros] };
 }
 
-/**
- * Writes a tiled GeoTIFF with overviews, holding one tile in memory at a time. The layout is that
- * of a Cloud Optimized GeoTIFF: every directory first, then the tiles from coarse to fine.
- */
+/** Writes a tiled GeoTIFF with overviews, holding one tile in memory at a time. */
 export async function writeGeoTiff(filePath: string, raster: GeoTiffRaster): Promise<void> {
   const levels = listLevelRegions(raster.bounds, raster.zoom).map((region) =>
     raster.encodings.map((encoding) => createImage(region, encoding)),
@@ -107,17 +104,25 @@ export async function writeGeoTiff(filePath: string, raster: GeoTiffRaster): Pro
     );
 
   await using file = await open(filePath, "w");
+  const offsetsByBytes = new WeakMap<Uint8Array, number>();
+  let fileByteCount = 0;
+  /** Returns the offset of `bytes`. An array that recurs, such as the empty tile, is stored once. */
+  async function appendBytes(bytes: Uint8Array): Promise<number> {
+    if (!offsetsByBytes.has(bytes)) {
+      await file.appendFile(bytes);
+      offsetsByBytes.set(bytes, fileByteCount);
+      fileByteCount += bytes.length;
+    }
+    return offsetsByBytes.get(bytes)!;
+  }
+
   // The header's size does not depend on the offsets, which are filled in afterwards.
-  const placeholderHeader = encodeHeader();
-  await file.appendFile(placeholderHeader);
-  let fileOffset = placeholderHeader.length;
+  await appendBytes(encodeHeader());
   for (const images of levels.toReversed()) {
     for (const [tileIndex, region] of listTileRegions(images[0].region).entries()) {
       for (const [imageIndex, bytes] of (await raster.encodeTile(region)).entries()) {
-        await file.appendFile(bytes);
-        images[imageIndex].tileOffsets[tileIndex] = fileOffset;
+        images[imageIndex].tileOffsets[tileIndex] = await appendBytes(bytes);
         images[imageIndex].tileByteCounts[tileIndex] = bytes.length;
-        fileOffset += bytes.length;
       }
     }
   }

@@ -5,10 +5,8 @@ import {
   expandBounds,
   getBounds,
   type LatLng,
-  projectToWorldPixel,
   TILE_SIZE_PX,
   unprojectWorldPixel,
-  type WorldPixel,
 } from "@cropmap/geo";
 import { median } from "d3-array";
 import type { AlignedPhoto, Alignment } from "../alignment/index.ts";
@@ -20,7 +18,6 @@ import {
   findFittingZoom,
   getBoundsRegion,
   type PixelRegion,
-  traceContours,
 } from "../pyramid/index.ts";
 import type { ArtifactStore } from "../store/index.ts";
 import {
@@ -35,7 +32,8 @@ import {
   type MosaicSource,
   writeMosaicPlan,
 } from "./mosaic-plan.ts";
-import { selectPhotos } from "./photo-selection.ts";
+import { type RankedPhoto, selectPhotos } from "./photo-selection.ts";
+import { listMaskPixels, traceMaskOutlines } from "./sample-masks.ts";
 import type { MosaicBlock, MosaicView } from "./scene.ts";
 
 /**
@@ -47,9 +45,11 @@ const MAX_PIXEL_TO_GSD_RATIO = 1.2;
 const SMALLEST_OVERVIEW_PX = 64;
 const SAMPLES_PER_SHORT_SIDE = 12;
 
+type FlightGeometry = Pick<Alignment, "origin" | "photos" | "terrain">;
+
 export interface PlanMosaicOptions {
   /** Must have at least one photo. */
-  alignment: Alignment;
+  alignment: FlightGeometry;
   source: MosaicSource;
   /** How many blocks can be rendered at once. It has no effect on the pixels. */
   workerCount: number;
@@ -57,12 +57,15 @@ export interface PlanMosaicOptions {
   store: ArtifactStore;
 }
 
-function calculateFootprintBounds({ origin, terrain }: Alignment, photos: AlignedPhoto[]): Bounds {
+function calculateFootprintBounds(
+  { origin, terrain }: FlightGeometry,
+  photos: AlignedPhoto[],
+): Bounds {
   const points = photos.flatMap(({ camera }) => calculateFootprint(camera, terrain));
   return getBounds(points.map(createLocalProjection(origin).toLatLng));
 }
 
-function createFlightSampleGrid({ photos, terrain }: Alignment): SampleGrid {
+function createFlightSampleGrid({ photos, terrain }: FlightGeometry): SampleGrid {
   const cameras = photos.map(({ camera }) => camera);
   const shortSideM = median(
     cameras,
@@ -72,32 +75,8 @@ function createFlightSampleGrid({ photos, terrain }: Alignment): SampleGrid {
   return createSampleGrid(cameras, terrain, shortSideM / SAMPLES_PER_SHORT_SIDE);
 }
 
-function getSamplePosition(origin: LatLng, grid: SampleGrid, column: number, row: number): LatLng {
-  return createLocalProjection(origin).toLatLng({
-    eastM: grid.westM + column * grid.spacingM,
-    northM: grid.southM + row * grid.spacingM,
-  });
-}
-
-function listMaskPixels(
-  origin: LatLng,
-  grid: SampleGrid,
-  mask: Uint8Array,
-  zoom: number,
-): WorldPixel[] {
-  const pixels: WorldPixel[] = [];
-  mask.forEach((isSet, index) => {
-    if (!isSet) return;
-    const row = Math.floor(index / grid.columnCount);
-    pixels.push(
-      projectToWorldPixel(getSamplePosition(origin, grid, index % grid.columnCount, row), zoom),
-    );
-  });
-  return pixels;
-}
-
 function createBlock(
-  { origin, terrain }: Alignment,
+  { origin, terrain }: FlightGeometry,
   views: MosaicView[],
   region: PixelRegion,
 ): MosaicBlock {
@@ -113,49 +92,56 @@ function createBlock(
   };
 }
 
+function chooseMaxZoom(origin: LatLng, gsdM: number): number {
+  const maxPixelSizeM = gsdM * MAX_PIXEL_TO_GSD_RATIO;
+  return Math.ceil(Math.log2(calculateMetersPerPixel(origin.lat, 0) / maxPixelSizeM));
+}
+
+/** The margin covers edges that terrain or lens distortion bend outside the footprint's points. */
+function getPaddedRegion(bounds: Bounds, grid: SampleGrid, zoom: number): PixelRegion {
+  return getBoundsRegion(expandBounds(bounds, grid.spacingM / 2), zoom);
+}
+
+async function createViews(
+  { alignment, source, store }: PlanMosaicOptions,
+  photos: RankedPhoto[],
+  grid: SampleGrid,
+  zoom: number,
+): Promise<MosaicView[]> {
+  const gainGrids =
+    source.type === "rgb"
+      ? await balanceExposure(photos, grid, (photoId) => readThumbnail(store, photoId))
+      : null;
+  return photos.map((photo, index) => ({
+    ...photo,
+    region: getPaddedRegion(calculateFootprintBounds(alignment, [photo]), grid, zoom),
+    gainGrid: gainGrids && gainGrids[index],
+  }));
+}
+
 /** Chooses the zoom level and the photos, balances their exposure, and stores one job per block. */
 export async function planMosaic(options: PlanMosaicOptions): Promise<MosaicPlan> {
   const { alignment, source, workerCount, store } = options;
   const { origin, terrain } = alignment;
   const gsdM = median(alignment.photos, ({ camera }) => calculateGsdM(camera, terrain));
   if (gsdM === undefined) throw new RangeError("alignment.photos is empty; expected at least 1");
-  const maxPixelSizeM = gsdM * MAX_PIXEL_TO_GSD_RATIO;
-  const maxZoom = Math.ceil(Math.log2(calculateMetersPerPixel(origin.lat, 0) / maxPixelSizeM));
+  const maxZoom = chooseMaxZoom(origin, gsdM);
   const pixelSizeM = calculateMetersPerPixel(origin.lat, maxZoom);
 
   const grid = createFlightSampleGrid(alignment);
-  const { photos, coverageMask, approximateMask } = selectPhotos(
-    alignment.photos,
-    grid,
-    pixelSizeM,
-  );
-  const gainGrids =
-    source.type === "rgb"
-      ? await balanceExposure(photos, grid, (photoId) => readThumbnail(store, photoId))
-      : [];
-  // The margin covers edges that terrain or lens distortion bend outside the footprint's points.
-  const getRegion = (bounds: Bounds): PixelRegion =>
-    getBoundsRegion(expandBounds(bounds, grid.spacingM / 2), maxZoom);
-  const views = photos.map((photo, index) => ({
-    ...photo,
-    region: getRegion(calculateFootprintBounds(alignment, [photo])),
-    gainGrid: gainGrids.at(index) ?? null,
-  }));
+  const selection = selectPhotos(alignment.photos, grid, pixelSizeM);
+  const views = await createViews(options, selection.photos, grid, maxZoom);
+  const bounds = calculateFootprintBounds(alignment, selection.photos);
 
-  const bounds = calculateFootprintBounds(alignment, photos);
-  const coveredPixels = listMaskPixels(origin, grid, coverageMask, maxZoom);
+  const coveredPixels = listMaskPixels(origin, grid, selection.coverageMask, maxZoom);
   const tileCount = coveredPixels.length * (grid.spacingM / pixelSizeM / TILE_SIZE_PX) ** 2;
-  const regions = partitionRegion(
-    getRegion(bounds),
-    coveredPixels,
-    chooseBlockCount(source, tileCount, workerCount),
-  );
+  const maxBlockCount = chooseBlockCount(source, tileCount, workerCount);
+  const mosaicRegion = getPaddedRegion(bounds, grid, maxZoom);
+  const regions = partitionRegion(mosaicRegion, coveredPixels, maxBlockCount);
   for (const [blockIndex, region] of regions.entries()) {
     await blockArtifact.write(store, blockIndex, createBlock(alignment, views, region));
   }
 
-  const toLatLng = (x: number, y: number): LatLng =>
-    getSamplePosition(origin, grid, x - 0.5, y - 0.5);
   const plan: MosaicPlan = {
     source,
     bounds,
@@ -163,7 +149,7 @@ export async function planMosaic(options: PlanMosaicOptions): Promise<MosaicPlan
     maxZoom,
     gsdCm: gsdM * 100,
     blockCount: regions.length,
-    approximateAreas: traceContours({ ...grid, values: approximateMask, toLatLng }, 0.5),
+    approximateAreas: traceMaskOutlines(origin, grid, selection.approximateMask),
   };
   await writeMosaicPlan(store, plan);
   return plan;

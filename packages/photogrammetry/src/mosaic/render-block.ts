@@ -11,7 +11,7 @@ import { BLOCK_OVERVIEW_LEVEL_COUNT } from "./block-partition.ts";
 import type { Compositor, ReadPhoto } from "./compositor.ts";
 import { blockArtifact, blockTilesArtifact, readMosaicPlan } from "./mosaic-plan.ts";
 import { createRgbCompositor } from "./rgb-compositor.ts";
-import type { MosaicBlock, MosaicView } from "./scene.ts";
+import type { MosaicBlock } from "./scene.ts";
 import { createTileMeshes, type TileMesh } from "./tile-mesh.ts";
 
 export interface RenderedTile {
@@ -34,9 +34,8 @@ export interface RenderBlockOptions {
 
 /** Sweeps along the block's longer side, which keeps few tiles unfinished at a time. */
 function sortMeshesForSweep({ region }: MosaicBlock, meshes: TileMesh[]): TileMesh[] {
-  const axis = region.width > region.height ? "eastM" : "northM";
-  const getPositionM = ({ camera }: MosaicView): number => camera.center[axis];
-  return meshes.toSorted((a, b) => getPositionM(a.view) - getPositionM(b.view));
+  const axis = region.width > region.height ? "x" : "y";
+  return meshes.toSorted((a, b) => a.tile[axis] - b.tile[axis]);
 }
 
 /** Decodes each view once, and yields each tile as soon as its last view is drawn. */
