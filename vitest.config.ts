@@ -30,6 +30,7 @@ export default defineConfig({
         test: {
           name: "acceptance",
           include: ["apps/mobile/e2e/browser/**/*.test.ts"],
+          globalSetup: "apps/mobile/e2e/browser/support/global-setup.ts",
           fileParallelism: false,
           ...timeouts,
         },
