@@ -2,7 +2,8 @@ import { expect, test } from "vitest";
 import { compareEstimate } from "../../benchmarks/flight/estimate-cases.ts";
 import { flyFaultMission } from "../../benchmarks/flight/fault-mission.ts";
 
-test.each([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12])(
+// Seed 463 resumes within 3 m of a sampling stop; 829 awaits landing confirmation on a weak battery.
+test.each([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 463, 829])(
   "fault mission %i keeps every invariant",
   async (seed) => {
     expect((await flyFaultMission(seed)).violations).toEqual([]);

@@ -70,9 +70,18 @@ export function createPhotoTracker(
     return headingErrorDeg <= MAX_HEADING_ERROR_DEG ? location : null;
   }
 
-  function isPhotoDue({ photoIndex, alongTrackM }: PhotoLocation, status: DroneStatus): boolean {
+  function isPhotoDue(
+    { photoIndex, alongTrackM }: PhotoLocation,
+    status: DroneStatus,
+    waypointIndex: number | null,
+  ): boolean {
     if (requests.some((request) => request.photoIndex === photoIndex)) return false;
-    if (pattern === "point_sampling") return getLength(status.velocity) <= MAX_SAMPLE_SPEED_MS;
+    if (pattern === "point_sampling") {
+      const hasArrived = route.photoRuns.some(
+        (run) => run.startIndex === photoIndex && run.startWaypointIndex === waypointIndex,
+      );
+      return hasArrived && getLength(status.velocity) <= MAX_SAMPLE_SPEED_MS;
+    }
     return (
       alongTrackM >= -status.speedMs * TRIGGER_LEAD_SECONDS &&
       alongTrackM <= photoIntervalM * MAX_TRIGGER_DELAY_INTERVALS
@@ -116,7 +125,7 @@ export function createPhotoTracker(
       const visit = { timeMillis: status.timeMillis, photoIndex: location.photoIndex };
       if (visit.photoIndex !== previousPhotoIndex) unansweredPhotoCount++;
       visits = [...visits, visit].slice(-HISTORY_LENGTH);
-      if (isAppTriggered && isPhotoDue(location, status)) requestPhoto(visit);
+      if (isAppTriggered && isPhotoDue(location, status, waypointIndex)) requestPhoto(visit);
       return visit.photoIndex;
     },
     identifyFile(timeMillis) {

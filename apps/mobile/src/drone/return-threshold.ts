@@ -7,6 +7,8 @@ export const RETURN_MARGIN_PCT = 10;
 const AIRSPEED_ABOVE_WIND_RATING_MS = 4;
 const MIN_GROUND_SPEED_MS = 2;
 const EXTRA_POWER_PER_HEADWIND_MS = 0.03;
+/** The slow final meters, and the wait for the pilot's landing confirmation. */
+const LANDING_SECONDS = 28;
 const DRAIN_SAMPLE_COUNT = 5;
 /** A higher measured rate is a recalibration of the battery gauge. */
 const MAX_DRAIN_FACTOR = 3;
@@ -32,7 +34,7 @@ function calculateReturnSeconds(situation: ReturnSituation): number {
     (cruiseAltitudeM - altitudeM) / KINEMATICS.climbSpeedMs +
     homeDistanceM / groundSpeedMs +
     cruiseAltitudeM / KINEMATICS.descentSpeedMs +
-    KINEMATICS.landingSeconds
+    LANDING_SECONDS
   );
 }
 

@@ -20,20 +20,19 @@ import {
   type Leg,
 } from "./virtual-stick-guidance.ts";
 
-export const WATCHDOG_TIMEOUT_MILLIS = 1000;
+const WATCHDOG_TIMEOUT_MILLIS = 1000;
 /** Longer than the drone takes to brake from its top speed. */
 const MAX_DEPARTURE_MILLIS = 4000;
 const ARRIVAL_DISTANCE_M = 0.8;
 const MIN_HEADING_LEG_M = 1;
 const MAX_HEADING_ERROR_DEG = 20;
+/** To the first waypoint: one vertical leg, then one level leg. */
+const ENTRY_LEG_COUNT = 2;
 
 interface RouteLeg extends Leg {
-  /** The waypoint at which the leg starts; null before the first. */
-  waypointIndex: number | null;
   hoverMillisAtEnd: number;
 }
 
-/** The first leg climbs or descends in place; the second is level. */
 function createLegs(route: BatteryRoute, plan: MissionPlan, startPosition: Vector): RouteLeg[] {
   const { waypoints, photoRuns, homePoint, transitSpeedMs } = route;
   const projection = createLocalProjection(homePoint);
@@ -55,7 +54,6 @@ function createLegs(route: BatteryRoute, plan: MissionPlan, startPosition: Vecto
       end,
       speedMs: waypoints[index - 1]?.speedMs ?? transitSpeedMs,
       distanceToStopM: getDistance(end, points[stopIndex]),
-      waypointIndex: index === 0 ? null : index - 1,
       hoverMillisAtEnd: sampleIndices.has(index) ? sampleMillis : 0,
     };
   });
@@ -109,9 +107,9 @@ function createRouteFollower(
       verticalThrottle: velocity.up,
       yaw,
     });
-    return leg.waypointIndex === null
+    return legIndex < ENTRY_LEG_COUNT
       ? { type: "entering" }
-      : { type: "following", waypointIndex: leg.waypointIndex };
+      : { type: "following", waypointIndex: legIndex - ENTRY_LEG_COUNT };
   };
 }
 
