@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useEffect, useMemo, useRef, useState } from "react";
 import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 import { RADIUS, useColors } from "../ui/theme.ts";
 import { type MapPanelProps, PANEL_CONTENT_STYLE, PanelFooter } from "./MapPanel.tsx";
@@ -11,12 +11,16 @@ const DRAG_ACTIVATION_OFFSETS: [number, number] = [-8, 8];
 export function ExpandableMapPanel({
   collapsedHeight,
   footer,
+  resetKey,
   onHeightChange,
   children,
 }: MapPanelProps & { collapsedHeight: number }): ReactElement {
   const colors = useColors();
   const [footerHeight, setFooterHeight] = useState(0);
   const snapPoints = useMemo(() => [collapsedHeight, "84%"], [collapsedHeight]);
+  const sheetRef = useRef<BottomSheet>(null);
+
+  useEffect(() => sheetRef.current?.collapse(), [resetKey]);
 
   function handleFooterLayout({ nativeEvent }: LayoutChangeEvent): void {
     setFooterHeight(nativeEvent.layout.height);
@@ -26,6 +30,7 @@ export function ExpandableMapPanel({
   return (
     <>
       <BottomSheet
+        ref={sheetRef}
         accessible={false}
         snapPoints={snapPoints}
         enableDynamicSizing={false}
@@ -37,7 +42,7 @@ export function ExpandableMapPanel({
         backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
         handleIndicatorStyle={[styles.handle, { backgroundColor: colors.borderStrong }]}
       >
-        <BottomSheetScrollView contentContainerStyle={PANEL_CONTENT_STYLE}>
+        <BottomSheetScrollView key={resetKey} contentContainerStyle={PANEL_CONTENT_STYLE}>
           {children}
         </BottomSheetScrollView>
       </BottomSheet>

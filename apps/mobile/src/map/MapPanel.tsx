@@ -6,6 +6,7 @@ import { FLOATING_SHADOW, GUTTER, RADIUS, useColors } from "../ui/theme.ts";
 
 export interface MapPanelProps extends PropsWithChildren {
   footer?: ReactNode;
+  resetKey?: number;
   /** Reports the height of the map that the panel covers. */
   onHeightChange: (height: number) => void;
 }
@@ -26,6 +27,7 @@ export function MapPanel({
   sideWidth,
   isPrimary,
   footer,
+  resetKey,
   onHeightChange,
   children,
 }: MapPanelProps & { sideWidth: number | null; isPrimary?: boolean }): ReactElement {
@@ -45,6 +47,7 @@ export function MapPanel({
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
     >
       <ScrollView
+        key={resetKey}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
         contentContainerStyle={[PANEL_CONTENT_STYLE, styles.content]}

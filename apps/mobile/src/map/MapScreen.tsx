@@ -20,6 +20,8 @@ interface MapScreenProps extends MapContentProps, PropsWithChildren {
   footer?: ReactNode;
   /** Makes the portrait panel a draggable sheet that first shows this much of its content. */
   collapsedPanelHeight?: number;
+  /** A change collapses the panel and scrolls it to its top. */
+  panelResetKey?: number;
   /** The panel is the main content, and the map a strip above it. */
   isPanelPrimary?: boolean;
 }
@@ -36,6 +38,7 @@ export function MapScreen({
   overlays,
   footer,
   collapsedPanelHeight,
+  panelResetKey,
   isPanelPrimary,
   children,
   ...mapProps
@@ -55,9 +58,9 @@ export function MapScreen({
   const chromeMargins = {
     marginTop: safeArea.top,
     marginLeft: safeArea.left,
-    marginBottom: isLandscape ? safeArea.bottom : 0,
+    marginBottom: isLandscape ? safeArea.bottom : (collapsedPanelHeight ?? 0),
   };
-  const panelProps = { footer, children, onHeightChange: setPanelHeight };
+  const panelProps = { footer, children, resetKey: panelResetKey, onHeightChange: setPanelHeight };
 
   return (
     <View style={styles.screen}>

@@ -12,7 +12,7 @@ export function getPickedFile({ uri }: ExternalFile): File {
 }
 
 function registerFile(file: File): ExternalFile {
-  const uri = `picked-file:///${crypto.randomUUID()}`;
+  const uri = URL.createObjectURL(file);
   pickedFilesByUri.set(uri, file);
   return { uri, name: file.name, byteCount: file.size };
 }

@@ -7,6 +7,7 @@ import { formatLongDate, formatTime } from "../../ui/dates.ts";
 import { ListRow } from "../../ui/ListRow.tsx";
 import { ModalSheet } from "../../ui/ModalSheet.tsx";
 import { useColors } from "../../ui/theme.ts";
+import { ExportButton } from "../exports/ExportButton.tsx";
 import type { Flight } from "../fields/useFlights.ts";
 import { hasMap } from "../offline-maps/offline-store.ts";
 import { MapNotices } from "./MapNotices.tsx";
@@ -48,6 +49,7 @@ export function ViewerHeader({ viewer }: { viewer: Viewer }): ReactElement {
         title={field.name}
         subtitle={flight ? formatLongDate(flight.flownAt) : "Satellite view"}
         onTitlePress={flight && (() => setIsPickerOpen(true))}
+        action={<ExportButton field={field} flight={flight ?? null} />}
       />
       <MapNotices viewer={viewer} />
       {isPickerOpen && (

@@ -1,4 +1,12 @@
-import { createLocalProjection, isInPolygon, type LatLng, toPosition } from "@cropmap/geo";
+import {
+  type Bounds,
+  createLocalProjection,
+  getBounds,
+  isInPolygon,
+  type LatLng,
+  toLatLng,
+  toPosition,
+} from "@cropmap/geo";
 import type {
   Feature,
   FeatureCollection,
@@ -17,6 +25,10 @@ export function createPointFeature(position: LatLng, properties?: GeoJsonPropert
 
 export function createCollection(features: Feature[]): FeatureCollection {
   return { type: "FeatureCollection", features };
+}
+
+export function getMultiPolygonBounds({ coordinates }: MultiPolygon): Bounds {
+  return getBounds(coordinates.flatMap(([outerRing]) => outerRing.map(toLatLng)));
 }
 
 export function isInMultiPolygon(position: LatLng, { coordinates }: MultiPolygon): boolean {
@@ -38,6 +50,7 @@ export function findNearest<Point extends LatLng>(
   let nearestSquaredM2 = maxDistanceM ** 2;
   for (const point of points) {
     const northM = (point.lat - origin.lat) / latPerMeter;
+    if (northM * northM >= nearestSquaredM2) continue;
     const eastM = (point.lng - origin.lng) / lngPerMeter;
     const squaredM2 = northM * northM + eastM * eastM;
     if (squaredM2 >= nearestSquaredM2) continue;

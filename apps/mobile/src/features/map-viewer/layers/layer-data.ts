@@ -16,7 +16,12 @@ import { toPosition } from "@cropmap/geo";
 import type { FeatureCollection, MultiPoint } from "geojson";
 import { listTileFiles } from "../../offline-maps/download-levels.ts";
 import type { ProductFiles } from "../../offline-maps/product-files.ts";
-import { createCollection, createFeature, createPointFeature } from "./geometry.ts";
+import {
+  createCollection,
+  createFeature,
+  createPointFeature,
+  getMultiPolygonBounds,
+} from "./geometry.ts";
 import { listPatchTargets, listZoneTargets, type Target } from "./targets.ts";
 
 /** The largest targets keep their own marker at every zoom level. The others are clustered. */
@@ -54,6 +59,8 @@ export interface WeedLayer extends TargetData {
   weeds: WeedLocation[];
   weedPoints: MultiPoint;
   patchOutlines: FeatureCollection;
+  /** By rank, like `targets`. */
+  patchBounds: Bounds[];
 }
 
 /** A product's result with its map shapes. No shape depends on a style, so each is built once. */
@@ -122,6 +129,7 @@ function parseWeedLayer(json: string): WeedLayer {
     weeds,
     weedPoints: { type: "MultiPoint", coordinates: weeds.map(toPosition) },
     patchOutlines: createCollection(weedMap.patches.map(({ outline }) => createFeature(outline))),
+    patchBounds: weedMap.patches.map(({ outline }) => getMultiPolygonBounds(outline)),
     ...createTargetData(listPatchTargets(weedMap)),
   };
 }

@@ -1,44 +1,35 @@
+import { type ClassArea, formatClassRange } from "@cropmap/contracts/findings";
 import { formatArea } from "@cropmap/contracts/formatting";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSettings } from "../../../account/AccountContext.ts";
 import { AppText } from "../../../ui/AppText.tsx";
 import { Column, Row } from "../../../ui/Stack.tsx";
-
-export interface ClassArea {
-  /** The formatted limits. Null at an open end. */
-  min: string | null;
-  max: string | null;
-  color: string;
-  areaHa: number;
-}
-
-function formatLimits(min: string | null, max: string | null): string {
-  if (min === null) return `Under ${max}`;
-  return max === null ? `Over ${min}` : `${min}–${max}`;
-}
+import { useColors } from "../../../ui/theme.ts";
 
 /** A bar per class. `classes` start with the lowest, which is drawn last. */
 export function ClassAreas({ classes }: { classes: ClassArea[] }): ReactElement {
+  const colors = useColors();
   const { units } = useSettings();
   const maxAreaHa = Math.max(...classes.map(({ areaHa }) => areaHa));
   return (
     <Column gap={4}>
-      {[...classes].reverse().map(({ min, max, color, areaHa }) => (
-        <Row key={color} accessible>
+      {[...classes].reverse().map((row) => (
+        <Row key={row.color} accessible>
           <AppText variant="subtitle" style={styles.label}>
-            {formatLimits(min, max)}
+            {formatClassRange(row)}
           </AppText>
           <View style={styles.track}>
             <View
               style={[
                 styles.bar,
-                { width: `${(100 * areaHa) / maxAreaHa}%`, backgroundColor: color },
+                { borderColor: colors.borderStrong },
+                { width: `${(100 * row.areaHa) / maxAreaHa}%`, backgroundColor: row.color },
               ]}
             />
           </View>
           <AppText variant="captionStrong" isTabular style={styles.area}>
-            {formatArea(areaHa, units)}
+            {formatArea(row.areaHa, units)}
           </AppText>
         </Row>
       ))}
@@ -49,6 +40,6 @@ export function ClassAreas({ classes }: { classes: ClassArea[] }): ReactElement 
 const styles = StyleSheet.create({
   label: { flex: 8 },
   track: { flex: 9 },
-  bar: { height: 12, minWidth: 6, borderRadius: 4 },
+  bar: { height: 12, minWidth: 6, borderRadius: 4, borderWidth: StyleSheet.hairlineWidth },
   area: { flex: 5, textAlign: "right" },
 });

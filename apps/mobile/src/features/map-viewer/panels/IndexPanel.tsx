@@ -1,14 +1,10 @@
-import { formatHexColor } from "@cropmap/contracts/color-ramps";
+import { listIndexClassAreas } from "@cropmap/contracts/findings";
 import { formatPatchArea } from "@cropmap/contracts/formatting";
 import {
   calculateAreaBelowM2,
   getScaleRange,
   type IndexScale,
-  type IndexStyle,
-  listIndexClasses,
 } from "@cropmap/contracts/index-legend";
-import type { IndexStatistics } from "@cropmap/contracts/index-summary";
-import { SQUARE_METERS_PER_HECTARE } from "@cropmap/geo";
 import { type ReactElement, useMemo } from "react";
 import { useSettings } from "../../../account/AccountContext.ts";
 import { useColorRamp } from "../../../map/useColorRamp.ts";
@@ -17,7 +13,7 @@ import { Banner } from "../../../ui/Banner.tsx";
 import { SegmentedControl } from "../../../ui/SegmentedControl.tsx";
 import type { IndexLayer } from "../layers/layer-data.ts";
 import type { Viewer } from "../useViewer.ts";
-import { type ClassArea, ClassAreas } from "./ClassAreas.tsx";
+import { ClassAreas } from "./ClassAreas.tsx";
 import { IndexHistogram } from "./IndexHistogram.tsx";
 import { Finding, OpacityRow } from "./PanelParts.tsx";
 import { TargetList } from "./TargetList.tsx";
@@ -31,15 +27,6 @@ const SCALE_HINTS: Record<IndexScale, string> = {
   fixed: "A color means the same value in every field and on every date.",
   field: "The colors span this flight's values, which brings out small differences.",
 };
-
-function listClassAreas(statistics: IndexStatistics, style: IndexStyle): ClassArea[] {
-  return listIndexClasses(statistics, style).map(({ min, max, areaM2, color }, index, classes) => ({
-    min: index === 0 ? null : min.toFixed(2),
-    max: index === classes.length - 1 ? null : max.toFixed(2),
-    color: formatHexColor(color),
-    areaHa: areaM2 / SQUARE_METERS_PER_HECTARE,
-  }));
-}
 
 export function IndexPanel({ viewer, layer }: { viewer: Viewer; layer: IndexLayer }): ReactElement {
   const { units } = useSettings();
@@ -69,7 +56,7 @@ export function IndexPanel({ viewer, layer }: { viewer: Viewer; layer: IndexLaye
       <AppText variant="caption" color="textSecondary">
         {SCALE_HINTS[scale]}
       </AppText>
-      <ClassAreas classes={listClassAreas(statistics, indexStyle)} />
+      <ClassAreas classes={listIndexClassAreas(statistics, indexStyle)} />
       {vegetationIndex === "vari" && (
         <Banner
           tone="neutral"

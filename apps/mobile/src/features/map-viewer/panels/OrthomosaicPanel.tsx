@@ -1,3 +1,4 @@
+import { formatCoverage } from "@cropmap/contracts/findings";
 import { formatNumber, getGsdQuantity, getHeightQuantity } from "@cropmap/contracts/formatting";
 import type { ReactElement } from "react";
 import { useSettings } from "../../../account/AccountContext.ts";
@@ -7,7 +8,6 @@ import { Stat } from "../../../ui/Stat.tsx";
 import { MAP_COLORS } from "../../../ui/theme.ts";
 import type { OrthomosaicLayer } from "../layers/layer-data.ts";
 import type { Viewer } from "../useViewer.ts";
-import { formatCoverage } from "./panel-formatting.ts";
 import { Finding, LegendNote, OpacityRow } from "./PanelParts.tsx";
 
 interface OrthomosaicPanelProps {

@@ -1,3 +1,4 @@
+import { formatCoverage } from "@cropmap/contracts/findings";
 import type { Coverage } from "@cropmap/contracts/analysis-result";
 import { formatCount } from "@cropmap/contracts/formatting";
 import type { ReactElement } from "react";
@@ -7,7 +8,6 @@ import { Slider } from "../../../ui/Slider.tsx";
 import { Row } from "../../../ui/Stack.tsx";
 import { MAP_COLORS } from "../../../ui/theme.ts";
 import type { Viewer } from "../useViewer.ts";
-import { formatCoverage } from "./panel-formatting.ts";
 import { Swatch } from "./Swatch.tsx";
 
 /** The headline of a layer, and the figure that qualifies it. */

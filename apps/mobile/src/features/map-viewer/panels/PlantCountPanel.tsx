@@ -1,13 +1,9 @@
-import type { ColorRamp } from "@cropmap/contracts/color-ramps";
 import {
-  formatCount,
-  formatNumber,
-  formatPopulation,
-  getPopulationQuantity,
-} from "@cropmap/contracts/formatting";
-import type { PlantCount } from "@cropmap/contracts/plant-count";
-import { getPopulationClassColor } from "@cropmap/contracts/product-colors";
-import type { Units } from "@cropmap/contracts/settings";
+  formatShortLength,
+  getEmergencePct,
+  listPopulationClassAreas,
+} from "@cropmap/contracts/findings";
+import { formatCount, formatNumber, formatPopulation } from "@cropmap/contracts/formatting";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useSettings } from "../../../account/AccountContext.ts";
@@ -17,30 +13,12 @@ import { ListCard } from "../../../ui/Card.tsx";
 import { ListRow } from "../../../ui/ListRow.tsx";
 import type { PlantCountLayer } from "../layers/layer-data.ts";
 import type { Viewer } from "../useViewer.ts";
-import { type ClassArea, ClassAreas } from "./ClassAreas.tsx";
-import { formatShortLength } from "./panel-formatting.ts";
+import { ClassAreas } from "./ClassAreas.tsx";
 import { CoverageNote, Finding, OpacityRow } from "./PanelParts.tsx";
 
 interface PlantCountPanelProps {
   viewer: Viewer;
   layer: PlantCountLayer;
-}
-
-function listClassAreas({ classes }: PlantCount, ramp: ColorRamp, units: Units): ClassArea[] {
-  const formatLimit = (plantsPerAcre: number | null): string | null =>
-    plantsPerAcre === null ? null : getPopulationQuantity(plantsPerAcre, units).value;
-  return classes.map(({ minPlantsPerAcre, maxPlantsPerAcre, areaHa }, index) => ({
-    min: formatLimit(minPlantsPerAcre),
-    max: formatLimit(maxPlantsPerAcre),
-    color: getPopulationClassColor(index, ramp),
-    areaHa,
-  }));
-}
-
-/** The field's seeding rate stands in where the flight was made before it was entered. */
-function getEmergencePct(plantCount: PlantCount, seedingRatePerAcre: number | null): number | null {
-  if (plantCount.emergencePct !== null || !seedingRatePerAcre) return plantCount.emergencePct;
-  return (100 * plantCount.plantsPerAcre) / seedingRatePerAcre;
 }
 
 export function PlantCountPanel({ viewer, layer }: PlantCountPanelProps): ReactElement {
@@ -60,7 +38,7 @@ export function PlantCountPanel({ viewer, layer }: PlantCountPanelProps): ReactE
         aside={emergencePct === null ? "" : `${formatNumber(emergencePct)}% emerged`}
       />
       {layout === "samples" && <CoverageNote coverage={coverage} />}
-      <ClassAreas classes={listClassAreas(plantCount, ramp, units)} />
+      <ClassAreas classes={listPopulationClassAreas(plantCount, ramp, units)} />
       <OpacityRow viewer={viewer} />
       {layout === "grid" && <CoverageNote coverage={coverage} />}
       {emergencePct === null && (

@@ -1,3 +1,4 @@
+import { formatShortLength } from "@cropmap/contracts/findings";
 import { formatCount, formatPatchArea } from "@cropmap/contracts/formatting";
 import { SQUARE_METERS_PER_HECTARE } from "@cropmap/geo";
 import type { ReactElement } from "react";
@@ -5,7 +6,6 @@ import { useSettings } from "../../../account/AccountContext.ts";
 import { MAP_COLORS } from "../../../ui/theme.ts";
 import type { WeedLayer } from "../layers/layer-data.ts";
 import type { Viewer } from "../useViewer.ts";
-import { formatShortLength } from "./panel-formatting.ts";
 import { CoverageNote, Finding, LegendNote, OpacityRow } from "./PanelParts.tsx";
 import { TargetList } from "./TargetList.tsx";
 
@@ -17,7 +17,7 @@ export function WeedPanel({ viewer, layer }: { viewer: Viewer; layer: WeedLayer 
   return (
     <>
       <Finding
-        title={weedCount === 0 ? "No weeds found" : formatCount(weedCount, "weed")}
+        title={weedCount === 0 ? "No weeds in the photos" : formatCount(weedCount, "weed")}
         aside={patchCount === 0 ? "" : `${patches} · ${patchArea}`}
       />
       <CoverageNote coverage={coverage} />

@@ -99,14 +99,18 @@ function readPlantCount(
 }
 
 function readWeeds(
-  { weedMap, weeds, targets }: WeedLayer,
+  { weedMap, weeds, targets, patchBounds }: WeedLayer,
   tap: Tap,
   { units }: ReadingOptions,
 ): Reading {
   const { position, radiusM } = tap;
   const { coverage, patches } = weedMap;
   if (!isInMultiPolygon(position, coverage.examinedGround)) return readMissingData(coverage, tap);
-  const target = targets.find((_, index) => isInMultiPolygon(position, patches[index].outline));
+  const target = targets.find(
+    (_, index) =>
+      isInBounds(position, patchBounds[index]) &&
+      isInMultiPolygon(position, patches[index].outline),
+  );
   if (target) return { label: getTargetName(target), detail: describeTarget(target, units) };
   const weed = findNearest(weeds, position, radiusM);
   return weed
