@@ -5,7 +5,7 @@ module.exports = (api) => {
   return {
     presets: ["module:@react-native/babel-preset"],
     plugins: [
-      ["transform-inline-environment-variables", { include: BUNDLE_VARIABLE_NAMES }],
+      ["babel-plugin-transform-inline-environment-variables", { include: BUNDLE_VARIABLE_NAMES }],
       // For zod.
       "@babel/plugin-transform-export-namespace-from",
       // Must be last.
