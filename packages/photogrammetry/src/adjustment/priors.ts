@@ -44,8 +44,10 @@ export interface PriorTerm {
   lossScale: number;
 }
 
-/** For tags that can be plainly wrong: a GPS glitch, a stuck gimbal, a false focal length. */
+/** For tags that can be plainly wrong: a GPS glitch, or a stuck gimbal. */
 const ROBUST_LOSS_SCALE = 3;
+/** Downward photos barely show the focal length, so only strong evidence may overrule its tag. */
+const LENS_LOSS_SCALE = 10;
 const QUADRATIC_LOSS_SCALE = 1000;
 
 const ALTITUDE_LOSS_SCALE = 1.5;
@@ -110,7 +112,7 @@ function listLensTerms(lens: Lens, prior: Lens, block: number): PriorTerm[] {
     p2: 0.002,
   };
   return LENS_PARAMETERS.map((name, parameter) =>
-    createTerm(block, parameter, prior[name] - lens[name], sigmas[name], ROBUST_LOSS_SCALE),
+    createTerm(block, parameter, prior[name] - lens[name], sigmas[name], LENS_LOSS_SCALE),
   );
 }
 

@@ -35,6 +35,7 @@ interface BlockPhoto extends FlightPhoto, MatchablePhoto {
 
 interface BlockGroup extends MatchedGroup {
   photos: BlockPhoto[];
+  patchSpacingPx: number;
 }
 
 /** Measured shares of the time of a block, and of a group. */
@@ -72,6 +73,7 @@ function listGroups(graph: MatchGraph, photos: BlockPhoto[], plan: AlignmentPlan
     .map((members) => ({
       photos: members.map((index) => photos[index]),
       lenses: plan.lenses,
+      patchSpacingPx: plan.patchSpacingPx,
       yawsRad: members.map((index) => graph.yawsRad[index]),
       pairs: graph.pairs
         .filter((pair) => members.includes(pair.first))
@@ -98,13 +100,14 @@ async function solveGroup(
     keypointTracks,
     reportStep(onProgress, "matching", 0, COARSE_ADJUSTMENT_SHARE),
   );
+  const layout = { ...model, patchSpacingPx: group.patchSpacingPx };
   // Ground that a photo outside the core shows best is left to that photo's block.
   const patches = selectGroundPatches(
-    model,
+    layout,
     photos.map((photo) => photo.keypoints),
   ).filter((patch) => photos[patch.referenceIndex].isCore);
   const patchTracks = await trackPatches({
-    ...model,
+    ...layout,
     patches,
     readImage: (index) => workingImageArtifact.read(store, photos[index].photoId),
     onProgress: reportStep(onProgress, "matching", COARSE_ADJUSTMENT_SHARE, 1),
@@ -121,7 +124,7 @@ async function solveGroup(
     })),
     lenses: model.bundle.lenses,
     patchTracks: renumberPhotos(patchTracks, photoIndices),
-    gapTracks: renumberPhotos(selectGapTracks(model, coreTracks, patchTracks), photoIndices),
+    gapTracks: renumberPhotos(selectGapTracks(layout, coreTracks, patchTracks), photoIndices),
   };
 }
 

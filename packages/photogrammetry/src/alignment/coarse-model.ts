@@ -15,7 +15,7 @@ import { estimateInitialPoses, type MatchedGroup } from "./initial-poses.ts";
 import { createPosePrior } from "./pose-priors.ts";
 
 /** Good to a working pixel or two: enough to predict where a ground patch appears. */
-export interface CoarseModel extends PatchLayout {
+export interface CoarseModel extends Omit<PatchLayout, "patchSpacingPx"> {
   bundle: Bundle;
   /** The keypoint tracks that agree with `bundle`. */
   inlierTracks: Observation[][];

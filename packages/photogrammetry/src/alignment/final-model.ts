@@ -18,7 +18,7 @@ import {
 import type { Scene } from "../adjustment/triangulation.ts";
 import type { Camera } from "../camera/index.ts";
 import { DisjointSets } from "../matching/disjoint-sets.ts";
-import { PATCH_SPACING_PX } from "../matching/ground-patches.ts";
+
 import { fitTerrain } from "../terrain/fit-terrain.ts";
 import type { Terrain } from "../terrain/index.ts";
 import { joinSubmodels } from "./join-submodels.ts";
@@ -47,7 +47,9 @@ const MAX_PATCH_ERROR_PX = 0.9;
 const INITIAL_ERROR_PX = 4;
 const MAX_ITERATION_COUNT = 10;
 const CHECK_POINT_INTERVAL = 10;
-const THINNING_CELL_SIZE_PX = 80;
+/** In patch spacings. */
+const THINNING_CELL_SIZE = 4.5;
+const TRACKS_PER_CELL = 2;
 const MIN_SHARED_TRACK_COUNT = 6;
 /** The cosine of 50°. A pose that tilts further comes from false matches, or sees the horizon. */
 const MIN_AXIS_DESCENT = 0.64;
@@ -125,7 +127,9 @@ export function solveFinalModel(
 ): FinalModel {
   const parts = submodels.map(splitTracks);
   const thinnedTracks = concatenateTracks(
-    parts.map((part) => thinTracks(part.modelTracks, THINNING_CELL_SIZE_PX, 2)),
+    parts.map((part) =>
+      thinTracks(part.modelTracks, THINNING_CELL_SIZE * plan.patchSpacingPx, TRACKS_PER_CELL),
+    ),
   );
   const problem = createProblem(plan, submodels, thinnedTracks);
   const bundle = adjustBundle(problem, {
@@ -146,7 +150,10 @@ export function solveFinalModel(
   return {
     cameras,
     components: components.listSets().filter((members) => members.length > 1),
-    terrain: fitTerrain(new Float64Array(points), PATCH_SPACING_PX * calculatePixelSizeM(problem)),
+    terrain: fitTerrain(
+      new Float64Array(points),
+      plan.patchSpacingPx * calculatePixelSizeM(problem),
+    ),
     checkScene: triangulateTracks(concatenateTracks(parts.map((part) => part.checkTracks))),
   };
 }

@@ -7,13 +7,9 @@ import {
   type Tracks,
 } from "../adjustment/tracks.ts";
 import { backProjectPixel } from "../camera/index.ts";
-import {
-  getGroundCellKey,
-  PATCH_SPACING_PX,
-  type PatchLayout,
-} from "../matching/ground-patches.ts";
+import { getGroundCellKey, type PatchLayout } from "../matching/ground-patches.ts";
 
-const GAP_SIZE_PX = 2 * PATCH_SPACING_PX;
+const GAP_SIZE_PX = 36;
 const MIN_PATCHES_PER_PHOTO = 30;
 
 /**

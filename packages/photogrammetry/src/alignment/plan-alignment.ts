@@ -1,9 +1,11 @@
+import { median } from "d3-array";
 import { type PhotoSummary, readPhotoSummary } from "../features/photo-artifacts.ts";
+import { WORKING_LONG_SIDE_PX } from "../features/working-size.ts";
 import type { ArtifactStore } from "../store/index.ts";
 import { createFlightPhotos } from "./flight-photos.ts";
 import { partitionPhotos } from "./partition-photos.ts";
 import { screenPhotos } from "./screen-photos.ts";
-import { FLIGHT_ID, planArtifact } from "./stage-artifacts.ts";
+import { FLIGHT_ID, type FlightPhoto, planArtifact } from "./stage-artifacts.ts";
 
 export interface PlanningInput {
   /** Each has been through `extractPhotoFeatures`. */
@@ -17,6 +19,17 @@ export interface PlanningInput {
 const MIN_BLOCK_SIZE = 24;
 const MAX_BLOCK_SIZE = 400;
 const CONCURRENT_READ_COUNT = 32;
+const MAX_PATCH_SPACING_PX = 18;
+const MIN_FULL_SIZE_PATCH_SPACING_PX = 50;
+const SMALL_FLIGHT_PHOTO_COUNT = 50;
+
+/** A small flight can afford a denser terrain, as far as its photos' resolution calls for one. */
+function choosePatchSpacingPx(photos: FlightPhoto[]): number {
+  const longSidePx = median(photos, (photo) => Math.max(photo.widthPx, photo.heightPx)) ?? 1;
+  const usefulPx = (MIN_FULL_SIZE_PATCH_SPACING_PX * WORKING_LONG_SIDE_PX) / longSidePx;
+  const affordablePx = (MAX_PATCH_SPACING_PX * photos.length) / SMALL_FLIGHT_PHOTO_COUNT;
+  return Math.min(Math.max(usefulPx, affordablePx), MAX_PATCH_SPACING_PX);
+}
 
 function calculateBlockCount(photoCount: number, workerCount: number): number {
   const parallelCount = Math.min(workerCount, Math.floor(photoCount / MIN_BLOCK_SIZE));
@@ -51,6 +64,7 @@ export async function planAlignment(input: PlanningInput): Promise<{ blockCount:
     origin,
     photos,
     lenses: flight.lenses,
+    patchSpacingPx: choosePatchSpacingPx(photos),
     blocks,
     rejectedPhotos,
   });

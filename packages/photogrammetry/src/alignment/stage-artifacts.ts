@@ -36,6 +36,8 @@ export interface AlignmentPlan {
   photos: FlightPhoto[];
   /** According to the tags, in working pixels. */
   lenses: Lens[];
+  /** Distance between ground patches, and between terrain nodes, in working pixels. */
+  patchSpacingPx: number;
   blocks: Block[];
   rejectedPhotos: RejectedPhoto[];
 }

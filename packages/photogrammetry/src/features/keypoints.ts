@@ -6,7 +6,10 @@ import {
 import { keypointKernel } from "./keypoint-kernel.ts";
 import type { GrayImage } from "./working-image.ts";
 
-/** The blobs of one photo: first the bright ones, then the dark ones. */
+/**
+ * The blobs of one photo: first the bright ones, then the dark ones. Each list starts with the
+ * strongest of every image cell, so that any prefix of it covers the whole image.
+ */
 export interface Keypoints {
   count: number;
   brightCount: number;
@@ -65,6 +68,14 @@ function insertByResponse(cell: number[], pixelIndex: number, response: Float32A
   cell[rank] = pixelIndex;
 }
 
+function listByRank(cells: number[][]): number[] {
+  const pixelIndices: number[] = [];
+  for (let rank = 0; rank < KEYPOINTS_PER_CELL; rank++) {
+    for (const cell of cells) if (rank < cell.length) pixelIndices.push(cell[rank]);
+  }
+  return pixelIndices;
+}
+
 function selectStrongestPerCell(
   { widthPx, heightPx, blurred, response }: FilteredImage,
   pixelIndices: Int32Array,
@@ -84,7 +95,7 @@ function selectStrongestPerCell(
       response,
     );
   }
-  return { bright: brightCells.flat(), dark: darkCells.flat() };
+  return { bright: listByRank(brightCells), dark: listByRank(darkCells) };
 }
 
 /** Offset of the vertex of the parabola through the responses at `index` and `index ± stride`. */

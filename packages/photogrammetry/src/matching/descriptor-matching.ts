@@ -41,30 +41,34 @@ function getDescriptorPointer(descriptors: Uint8Array, index: number): number {
   return descriptors.byteOffset + index * DESCRIPTOR_BYTE_COUNT;
 }
 
-/** Compares all blobs of equal polarity, given that the second image is the first turned by `sectorShift`. */
+/**
+ * Compares the strongest `share` of the blobs of each polarity, given that the second image is the
+ * first turned by `sectorShift`.
+ */
 export function compareDescriptors(
   first: Keypoints,
   second: Keypoints,
   sectorShift: number,
+  share: number,
 ): DescriptorComparison {
   freeArrays();
   const queries = allocateArray(Uint8Array, first.descriptors.length);
   const targets = allocateArray(Uint8Array, second.descriptors.length);
-  const results = allocateArray(Int32Array, first.count * RESULT_LENGTH);
+  const results = allocateArray(Int32Array, first.count * RESULT_LENGTH).fill(0);
   rotateDescriptors(first.descriptors, sectorShift, queries);
   targets.set(second.descriptors);
   functions.findNearestDescriptors(
     queries.byteOffset,
-    first.brightCount,
+    Math.ceil(first.brightCount * share),
     targets.byteOffset,
-    second.brightCount,
+    Math.ceil(second.brightCount * share),
     results.byteOffset,
   );
   functions.findNearestDescriptors(
     getDescriptorPointer(queries, first.brightCount),
-    first.count - first.brightCount,
+    Math.ceil((first.count - first.brightCount) * share),
     getDescriptorPointer(targets, second.brightCount),
-    second.count - second.brightCount,
+    Math.ceil((second.count - second.brightCount) * share),
     results.subarray(first.brightCount * RESULT_LENGTH).byteOffset,
   );
   return { first, second, queries, targets, results };

@@ -24,9 +24,10 @@ export interface PatchLayout {
   terrain: Terrain;
   /** Ground size of a working pixel. */
   pixelSizeM: number;
+  /** In working pixels. */
+  patchSpacingPx: number;
 }
 
-export const PATCH_SPACING_PX = 18;
 /** In patches, along each axis. */
 const TIE_POINT_INTERVAL = 4;
 const CELL_KEY_STRIDE = 2 ** 15;
@@ -43,10 +44,10 @@ export function getGroundCellKey({ eastM, northM }: LocalPoint, cellSizeM: numbe
 
 /** Picks the best keypoint of each cell of a ground grid: a strong one, near its photo's center. */
 export function selectGroundPatches(
-  { cameras, terrain, pixelSizeM }: PatchLayout,
+  { cameras, terrain, pixelSizeM, patchSpacingPx }: PatchLayout,
   keypointsByPhoto: Keypoints[],
 ): GroundPatch[] {
-  const cellSizeM = PATCH_SPACING_PX * pixelSizeM;
+  const cellSizeM = patchSpacingPx * pixelSizeM;
   const isTieLine = (coordinateM: number): boolean =>
     Math.floor(coordinateM / cellSizeM) % TIE_POINT_INTERVAL === 0;
   const patchesByCell = new Map<number, GroundPatch>();

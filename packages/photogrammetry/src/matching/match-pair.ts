@@ -24,8 +24,19 @@ const MIN_SEED_MATCH_COUNT = 7;
 /** This many coherent matches need no further evidence. */
 const AMPLE_MATCH_COUNT = 40;
 const MIN_MATCH_COUNT = 18;
+/** Well-overlapping photos match on their strongest keypoints, at a sixth of the cost. */
+const QUICK_KEYPOINT_SHARE = 0.4;
+const MIN_QUICK_MATCH_COUNT = 60;
 const GROWTH_STEP_COUNT = 3;
 const MAX_AFFINE_ERROR_PX = 2.5;
+
+function findSeed(comparison: DescriptorComparison, angleRad: number): Match[] {
+  return selectCoherentMatches(
+    listDistinctMatches(comparison),
+    createRotationMap(angleRad),
+    SEARCH_STRAIN,
+  );
+}
 
 function verifyMatches(candidates: Match[], seed: Match[]): Match[] {
   return selectCoherentMatches(candidates, fitAffineMap(seed), VERIFICATION_STRAIN);
@@ -51,24 +62,19 @@ function growMatches(comparison: DescriptorComparison, seed: Match[]): Match[] {
   return selectAffineInliers(matches);
 }
 
-/** Matches two photos whose relative rotation is within about 15° of `guessedAngleRad`. */
-export function matchPair(
+function matchAllKeypoints(
   first: Keypoints,
   second: Keypoints,
   guessedAngleRad: number,
 ): Match[] | null {
-  let comparison = compareDescriptors(first, second, toSectorShift(guessedAngleRad));
-  const seed = selectCoherentMatches(
-    listDistinctMatches(comparison),
-    createRotationMap(guessedAngleRad),
-    SEARCH_STRAIN,
-  );
+  let comparison = compareDescriptors(first, second, toSectorShift(guessedAngleRad), 1);
+  const seed = findSeed(comparison, guessedAngleRad);
   if (seed.length < MIN_SEED_MATCH_COUNT) return null;
 
   let matches = verifyMatches(seed, seed);
   const sectorShift = toSectorShift(calculateMapAngleRad(fitAffineMap(seed)));
   if (matches.length < 2 * AMPLE_MATCH_COUNT && sectorShift !== toSectorShift(guessedAngleRad)) {
-    comparison = compareDescriptors(first, second, sectorShift);
+    comparison = compareDescriptors(first, second, sectorShift, 1);
     matches = verifyMatches(listDistinctMatches(comparison), seed);
   }
   if (matches.length >= AMPLE_MATCH_COUNT) return matches;
@@ -76,4 +82,23 @@ export function matchPair(
   const grown = growMatches(comparison, matches);
   const best = grown.length > matches.length ? grown : matches;
   return best.length >= MIN_MATCH_COUNT ? best : null;
+}
+
+/** Matches two photos whose relative rotation is within about 15° of `guessedAngleRad`. */
+export function matchPair(
+  first: Keypoints,
+  second: Keypoints,
+  guessedAngleRad: number,
+): Match[] | null {
+  const comparison = compareDescriptors(
+    first,
+    second,
+    toSectorShift(guessedAngleRad),
+    QUICK_KEYPOINT_SHARE,
+  );
+  const seed = findSeed(comparison, guessedAngleRad);
+  if (seed.length < MIN_SEED_MATCH_COUNT) return matchAllKeypoints(first, second, guessedAngleRad);
+  const matches = verifyMatches(seed, seed);
+  if (matches.length >= MIN_QUICK_MATCH_COUNT) return matches;
+  return matchAllKeypoints(first, second, calculateMapAngleRad(fitAffineMap(seed)));
 }

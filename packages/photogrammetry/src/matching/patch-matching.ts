@@ -29,7 +29,7 @@ const PATCH_RADIUS_PX = 8;
 const TEMPLATE_SIZE = 20;
 const WINDOW_SIZE = 32;
 const OFFSET_COUNT = 16;
-const MIN_CORRELATION = 0.7;
+const MIN_CORRELATION = 0.8;
 /** Crop rows give several peaks; the others must be this many times further from a score of 1. */
 const MIN_RIVAL_RATIO = 1.5;
 const PEAK_RADIUS_PX = 2;
