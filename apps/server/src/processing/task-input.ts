@@ -11,7 +11,7 @@ import {
   processingTasks,
 } from "../database/schema/processing.ts";
 import { type Run, RUN_COLUMNS } from "./run.ts";
-import type { GroupingTask, PhotoSetTask } from "./task.ts";
+import type { GroupingTask, PhotoSetTask, RunPhoto } from "./task.ts";
 
 export interface LoadedTask {
   run: Run;
@@ -20,25 +20,19 @@ export interface LoadedTask {
 }
 
 /** In capture order, so that the result does not depend on the order of the uploads. */
-async function readRunPhotos(
-  database: Database,
-  run: Run,
-): Promise<Pick<GroupingTask, "photos" | "failedPhotoCount">> {
+function readRunPhotos(database: Database, run: Run): Promise<RunPhoto[]> {
   const listedIds = database
     .select({ id: sql`unnest(${processingRuns.photoIds})` })
     .from(processingRuns)
     .where(eq(processingRuns.id, run.id));
-  const rows = await database
-    .select({
-      photo: { id: photos.id, missionId: photos.missionId, fileName: photos.fileName },
-      status: photoPreparations.status,
-    })
+  const { id, missionId, fileName, band } = photos;
+  const isPrepared = sql<boolean>`${photoPreparations.status} = 'done'`;
+  return database
+    .select({ id, missionId, fileName, band, isPrepared })
     .from(photos)
     .innerJoin(photoPreparations, eq(photoPreparations.photoId, photos.id))
     .where(inArray(photos.id, listedIds))
     .orderBy(photos.takenAt, photos.fileName, photos.id);
-  const preparedPhotos = rows.filter(({ status }) => status === "done").map(({ photo }) => photo);
-  return { photos: preparedPhotos, failedPhotoCount: rows.length - preparedPhotos.length };
 }
 
 /** Null if the task has been completed or canceled. */
@@ -70,7 +64,7 @@ export async function loadTask(
   const { id: runId, missionId, productIds } = run;
   const runTask = { missionId, runId, productTypes, concurrency: config.processingConcurrency };
   if (stage === "grouping") {
-    return { run, stepId, task: { ...runTask, stage, ...(await readRunPhotos(database, run)) } };
+    return { run, stepId, task: { ...runTask, stage, photos: await readRunPhotos(database, run) } };
   }
   if (stage === "features" || source === null) {
     throw new Error(`Task ${taskId} has stage=${stage}, source=${source}; it should have no job`);

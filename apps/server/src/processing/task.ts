@@ -29,6 +29,11 @@ export type ProductIds = Partial<Record<ProductType, string>>;
 
 export type PhotoFile = Pick<Photo, "id" | "missionId" | "fileName">;
 
+export interface RunPhoto extends PhotoFile, Pick<Photo, "band"> {
+  /** False if the photo's feature extraction used up its retries. */
+  isPrepared: boolean;
+}
+
 /** One stage of a run, divided into tasks that any workers run in any order. */
 export interface Step {
   stage: StageName;
@@ -54,10 +59,7 @@ export interface RunTask {
 
 export interface GroupingTask extends RunTask {
   stage: "grouping";
-  /** The photos that have their features. */
-  photos: PhotoFile[];
-  /** The number of photos whose feature extraction used up its retries. */
-  failedPhotoCount: number;
+  photos: RunPhoto[];
 }
 
 export interface PhotoSetTask extends RunTask {

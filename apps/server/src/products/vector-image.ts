@@ -6,7 +6,7 @@ import { type Bounds, projectToWorldPixel, type WorldPixel } from "@cropmap/geo"
 import type { MultiPolygon, Position } from "geojson";
 import sharp from "sharp";
 
-const EXAMINED_GROUND_COLOR = "#DCE5CF";
+export const EXAMINED_GROUND_COLOR = "#DCE5CF";
 const CELL_BORDER_COLOR = "#10201A";
 /** Length of the drawing's longer side, in SVG units. */
 const VIEW_SIZE = 1000;
@@ -31,7 +31,7 @@ export function createCanvas([west, south, east, north]: Bounds): Canvas {
   return { width, height, project };
 }
 
-function formatPathData({ project }: Canvas, { coordinates }: MultiPolygon): string {
+export function formatPathData({ project }: Canvas, { coordinates }: MultiPolygon): string {
   const formatPoint = ({ x, y }: WorldPixel): string => `${x.toFixed(1)},${y.toFixed(1)}`;
   return coordinates
     .flat()

@@ -1,8 +1,9 @@
+import type { Band } from "@cropmap/contracts/photo";
 import type { ProductType } from "@cropmap/contracts/product";
 import { getPhotoSetStore, groupPhotos, type PhotoSet } from "@cropmap/crop-analysis/map-stages";
 import { planAlignment } from "@cropmap/photogrammetry/alignment";
 import { defineArtifact } from "@cropmap/photogrammetry/store";
-import { difference } from "es-toolkit";
+import { countBy, difference } from "es-toolkit";
 import { getPhotoKey } from "../../storage/object-keys.ts";
 import type { ObjectStore } from "../../storage/object-store.ts";
 import { getServerFaultReason, NO_USABLE_PHOTOS_REASON } from "../failure-reasons.ts";
@@ -15,6 +16,8 @@ const MAX_FAILED_PHOTO_COUNT = 3;
 export interface Grouping {
   photoSets: PhotoSet[];
   objectKeysByPhotoId: Record<string, string>;
+  /** Including unusable photos. */
+  photoCountsByBand: Partial<Record<Band, number>>;
 }
 
 export const GROUPING_ID = "flight";
@@ -30,19 +33,22 @@ export async function groupRunPhotos(
   task: GroupingTask,
   objectStore: ObjectStore,
 ): Promise<StepOutcome> {
-  if (task.failedPhotoCount > MAX_FAILED_PHOTO_COUNT) {
+  const photoIds = task.photos.filter(({ isPrepared }) => isPrepared).map(({ id }) => id);
+  if (task.photos.length - photoIds.length > MAX_FAILED_PHOTO_COUNT) {
     return {
       failure: { productTypes: task.productTypes, reason: getServerFaultReason("features") },
     };
   }
 
   const store = getRunStore(objectStore, task);
-  const photoIds = task.photos.map(({ id }) => id);
   const { photoSets, rejectedPhotos } = await groupPhotos({ photoIds, store });
-  const objectKeysByPhotoId = Object.fromEntries(
-    task.photos.map((photo) => [photo.id, getPhotoKey(photo)]),
-  );
-  await groupingArtifact.write(store, GROUPING_ID, { photoSets, objectKeysByPhotoId });
+  await groupingArtifact.write(store, GROUPING_ID, {
+    photoSets,
+    objectKeysByPhotoId: Object.fromEntries(
+      task.photos.map((photo) => [photo.id, getPhotoKey(photo)]),
+    ),
+    photoCountsByBand: countBy(task.photos, ({ band }) => band),
+  });
 
   const nextSteps: Step[] = [];
   for (const photoSet of photoSets) {

@@ -19,7 +19,7 @@ import type { StageContext } from "./stage-context.ts";
 const PREVIEW_SIZE_PX = 512;
 
 export async function readQualityStats(
-  { store, pattern }: StageContext,
+  { store, pattern, photoCount }: StageContext,
   coveragePct: number,
 ): Promise<Pick<ProductStats, "gsdCm" | "quality">> {
   const { photos, quality } = await readAlignment(store);
@@ -28,7 +28,7 @@ export async function readQualityStats(
   return {
     gsdCm: quality.gsdCm,
     quality: {
-      photoCount: quality.photoCount,
+      photoCount,
       usedPhotoCount: photos.length,
       coveragePct: Math.min(coveragePct, 100),
       positionAccuracyM: quality.positionAccuracyM,

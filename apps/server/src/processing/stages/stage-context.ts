@@ -11,6 +11,8 @@ export interface StageContext extends PhotoSetTask {
   photoSet: PhotoSet;
   /** Those of all cameras. */
   photoSets: PhotoSet[];
+  /** The camera's uploaded photos or captures, including unusable ones. */
+  photoCount: number;
   /** Holds the artifacts of `photoSet`. */
   store: ArtifactStore;
   readPhoto: (photoId: string) => Promise<Uint8Array>;
@@ -30,11 +32,15 @@ export async function createStageContext(
 ): Promise<StageContext> {
   const { missionId, source, productTypes, productIds } = task;
   const runStore = getRunStore(objectStore, task);
-  const { photoSets, objectKeysByPhotoId } = await groupingArtifact.read(runStore, GROUPING_ID);
+  const { photoSets, objectKeysByPhotoId, photoCountsByBand } = await groupingArtifact.read(
+    runStore,
+    GROUPING_ID,
+  );
   return {
     ...task,
     photoSet: photoSets.find((photoSet) => photoSet.source === source)!,
     photoSets,
+    photoCount: photoCountsByBand[source === "rgb" ? "rgb" : "nir"] ?? 0,
     store: getPhotoSetStore(runStore, source),
     readPhoto: (photoId) => objectStore.readObject(objectKeysByPhotoId[photoId]),
     onProgress,

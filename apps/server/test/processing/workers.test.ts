@@ -1,0 +1,137 @@
+import { spawn } from "node:child_process";
+import { subscribe } from "node:diagnostics_channel";
+import { once } from "node:events";
+import { join } from "node:path";
+import { sql } from "drizzle-orm";
+import { afterAll, beforeEach, expect, onTestFinished, test } from "vitest";
+import { closeServerContext, openServerContext } from "../../src/context.ts";
+import { startJobHandlers } from "../../src/jobs.ts";
+import { PROCESSING_QUEUE } from "../../src/processing/queues.ts";
+import { startTestServer } from "../support/test-server.ts";
+import { createUploadClient } from "../uploads/upload-client.ts";
+import {
+  ALL_FILE_PATHS,
+  blockPhotoObject,
+  uploadSmallFlight,
+  waitForEmptyQueue,
+  waitUntilPassing,
+} from "./small-flight.ts";
+
+const server = await startTestServer({
+  variables: { PROCESSING_CONCURRENCY: "1", LOG_LEVEL: "silent" },
+});
+afterAll(() => server.stop());
+const { config, database, queue } = server.context;
+await queue.updateQueue(PROCESSING_QUEUE, { retryDelay: 0, retryBackoff: false });
+beforeEach(() => queue.deleteAllJobs(PROCESSING_QUEUE));
+
+/** With one capture, each rendering job reads a known photo. */
+const [RGB_PATH, RED_PATH, NIR_PATH] = ALL_FILE_PATHS;
+
+const childProcesses = [];
+subscribe("child_process", (message) => childProcesses.push(message.process));
+
+async function startWorker() {
+  const context = await openServerContext(config);
+  await startJobHandlers(context);
+  onTestFinished(() => closeServerContext(context));
+}
+
+/** Returns a function that kills the worker with its task processes, as a power loss does. */
+function spawnWorker() {
+  const worker = spawn(process.execPath, [join(import.meta.dirname, "../../dev/worker.ts")], {
+    detached: true,
+    stdio: "inherit",
+    env: {
+      ...process.env,
+      DATABASE_URL: config.databaseUrl,
+      STORAGE_DIRECTORY: config.storage.directory,
+      PROCESSING_CONCURRENCY: "1",
+    },
+  });
+  async function killWorker() {
+    if (worker.signalCode) return;
+    process.kill(-worker.pid, "SIGKILL");
+    await once(worker, "exit");
+  }
+  onTestFinished(killWorker);
+  return killWorker;
+}
+
+/** Requests processing, and returns once the rendering job is blocked on `photo`. */
+async function blockRendering(flight, photo) {
+  await waitForEmptyQueue(server);
+  const block = await blockPhotoObject(server, photo);
+  await flight.requestProcessing();
+  await block.waitForBlockedJob();
+  return block;
+}
+
+test("a second worker continues a mission while the first is busy with it", async () => {
+  await startWorker();
+  const flight = await uploadSmallFlight(server, [RGB_PATH, RED_PATH, NIR_PATH]);
+  const block = await blockRendering(flight, flight.photos[0]);
+
+  await startWorker();
+
+  await waitUntilPassing(async () => {
+    const { product: products } = (await flight.client.pullChanges()).records;
+    const statuses = Object.fromEntries(products.map(({ type, status }) => [type, status]));
+    expect(statuses).toEqual({ orthomosaic: "processing", ndvi: "ready" });
+  });
+  await block.restoreObject();
+});
+
+test("another worker repeats only the job of a killed worker", async () => {
+  const killWorker = spawnWorker();
+  const flight = await uploadSmallFlight(server, [RGB_PATH]);
+  const block = await blockRendering(flight, flight.photos[0]);
+
+  await killWorker();
+  await block.restoreObject();
+  await database.execute(sql`update pgboss.job set heartbeat_on = now() - interval '1 minute'`);
+  await startWorker();
+
+  expect((await flight.waitForProducts()).orthomosaic.status).toBe("ready");
+  const jobs = await queue.findJobs(PROCESSING_QUEUE);
+  expect(jobs.filter(({ retryCount }) => retryCount > 0)).toHaveLength(1);
+});
+
+test("a worker repeats the task of a process that crashed", async () => {
+  await startWorker();
+  const flight = await uploadSmallFlight(server, [RGB_PATH]);
+  const block = await blockRendering(flight, flight.photos[0]);
+  await block.restoreObject();
+
+  childProcesses.at(-1).kill("SIGKILL");
+
+  expect((await flight.waitForProducts()).orthomosaic.status).toBe("ready");
+});
+
+test.each([
+  ["mission", ({ client, mission }) => client.deleteRecord("mission", mission.id)],
+  ["account", ({ client }) => client.request("DELETE", "/account", { email: client.user.email })],
+])("deleting the %s stops a running job and leaves no objects", async (_name, deleteRecord) => {
+  await startWorker();
+  const flight = await uploadSmallFlight(server, [RGB_PATH]);
+  await blockRendering(flight, flight.photos[0]);
+
+  await deleteRecord(flight);
+
+  await waitForEmptyQueue(server);
+  await waitUntilPassing(async () => expect(await flight.listKeys()).toEqual([]));
+});
+
+test("a small mission finishes before the earlier backlog of a large one", async () => {
+  const largeFlight = await createUploadClient(server);
+  const uploads = await Array.fromAsync({ length: 8 }, () => largeFlight.startUpload());
+  for (const { url, content } of uploads) await largeFlight.putContent(url, content);
+  const block = await blockPhotoObject(server, uploads.at(-1).photo);
+  const smallFlight = await uploadSmallFlight(server, [RGB_PATH]);
+  await smallFlight.requestProcessing();
+
+  await startWorker();
+  await block.waitForBlockedJob();
+
+  expect(await smallFlight.readMissionStatus()).toBe("done");
+});
