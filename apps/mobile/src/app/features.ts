@@ -3,6 +3,7 @@ import { uploadsFeature } from "../features/uploads/feature.ts";
 import { plannerFeature } from "../features/planner/feature.ts";
 import { flightFeature } from "../features/flight/feature.ts";
 import { scoutingFeature } from "../features/map-viewer/feature.ts";
+import { exportsFeature } from "../features/exports/feature.ts";
 import { settingsFeature } from "../features/settings/feature.ts";
 
 export const FEATURES = [
@@ -11,5 +12,6 @@ export const FEATURES = [
   plannerFeature,
   flightFeature,
   scoutingFeature,
+  exportsFeature,
   settingsFeature,
 ];
