@@ -73,6 +73,18 @@ describe("population", () => {
     expect(plantCount.cells.map(({ classIndex }) => classIndex)).toEqual([0, 1, 2, 3, 4]);
   });
 
+  test("joins a narrow strip to the neighboring cell", async () => {
+    const plan = { ...createPlan(22), grid: { westM: 0, southM: 0, cellSizeM: 10 } };
+    const photos = [
+      createPhotoResult(plan, { eastM: 15, northM: 5 }, { plantCount: 800 }),
+      createPhotoResult(plan, { eastM: 21, northM: 5 }, { plantCount: 9, sizeM: 2 }),
+    ];
+
+    const { plantCount } = await summarizeCropAnalysis(plan, [{ photos }]);
+
+    expect(plantCount.cells).toMatchObject([{ plantCount: 809, examinedAreaM2: 104 }]);
+  });
+
   test("has the most common reason where no photo gave a count", async () => {
     const photos = ["closed_canopy", "blurred", "blurred"].map((reason) => ({
       count: { reason },

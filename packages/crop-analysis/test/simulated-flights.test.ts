@@ -96,7 +96,7 @@ describe("a mapping flight over a weed patch", () => {
   });
 
   test("marks leaves in the evidence of every cell", async () => {
-    expect(plantCount.cells).toHaveLength(4);
+    expect(plantCount.cells).toHaveLength(2);
     for (const { id } of plantCount.cells) {
       const { evidence, jpeg } = evidenceByCellId.get(id);
       const pixels = await sharp(jpeg).blur(4).raw().toBuffer();

@@ -12,7 +12,7 @@ import type { Stand } from "../plants/plant-detection.ts";
 import { areRowsContinuous, estimateSeedSpacingRatio } from "../plants/seed-spacing.ts";
 import { measureCanopyRatio } from "../rows/canopy-width.ts";
 import { findRowWindows } from "../rows/row-direction.ts";
-import { findRows } from "../rows/row-field.ts";
+import { findRows, getRowLines } from "../rows/row-field.ts";
 import { createRowSamples } from "../rows/row-samples.ts";
 import { createRowScene, type RowScene } from "../rows/row-scene.ts";
 import { estimateRowSpacingCm } from "../rows/row-spacing.ts";
@@ -36,7 +36,8 @@ const MAX_OPEN_CANOPY_COVER = 0.6;
 const DEFAULT_ROW_SPACING_CM = 76;
 /** A smaller image holds too few plants to prove that they stand in no rows. */
 const MIN_ROW_TEST_AREA_CM2 = 16e4;
-const MIN_MEAN_ROW_CONFIDENCE = 0.55;
+/** Scattered plants reach about 0.6. */
+const MIN_MEAN_ROW_CONFIDENCE = 0.8;
 const MAX_APPEARANCE_EXAMPLE_COUNT = 5000;
 
 export interface ScaledImage {
@@ -75,8 +76,8 @@ function hasRows(scenes: RowScene[]): boolean {
   const largeScenes = scenes.filter(
     ({ vegetation }) => vegetation.widthCm * vegetation.heightCm >= MIN_ROW_TEST_AREA_CM2,
   );
-  const bestConfidence = max(largeScenes, ({ rows }) =>
-    mean(rows.tiles, ({ confidence }) => confidence),
+  const bestConfidence = max(largeScenes, ({ vegetation, rows }) =>
+    mean(vegetation.blobs, (blob) => getRowLines(rows, blob).confidence),
   );
   return bestConfidence === undefined || bestConfidence >= MIN_MEAN_ROW_CONFIDENCE;
 }

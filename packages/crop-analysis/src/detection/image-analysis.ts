@@ -59,7 +59,7 @@ function toImageWeeds(weeds: Blob[], gsdCm: number): ImageWeed[] {
   }));
 }
 
-export function findRowScene(vegetation: Vegetation, calibration: RowCalibration): RowScene {
+function findRowScene(vegetation: Vegetation, calibration: RowCalibration): RowScene {
   const rows = findRows(vegetation, calibration.rowSpacingCm);
   // Where the crop is larger than in the calibration sample, its leaves must not become weeds.
   const canopyRatio = Math.max(calibration.canopyRatio, measureCanopyRatio(vegetation, rows) ?? 0);

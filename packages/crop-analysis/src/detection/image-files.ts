@@ -34,7 +34,7 @@ async function readImageFile(path: string, gsdCm: number): Promise<ScaledImage> 
   return { image, gsdCm };
 }
 
-/** Takes more images where they are small, so that the sample shows as much ground as a flight's. */
+/** Takes more images where they are small, to see as much ground as a flight's sample. */
 async function readCalibrationSamples(paths: string[], gsdCm: number): Promise<ScaledImage[]> {
   const readSample = async (path: string): Promise<ScaledImage> =>
     extractCalibrationSample(await readImageFile(path, gsdCm));

@@ -16,7 +16,7 @@ function drawOutline(outline: ImagePoint[], color: string): string {
   return `<polygon points="${outline.map(({ x, y }) => `${x},${y}`).join(" ")}" stroke="${color}"/>`;
 }
 
-/** The image as a JPEG, with plants ringed in cyan, weeds in magenta and overgrown ground in yellow. */
+/** The image as a JPEG with its detections drawn. */
 export function renderOverlay(
   { image, plants, weeds, overgrownAreas }: AnalyzedImageFile,
   gsdCm: number,

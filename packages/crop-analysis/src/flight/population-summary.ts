@@ -7,6 +7,7 @@ import {
 import { createLocalProjection, getBounds, SQUARE_METERS_PER_ACRE, toLatLng } from "@cropmap/geo";
 import { bisectRight, sort, sum } from "d3-array";
 import { roundTo } from "../numeric/statistics.ts";
+import { type CellTally, mergeSlivers } from "./cell-tally.ts";
 import {
   addCoverage,
   type CoverageTally,
@@ -21,7 +22,6 @@ import {
   calculateAreaM2,
   getCenter,
   intersectRegions,
-  type Region,
   toMultiPolygon,
   toRoundedLatLng,
 } from "./region.ts";
@@ -33,18 +33,10 @@ import {
   chooseScale,
   type Scale,
   type SpacingTally,
-  type UnscaledArea,
 } from "./scale-correction.ts";
 
-/** About 1/400 acre. On less, one row more or fewer changes the population by a quarter. */
-const MIN_CELL_AREA_M2 = 10;
-
-interface CellTally {
-  plantCount: number;
-  area: UnscaledArea;
-  outline: Region;
-  largestPart: CellCount;
-}
+/** On less ground, one row more or fewer changes the population by over a tenth. */
+const MIN_CELL_AREA_M2 = 40;
 
 export interface PopulationTally {
   coverage: CoverageTally;
@@ -104,7 +96,8 @@ function describeCells(
   plan: CropAnalysisPlan,
 ): Pick<PlantCount, "cells" | "classes"> {
   const projection = createLocalProjection(plan.origin);
-  const tallies = allCells.filter(
+  const mergedCells = plan.grid ? mergeSlivers(allCells, plan.grid, scale) : allCells;
+  const tallies = mergedCells.filter(
     ({ area }) => calculateScaledAreaM2(area, scale) >= MIN_CELL_AREA_M2,
   );
   const populations = tallies.map((cell) => calculatePlantsPerAcre([cell], scale));

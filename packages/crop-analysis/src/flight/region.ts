@@ -80,6 +80,10 @@ export function calculateAreaM2(region: Region): number {
   return clipper.areaPaths(region) / UNITS_PER_METER ** 2;
 }
 
+export function measureDistanceM(first: LocalPoint, second: LocalPoint): number {
+  return Math.hypot(first.eastM - second.eastM, first.northM - second.northM);
+}
+
 export function listVertices(region: Region): LocalPoint[] {
   return region.flat().map(toLocalPoint);
 }

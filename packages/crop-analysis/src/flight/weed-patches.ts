@@ -1,5 +1,5 @@
 import type { WeedPatch } from "@cropmap/contracts/weeds";
-import type { LocalPoint, LocalProjection } from "@cropmap/geo";
+import type { LocalProjection } from "@cropmap/geo";
 import { least, min, range, sum } from "d3-array";
 import { Delaunay } from "d3-delaunay";
 import { clamp, roundTo } from "../numeric/statistics.ts";
@@ -9,6 +9,7 @@ import {
   createRegion,
   getCenter,
   intersectRegions,
+  measureDistanceM,
   type Region,
   simplifyRegion,
   uniteRegions,
@@ -21,8 +22,8 @@ const MAX_DISK_RADIUS_M = 2;
 const MIN_DISK_RADIUS_M = 0.5;
 /** Disks shrink to cover this share of the ground, so a weedy field is not one single patch. */
 const MAX_DISK_COVER = 0.5;
-const DISK_VERTEX_COUNT = 8;
-const OUTLINE_TOLERANCE_RADII = 0.4;
+const DISK_VERTEX_COUNT = 12;
+const OUTLINE_TOLERANCE_RADII = 0.12;
 
 export interface WeedSurvey {
   groups: WeedGroup[];
@@ -41,10 +42,6 @@ export interface Patch {
   ground: Region;
   areaM2: number;
   leafAreaM2: number;
-}
-
-function measureDistanceM(first: LocalPoint, second: LocalPoint): number {
-  return Math.hypot(first.eastM - second.eastM, first.northM - second.northM);
 }
 
 function createDisks({ groups, groupSizeM, examinedAreaM2 }: WeedSurvey): Disk[] {

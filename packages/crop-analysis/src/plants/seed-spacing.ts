@@ -16,7 +16,7 @@ const LAG_COUNT = 80;
 const HIGH_PASS_SIGMA_BINS = 6;
 /** Removes the beat between the image's cells and the bins. */
 const LOW_PASS_SIGMA_CELLS = 0.8;
-const MIN_CONTRAST = 0.12;
+const MIN_CONTRAST = 0.3;
 const MIN_FUNDAMENTAL_RATIO = 0.6;
 /** A blob this many plant sigmas in radius is a stretch of about ten plants or more. */
 const CONTINUOUS_RADIUS_SIGMAS = 8;

@@ -39,7 +39,7 @@ function measureContrast(
  * The height of the image's edges over their slope, in the worst direction. Defocus widens edges
  * in every direction, and motion in one.
  */
-export function measureEdgeWidthPx(image: RgbImage, gsdCm: number): number {
+function measureEdgeWidthPx(image: RgbImage, gsdCm: number): number {
   const fineLagPx = Math.max(1, Math.round(FINE_LAG_CM / gsdCm));
   const coarseLagPx = Math.ceil(COARSE_LAG_CM / gsdCm);
   const heights = DIRECTIONS.map((direction) => measureContrast(image, direction, coarseLagPx));

@@ -13,6 +13,10 @@ const INDEX_TILE_SIZE_CM = 50;
 const MIN_WEED_DIAMETER_CM = 4;
 const MIN_WEED_DIAMETER_PX = 6;
 
+function uniteBlobs(blobs: Blob[], vegetation: Vegetation): Blob {
+  return createBlob(vegetation, new Int32Array(blobs.flatMap(({ cells }) => [...cells])));
+}
+
 function mergeLeaves(blobs: Blob[], vegetation: Vegetation): Blob[] {
   const findBlobs = indexPoints(createTileGrid(vegetation, INDEX_TILE_SIZE_CM), blobs);
   const unmergedBlobs = new Set(sort(blobs, ({ mass }) => -mass));
@@ -20,7 +24,7 @@ function mergeLeaves(blobs: Blob[], vegetation: Vegetation): Blob[] {
   for (const blob of unmergedBlobs) {
     const leaves = findBlobs(blob, LEAF_RADIUS_CM).filter((leaf) => unmergedBlobs.has(leaf));
     for (const leaf of leaves) unmergedBlobs.delete(leaf);
-    weeds.push(createBlob(vegetation, new Int32Array(leaves.flatMap(({ cells }) => [...cells]))));
+    weeds.push(leaves.length === 1 ? blob : uniteBlobs(leaves, vegetation));
   }
   return weeds;
 }

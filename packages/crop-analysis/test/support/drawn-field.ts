@@ -6,7 +6,8 @@ import { decodeRgbImage } from "../../src/vegetation/rgb-image.ts";
 
 // Fields of round plants, for the layouts that the farm simulator lacks. Lengths are in cm.
 
-export const FIELD_SIZE_CM = 600;
+export const FIELD_SIZE_CM = 610;
+const ROW_ORIGIN_CM = 300;
 export const ROW_SPACING_CM = 60;
 const GSD_CM = 0.8;
 const SOIL_COLOR = [128, 106, 84];
@@ -31,7 +32,7 @@ export function isInField({ x, y }) {
   return Math.min(x, y) > 10 && Math.max(x, y) < FIELD_SIZE_CM - 10;
 }
 
-/** At `angleDeg` 0 the rows are horizontal, and one passes through the center of the field. */
+/** At `angleDeg` 0 the rows are horizontal, and a plant stands at 300, 300. */
 export function createRows({
   angleDeg = 0,
   rowSpacing = ROW_SPACING_CM,
@@ -41,9 +42,12 @@ export function createRows({
   const [cos, sin] = [Math.cos, Math.sin].map((project) => project((angleDeg * Math.PI) / 180));
   const listOffsets = (step) =>
     range(-Math.ceil(FIELD_SIZE_CM / step), FIELD_SIZE_CM / step).map((index) => index * step);
-  const center = FIELD_SIZE_CM / 2;
   return cross(listOffsets(seedSpacing), listOffsets(rowSpacing), (along, across) =>
-    createPlant(center + along * cos - across * sin, center + along * sin + across * cos, radius),
+    createPlant(
+      ROW_ORIGIN_CM + along * cos - across * sin,
+      ROW_ORIGIN_CM + along * sin + across * cos,
+      radius,
+    ),
   ).filter(isInField);
 }
 
