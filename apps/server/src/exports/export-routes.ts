@@ -4,6 +4,7 @@ import {
   exportStateSchema,
 } from "@cropmap/contracts/export";
 import { idSchema } from "@cropmap/contracts/primitives";
+import { readIndexSummary } from "@cropmap/crop-analysis/vegetation-index";
 import { create as createContentDisposition } from "content-disposition";
 import { z } from "zod";
 import { enforceRateLimit } from "../auth/rate-limits.ts";
@@ -12,7 +13,7 @@ import { fieldExports } from "../database/schema/field-exports.ts";
 import { ConflictError } from "../http/errors.ts";
 import type { HttpServer } from "../http/server.ts";
 import { enqueueExport } from "./export-jobs.ts";
-import { readExportSource } from "./export-source.ts";
+import { type ExportSource, readExportSource, requireProductStore } from "./export-source.ts";
 import { deleteExport, getExportKey, requireExport } from "./export-store.ts";
 import { formatBaseName } from "./file-name.ts";
 import { estimateByteCount } from "./raster-export.ts";
@@ -21,6 +22,13 @@ const EXPORT_RATE_LIMIT = { name: "export", maxRequestCount: 300, windowMinutes:
 const EXPORT_PATH = "/exports/:exportId";
 
 const exportParamsSchema = z.object({ exportId: idSchema });
+
+/** The app omits other empty content from its list, but does not know the count of low zones. */
+async function requireLowZones(source: ExportSource): Promise<void> {
+  const { lowZones } = await readIndexSummary(requireProductStore(source, "ndvi"));
+  if (lowZones.length > 0) return;
+  throw new ConflictError("The index has lowZoneCount=0", "This flight has no low zones.");
+}
 
 function registerCreationRoute(server: HttpServer, context: ServerContext): void {
   const { database, queue } = context;
@@ -37,6 +45,7 @@ function registerCreationRoute(server: HttpServer, context: ServerContext): void
       await enforceRateLimit(database, EXPORT_RATE_LIMIT, auth.userId);
       const values = { userId: auth.userId, fieldId: params.fieldId, request: body };
       const source = await readExportSource(context, values);
+      if (body.content === "low_zones") await requireLowZones(source);
       const fileName = `${formatBaseName(source)}.${EXPORT_FILE_TYPES[body.format].extension}`;
       const byteCount = await estimateByteCount(source);
       const fieldExport = await database.transaction(async (transaction) => {

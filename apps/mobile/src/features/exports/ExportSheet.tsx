@@ -41,13 +41,20 @@ export function ExportSheet({
   const Actions = useIsLandscape() ? ButtonRow : Fragment;
   const isOffline = useNetworkStatus() === "offline";
   const options = listExportOptions(flight?.products ?? [], useNotes(field.id).data?.length ?? 0);
-  const { progress, errorMessage, startExport, cancelExport } = useFileExport(field.id, onExported);
+  const { progress, errorMessage, startExport, cancelExport, dismissError } = useFileExport(
+    field.id,
+    onExported,
+  );
   const [chosenContent, setChosenContent] = useState<ExportContent>("report");
   const [chosenFormat, setChosenFormat] = useState<ExportFormat>("shapefile");
   const selectedOption = options.find(({ content }) => content === chosenContent) ?? options[0];
   const { content } = selectedOption;
   const { formats } = EXPORT_RULES[content];
   const format = formats.includes(chosenFormat) ? chosenFormat : formats[0];
+
+  function exportSelection(): void {
+    void startExport({ content, format, missionId: flight?.missionId ?? null });
+  }
 
   function renderOption(option: ExportOption): ReactElement {
     const isSelected = option === selectedOption;
@@ -75,30 +82,37 @@ export function ExportSheet({
     );
   }
 
-  const footer = (
-    <>
-      {errorMessage && !isOffline && (
+  if (errorMessage) {
+    const errorButtons = (
+      <ButtonRow>
+        <Button variant="secondary" label="Back" onPress={dismissError} />
+        <Button label="Try again" onPress={exportSelection} />
+      </ButtonRow>
+    );
+    return (
+      <ModalSheet title="Export" onClose={onClose} footer={errorButtons}>
         <Banner tone="danger" title="Couldn't export" message={errorMessage} />
-      )}
-      <Actions>
-        {formats.length > 1 && (
-          <SegmentedControl
-            label="Format"
-            options={formats.map((value) => ({ value, label: FORMAT_NAMES[value] }))}
-            value={format}
-            onChange={setChosenFormat}
-          />
-        )}
-        <Button
-          icon={Share}
-          label={`Export ${FORMAT_NAMES[format]}`}
-          disabledReason={isOffline ? OFFLINE_REASON : null}
-          onPress={() =>
-            void startExport({ content, format, missionId: flight?.missionId ?? null })
-          }
+      </ModalSheet>
+    );
+  }
+
+  const footer = (
+    <Actions>
+      {formats.length > 1 && (
+        <SegmentedControl
+          label="Format"
+          options={formats.map((value) => ({ value, label: FORMAT_NAMES[value] }))}
+          value={format}
+          onChange={setChosenFormat}
         />
-      </Actions>
-    </>
+      )}
+      <Button
+        icon={Share}
+        label={`Export ${FORMAT_NAMES[format]}`}
+        disabledReason={isOffline ? OFFLINE_REASON : null}
+        onPress={exportSelection}
+      />
+    </Actions>
   );
   return (
     <ModalSheet title="Export" onClose={onClose} footer={footer}>

@@ -1,5 +1,6 @@
 import { type ExportRequest, type ExportState, exportStateSchema } from "@cropmap/contracts/export";
 import { formatByteCount } from "@cropmap/contracts/formatting";
+import { retry } from "es-toolkit";
 import type { Account } from "../../account/account.ts";
 import { ApiError } from "../../api/api-error.ts";
 import type { Services } from "../../services/services.ts";
@@ -9,6 +10,8 @@ import { waitUnlessAborted } from "../uploads/wait-unless-aborted.ts";
 import { deleteExportFiles, getExportDirectory } from "./export-files.ts";
 
 const POLL_INTERVAL_MILLIS = 300;
+const POLL_RETRY_COUNT = 5;
+const POLL_RETRY_DELAY_MILLIS = 2000;
 const NOTE_UPLOAD_TIMEOUT_MILLIS = 30_000;
 /** Left free for the database and for note photos. */
 const RESERVED_BYTE_COUNT = 20_000_000;
@@ -59,12 +62,24 @@ async function requireFreeSpace({ fileSystem }: Account, byteCount: number): Pro
   if (missingByteCount > 0) throw new InsufficientSpaceError(missingByteCount);
 }
 
+/** Retries, so that a short loss of signal does not discard a long preparation. */
+function fetchExportState(
+  { account, signal }: ExportContext,
+  exportId: string,
+): Promise<ExportState> {
+  const request = { path: `/exports/${exportId}`, responseSchema: exportStateSchema, signal };
+  return retry(() => account.api.request(request), {
+    retries: POLL_RETRY_COUNT,
+    delay: POLL_RETRY_DELAY_MILLIS,
+    shouldRetry: (error) => !signal.aborted && error instanceof ApiError && error.isTransient,
+  });
+}
+
 async function waitUntilReady(context: ExportContext, exportId: string): Promise<ExportState> {
-  const { account, signal, onProgress } = context;
+  const { signal, onProgress } = context;
   for (;;) {
     await waitUnlessAborted(POLL_INTERVAL_MILLIS, signal);
-    const path = `/exports/${exportId}`;
-    const state = await account.api.request({ path, responseSchema: exportStateSchema, signal });
+    const state = await fetchExportState(context, exportId);
     if (state.status === "ready") return state;
     if (state.status === "failed") {
       throw new ApiError(500, {

@@ -26,6 +26,7 @@ interface FileExport {
   errorMessage: string | null;
   startExport: (choice: ExportChoice) => Promise<void>;
   cancelExport: () => void;
+  dismissError: () => void;
 }
 
 function describeError(error: unknown): string {
@@ -92,5 +93,11 @@ export function useFileExport(
     }
   }
 
-  return { progress, errorMessage, startExport, cancelExport };
+  return {
+    progress,
+    errorMessage,
+    startExport,
+    cancelExport,
+    dismissError: () => setErrorMessage(null),
+  };
 }

@@ -6,11 +6,12 @@ import { getBoundsCenter, getPolygonBounds } from "@cropmap/geo";
 import { compact, sortBy } from "es-toolkit";
 import type { ExportSource } from "../export-source.ts";
 import { createIndexReport } from "./index-report.ts";
+import { drawFieldFill } from "./map-drawing.ts";
 import { createNoteSection, MAX_REPORT_NOTE_COUNT } from "./note-report.ts";
 import { createPlantReport } from "./plant-report.ts";
 import { createQualitySection, listCaveats } from "./quality-report.ts";
 import { type Basemap, createBasemap, createMapBlock } from "./report-map.ts";
-import type { Block, ProductReport, Report } from "./report-model.ts";
+import type { Block, ProductReport, Report, ReportMap } from "./report-model.ts";
 import { createWeedReport } from "./weed-report.ts";
 
 const NOTE_COLOR = "#14402F";
@@ -21,9 +22,12 @@ const PRODUCT_REPORTERS: [ProductType, (basemap: Basemap) => Promise<ProductRepo
   ["weeds", createWeedReport],
 ];
 
-function createOverviewMap(basemap: Basemap): Promise<Block> {
+function createOverviewMap(basemap: Basemap): Promise<ReportMap> {
   const positions = basemap.source.notes.slice(0, MAX_REPORT_NOTE_COUNT);
   return createMapBlock(basemap, {
+    svgElements: basemap.orthomosaic
+      ? []
+      : [drawFieldFill(basemap.canvas, basemap.source.field.boundary)],
     markers: { positions, color: NOTE_COLOR },
     key: positions.length > 0 ? [{ symbol: "dot", color: NOTE_COLOR, label: "Note" }] : [],
   });
@@ -60,11 +64,8 @@ export async function createReport(source: ExportSource): Promise<Report> {
     date: source.flownAt ? `Flown ${dateFormat.format(new Date(source.flownAt))}` : today,
     footer: `Made with Drone Crop Mapping on ${today}`,
     findings: productReports.map(({ finding }) => finding),
-    overview: compact([
-      ...listCaveats(products),
-      createHighlightTable(productReports),
-      overviewMap,
-    ]),
+    overview: compact([...listCaveats(products), createHighlightTable(productReports)]),
+    overviewMap,
     sections: compact([
       ...productReports.map(({ section }) => section),
       noteSection,

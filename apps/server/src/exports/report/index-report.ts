@@ -1,8 +1,12 @@
 import { formatHexColor } from "@cropmap/contracts/color-ramps";
 import { listIndexClassAreas } from "@cropmap/contracts/findings";
-import { formatCoordinates, formatNumber, formatPatchArea } from "@cropmap/contracts/formatting";
 import {
-  calculateAreaBelowM2,
+  formatCoordinates,
+  formatCount,
+  formatNumber,
+  formatPatchArea,
+} from "@cropmap/contracts/formatting";
+import {
   COLOR_STEP_COUNT,
   getScaleRange,
   type IndexStyle,
@@ -12,6 +16,7 @@ import { VEGETATION_INDEX_LABELS, type VegetationIndex } from "@cropmap/contract
 import type { IndexStatistics, LowIndexZone } from "@cropmap/contracts/index-summary";
 import type { Units } from "@cropmap/contracts/settings";
 import { readIndexSummary } from "@cropmap/crop-analysis/vegetation-index";
+import { sumBy } from "es-toolkit";
 import { requireProductStore } from "../export-source.ts";
 import { drawDashedOutline, LINE_COLOR } from "./map-drawing.ts";
 import {
@@ -64,6 +69,12 @@ function createZoneTable(zones: LowIndexZone[], units: Units): Block {
   };
 }
 
+function describeZones(zones: LowIndexZone[], units: Units): string {
+  if (zones.length === 0) return "No low zones";
+  const totalAreaM2 = sumBy(zones, ({ areaM2 }) => areaM2);
+  return `${formatCount(zones.length, "low zone")}, ${formatPatchArea(totalAreaM2, units)}`;
+}
+
 function createHighlight({ areaM2, meanValue, position }: LowIndexZone, units: Units): Highlight {
   const detail = `${formatPatchArea(areaM2, units)}, mean ${meanValue.toFixed(2)}`;
   return ["Largest low zone", detail, formatCoordinates(position)];
@@ -83,14 +94,13 @@ function createIndexMap(basemap: Basemap, zones: LowIndexZone[]): Promise<Block>
 export async function createIndexReport(basemap: Basemap): Promise<ProductReport> {
   const { ramp, units } = basemap.source.request;
   const summary = await readIndexSummary(requireProductStore(basemap.source, "ndvi"));
-  const { vegetationIndex, statistics, lowZones, lowZoneThreshold } = summary;
+  const { vegetationIndex, statistics, lowZones } = summary;
   const style = { ramp, range: getScaleRange(summary, "fixed") };
-  const lowArea = formatPatchArea(calculateAreaBelowM2(statistics, lowZoneThreshold), units);
   const finding = {
     label: VEGETATION_INDEX_LABELS[vegetationIndex],
     value: statistics.mean.toFixed(2),
     unit: "mean",
-    detail: `${lowArea} below ${lowZoneThreshold.toFixed(2)}`,
+    detail: describeZones(lowZones, units),
   };
   const legend: Block[] = [
     createHistogram(statistics, style),

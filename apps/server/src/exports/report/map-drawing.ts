@@ -4,6 +4,8 @@ import type { MultiPolygon, Polygon } from "geojson";
 import { type Canvas, formatPathData } from "../../products/vector-image.ts";
 
 export const LINE_COLOR = "#10201A";
+/** Equal to the fill of a map's frame in the template. */
+export const BACKGROUND_COLOR = "#F5F6F1";
 
 function formatPolygonPath(canvas: Canvas, { coordinates }: Polygon): string {
   return formatPathData(canvas, { type: "MultiPolygon", coordinates: [coordinates] });
@@ -14,6 +16,10 @@ export function drawBoundary(canvas: Canvas, boundary: Polygon): string {
   return `<g fill="none" stroke-linejoin="round">
     <path d="${pathData}" stroke="white" stroke-width="6"/>
     <path d="${pathData}" stroke="${LINE_COLOR}" stroke-width="2.5"/></g>`;
+}
+
+export function drawFieldFill(canvas: Canvas, boundary: Polygon): string {
+  return `<path d="${formatPolygonPath(canvas, boundary)}" fill="${LINE_COLOR}" fill-opacity="0.06"/>`;
 }
 
 export function drawDashedOutline(canvas: Canvas, polygon: Polygon): string {
@@ -38,5 +44,5 @@ export function drawDot(canvas: Canvas, position: LatLng, radius: number, color:
 
 /** Lightens the orthomosaic, so that a product's colors stand out from it. */
 export function drawScrim({ width, height }: Canvas): string {
-  return `<rect width="${width}" height="${height}" fill="white" fill-opacity="0.55"/>`;
+  return `<rect width="${width}" height="${height}" fill="${BACKGROUND_COLOR}" fill-opacity="0.55"/>`;
 }

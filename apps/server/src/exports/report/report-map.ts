@@ -16,14 +16,19 @@ import { renderProductImage } from "../../products/product-image.ts";
 import { getProductStore } from "../../products/product-store.ts";
 import { type Canvas, createCanvas, renderCanvas } from "../../products/vector-image.ts";
 import type { ExportSource } from "../export-source.ts";
-import { drawBoundary, drawHatching, drawScrim, LINE_COLOR } from "./map-drawing.ts";
+import {
+  BACKGROUND_COLOR,
+  drawBoundary,
+  drawHatching,
+  drawScrim,
+  LINE_COLOR,
+} from "./map-drawing.ts";
 import { getMapBounds } from "./map-frame.ts";
-import type { Block, ReportMap } from "./report-model.ts";
+import type { ReportMap } from "./report-model.ts";
 
 const ASPECT_RATIO = 1.5;
 /** About 200 dpi across the page. */
 const IMAGE_WIDTH_PX = 1500;
-const BACKGROUND_COLOR = "#EEF1E9";
 const MAX_SCALE_BAR_SHARE = 0.2;
 
 /** What all maps of one report share. */
@@ -105,7 +110,7 @@ function placeMarkers({ bounds, canvas }: Basemap, { markers }: MapContent): Rep
   });
 }
 
-export async function createMapBlock(basemap: Basemap, content: MapContent): Promise<Block> {
+export async function createMapBlock(basemap: Basemap, content: MapContent): Promise<ReportMap> {
   const { source, bounds, canvas, orthomosaic } = basemap;
   const { productType, hasScrim, coverage, svgElements = [] } = content;
   const key = [...(content.key ?? [])];
@@ -125,12 +130,10 @@ export async function createMapBlock(basemap: Basemap, content: MapContent): Pro
   ]);
   return {
     kind: "map",
-    map: {
-      image: await flattenLayers(canvas, compact(layers)),
-      aspectRatio: canvas.width / canvas.height,
-      scaleBar: createScaleBar(basemap),
-      markers: placeMarkers(basemap, content),
-      key,
-    },
+    image: await flattenLayers(canvas, compact(layers)),
+    aspectRatio: canvas.width / canvas.height,
+    scaleBar: createScaleBar(basemap),
+    markers: placeMarkers(basemap, content),
+    key,
   };
 }

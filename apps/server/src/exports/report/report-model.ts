@@ -11,6 +11,7 @@ export interface Finding {
 }
 
 export interface ReportMap {
+  kind: "map";
   image: ReportImage;
   /** Width over height. */
   aspectRatio: number;
@@ -32,7 +33,7 @@ export interface TableBlock {
 
 export type Block =
   | TableBlock
-  | { kind: "map"; map: ReportMap }
+  | ReportMap
   | { kind: "columns"; left: Block[]; right: Block[] }
   | { kind: "notice"; tone: "neutral" | "warning"; title: string; message: string }
   | {
@@ -81,7 +82,8 @@ export interface Report {
   date: string;
   footer: string;
   findings: Finding[];
-  /** The rest of the first page. */
+  /** What the first page shows between the findings and its map. */
   overview: Block[];
+  overviewMap: ReportMap;
   sections: Section[];
 }

@@ -3,6 +3,8 @@ import { range, sumBy } from "es-toolkit";
 import type { Layer } from "./layer.ts";
 
 const MAX_TEXT_BYTE_COUNT = 254;
+/** An invisible character that readers do not trim. */
+const WORD_JOINER = "\u2060";
 const DBASE_III_VERSION = 3;
 const HEADER_BYTE_COUNT = 32;
 const DESCRIPTOR_BYTE_COUNT = 32;
@@ -22,16 +24,18 @@ function getMaxByteCount(values: string[], minByteCount: number): number {
   return values.reduce((max, value) => Math.max(max, Buffer.byteLength(value)), minByteCount);
 }
 
-/** Splits between characters. Readers trim each part, so a split beside a space is a last resort. */
+/** Splits between characters, and never beside whitespace, which readers would trim. */
 function splitText(text: string): string[] {
   if (Buffer.byteLength(text) <= MAX_TEXT_BYTE_COUNT) return [text];
-  const { read: maxLength } = new TextEncoder().encodeInto(
-    text,
-    new Uint8Array(MAX_TEXT_BYTE_COUNT),
-  );
+  const buffer = new Uint8Array(MAX_TEXT_BYTE_COUNT - Buffer.byteLength(WORD_JOINER));
+  const { read: maxLength } = new TextEncoder().encodeInto(text, buffer);
   const splitIndexes = Array.from(text.matchAll(/(?<=\S)(?=\S)/gu), ({ index }) => index);
-  const splitIndex = splitIndexes.findLast((index) => index <= maxLength) ?? maxLength;
-  return [text.slice(0, splitIndex), ...splitText(text.slice(splitIndex))];
+  // Index 1 would split off only the joiner that starts a continuation.
+  const splitIndex = splitIndexes.findLast((index) => index > 1 && index <= maxLength);
+  const [head, tail] = splitIndex
+    ? [text.slice(0, splitIndex), text.slice(splitIndex)]
+    : [text.slice(0, maxLength) + WORD_JOINER, WORD_JOINER + text.slice(maxLength)];
+  return [head, ...splitText(tail)];
 }
 
 /** Text that exceeds a field continues in the fields `name_2`, `name_3` and so on. */

@@ -2,17 +2,22 @@
 #import "map.typ": draw-map
 #import "theme.typ": *
 
+// A note with more lines may continue on the next page.
+#let max-unbroken-line-count = 20
+
 #let draw-table(data) = {
   heading(level: 2, data.title)
-  let column-count = data.rows.first().len()
+  let rule = table.hline(stroke: 0.5pt + colors.border)
   set text(size: 8.5pt, number-width: "tabular")
   table(
-    columns: (auto,) + (1fr,) * (column-count - 2) + (if column-count > 2 { 46% } else { 1fr },),
+    columns: data.rows.first().len(),
+    column-gutter: 1fr,
     align: (column, _) => if column == 0 { left } else { right },
     inset: (x: 0pt, y: 5.5pt),
-    stroke: (_, _) => (bottom: 0.5pt + colors.border),
+    stroke: none,
     ..data.headers.map(format-caption),
-    ..data.rows.map(((name, ..values)) => (format-strong(name), ..values)).flatten(),
+    rule,
+    ..data.rows.map(((name, ..values)) => (format-strong(name), ..values, rule)).flatten(),
   )
   if "caption" in data { block(above: 7pt, format-caption(data.caption)) }
 }
@@ -30,7 +35,10 @@
 #let draw-classes((title, rows)) = {
   heading(level: 2, title)
   set text(size: 8.5pt, number-width: "tabular")
-  let draw-bar(row) = rect(width: 8pt + row.share * (100% - 8pt), height: 8pt, radius: 2pt, fill: rgb(row.color))
+  let draw-bar(row) = rect(
+    width: 8pt + row.share * (100% - 8pt), height: 8pt, radius: 2pt,
+    fill: rgb(row.color), stroke: 0.4pt + rgb(row.color).darken(20%),
+  )
   grid(
     columns: (auto, 1fr, auto), column-gutter: 10pt, inset: (y: 3.5pt),
     align: (left + horizon, left + horizon, right + horizon),
@@ -97,6 +105,7 @@
     table: draw-table,
   )
   for data in blocks {
-    block(width: 100%, breakable: false, spacing: block-gap, functions.at(data.kind)(data))
+    let is-long-note = data.kind == "note" and data.text.split("\n").len() > max-unbroken-line-count
+    block(width: 100%, breakable: is-long-note, spacing: block-gap, functions.at(data.kind)(data))
   }
 }

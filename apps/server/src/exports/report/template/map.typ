@@ -1,18 +1,18 @@
 #import "theme.typ": *
 
-#let draw-plate(body) = box(fill: white, radius: 4pt, inset: 5pt, text(size: 7.5pt, weight: "semibold", body))
+#let key-height = 18pt
 
-#let north-arrow = draw-plate(stack(
+#let north-arrow = box(fill: white, radius: 4pt, inset: 5pt, stack(
   spacing: 3pt,
-  box(width: 10pt, align(center)[N]),
+  box(width: 10pt, align(center, text(size: 7.5pt, format-strong[N]))),
   polygon(fill: colors.text, (5pt, 0pt), (10pt, 14pt), (5pt, 10.5pt), (0pt, 14pt)),
 ))
 
-#let draw-scale-bar(label, width) = draw-plate(stack(
-  spacing: 3pt,
-  label,
-  rect(width: width, height: 3.5pt, stroke: (top: none, rest: 1pt + colors.text)),
-))
+#let draw-scale-bar(label, width) = grid(
+  columns: 2, column-gutter: 6pt, align: horizon,
+  format-caption(label),
+  rect(width: width, height: 4pt, stroke: (top: none, rest: 1pt + colors.text)),
+)
 
 #let draw-symbol(symbol, color) = {
   let swatch = rect.with(width: 14pt, height: 8pt)
@@ -33,17 +33,26 @@
   ..entries.map(entry => (draw-symbol(entry.symbol, rgb(entry.color)), format-caption(entry.label))).flatten(),
 )
 
-#let draw-map((map,)) = layout(((width,)) => {
-  let height = width / map.aspectRatio
-  let frame = box(width: width, height: height, radius: corner-radius, clip: true, stroke: 0.75pt + colors.border, {
-    image(map.image, width: width, height: height, fit: "stretch")
-    // Reversed, so that the first marker lies on top.
-    for marker in map.markers.rev() {
-      place(center + horizon, dx: (marker.x - 0.5) * width, dy: (marker.y - 0.5) * height,
-        draw-marker(marker.label, rgb(marker.color)))
-    }
+#let draw-marked-image(map, width, height) = box({
+  image(map.image, width: width, height: height, fit: "stretch")
+  // Reversed, so that the first marker lies on top.
+  for marker in map.markers.rev() {
+    let offset = (dx: (marker.x - 0.5) * width, dy: (marker.y - 0.5) * height)
+    place(center + horizon, ..offset, draw-marker(marker.label, rgb(marker.color)))
+  }
+})
+
+// The image shrinks if the map's container is too low for it.
+#let draw-map(map) = layout(size => {
+  let height = calc.min(size.width / map.aspectRatio, size.height - key-height)
+  let width = height * map.aspectRatio
+  let frame = box(width: 100%, radius: corner-radius, clip: true, fill: colors.muted, {
+    align(center, draw-marked-image(map, width, height))
     place(top + right, dx: -7pt, dy: 7pt, north-arrow)
-    place(bottom + left, dx: 7pt, dy: -7pt, draw-scale-bar(map.scaleBar.label, map.scaleBar.width * width))
   })
-  stack(spacing: 7pt, frame, draw-key(map.key))
+  stack(frame, grid(
+    columns: (1fr, auto), rows: key-height, align: bottom,
+    draw-key(map.key),
+    draw-scale-bar(map.scaleBar.label, map.scaleBar.width * width),
+  ))
 })

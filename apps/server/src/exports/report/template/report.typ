@@ -1,5 +1,6 @@
 // Lays out a `Report` of report-model.ts.
 #import "blocks.typ": draw-blocks
+#import "map.typ": draw-map
 #import "theme.typ": *
 
 #let report = json(bytes(sys.inputs.report))
@@ -30,7 +31,7 @@
   stack(
     spacing: 11pt,
     [#text(fill: colors.accent, format-strong[Scouting report]) #h(1fr) #report.date],
-    par(leading: 0.4em, text(size: 25pt, weight: "bold", tracking: -0.5pt, report.fieldName)),
+    par(leading: 10pt, text(size: 25pt, weight: "bold", tracking: -0.5pt, report.fieldName)),
     report.subtitle,
   )
 })
@@ -39,9 +40,10 @@
   grid(columns: (1fr,) * report.findings.len(), column-gutter: 10pt, ..report.findings.map(draw-finding))
 }
 #draw-blocks(report.overview)
+#block(width: 100%, height: 1fr, above: block-gap, draw-map(report.overviewMap))
 
-#for section in report.sections {
-  if section.startsPage { pagebreak() }
+#for (index, section) in report.sections.enumerate() {
+  if section.startsPage or index == 0 { pagebreak() }
   block(sticky: true, above: 28pt, below: block-gap, grid(
     columns: (auto, 1fr), align: (bottom, bottom + right),
     heading(section.title), text(size: 10.5pt, fill: colors.secondary, section.aside),
