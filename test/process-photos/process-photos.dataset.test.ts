@@ -31,8 +31,8 @@ test("places Brighton Beach within 1.5 m of Pix4D's orthophoto on average", asyn
   });
   console.log(`Distances from Pix4D, m: ${distancesM.map((value) => value.toFixed(2)).join(", ")}`);
   expect(mean(distancesM)).toBeLessThanOrEqual(1.5);
-  // The mosaics differ in scale, which puts the easternmost point 1.8 m apart.
-  expect(max(distancesM)).toBeLessThanOrEqual(2);
+  // The mosaics differ in scale, which puts the easternmost point 1.6 m apart.
+  expect(max(distancesM)).toBeLessThanOrEqual(1.8);
 });
 
 test.each([
