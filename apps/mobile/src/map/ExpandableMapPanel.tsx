@@ -21,10 +21,13 @@ export function ExpandableMapPanel({
   const sheetRef = useRef<BottomSheet>(null);
 
   useEffect(() => sheetRef.current?.collapse(), [resetKey]);
+  useEffect(
+    () => onHeightChange(footerHeight + collapsedHeight),
+    [onHeightChange, footerHeight, collapsedHeight],
+  );
 
   function handleFooterLayout({ nativeEvent }: LayoutChangeEvent): void {
     setFooterHeight(nativeEvent.layout.height);
-    onHeightChange(nativeEvent.layout.height + collapsedHeight);
   }
 
   return (

@@ -1,13 +1,27 @@
 // The preview's files live in the browser's origin private file system.
 
+/** Opening a directory is a round trip to the browser process, and a tile lies 11 levels deep. */
+const directoriesByPath = new Map<string, FileSystemDirectoryHandle>();
+
+async function openDirectory(
+  segments: string[],
+  options: { create: boolean },
+): Promise<FileSystemDirectoryHandle> {
+  if (segments.length === 0) return navigator.storage.getDirectory();
+  const cachedDirectory = directoriesByPath.get(segments.join("/"));
+  if (cachedDirectory) return cachedDirectory;
+  const parent = await openDirectory(segments.slice(0, -1), options);
+  const directory = await parent.getDirectoryHandle(segments[segments.length - 1], options);
+  directoriesByPath.set(segments.join("/"), directory);
+  return directory;
+}
+
 async function openParentDirectory(
   path: string,
   options: { create: boolean },
 ): Promise<{ directory: FileSystemDirectoryHandle; name: string }> {
   const segments = ["files", ...path.split("/").filter(Boolean)];
-  let directory = await navigator.storage.getDirectory();
-  for (const segment of segments.slice(0, -1))
-    directory = await directory.getDirectoryHandle(segment, options);
+  const directory = await openDirectory(segments.slice(0, -1), options);
   return { directory, name: segments[segments.length - 1] };
 }
 
@@ -32,6 +46,7 @@ export async function writeStoredFile(path: string, content: Blob): Promise<void
 export async function deleteStoredEntry(path: string): Promise<void> {
   const parent = await openParentDirectory(path, { create: false }).catch(ignoreNotFound);
   await parent?.directory.removeEntry(parent.name, { recursive: true }).catch(ignoreNotFound);
+  directoriesByPath.clear();
 }
 
 export type StoredEntry = FileSystemFileHandle | FileSystemDirectoryHandle;

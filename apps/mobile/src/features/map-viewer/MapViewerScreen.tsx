@@ -17,6 +17,7 @@ import { ViewerFooter } from "./ViewerFooter.tsx";
 import { ViewerHeader } from "./ViewerHeader.tsx";
 
 const MAX_COLLAPSED_PANEL_HEIGHT = 246;
+const GUIDANCE_PANEL_HEIGHT = 176;
 const COLLAPSED_PANEL_SCREEN_RATIO = 0.3;
 
 export function MapViewerScreen({ route: { params } }: ScreenProps<"MapViewer">): ReactElement {
@@ -44,7 +45,7 @@ interface MapViewerProps {
 }
 
 function MapViewer({ records, params }: MapViewerProps): ReactElement {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const openedNote = records.notes.find(({ id }) => id === params.noteId);
   const noteProduct = records.flights
     .flatMap((flight) => flight.products)
@@ -55,7 +56,9 @@ function MapViewer({ records, params }: MapViewerProps): ReactElement {
     ...params,
   });
   const { field, flight, state, actions } = viewer;
-  const panelHeight = Math.min(MAX_COLLAPSED_PANEL_HEIGHT, height * COLLAPSED_PANEL_SCREEN_RATIO);
+  const panelHeight = state.guidance
+    ? GUIDANCE_PANEL_HEIGHT * fontScale
+    : Math.min(MAX_COLLAPSED_PANEL_HEIGHT, height * COLLAPSED_PANEL_SCREEN_RATIO);
   // A note may lie outside its field.
   const bounds = openedNote
     ? getBounds([openedNote, ...field.boundary.coordinates[0].map(toLatLng)])

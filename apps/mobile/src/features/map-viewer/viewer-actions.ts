@@ -54,6 +54,7 @@ export function createViewerActions(
 
   function fitTarget(target: Target, position: LatLng | null): void {
     const marginM = Math.max(MIN_TARGET_MARGIN_M, Math.sqrt(target.areaM2));
+    controller.stopAutoFit();
     controller.fitBounds(expandBounds(getBounds([target, position ?? target]), marginM));
   }
 

@@ -35,7 +35,8 @@ export function OfflineActions({ missionId, status }: OfflineActionsProps): Reac
   });
   const { phase, maps, isPending, savedByteCount, plannedByteCount, totalByteCount } = status;
   const isRequested = maps[0].request?.extent === "complete";
-  const isAllPlanned = isRequested || plannedByteCount === totalByteCount;
+  const isMeasuring = phase === "downloading" && totalByteCount === null;
+  const isAllPlanned = isRequested || isMeasuring || plannedByteCount === totalByteCount;
 
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await requestConfirmation({

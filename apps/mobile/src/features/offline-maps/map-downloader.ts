@@ -1,5 +1,5 @@
-import type { ProductFile } from "@cropmap/contracts/product-files";
-import { chunk, sumBy } from "es-toolkit";
+import type { ProductFile, ProductManifest } from "@cropmap/contracts/product-files";
+import { chunk, memoize, sumBy } from "es-toolkit";
 import { getRecordDirectory } from "../../database/account-storage.ts";
 import { listDownloadLevels, listLevelFiles } from "./download-levels.ts";
 import {
@@ -65,10 +65,10 @@ async function downloadBatch(
 async function downloadLevel(
   context: OfflineContext,
   { map, level }: PlannedLevel,
+  manifest: ProductManifest,
   signal: AbortSignal,
 ): Promise<void> {
   const { database, fileSystem } = context.account;
-  const manifest = await context.files.readManifest(map.product.id);
   const unsavedFiles = listUnsavedFiles(listLevelFiles(manifest, level), { map, level });
   let remainingByteCount = sumBy(unsavedFiles, ({ byteCount }) => byteCount);
   const freeByteCount = await fileSystem.getFreeByteCount();
@@ -118,6 +118,7 @@ export async function saveFieldMaps(
   signal: AbortSignal,
 ): Promise<void> {
   const readMaps = (): Promise<OfflineMap[]> => readOfflineMaps(context.account.database, fieldId);
+  const readManifest = memoize(context.files.readManifest);
   const conditions = await readDownloadConditions(context);
   const isAllowed = (map: OfflineMap): boolean => findDownloadBlocker(map, conditions) === null;
 
@@ -125,7 +126,8 @@ export async function saveFieldMaps(
   for (const plannedLevel of planDownloads(await readMaps())) {
     if (signal.aborted) return;
     if (isLevelSaved(plannedLevel) || !isAllowed(plannedLevel.map)) continue;
-    await downloadLevel(context, plannedLevel, signal);
+    const manifest = await readManifest(plannedLevel.map.product.id);
+    await downloadLevel(context, plannedLevel, manifest, signal);
   }
   await deleteSavedFiles(context, listReplacedMaps(await readMaps()));
 }

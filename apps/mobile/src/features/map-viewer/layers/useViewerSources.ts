@@ -3,6 +3,7 @@ import {
   ORTHOMOSAIC_TILE_DIRECTORY,
 } from "@cropmap/contracts/product-files";
 import type { LatLng } from "@cropmap/geo";
+import { partition } from "es-toolkit";
 import { useMemo } from "react";
 import { createBoundarySource, createMarkerLayers } from "../../../map/layers.ts";
 import { useColorRamp } from "../../../map/useColorRamp.ts";
@@ -43,6 +44,10 @@ function createPointSource(id: string, positions: LatLng[], layers: MapLayer[]):
   return createShapeSource(id, createCollection(features), layers);
 }
 
+function hasLabels({ layers }: ShapeSource): boolean {
+  return layers.some(({ type }) => type === "symbol");
+}
+
 /** The orthomosaic lies under every other layer, which the opacity slider reveals. */
 export function useViewerSources(viewer: Viewer): MapSource[] {
   const { field, flight, product, layer, notes, opacity, state } = viewer;
@@ -57,11 +62,11 @@ export function useViewerSources(viewer: Viewer): MapSource[] {
     tileDirectory: getIndexTileDirectory(ramp, state.scale),
     opacity,
   });
-  const boundarySource = useMemo(() => createBoundarySource(field.boundary), [field.boundary]);
-  const layerSources = useMemo(
-    () => (layer ? createLayerSources(layer, { ramp, opacity }) : []),
-    [layer, ramp, opacity],
-  );
+  const layerSources = useMemo(() => {
+    const sources = layer ? createLayerSources(layer, { ramp, opacity }) : [];
+    const [markerSources, groundSources] = partition(sources, hasLabels);
+    return [...groundSources, createBoundarySource(field.boundary), ...markerSources];
+  }, [layer, ramp, opacity, field.boundary]);
   const noteSource = useMemo(() => createPointSource("notes", notes, NOTE_LAYERS), [notes]);
   const tap = state.selection?.type === "point" ? state.selection.position : null;
   const tapSource = useMemo(
@@ -69,7 +74,7 @@ export function useViewerSources(viewer: Viewer): MapSource[] {
     [tap],
   );
   return useMemo(
-    () => [photoSources, indexSources, boundarySource, layerSources, noteSource, tapSource].flat(),
-    [photoSources, indexSources, boundarySource, layerSources, noteSource, tapSource],
+    () => [photoSources, indexSources, layerSources, noteSource, tapSource].flat(),
+    [photoSources, indexSources, layerSources, noteSource, tapSource],
   );
 }

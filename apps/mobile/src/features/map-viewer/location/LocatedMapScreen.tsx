@@ -1,13 +1,13 @@
-import type { LatLng } from "@cropmap/geo";
 import { type ComponentProps, type ReactElement, useMemo } from "react";
 import { useSnapshot } from "valtio";
 import { MapScreen } from "../../../map/MapScreen.tsx";
+import type { Target } from "../layers/targets.ts";
 import { createLocationSource } from "./location-source.ts";
 import type { ScoutLocation } from "./useScoutLocation.ts";
 
 interface LocatedMapScreenProps extends ComponentProps<typeof MapScreen> {
   location: ScoutLocation;
-  target: LatLng | null;
+  target: Target | null;
 }
 
 /**

@@ -13,7 +13,7 @@ import { Column, Row } from "../../../ui/Stack.tsx";
 import { useColors } from "../../../ui/theme.ts";
 
 const BAR_COUNT = 40;
-const MAX_BAR_HEIGHT = 32;
+const MAX_BAR_HEIGHT = 44;
 
 interface IndexHistogramProps {
   statistics: IndexStatistics;

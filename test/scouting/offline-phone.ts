@@ -1,0 +1,77 @@
+import { randomUUID } from "node:crypto";
+import { onTestFinished, vi } from "vitest";
+import { createSimulatedDevice } from "../../apps/mobile/dev/simulated-device/simulated-device.ts";
+import { createSimulatedServices } from "../../apps/mobile/dev/simulated-device/simulated-services.ts";
+import { openAccount } from "../../apps/mobile/src/account/account.ts";
+import { readDownloadConditions } from "../../apps/mobile/src/features/offline-maps/offline-context.ts";
+import { startOfflineQueue } from "../../apps/mobile/src/features/offline-maps/offline-queue.ts";
+import { getOfflineStatus } from "../../apps/mobile/src/features/offline-maps/offline-status.ts";
+import {
+  readOfflineMaps,
+  saveOfflineRequest,
+} from "../../apps/mobile/src/features/offline-maps/offline-store.ts";
+import { getProductFileDirectory } from "../../apps/mobile/src/features/offline-maps/product-files.ts";
+import {
+  createProductFetch,
+  storeFlight,
+} from "../../apps/mobile/test/scouting/synthetic-flight.ts";
+import { createNodeFileTransfer } from "../../apps/mobile/test/support/node-file-transfer.ts";
+import { createPhoneServices } from "../sync/test-phone.ts";
+
+export function waitUntil(isSatisfied) {
+  return vi.waitUntil(isSatisfied, { timeout: 60_000, interval: 10 });
+}
+
+/** A phone with a running queue. `hooks.onRequest` runs before each download. */
+export async function openOfflinePhone() {
+  const flights = [];
+  const requestedPaths = [];
+  const hooks = { onRequest: async (_path) => {} };
+  const serveFile = createProductFetch(flights);
+  async function fetch(url) {
+    const { pathname } = new URL(url);
+    await hooks.onRequest(pathname);
+    requestedPaths.push(pathname);
+    return serveFile(url);
+  }
+
+  const device = createSimulatedDevice();
+  const storage = createPhoneServices("http://server.test");
+  const fileTransfer = createNodeFileTransfer({ fileSystem: storage.fileSystem, fetch });
+  const services = { ...storage, ...createSimulatedServices(device, { fetch, fileTransfer }) };
+  const session = { user: { id: randomUUID() }, token: "token", deviceId: randomUUID() };
+  const account = await openAccount(services, session);
+  let queue = startOfflineQueue(account, services);
+  onTestFinished(() => queue.stop());
+
+  async function readStatus({ field, mission }) {
+    const conditions = await readDownloadConditions({ ...services, account });
+    return getOfflineStatus(await readOfflineMaps(account.database, field.id), mission.id, {
+      ...conditions,
+      failure: queue.failuresByFieldId[field.id],
+    });
+  }
+
+  return {
+    account,
+    device,
+    hooks,
+    requestedPaths,
+    services,
+    stopQueue: () => queue.stop(),
+    async restartQueue() {
+      await queue.stop();
+      queue = startOfflineQueue(account, services);
+    },
+    addFlight(flight) {
+      flights.push(flight);
+      return storeFlight(account.database, flight);
+    },
+    requestFlight: ({ mission }, extent, { isCellularAllowed = false } = {}) =>
+      saveOfflineRequest(account.database, { missionId: mission.id, extent, isCellularAllowed }),
+    waitForPhase: (flight, phase) =>
+      waitUntil(async () => (await readStatus(flight)).phase === phase),
+    getStoredByteCount: (product) =>
+      account.fileSystem.getByteCount(getProductFileDirectory(account, product.id)),
+  };
+}
