@@ -145,11 +145,7 @@ export function adjustBundle(problem: BundleProblem, options: AdjustmentOptions)
 
   let estimate = triangulateEstimate(problem.bundle, options.initialErrorPx);
   let damping = INITIAL_DAMPING;
-  for (
-    let iteration = 1;
-    iteration <= options.maxIterationCount && damping <= MAX_DAMPING;
-    iteration++
-  ) {
+  for (let iteration = 1; iteration <= options.maxIterationCount; iteration++) {
     const { lossScalePx } = estimate.scene;
     const candidate = triangulateEstimate(
       updateBundle(estimate.bundle, solveStep(estimate, damping)),
@@ -158,15 +154,14 @@ export function adjustBundle(problem: BundleProblem, options: AdjustmentOptions)
     options.onProgress?.(iteration / options.maxIterationCount);
     const improvement = 1 - candidate.cost / estimate.cost;
     if (improvement > 0) estimate = candidate;
-    damping =
-      improvement > 0 ? Math.max(damping * DAMPING_DECAY, MIN_DAMPING) : damping * DAMPING_GROWTH;
+    damping = Math.max(damping * (improvement > 0 ? DAMPING_DECAY : DAMPING_GROWTH), MIN_DAMPING);
 
     const isConverged = Math.abs(improvement) < MIN_RELATIVE_IMPROVEMENT;
     const narrowedPx = Math.max(lossScalePx * LOSS_SCALE_DECAY, finalLossScalePx);
     const rmsErrorPx = Math.sqrt(estimate.cost / problem.tracks.photoIndices.length);
     if (narrowedPx < lossScalePx && (narrowedPx > rmsErrorPx || isConverged)) {
       estimate = evaluateEstimate(estimate.bundle, { ...estimate.scene, lossScalePx: narrowedPx });
-    } else if (isConverged) {
+    } else if (isConverged || damping > MAX_DAMPING) {
       break;
     }
   }

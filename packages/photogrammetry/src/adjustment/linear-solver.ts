@@ -7,7 +7,7 @@ const MAX_DIRECT_BLOCK_COUNT = 640;
 const CLUSTER_SIZE = 128;
 /** A fixed limit keeps time linear. Short-range errors, which are what shows, converge first. */
 const MAX_ITERATION_COUNT = 60;
-const RELATIVE_TOLERANCE = 1e-5;
+const RELATIVE_TOLERANCE = 1e-8;
 
 function calculateDotProduct(left: Float64Array, right: Float64Array): number {
   let sum = 0;

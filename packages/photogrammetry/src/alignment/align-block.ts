@@ -39,7 +39,7 @@ interface BlockGroup extends MatchedGroup {
 }
 
 /** Measured shares of the time of a block, and of a group. */
-const KEYPOINT_MATCHING_SHARE = 0.35;
+const KEYPOINT_MATCHING_SHARE = 0.25;
 const COARSE_ADJUSTMENT_SHARE = 0.3;
 
 async function loadBlockPhotos(
@@ -48,8 +48,9 @@ async function loadBlockPhotos(
   blockIndex: number,
 ): Promise<BlockPhoto[]> {
   const block = plan.blocks[blockIndex];
-  if (!block)
+  if (!block) {
     throw new RangeError(`blockIndex=${blockIndex} is outside blockCount=${plan.blocks.length}`);
+  }
   const coreIndices = new Set(block.coreIndices);
   return Array.fromAsync(block.photoIndices, async (planIndex) => {
     const photo = plan.photos[planIndex];

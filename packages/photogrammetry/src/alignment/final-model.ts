@@ -1,4 +1,4 @@
-import { median, sort } from "d3-array";
+import { median } from "d3-array";
 import {
   adjustBundle,
   type BundleProblem,
@@ -18,17 +18,9 @@ import {
 import type { Scene } from "../adjustment/triangulation.ts";
 import type { Camera } from "../camera/index.ts";
 import { DisjointSets } from "../matching/disjoint-sets.ts";
-
 import { fitTerrain } from "../terrain/fit-terrain.ts";
 import type { Terrain } from "../terrain/index.ts";
-import { joinSubmodels } from "./join-submodels.ts";
-import {
-  assumeUncertainty,
-  createPosePrior,
-  createTaggedPose,
-  DEFAULT_HEIGHT_M,
-  measureUncertainty,
-} from "./pose-priors.ts";
+import { createFinalProblem } from "./final-problem.ts";
 import type { AlignmentPlan, Submodel } from "./stage-artifacts.ts";
 
 export interface FinalModel {
@@ -41,7 +33,6 @@ export interface FinalModel {
   checkScene: Scene;
 }
 
-const PATCH_SIGMA_PX = 0.15;
 const MAX_PATCH_ERROR_PX = 0.9;
 /** Blocks can disagree by this much at their borders. */
 const INITIAL_ERROR_PX = 4;
@@ -67,46 +58,13 @@ function splitTracks({ patchTracks, gapTracks }: Submodel): {
   };
 }
 
-function createProblem(plan: AlignmentPlan, submodels: Submodel[], tracks: Tracks): BundleProblem {
-  const joined = joinSubmodels(plan, submodels);
-  const uncertainties = plan.photos.map(() => assumeUncertainty(1));
-  for (const { photoIndices, placedPhotos } of sort(
-    submodels,
-    (submodel) => submodel.photoIndices.length,
-  )) {
-    const uncertainty = measureUncertainty(
-      photoIndices.map((index) => plan.photos[index]),
-      placedPhotos.map(({ pose }) => pose),
-    );
-    for (const index of photoIndices) uncertainties[index] = uncertainty;
-  }
-  // An unmatched photo has no tie points, so its pose here is neither solved nor used.
-  const placedPhotos = plan.photos.map(
-    (photo, index) =>
-      joined.placedPhotos.get(index) ?? {
-        pose: createTaggedPose(photo, 0, DEFAULT_HEIGHT_M),
-        groundUpM: 0,
-      },
-  );
-  return {
-    bundle: { poses: placedPhotos.map(({ pose }) => pose), lenses: joined.lenses },
-    priors: {
-      poses: placedPhotos.map((placed, index) =>
-        createPosePrior(plan.photos[index], placed, uncertainties[index]),
-      ),
-      lenses: plan.lenses,
-    },
-    tracks,
-    pixelSigma: PATCH_SIGMA_PX,
-  };
-}
-
 function joinLinkedPhotos(components: DisjointSets, tracks: Tracks, cameras: Camera[]): void {
   const isDownward = (index: number): boolean => -cameras[index].rotation[8] > MIN_AXIS_DESCENT;
   countSharedTracks(tracks, cameras.length).forEach((counts, index) => {
     for (const [other, count] of counts) {
-      if (count >= MIN_SHARED_TRACK_COUNT && isDownward(index) && isDownward(other))
+      if (count >= MIN_SHARED_TRACK_COUNT && isDownward(index) && isDownward(other)) {
         components.joinSets(index, other);
+      }
     }
   });
 }
@@ -131,7 +89,7 @@ export function solveFinalModel(
       thinTracks(part.modelTracks, THINNING_CELL_SIZE * plan.patchSpacingPx, TRACKS_PER_CELL),
     ),
   );
-  const problem = createProblem(plan, submodels, thinnedTracks);
+  const problem = createFinalProblem(plan, submodels, thinnedTracks);
   const bundle = adjustBundle(problem, {
     initialErrorPx: INITIAL_ERROR_PX,
     maxIterationCount: MAX_ITERATION_COUNT,

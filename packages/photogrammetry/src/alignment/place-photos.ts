@@ -10,6 +10,8 @@ import type { FlightPhoto } from "./stage-artifacts.ts";
 
 /** A height tag above this multiple of the flight's median is a sensor fault. */
 const MAX_RELATIVE_HEIGHT = 3;
+/** In flying heights. A matched photo further away says nothing about this one's tags. */
+const MAX_CORRECTION_REACH = 5;
 
 /** Every photo's camera at full size. A photo outside the model's components is placed by its tags. */
 export function placePhotos(
@@ -25,7 +27,8 @@ export function placePhotos(
 
   /** The tags are assumed to be off in the same way as those of the nearest matched photo. */
   function estimateTagErrors(photo: FlightPhoto): { heightFactor: number; yawOffsetDeg: number } {
-    const [nearest] = findMatched(photo.position, 1).map((index) => matchedIndices[index]);
+    const reachM = MAX_CORRECTION_REACH * (photo.heightM ?? Infinity);
+    const [nearest] = findMatched(photo.position, 1, reachM).map((index) => matchedIndices[index]);
     if (nearest === undefined) return { heightFactor: 1, yawOffsetDeg: 0 };
     const { center, rotation } = cameras[nearest];
     return {

@@ -15,6 +15,8 @@ export interface PlanningInput {
   workerCount?: number;
 }
 
+/** The final adjustment of this many photos fills most of its kernel's address space. */
+export const MAX_PHOTO_COUNT = 40_000;
 /** Photos in a block, without its overlap. */
 const MIN_BLOCK_SIZE = 24;
 const MAX_BLOCK_SIZE = 400;
@@ -50,6 +52,9 @@ async function readSummaries(store: ArtifactStore, photoIds: string[]): Promise<
 /** Screens a flight's photos and splits them into the blocks that `alignBlock` solves. */
 export async function planAlignment(input: PlanningInput): Promise<{ blockCount: number }> {
   const { photoIds, store, workerCount = 1 } = input;
+  if (photoIds.length > MAX_PHOTO_COUNT) {
+    throw new RangeError(`photoCount=${photoIds.length} exceeds the limit of ${MAX_PHOTO_COUNT}`);
+  }
   const {
     center: origin,
     usablePhotos,

@@ -2,6 +2,7 @@ import { createLocalProjection, type LatLng } from "@cropmap/geo";
 import { createRejection, type RejectionCode } from "@cropmap/photo-metadata";
 import { greatest, median, sum } from "d3-array";
 import type { PhotoSummary, UsablePhotoSummary } from "../features/photo-artifacts.ts";
+import { WORKING_LONG_SIDE_PX } from "../features/working-size.ts";
 import { calculateSeparationM, createNeighborSearch } from "../matching/point-index.ts";
 import type { RejectedPhoto } from "./alignment.ts";
 
@@ -61,14 +62,16 @@ function findBlurredPhotos(photos: UsablePhotoSummary[], center: LatLng): Usable
   const { toLocal } = createLocalProjection(center);
   const points = photos.map((photo) => toLocal(photo.metadata.position));
   const findNeighbors = createNeighborSearch(points);
-  return photos.filter(({ sharpness, hasDetail }, index) => {
+  return photos.filter(({ sharpness, hasDetail, metadata }, index) => {
     if (sharpness >= BLURRED_SHARPNESS || !hasDetail) return false;
+    // Enlarging a small photo to the working size blurs it.
+    if (photos.length === 1) return metadata.widthPx >= WORKING_LONG_SIDE_PX;
     const neighbors = findNeighbors(points[index], SHARPNESS_NEIGHBOR_COUNT + 1).filter(
       (other) => other !== index,
     );
     return (
       sharpness <
-      BLURRED_RELATIVE_SHARPNESS * (median(neighbors, (other) => photos[other].sharpness) ?? 1)
+      BLURRED_RELATIVE_SHARPNESS * median(neighbors, (other) => photos[other].sharpness)!
     );
   });
 }

@@ -1,5 +1,12 @@
 import { readFileSync } from "node:fs";
 
+/** TypeScript declares this global only in its DOM library. */
+declare const WebAssembly: {
+  Memory: new (pageCounts: { initial: number; maximum: number }) => { buffer: ArrayBuffer };
+  Module: new (binary: Uint8Array) => object;
+  Instance: new (module: object, imports: object) => { exports: unknown };
+};
+
 interface TypedArrayConstructor<TypedArray> {
   new (buffer: ArrayBuffer, byteOffset: number, length: number): TypedArray;
   BYTES_PER_ELEMENT: number;
