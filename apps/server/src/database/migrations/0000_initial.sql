@@ -158,7 +158,8 @@ CREATE TABLE "processing_steps" (
 	"stage" text NOT NULL,
 	"source" text,
 	"product_types" jsonb NOT NULL,
-	"task_count" integer NOT NULL
+	"task_count" integer NOT NULL,
+	"started_at" timestamp with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "processing_tasks" (
