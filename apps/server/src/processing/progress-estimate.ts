@@ -5,23 +5,23 @@ import type { StageName } from "./task.ts";
 interface StageProfile {
   /** The stage as the app names it. */
   displayedStage: ProcessingProgress["stage"];
-  /** Relative wall time, from `npm run benchmark -- processing`. */
+  /** Typical wall time on 4 cores, as a percentage of that of an orthomosaic. */
   cost: number;
 }
 
 export const STAGE_PROFILES: Record<StageName, StageProfile> = {
-  features: { displayedStage: "features", cost: 20 },
+  features: { displayedStage: "features", cost: 30 },
   grouping: { displayedStage: "matching", cost: 1 },
-  matching: { displayedStage: "matching", cost: 25 },
-  adjustment: { displayedStage: "adjustment", cost: 10 },
+  matching: { displayedStage: "matching", cost: 8 },
+  adjustment: { displayedStage: "adjustment", cost: 5 },
   "map-planning": { displayedStage: "rendering", cost: 3 },
-  "map-rendering": { displayedStage: "rendering", cost: 36 },
-  "orthomosaic-packaging": { displayedStage: "rendering", cost: 5 },
+  "map-rendering": { displayedStage: "rendering", cost: 47 },
+  "orthomosaic-packaging": { displayedStage: "rendering", cost: 6 },
   "index-merging": { displayedStage: "rendering", cost: 2 },
-  "index-coloring": { displayedStage: "rendering", cost: 4 },
+  "index-coloring": { displayedStage: "rendering", cost: 5 },
   "index-packaging": { displayedStage: "rendering", cost: 1 },
-  "crop-planning": { displayedStage: "analysis", cost: 10 },
-  "crop-analysis": { displayedStage: "analysis", cost: 80 },
+  "crop-planning": { displayedStage: "analysis", cost: 15 },
+  "crop-analysis": { displayedStage: "analysis", cost: 100 },
   "crop-packaging": { displayedStage: "analysis", cost: 3 },
 };
 
@@ -48,30 +48,42 @@ export interface StepState {
   stage: StageName;
   /** Of the step, from 0 to 1. */
   completedFraction: number;
+  /** Since the start of the step. */
+  stepSeconds: number;
   /** Since the end of the `features` step, whose pace is that of the upload. Null until then. */
-  elapsedSeconds: number | null;
+  runSeconds: number | null;
 }
 
 function sumCosts(stages: StageName[]): number {
   return sumBy(stages, (stage) => STAGE_PROFILES[stage].cost);
 }
 
-/** Extrapolates the time left from the rate at which the run has advanced so far. */
-export function estimateProgress(
-  productType: ProductType,
-  { stage, completedFraction, elapsedSeconds }: StepState,
-): ProcessingProgress {
+/** Extrapolates the current step from its own rate, and the later steps from the rate of the run. */
+function estimateRemainingSeconds(
+  { stage, completedFraction, stepSeconds, runSeconds }: StepState,
+  completedCost: number,
+  laterCost: number,
+): number | null {
+  const runCost = completedCost - STAGE_PROFILES.features.cost;
+  if (runSeconds === null || runCost < MIN_MEASURED_COST) return null;
+
+  const { cost } = STAGE_PROFILES[stage];
+  const stepCost = completedFraction * cost;
+  const runSecondsPerCost = runSeconds / runCost;
+  const stepSecondsPerCost =
+    stepCost < MIN_MEASURED_COST ? runSecondsPerCost : stepSeconds / stepCost;
+  return Math.ceil((cost - stepCost) * stepSecondsPerCost + laterCost * runSecondsPerCost);
+}
+
+export function estimateProgress(productType: ProductType, step: StepState): ProcessingProgress {
   const stages = PRODUCT_STAGES[productType];
-  const { displayedStage, cost } = STAGE_PROFILES[stage];
-  const totalCost = sumCosts(stages);
-  const completedCost = sumCosts(stages.slice(0, stages.indexOf(stage))) + completedFraction * cost;
-  const measuredCost = completedCost - STAGE_PROFILES.features.cost;
-  const hasRate = elapsedSeconds !== null && measuredCost >= MIN_MEASURED_COST;
+  const stageIndex = stages.indexOf(step.stage);
+  const { displayedStage, cost } = STAGE_PROFILES[step.stage];
+  const completedCost = sumCosts(stages.slice(0, stageIndex)) + step.completedFraction * cost;
+  const laterCost = sumCosts(stages.slice(stageIndex + 1));
   return {
     stage: displayedStage,
-    progressPct: Math.floor((100 * completedCost) / totalCost),
-    remainingSeconds: hasRate
-      ? Math.ceil((elapsedSeconds * (totalCost - completedCost)) / measuredCost)
-      : null,
+    progressPct: Math.floor((100 * completedCost) / sumCosts(stages)),
+    remainingSeconds: estimateRemainingSeconds(step, completedCost, laterCost),
   };
 }

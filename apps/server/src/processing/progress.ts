@@ -28,7 +28,8 @@ export async function publishProgress(runTransaction: RunTransaction): Promise<v
       stage: processingSteps.stage,
       productTypes: processingSteps.productTypes,
       completedFraction: sql<number>`1 - ${remainingTaskCount} / ${processingSteps.taskCount}`,
-      elapsedSeconds: sql<number | null>`date_part('epoch', now() - ${processingRuns.startedAt})`,
+      stepSeconds: sql<number>`date_part('epoch', now() - ${processingSteps.startedAt})`,
+      runSeconds: sql<number | null>`date_part('epoch', now() - ${processingRuns.startedAt})`,
     })
     .from(processingRuns)
     .innerJoin(processingSteps, eq(processingSteps.runId, processingRuns.id))

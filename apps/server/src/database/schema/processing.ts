@@ -1,5 +1,6 @@
 import type { ProductType } from "@cropmap/contracts/product";
 import type { PhotoSource } from "@cropmap/crop-analysis/map-stages";
+import { sql } from "drizzle-orm";
 import { index, integer, jsonb, pgTable, real, text, uuid } from "drizzle-orm/pg-core";
 import type { ProductIds, StageName } from "../../processing/task.ts";
 import { isoTimestamp } from "../columns.ts";
@@ -53,6 +54,9 @@ export const processingSteps = pgTable(
     source: text().$type<PhotoSource>(),
     productTypes: jsonb().$type<ProductType[]>().notNull(),
     taskCount: integer().notNull(),
+    startedAt: isoTimestamp()
+      .notNull()
+      .default(sql`now()`),
   },
   (table) => [index("processing_steps_run_index").on(table.runId)],
 );
