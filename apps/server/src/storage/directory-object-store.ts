@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { mkdir, open, readdir, rename, rm, stat, writeFile } from "node:fs/promises";
+import { mkdir, open, readdir, readFile, rename, rm, stat, writeFile } from "node:fs/promises";
 import path from "node:path";
 import type { Readable } from "node:stream";
 import { buffer } from "node:stream/consumers";
@@ -46,6 +46,13 @@ export function createDirectoryObjectStore(rootDirectory: string): ObjectStore {
     );
   }
 
+  async function readObject(key: string, range?: ByteRange): Promise<Buffer> {
+    if (range) return buffer(await openObject(key, range));
+    const content = await readFile(getFilePath(key)).catch(ignoreMissingPath);
+    if (!content) throw new ObjectNotFoundError(key);
+    return content;
+  }
+
   async function getByteCount(key: string): Promise<number | null> {
     const stats = await stat(getFilePath(key)).catch(ignoreMissingPath);
     return stats?.isFile() ? stats.size : null;
@@ -64,7 +71,7 @@ export function createDirectoryObjectStore(rootDirectory: string): ObjectStore {
   return {
     writeObject,
     openObject,
-    readObject: async (key, range) => buffer(await openObject(key, range)),
+    readObject,
     getByteCount,
     listKeys,
     deleteObject: async (key) => rm(getFilePath(key), { force: true }),
