@@ -11,7 +11,7 @@ module.exports = {
     android: {
       device: {
         type: "android.emulator",
-        device: { avdName: process.env.DETOX_DEVICE_NAME || "Pixel_9" },
+        device: { avdName: "Pixel_9" },
       },
       app: {
         type: "android.apk",
@@ -24,7 +24,7 @@ module.exports = {
     ios: {
       device: {
         type: "ios.simulator",
-        device: { type: process.env.DETOX_DEVICE_NAME || "iPhone 17" },
+        device: { type: "iPhone 17" },
       },
       app: {
         type: "ios.app",

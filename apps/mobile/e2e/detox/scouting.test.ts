@@ -67,12 +67,12 @@ test("check 11: a note is pinned at the current position, then edited and delete
   await readText("Plan mission");
   await pressButton("Back");
   await pressButton("Notes");
-  await pressButton("Edit note: Waterhemp patch");
+  await pressText("Waterhemp patch");
   await enterText("Note", "Waterhemp, sprayed");
   await pressButton("Save");
   await expect.poll(readNotes).toMatchObject([{ text: "Waterhemp, sprayed" }]);
 
-  await pressButton("Edit note: Waterhemp, sprayed");
+  await pressText("Waterhemp, sprayed");
   await pressButton("Delete note");
   await pressButton("Delete");
   await expect.poll(readNotes).toEqual([]);

@@ -38,6 +38,12 @@ async function readRange(
   return toByteArray(await fs.read(pathOrUri, length, range.offset, "base64"));
 }
 
+/** `fetch` decodes UTF-8 in native code. react-native-fs would block JavaScript to do it. */
+async function readText(path: string): Promise<string> {
+  const response = await fetch(encodeFileUri(getAbsolutePath(path)));
+  return response.text();
+}
+
 async function deletePath(path: string): Promise<void> {
   const absolutePath = getAbsolutePath(path);
   if (await fs.exists(absolutePath)) await fs.unlink(absolutePath);
@@ -59,9 +65,9 @@ export function createFileSystem(): FileSystem {
     getAbsolutePath,
     getByteCount,
     deletePath,
+    readText,
     hasFile: (path) => fs.exists(getAbsolutePath(path)),
     getFreeByteCount: async () => (await fs.getFSInfo()).freeSpace,
-    readText: (path) => fs.readFile(getAbsolutePath(path), "utf8"),
     computeSha256: (path) => fs.hash(getAbsolutePath(path), "sha256"),
     getImageUri: async (path) => encodeFileUri(getAbsolutePath(path)),
     getTileUrlTemplate: (pathTemplate) => `${encodeFileUri(DATA_DIRECTORY)}/${pathTemplate}`,
