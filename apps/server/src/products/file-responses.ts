@@ -10,7 +10,7 @@ import { requireReadyProduct } from "./ready-product.ts";
 /** `Vary` keeps a device's cache from answering for a second account. */
 export const IMMUTABLE_HEADERS = {
   "Cache-Control": "private, max-age=31536000, immutable",
-  Vary: "Authorization",
+  Vary: "Authorization, Origin",
 };
 
 interface ProductRequest {
