@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import type { Mission } from "@cropmap/contracts/mission";
 import { hash } from "@node-rs/argon2";
 import { onTestFinished } from "vitest";
 import { upsertUser } from "../../../../server/src/auth/users.ts";
@@ -25,5 +26,5 @@ export async function readRecords(client: TestClient) {
 }
 
 export async function readMission(client: TestClient) {
-  return (await readRecords(client)).mission?.[0];
+  return (await readRecords(client)).mission[0] as Mission;
 }
