@@ -8,7 +8,9 @@ import {
   writeFlight,
 } from "@cropmap/farm-simulator";
 import { REJECTION_REASONS } from "@cropmap/photo-metadata";
+import { eq } from "drizzle-orm";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { missions } from "../../src/database/schema/missions.ts";
 import {
   NO_USABLE_PHOTOS_REASON,
   UNREADABLE_PHOTO_REASON,
@@ -186,6 +188,19 @@ test("an index whose photos miss the field is ready with a reason and no value",
 
   expect(ndvi).toMatchObject({ status: "ready", stats: { noResultReason: "outside_boundary" } });
   expect(ndvi.stats.meanNdvi).toBeUndefined();
+});
+
+test("a sampling flight that is too coarse gets ready products with a reason", async () => {
+  const flight = await uploadSmallFlight(server, [RGB_FILE_PATHS[0]]);
+  await server.context.database
+    .update(missions)
+    .set({ plan: { pattern: "point_sampling" } })
+    .where(eq(missions.id, flight.mission.id));
+
+  const products = await flight.processMission();
+
+  const expected = { status: "ready", stats: { noResultReason: "too_coarse" } };
+  expect(products).toMatchObject({ plant_count: expected, weeds: expected });
 });
 
 test("a retry after a storage outage reads every photo again", async () => {
