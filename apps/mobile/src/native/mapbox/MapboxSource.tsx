@@ -31,9 +31,14 @@ function renderLayer({ id, type, style, filter }: MapLayer): ReactElement {
   }
 }
 
-function renderShapeSource({ id, shape, layers }: ShapeSource): ReactElement {
+function renderShapeSource({ id, shape, layers, cluster }: ShapeSource): ReactElement {
+  const clusterProps = cluster && {
+    cluster: true,
+    clusterRadius: cluster.radius,
+    clusterMaxZoomLevel: cluster.maxZoom,
+  };
   return (
-    <Mapbox.ShapeSource id={id} shape={shape} maxZoomLevel={MAX_SHAPE_ZOOM}>
+    <Mapbox.ShapeSource id={id} shape={shape} maxZoomLevel={MAX_SHAPE_ZOOM} {...clusterProps}>
       {layers.map(renderLayer)}
     </Mapbox.ShapeSource>
   );
