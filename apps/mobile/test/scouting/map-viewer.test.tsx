@@ -143,6 +143,15 @@ describe("location", () => {
     expect(screen.getByText(/GPS within 10 ft/)).toBeOnTheScreen();
   });
 
+  test("a tapped low zone can be navigated to", async () => {
+    await openLayer("ndvi");
+
+    await pressMap(getScatteredPosition(SMALL_FIELD, 1));
+    await pressButton(/Low zone 2.*Navigate to/);
+
+    expect(await screen.findByText("Low zone 2 of 2")).toBeOnTheScreen();
+  });
+
   test("the arrow points left when the scout faces east of the target", async () => {
     const app = await navigateFromSouth();
 

@@ -4,6 +4,7 @@ import Navigation from "lucide-react-native/icons/navigation";
 import SkipForward from "lucide-react-native/icons/skip-forward";
 import type { ReactElement } from "react";
 import { Button, type ButtonProps, ButtonRow } from "../../ui/Button.tsx";
+import { useIsLandscape } from "../../ui/useIsLandscape.ts";
 import { listTargets } from "./layers/layer-data.ts";
 import { EvidenceButton } from "./panels/EvidenceButton.tsx";
 import type { Viewer } from "./useViewer.ts";
@@ -19,14 +20,17 @@ function getGuidanceButton({ state: { guidance }, layer, actions }: Viewer): But
 }
 
 export function ViewerFooter({ viewer }: { viewer: Viewer }): ReactElement {
+  const isLandscape = useIsLandscape();
   const { state, product, layer, actions } = viewer;
   if (state.isPlacingNote) {
     return <Button variant="secondary" label="Cancel" onPress={actions.cancelNotePlacement} />;
   }
+  // Two buttons with icons do not fit into the side panel.
+  const noteIcon = isLandscape ? undefined : MapPinPlus;
   const guidanceButton = getGuidanceButton(viewer);
   return (
     <ButtonRow>
-      <Button label="Add note" icon={MapPinPlus} onPress={actions.addNote} />
+      <Button label="Add note" icon={noteIcon} onPress={actions.addNote} />
       {guidanceButton && <Button variant="secondary" {...guidanceButton} />}
       {!guidanceButton && product && layer?.type === "plant_count" && (
         <EvidenceButton

@@ -12,7 +12,7 @@ import {
   type WeedLocation,
   type WeedMap,
 } from "@cropmap/contracts/weeds";
-import { toPosition } from "@cropmap/geo";
+import { type Bounds, toPosition } from "@cropmap/geo";
 import type { FeatureCollection, MultiPoint } from "geojson";
 import { listTileFiles } from "../../offline-maps/download-levels.ts";
 import type { ProductFiles } from "../../offline-maps/product-files.ts";

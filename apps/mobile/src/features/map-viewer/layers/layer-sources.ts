@@ -26,7 +26,7 @@ export const TARGET_COLORS: Record<Target["kind"], string> = {
 /** Independent of the layer's opacity, so that unexamined ground never looks examined. */
 export const UNEXAMINED_OPACITY = 0.6;
 
-const TARGET_CLUSTER = { radius: 56, maxZoom: 20 };
+const TARGET_CLUSTER = { radius: 40, maxZoom: 20 };
 const IS_CLUSTER: MapExpression = ["has", "point_count"];
 
 export function createShapeSource(

@@ -48,6 +48,7 @@ export function GuidancePanel({ guidance, location, onStop }: GuidancePanelProps
   const { fix } = useSnapshot(location);
   const { target, targetCount } = guidance;
   const course = fix && calculateCourse(fix, target);
+  const title = `${getTargetName(target)} of ${formatNumber(targetCount)}`;
   const accuracy = fix ? ` · GPS within ${formatDistance(fix.accuracyM, units)}` : "";
   useArrivalFeedback(target, course?.hasArrived ?? false);
   useEffect(() => wakeLock.acquireLock(), [wakeLock]);
@@ -57,12 +58,16 @@ export function GuidancePanel({ guidance, location, onStop }: GuidancePanelProps
       <CourseIndicator course={course} location={location} />
       <Column isFlexible>
         {course ? <CourseText course={course} /> : <MissingFixText />}
-        <AppText variant="bodyStrong">{`${getTargetName(target)} of ${formatNumber(targetCount)}`}</AppText>
-        <AppText variant="subtitle" color="textSecondary">
-          {formatPatchArea(target.areaM2, units) + accuracy}
-        </AppText>
+        <Row gap={0}>
+          <Column isFlexible>
+            <AppText variant="bodyStrong">{title}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {formatPatchArea(target.areaM2, units) + accuracy}
+            </AppText>
+          </Column>
+          <IconButton variant="muted" icon={X} label="Stop navigating" onPress={onStop} />
+        </Row>
       </Column>
-      <IconButton variant="muted" icon={X} label="Stop navigating" onPress={onStop} />
     </Row>
   );
 }
@@ -129,8 +134,8 @@ function CourseIndicator({ course, location }: CourseIndicatorProps): ReactEleme
 
 const styles = StyleSheet.create({
   indicator: {
-    width: 80,
-    height: 80,
+    width: 76,
+    height: 76,
     marginRight: 12,
     alignItems: "center",
     justifyContent: "center",

@@ -38,8 +38,8 @@ export function ClassAreas({ classes }: { classes: ClassArea[] }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 8 },
-  track: { flex: 9 },
+  label: { flex: 10 },
+  track: { flex: 8 },
   bar: { height: 12, minWidth: 6, borderRadius: 4, borderWidth: StyleSheet.hairlineWidth },
   area: { flex: 5, textAlign: "right" },
 });
