@@ -46,7 +46,7 @@ export interface PriorTerm {
 
 /** For tags that can be plainly wrong: a GPS glitch, or a stuck gimbal. */
 const ROBUST_LOSS_SCALE = 3;
-/** Downward photos barely show the focal length, so only strong evidence may overrule its tag. */
+/** Only strong evidence may overrule the tagged lens. */
 const LENS_LOSS_SCALE = 10;
 const QUADRATIC_LOSS_SCALE = 1000;
 
@@ -55,6 +55,12 @@ const ALTITUDE_PAIRS_PER_PHOTO = 4;
 /** A larger disagreement between neighbors is another battery's offset, or an outlier. */
 const MAX_ALTITUDE_JUMP_M = 6;
 const ROLLING_SHUTTER_SIGMA = 0.001;
+/**
+ * Tighter than real lenses vary. Downward photos barely show these two, so small systematic errors
+ * would otherwise move them, and a moved principal point shifts the whole map.
+ */
+const RELATIVE_FOCAL_LENGTH_SIGMA = 0.01;
+const RELATIVE_PRINCIPAL_POINT_SIGMA = 0.003;
 
 function createTerm(
   block: number,
@@ -102,9 +108,9 @@ function listPoseTerms(pose: Pose, prior: PosePrior, block: number): PriorTerm[]
 
 function listLensTerms(lens: Lens, prior: Lens, block: number): PriorTerm[] {
   const sigmas = {
-    focalXPx: 0.01 * prior.focalXPx,
-    principalXPx: 0.01 * prior.focalXPx,
-    principalYPx: 0.01 * prior.focalXPx,
+    focalXPx: RELATIVE_FOCAL_LENGTH_SIGMA * prior.focalXPx,
+    principalXPx: RELATIVE_PRINCIPAL_POINT_SIGMA * prior.focalXPx,
+    principalYPx: RELATIVE_PRINCIPAL_POINT_SIGMA * prior.focalXPx,
     k1: 0.1,
     k2: 0.1,
     k3: 0.05,

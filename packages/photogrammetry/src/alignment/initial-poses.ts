@@ -35,6 +35,8 @@ const MAX_BASELINE_M = 20;
 const MIN_YAW_LEVERAGE_M = 7;
 const MIN_HEIGHT_LEVERAGE_M = 25;
 const LOOSE_SIGMA_FACTOR = 10;
+const MIN_AVERAGED_PAIR_COUNT = 10;
+const YAW_TOLERANCE_RAD = toRadians(20);
 
 /** The root of the summed squared distances from the centroid. GPS error divides by it. */
 function calculateGpsLeverageM(photos: FlightPhoto[]): number {
@@ -78,6 +80,19 @@ function calculateWeightedMedianHeightM(votes: DatumVote[]): number {
     .heightM;
 }
 
+/** One tilted photo can outvote a few pairs, so among few, any pair that confirms the tags decides. */
+function estimateYawOffsetRad(votes: DatumVote[]): number {
+  const [tagVote, ...pairVotes] = votes;
+  const isTagConfirmed = pairVotes.some(
+    (vote) => Math.cos(vote.yawOffsetRad - tagVote.yawOffsetRad) > Math.cos(YAW_TOLERANCE_RAD),
+  );
+  if (isTagConfirmed && pairVotes.length < MIN_AVERAGED_PAIR_COUNT) return tagVote.yawOffsetRad;
+  return Math.atan2(
+    sum(votes, (vote) => vote.weight * Math.sin(vote.yawOffsetRad)),
+    sum(votes, (vote) => vote.weight * Math.cos(vote.yawOffsetRad)),
+  );
+}
+
 /**
  * Poses at the GPS positions over flat ground at height 0. Comparing each pair's image motion with
  * its GPS baseline gives the flying height and true north.
@@ -92,10 +107,7 @@ export function estimateInitialPoses(group: MatchedGroup): {
   const hasHeightTags = group.photos.some((photo) => photo.heightM !== null);
   const isHeightFromGps = hasHeightTags ? leverageM > MIN_HEIGHT_LEVERAGE_M : isYawFromGps;
   const heightM = isHeightFromGps ? calculateWeightedMedianHeightM(votes) : votes[0].heightM;
-  const yawOffsetRad = Math.atan2(
-    sum(votes, (vote) => vote.weight * Math.sin(vote.yawOffsetRad)),
-    sum(votes, (vote) => vote.weight * Math.cos(vote.yawOffsetRad)),
-  );
+  const yawOffsetRad = estimateYawOffsetRad(votes);
   const uncertainty = assumeUncertainty(group.photos.length);
   if (isYawFromGps) uncertainty.yawSigmaDeg *= LOOSE_SIGMA_FACTOR;
   if (isHeightFromGps) uncertainty.relativeHeightSigma *= LOOSE_SIGMA_FACTOR;
