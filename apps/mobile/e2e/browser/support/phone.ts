@@ -1,8 +1,14 @@
 import { type LatLng, projectToWorldPixel } from "@cropmap/geo";
 import type { Browser, Page } from "playwright-core";
 import type { TestClient } from "../../../../server/test/support/test-client.ts";
-import type { DeviceConditions } from "../../../dev/simulated-device/simulated-device.ts";
+import type {
+  DeviceConditions,
+  SimulatedDevice,
+} from "../../../dev/simulated-device/simulated-device.ts";
 import { writeSession } from "./session.ts";
+
+/** Exists in the page, where `page.evaluate` runs its callback. */
+declare const simulation: { device: SimulatedDevice };
 
 export interface PhoneOptions {
   viewport?: { width: number; height: number };
@@ -65,7 +71,7 @@ function createPhone(page: Page) {
       await chooser.setFiles(path);
     },
     setConditions: (changes: Partial<DeviceConditions>) =>
-      page.evaluate((conditions) => window.simulation!.device.setConditions(conditions), changes),
+      page.evaluate((conditions) => simulation.device.setConditions(conditions), changes),
   };
 }
 
