@@ -6,7 +6,7 @@ import type { CardFile, PhotoSource } from "./camera.ts";
 const MAPPING_WIDTH_PX = 1008;
 const BAND_WIDTH_PX = 648;
 
-/** Above the size of a rendered file. */
+/** A file's true size is unknown until it is rendered. */
 const LISTED_BYTE_COUNTS = { mapping: 400_000, band: 650_000, sampling: 9_000_000 };
 
 const WIDTHS_PX = { mapping: MAPPING_WIDTH_PX, band: BAND_WIDTH_PX, sampling: null };

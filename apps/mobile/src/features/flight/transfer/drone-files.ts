@@ -1,4 +1,5 @@
-import { eq } from "drizzle-orm";
+import { eq, getTableColumns } from "drizzle-orm";
+import { groupBy, pick } from "es-toolkit";
 import type { Executor } from "../../../database/database.ts";
 import { sessionMedia } from "../../../database/schema/flight-progress.ts";
 import { flightSessions } from "../../../database/schema/flight-sessions.ts";
@@ -18,11 +19,6 @@ export interface DroneFiles {
   hasUncheckedSession: boolean;
 }
 
-/** A Mini reuses its file names on every card, so the size is part of a file's identity. */
-export function getFileKey(fileName: string, byteCount: number): string {
-  return `${fileName} ${byteCount}`;
-}
-
 /** The files that a mission's flights from this device wrote to the drone's card. */
 export async function readDroneFiles(executor: Executor, missionId: string): Promise<DroneFiles> {
   const sessions = await executor
@@ -31,24 +27,31 @@ export async function readDroneFiles(executor: Executor, missionId: string): Pro
     .innerJoin(flightSessions, eq(flightSessions.id, sessionMedia.sessionId))
     .where(eq(flightSessions.missionId, missionId))
     .orderBy(flightSessions.batteryIndex);
-  const { fileName, byteCount, uploadState, localUri } = photos;
   const storedPhotos = await executor
-    .select({ fileName, byteCount, uploadState, localUri })
+    .select(
+      pick(getTableColumns(photos), [
+        "sessionId",
+        "fileName",
+        "byteCount",
+        "uploadState",
+        "localUri",
+      ]),
+    )
     .from(photos)
     .where(eq(photos.missionId, missionId));
-  const storedKeys = new Set(
-    storedPhotos
-      .filter(isPhotoAvailable)
-      .map((photo) => getFileKey(photo.fileName, photo.byteCount)),
-  );
+  const photosByName = groupBy(storedPhotos.filter(isPhotoAvailable), (photo) => photo.fileName);
+
+  function toDroneFile(file: DjiMediaFile, sessionId: string): DroneFile {
+    const isTransferred = (photosByName[file.fileName] ?? []).some(
+      (photo) => photo.sessionId === sessionId || photo.byteCount === file.fileSize,
+    );
+    return { ...file, sessionId, isTransferred };
+  }
+
   return {
     hasUncheckedSession: sessions.some(({ files }) => files === null),
     files: sessions.flatMap(({ sessionId, files }) =>
-      (files ?? []).map((file) => ({
-        ...file,
-        sessionId,
-        isTransferred: storedKeys.has(getFileKey(file.fileName, file.fileSize)),
-      })),
+      (files ?? []).map((file) => toDroneFile(file, sessionId)),
     ),
   };
 }

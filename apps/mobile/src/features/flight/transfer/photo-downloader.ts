@@ -4,11 +4,12 @@ import { type AccountStorage, getRecordDirectory } from "../../../database/accou
 import type { DroneController } from "../../../drone/drone-controller.ts";
 import type { MemoryCard } from "../../../drone/memory-card.ts";
 import { DroneError } from "../../../drone/sdk-client.ts";
+import type { DjiMediaFile } from "../../../native/NativeDjiSdk.ts";
 import type { WakeLock } from "../../../services/wake-lock.ts";
 import { clearUploadedPhotos } from "../../photos/clear-uploaded-photos.ts";
 import { RESERVED_BYTE_COUNT } from "../../photos/photo-importer.ts";
 import { storeDownloadedPhoto } from "../../photos/store-photo.ts";
-import { type DroneFile, getFileKey, readDroneFiles } from "./drone-files.ts";
+import { type DroneFile, readDroneFiles } from "./drone-files.ts";
 
 export type DownloadProblem = "disconnected" | "other_card" | "storage_full" | "unusable_files";
 
@@ -32,6 +33,11 @@ interface DownloaderOptions {
   controller: DroneController | null;
   storage: AccountStorage;
   wakeLock: WakeLock;
+}
+
+/** A Mini reuses its file names on every card, so the size is part of a file's identity. */
+function getFileKey({ fileName, fileSize }: DjiMediaFile): string {
+  return `${fileName} ${fileSize}`;
 }
 
 export function createPhotoDownloader({
@@ -81,13 +87,11 @@ export function createPhotoDownloader({
     missionId: string,
     signal: AbortSignal,
   ): Promise<DownloadProblem | null> {
-    const cardKeys = new Set(card.files.map((file) => getFileKey(file.fileName, file.fileSize)));
+    const cardKeys = new Set(card.files.map(getFileKey));
     const missingFiles = (await readDroneFiles(database, missionId)).files.filter(
       (file) => !file.isTransferred,
     );
-    const files = missingFiles.filter((file) =>
-      cardKeys.has(getFileKey(file.fileName, file.fileSize)),
-    );
+    const files = missingFiles.filter((file) => cardKeys.has(getFileKey(file)));
     const totalByteCount = sumBy(files, (file) => file.fileSize);
     const startMillis = Date.now();
     let doneByteCount = 0;
