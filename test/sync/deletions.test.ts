@@ -3,6 +3,7 @@ import { afterAll, beforeEach, describe, expect, test } from "vitest";
 import { getRecordDirectory } from "../../apps/mobile/src/database/account-storage.ts";
 import * as records from "../../apps/mobile/src/database/records.ts";
 import { fields } from "../../apps/mobile/src/database/schema/fields.ts";
+import { activeFlights } from "../../apps/mobile/src/database/schema/flight-progress.ts";
 import { flightSessions } from "../../apps/mobile/src/database/schema/flight-sessions.ts";
 import { missions } from "../../apps/mobile/src/database/schema/missions.ts";
 import { outbox } from "../../apps/mobile/src/database/schema/outbox.ts";
@@ -98,6 +99,10 @@ describe("during a flight", () => {
       status: "flying",
       flyingDeviceId: pilot.deviceId,
     });
+    const [session] = await pilot.readRows(flightSessions);
+    await pilot.database
+      .insert(activeFlights)
+      .values({ sessionId: session.id, state: {}, route: {} });
     await pilot.sync.synchronize();
 
     await deleteFieldRemotely();

@@ -41,7 +41,7 @@ export async function openAccount(
     getToken: () => credentials.token,
     onTokenRejected: () => (credentials.isExpired = true),
   });
-  const sync = createSyncEngine({ ...storage, api, deviceId });
+  const sync = createSyncEngine({ ...storage, api });
   return { ...storage, user, deviceId, api, sync, credentials };
 }
 

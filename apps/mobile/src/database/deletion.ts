@@ -1,6 +1,7 @@
 import type { DeletableEntityType, EntityReference } from "@cropmap/contracts/sync";
 import { and, eq, sql } from "drizzle-orm";
 import { getRecordDirectory, type AccountStorage, type FileOwnerType } from "./account-storage.ts";
+import { assertNoActiveFlight } from "./active-flight.ts";
 import type { Executor } from "./database.ts";
 import { createSubtreeFilter, createSubtreeIdFilter } from "./descendants.ts";
 import { ENTITY_TABLES } from "./entity-tables.ts";
@@ -27,12 +28,16 @@ export async function deleteRecord(
   await deleteQueuedFiles(storage);
 }
 
-/** Deletes rows and their sync state, and queues their files for `deleteQueuedFiles`. */
+/**
+ * Deletes rows and their sync state, and queues their files for `deleteQueuedFiles`. Rejects if
+ * they include a mission in flight.
+ */
 export async function deleteSubtree(
   transaction: Executor,
   directory: string,
   root: EntityReference,
 ): Promise<void> {
+  await assertNoActiveFlight(transaction, root);
   for (const path of await listSubtreePaths(transaction, directory, root)) {
     await transaction.insert(fileDeletions).values({ path }).onConflictDoNothing();
   }

@@ -14,7 +14,14 @@ export interface WriteTracker {
 const WRITE_STATEMENT_PATTERN = /^(insert into|update|delete from) "(\w+)"/;
 
 /** A deletion from these tables cascades to tables that the statement does not name. */
-const PARENT_TABLE_NAMES = ["fields", "missions", "photos", "products", "scout_notes"];
+const PARENT_TABLE_NAMES = [
+  "fields",
+  "missions",
+  "flight_sessions",
+  "photos",
+  "products",
+  "scout_notes",
+];
 
 export function createWriteTracker(): WriteTracker {
   const listeners = new Set<WriteListener>();

@@ -1,6 +1,7 @@
 import type { EntityReference } from "@cropmap/contracts/sync";
 import { and, eq, ne } from "drizzle-orm";
 import type { AccountStorage } from "../database/account-storage.ts";
+import { assertNoActiveFlight } from "../database/active-flight.ts";
 import type { Executor } from "../database/database.ts";
 import { deleteQueuedFiles, deleteSubtree } from "../database/deletion.ts";
 import { ENTITY_TABLES } from "../database/entity-tables.ts";
@@ -54,6 +55,7 @@ export async function discardRejectedChange(
       .returning();
     if (!entry) return;
     if (entry.operation === "create") return deleteSubtree(transaction, storage.directory, entry);
+    if (entry.entityType === "mission") await assertNoActiveFlight(transaction, entry);
     const table = ENTITY_TABLES[entry.entityType];
     await transaction.update(table).set(entry.serverValues).where(eq(table.id, entityId));
   });

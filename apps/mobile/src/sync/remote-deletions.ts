@@ -2,11 +2,11 @@ import { ENTITY_TYPES, type EntityReference } from "@cropmap/contracts/sync";
 import { and, eq, ne, notInArray } from "drizzle-orm";
 import { sortBy } from "es-toolkit";
 import type { AccountStorage } from "../database/account-storage.ts";
+import { hasActiveFlight } from "../database/active-flight.ts";
 import type { Executor } from "../database/database.ts";
 import { deleteQueuedFiles, deleteSubtree } from "../database/deletion.ts";
-import { createSubtreeFilter, createSubtreeIdFilter } from "../database/descendants.ts";
+import { createSubtreeIdFilter } from "../database/descendants.ts";
 import { ENTITY_TABLES } from "../database/entity-tables.ts";
-import { missions } from "../database/schema/missions.ts";
 import { remoteDeletions } from "../database/schema/remote-deletions.ts";
 import type { SyncContext } from "./sync-context.ts";
 import { countUnsentWork, hasUnsentWork } from "./unsent-work.ts";
@@ -16,7 +16,7 @@ import { countUnsentWork, hasUnsentWork } from "./unsent-work.ts";
  * discard unsent work is marked for the user's confirmation.
  */
 export async function applyRemoteDeletions(context: SyncContext): Promise<void> {
-  const { database, directory, deviceId } = context;
+  const { database, directory } = context;
   await deleteObsoleteDeletions(database);
   const deletions = await database.select().from(remoteDeletions);
   for (const root of sortBy(deletions, [({ entityType }) => ENTITY_TYPES.indexOf(entityType)])) {
@@ -24,7 +24,7 @@ export async function applyRemoteDeletions(context: SyncContext): Promise<void> 
       const isResolved =
         (await transaction.$count(remoteDeletions, eq(remoteDeletions.entityId, root.entityId))) ===
         0;
-      if (isResolved || (await hasMissionInFlight(transaction, root, deviceId))) return;
+      if (isResolved || (await hasActiveFlight(transaction, root))) return;
       if (!hasUnsentWork(await countUnsentWork(transaction, root))) {
         await deleteSubtree(transaction, directory, root);
       } else if (!root.needsConfirmation) {
@@ -52,17 +52,6 @@ async function deleteObsoleteDeletions(executor: Executor): Promise<void> {
     notInArray(remoteDeletions.entityId, executor.select({ id: table.id }).from(table)),
   );
   await executor.delete(remoteDeletions).where(and(...isUnknown));
-}
-
-async function hasMissionInFlight(
-  transaction: Executor,
-  root: EntityReference,
-  deviceId: string,
-): Promise<boolean> {
-  const isInFlight = and(eq(missions.status, "flying"), eq(missions.flyingDeviceId, deviceId));
-  return (
-    (await transaction.$count(missions, and(createSubtreeFilter(root, "mission"), isInFlight))) > 0
-  );
 }
 
 /** The user answers once for `root`, so the deletions of its descendants are dropped. */

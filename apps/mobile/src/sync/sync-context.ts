@@ -3,7 +3,6 @@ import type { AccountStorage } from "../database/account-storage.ts";
 
 export interface SyncContext extends AccountStorage {
   api: ApiClient;
-  deviceId: string;
 }
 
 /** Long enough for a full batch on a weak cellular connection. */

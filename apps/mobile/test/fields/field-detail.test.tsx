@@ -1,8 +1,9 @@
 import type { Product } from "@cropmap/contracts/product";
-import { screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { createField, createMission, createProduct } from "../../../server/test/support/records.ts";
 import { saveField, saveMission } from "../../src/database/records.ts";
 import { products } from "../../src/database/schema/products.ts";
+import { missionUploads } from "../../src/database/schema/uploads.ts";
 import { createTestApp, pressButton } from "../support/test-app.tsx";
 
 async function openFieldWithProduct(productValues: Partial<Product>) {
@@ -15,6 +16,7 @@ async function openFieldWithProduct(productValues: Partial<Product>) {
     .insert(products)
     .values(createProduct(mission, { status: "ready", ...productValues }));
   await app.openScreen("FieldDetail", { fieldId: field.id });
+  return app;
 }
 
 test("a plant count leads with its population", async () => {
@@ -39,6 +41,32 @@ test("a failed product shows its reason", async () => {
   await openFieldWithProduct({ status: "failed", failureReason: "The photos don't overlap." });
 
   expect(await screen.findByText("The photos don't overlap.")).toBeVisible();
+});
+
+describe("Retry of a failed product", () => {
+  async function requestRetry() {
+    const app = await openFieldWithProduct({ status: "failed", failureReason: "No overlap." });
+    await pressButton("Retry");
+    await waitFor(async () => expect(await app.database.$count(missionUploads)).toBe(1));
+    await screen.findByText(/^The retry starts/);
+    return app;
+  }
+
+  test("is disabled while its request is queued", async () => {
+    await requestRetry();
+
+    expect(screen.getByRole("button", { name: "Retry" })).toBeDisabled();
+  });
+
+  test("is enabled again once the server has answered", async () => {
+    const { database } = await requestRetry();
+
+    await act(
+      async () => void (await database.update(missionUploads).set({ requestedPhotoCount: 6 })),
+    );
+
+    expect(await screen.findByRole("button", { name: "Retry", disabled: false })).toBeVisible();
+  });
 });
 
 test("photos that the server rejected are listed under their reason", async () => {

@@ -23,6 +23,16 @@ describe("mission list", () => {
     ]);
   });
 
+  test("a ready plan that is lowered without an obstacle height becomes a draft", async () => {
+    const app = await openFieldWith({ status: "ready" });
+    await pressButton(/Ready to fly/);
+
+    await moveSlider("Altitude", 35);
+    await saveForLater();
+
+    expect(await app.readMissions()).toMatchObject([{ status: "draft" }]);
+  });
+
   test("flying again copies the plan and leaves the flown mission unchanged", async () => {
     const app = await openFieldWith({ status: "done" });
 
@@ -41,6 +51,20 @@ describe("mission list", () => {
     await openFieldWith({ resumeIndex: 100 });
 
     expect(await screen.findByText(/^Stopped at 1\d%$/)).toBeVisible();
+  });
+
+  test("a mission whose landing was never sent opens its summary", async () => {
+    const app = await createPlannerApp();
+    await app.addMission({
+      status: "flying",
+      flyingDeviceId: app.account.deviceId,
+      resumeIndex: 100,
+    });
+    await app.openScreen("FieldDetail", { fieldId: app.field.id });
+
+    await pressButton(/Flying/);
+
+    expect(await screen.findByRole("button", { name: "End here" })).toBeEnabled();
   });
 
   test("a mission is deleted after a confirmation", async () => {

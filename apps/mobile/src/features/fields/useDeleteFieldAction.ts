@@ -1,12 +1,10 @@
 import type { Field } from "@cropmap/contracts/field";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import { and, eq } from "drizzle-orm";
 import Trash from "lucide-react-native/icons/trash";
 import { useAccount } from "../../account/AccountContext.ts";
 import { deleteField } from "../../database/records.ts";
-import { missions } from "../../database/schema/missions.ts";
-import { useDatabaseQuery } from "../../database/useDatabaseQuery.ts";
+import { useHasActiveFlight } from "../../database/useHasActiveFlight.ts";
 import type { MenuAction } from "../../ui/ActionMenu.tsx";
 import { useConfirmation } from "../../ui/Confirmation.tsx";
 import { useToast } from "../../ui/Toast.tsx";
@@ -19,19 +17,7 @@ export function useDeleteFieldAction(field: Field, onDeleted?: () => void): Menu
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
   const readOnlyReason = useReadOnlyReason();
-  const { data: flyingMissionCount } = useDatabaseQuery({
-    queryKey: ["flying-mission-count", field.id],
-    tables: [missions],
-    read: (database) =>
-      database.$count(
-        missions,
-        and(
-          eq(missions.fieldId, field.id),
-          eq(missions.status, "flying"),
-          eq(missions.flyingDeviceId, account.deviceId),
-        ),
-      ),
-  });
+  const isAirborne = useHasActiveFlight({ entityType: "field", entityId: field.id });
   const deletion = useMutation({
     mutationFn: () => deleteField(account, field.id),
     onSuccess() {
@@ -55,7 +41,7 @@ export function useDeleteFieldAction(field: Field, onDeleted?: () => void): Menu
     label: "Delete field",
     icon: Trash,
     isDestructive: true,
-    disabledReason: flyingMissionCount ? "Land the drone first." : readOnlyReason,
+    disabledReason: isAirborne ? "Land the drone first." : readOnlyReason,
     onPress: confirmDeletion,
   };
 }

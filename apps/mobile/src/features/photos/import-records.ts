@@ -1,11 +1,11 @@
 import type { Field } from "@cropmap/contracts/field";
 import { eq } from "drizzle-orm";
-import { v4 as createUuid } from "uuid";
 import type { Executor } from "../../database/database.ts";
 import { saveField, saveMission, updateMission } from "../../database/records.ts";
 import { photos } from "../../database/schema/photos.ts";
 import { missionUploads } from "../../database/schema/uploads.ts";
 import { createField } from "../fields/create-field.ts";
+import { createMission } from "../planner/missions/create-mission.ts";
 import { saveMissionUpload } from "../uploads/upload-actions.ts";
 import type { CardFlight, ImportDestination } from "./import-plan.ts";
 import { isAwaitingExportedFlight } from "./match-mission.ts";
@@ -73,23 +73,7 @@ async function insertCompletedMission(
   field: Field,
   flownAt: string,
 ): Promise<string> {
-  const id = createUuid();
-  const now = new Date().toISOString();
-  await saveMission(transaction, {
-    id,
-    fieldId: field.id,
-    status: "completed",
-    plan: null,
-    boundary: field.boundary,
-    crop: field.crop,
-    rowSpacingCm: field.rowSpacingCm,
-    seedingRatePerAcre: field.seedingRatePerAcre,
-    flyingDeviceId: null,
-    resumeIndex: 0,
-    resumePoint: null,
-    flownAt,
-    createdAt: now,
-    updatedAt: now,
-  });
-  return id;
+  const mission = createMission(field, { status: "completed", plan: null, flownAt });
+  await saveMission(transaction, mission);
+  return mission.id;
 }

@@ -2,15 +2,17 @@ import type { ElevationGrid } from "@cropmap/contracts/elevation";
 import type { Field } from "@cropmap/contracts/field";
 import type { Mission } from "@cropmap/contracts/mission";
 import type { MissionPlan } from "@cropmap/contracts/mission-plan";
+import { LOW_FLIGHT_ALTITUDE_M } from "@cropmap/flight-planning";
 import { desc, eq, getTableColumns, isNotNull, sql } from "drizzle-orm";
-import { omit } from "es-toolkit";
-import { v4 as createUuid } from "uuid";
+import { omit, pick } from "es-toolkit";
 import type { Executor } from "../../../database/database.ts";
 import { saveMission, updateMission } from "../../../database/records.ts";
 import { elevationGrids } from "../../../database/schema/elevation-grids.ts";
 import { fields } from "../../../database/schema/fields.ts";
 import { missions } from "../../../database/schema/missions.ts";
+import { readField } from "../../fields/read-field.ts";
 import { readElevationGrid } from "../elevation/elevation-store.ts";
+import { COPIED_FIELD_KEYS, createMission } from "./create-mission.ts";
 
 export type PlanSummary = Omit<MissionPlan, "lines">;
 
@@ -37,7 +39,7 @@ export async function readFieldSite(
   executor: Executor,
   fieldId: string,
 ): Promise<FieldSite | null> {
-  const field = await executor.select().from(fields).where(eq(fields.id, fieldId)).get();
+  const field = await readField(executor, fieldId);
   return field ? { field, elevationGrid: await readElevationGrid(executor, fieldId) } : null;
 }
 
@@ -76,6 +78,10 @@ export function isPlanEditable({ status, flyingDeviceId, resumeIndex }: MissionS
   return (status === "draft" || status === "ready") && flyingDeviceId === null && resumeIndex === 0;
 }
 
+export function needsObstacleHeight({ obstacleHeightM }: Field, altitudeM: number): boolean {
+  return obstacleHeightM === null && altitudeM < LOW_FLIGHT_ALTITUDE_M;
+}
+
 interface PlanChanges {
   /** The mission that the planner opened or last saved. */
   missionId: string | undefined;
@@ -89,30 +95,19 @@ export async function savePlan(
   executor: Executor,
   { missionId, field, plan, status }: PlanChanges,
 ): Promise<string> {
-  const { boundary, crop, rowSpacingCm, seedingRatePerAcre } = field;
-  const values = { plan, boundary, crop, rowSpacingCm, seedingRatePerAcre };
   const existing = missionId ? await readMissionSummary(executor, missionId) : undefined;
   if (existing && isPlanEditable(existing)) {
-    // An exported plan stays ready, so that its photos still find it.
+    // An exported plan stays ready, so that card import matches it. A ready plan can be exported
+    // without opening the planner, so it must not lack a required obstacle height.
+    const staysReady = existing.status === "ready" && !needsObstacleHeight(field, plan.altitudeM);
     await updateMission(executor, existing.id, {
-      ...values,
-      status: existing.status === "ready" ? "ready" : status,
+      ...pick(field, COPIED_FIELD_KEYS),
+      plan,
+      status: staysReady ? "ready" : status,
     });
     return existing.id;
   }
-  const id = createUuid();
-  const now = new Date().toISOString();
-  await saveMission(executor, {
-    ...values,
-    id,
-    fieldId: field.id,
-    status,
-    flyingDeviceId: null,
-    resumeIndex: 0,
-    resumePoint: null,
-    flownAt: null,
-    createdAt: now,
-    updatedAt: now,
-  });
-  return id;
+  const mission = createMission(field, { status, plan, flownAt: null });
+  await saveMission(executor, mission);
+  return mission.id;
 }

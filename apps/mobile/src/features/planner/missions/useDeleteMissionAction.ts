@@ -3,6 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 import Trash from "lucide-react-native/icons/trash";
 import { useAccount } from "../../../account/AccountContext.ts";
 import { deleteMission } from "../../../database/records.ts";
+import { useHasActiveFlight } from "../../../database/useHasActiveFlight.ts";
 import { countUnsentWork } from "../../../sync/unsent-work.ts";
 import type { MenuAction } from "../../../ui/ActionMenu.tsx";
 import { useConfirmation } from "../../../ui/Confirmation.tsx";
@@ -38,7 +39,7 @@ export function useDeleteMissionAction(mission: MissionSummary): MenuAction {
     },
     onError: () => showToast({ tone: "danger", title: "Couldn't delete the mission. Try again." }),
   });
-  const isAirborne = mission.status === "flying" && mission.flyingDeviceId === account.deviceId;
+  const isAirborne = useHasActiveFlight({ entityType: "mission", entityId: mission.id });
 
   return {
     label: "Delete mission",

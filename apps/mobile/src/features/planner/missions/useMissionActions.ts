@@ -9,6 +9,7 @@ import Repeat from "lucide-react-native/icons/repeat";
 import Route from "lucide-react-native/icons/route";
 import Share from "lucide-react-native/icons/share";
 import { useAccount } from "../../../account/AccountContext.ts";
+import { useHasActiveFlight } from "../../../database/useHasActiveFlight.ts";
 import { useServices } from "../../../services/ServicesContext.ts";
 import type { MenuAction } from "../../../ui/ActionMenu.tsx";
 import { getFlightOptions } from "../flight-options.ts";
@@ -22,6 +23,7 @@ export function useMissionActions(mission: MissionSummary): MenuAction[] {
   const { deviceId } = useAccount();
   const deleteAction = useDeleteMissionAction(mission);
   const { id: missionId, fieldId, status, plan } = mission;
+  const isAirborne = useHasActiveFlight({ entityType: "mission", entityId: missionId });
   const options = plan && getFlightOptions(plan, services);
   const isFlownHere = mission.flyingDeviceId === deviceId;
   const openPlanner = (): void => navigate("MissionPlanner", { fieldId, missionId });
@@ -34,7 +36,7 @@ export function useMissionActions(mission: MissionSummary): MenuAction[] {
   function getNextStep(): MenuAction {
     const resume = { label: "Resume mission", icon: Play };
     if (isPlanEditable(mission)) return { label: "Open plan", icon: Route, onPress: openPlanner };
-    if (status === "flying" && isFlownHere) {
+    if (isAirborne) {
       return {
         label: "Watch the flight",
         icon: Navigation,
@@ -45,7 +47,9 @@ export function useMissionActions(mission: MissionSummary): MenuAction[] {
       return { ...resume, onPress: () => navigate("BatterySwap", { missionId }) };
     }
     const hasLanded = status === "completed" || status === "aborted";
-    if (isFlownHere && (hasLanded || status === "ready")) return summaryAction;
+    // The status remains `flying` if a sign-out discarded the unsent landing.
+    const isInterrupted = status === "ready" || status === "flying";
+    if (isFlownHere && (hasLanded || isInterrupted)) return summaryAction;
     if (status === "ready" && options?.canFlyLive) {
       return { ...resume, onPress: () => navigate("Preflight", { missionId }) };
     }
@@ -64,8 +68,7 @@ export function useMissionActions(mission: MissionSummary): MenuAction[] {
   }
 
   const actions = [getNextStep()];
-  if (isFlownHere && status !== "flying" && actions[0] !== summaryAction)
-    actions.push(summaryAction);
+  if (isFlownHere && !isAirborne && actions[0] !== summaryAction) actions.push(summaryAction);
   if (plan && !isPlanEditable(mission))
     actions.push({ label: "Fly again", icon: Repeat, onPress: openPlanner });
   if (status === "ready" && isPlanEditable(mission) && options?.exportAppName) {

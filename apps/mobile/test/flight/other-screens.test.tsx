@@ -1,0 +1,52 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { pressButton } from "../support/test-app.tsx";
+import { startMapping } from "./flight-app.ts";
+
+test("Delete mission is disabled while the aborted mission's drone hovers", async () => {
+  await startMapping();
+  await pressButton("Abort");
+  await pressButton("Abort mission");
+  await pressButton("Back");
+
+  await pressButton(/Flight aborted/);
+  await pressButton("Mission actions");
+
+  expect(await screen.findByText("Land the drone first.")).toBeVisible();
+});
+
+describe("after a rendering error", () => {
+  async function failMapRendering(app) {
+    jest.spyOn(console, "error").mockImplementation(() => {});
+    const { MapView } = app.services;
+    app.services.MapView = () => {
+      throw new Error("MapView failed to render");
+    };
+    await fireEvent(screen.getByTestId("map"), "layout", {
+      nativeEvent: { layout: { width: 390, height: 844 } },
+    });
+    await app.runUntilText("The app ran into a problem");
+    app.services.MapView = MapView;
+    jest.mocked(console.error).mockRestore();
+  }
+
+  test("the app still commands the battery return", async () => {
+    const app = await startMapping();
+    await failMapRendering(app);
+    app.aircraft.isLowBatteryReturnEnabled = false;
+
+    app.aircraft.batteryPct = 13;
+    await app.runSeconds(1);
+
+    expect(app.aircraft.flightMode).toBe("GO_HOME");
+  });
+
+  test("the monitor can be reopened", async () => {
+    await failMapRendering(await startMapping());
+
+    await pressButton("Reopen the app");
+
+    expect(
+      await screen.findByRole("button", { name: /^(Back to the flight|Pause)/ }),
+    ).toBeEnabled();
+  });
+});
