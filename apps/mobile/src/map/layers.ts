@@ -1,6 +1,8 @@
+import type { LatLng } from "@cropmap/geo";
 import type { Polygon } from "geojson";
 import type { MapExpression, MapLayer, ShapeSource } from "../services/map-view.ts";
 import { MAP_COLORS } from "../ui/theme.ts";
+import { createFeatureSource, createPointFeature, createShapeSource } from "./shapes.ts";
 
 /** A line over a dark casing, which keeps it visible on any imagery. */
 export function createCasedLineLayers(
@@ -46,10 +48,19 @@ export function createMarkerLayers(
 }
 
 export function createBoundarySource(boundary: Polygon): ShapeSource {
-  return {
-    type: "shape",
-    id: "boundary",
-    shape: boundary,
-    layers: createCasedLineLayers("boundary", MAP_COLORS.boundary, 2.5),
-  };
+  return createShapeSource(
+    "boundary",
+    boundary,
+    createCasedLineLayers("boundary", MAP_COLORS.boundary, 2.5),
+  );
+}
+
+export function createHomeSource(position: LatLng | null): ShapeSource {
+  const layers = createMarkerLayers("home", {
+    color: MAP_COLORS.homePoint,
+    radius: 12,
+    text: "H",
+    textColor: MAP_COLORS.casing,
+  });
+  return createFeatureSource("home", position ? [createPointFeature(position)] : [], layers);
 }

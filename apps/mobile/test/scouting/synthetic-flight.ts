@@ -36,7 +36,7 @@ export const SMALL_FIELD: FieldShape = {
   layout: "grid",
 };
 /** Of every cell of the index. */
-export const INDEX_VALUE = 0.34;
+const INDEX_VALUE = 0.34;
 
 const TILE_ZOOMS = [14, 15, 16];
 const IMAGE_BYTES = new Uint8Array(100);

@@ -15,7 +15,7 @@ export interface FieldShape {
   layout: PlantCount["layout"];
 }
 
-export const WEEDS_PER_PATCH = 10;
+const WEEDS_PER_PATCH = 10;
 export const FIELD_CENTER = { lat: 41.59, lng: -93.62 };
 
 const OUTLINE_VERTEX_COUNT = 16;

@@ -3,6 +3,7 @@ import { formatByteCount } from "@cropmap/contracts/formatting";
 import { retry } from "es-toolkit";
 import type { Account } from "../../account/account.ts";
 import { ApiError } from "../../api/api-error.ts";
+import { downloadServerFile } from "../../api/download-file.ts";
 import type { Services } from "../../services/services.ts";
 import { countUnsentWork } from "../../sync/unsent-work.ts";
 import type { ConfirmationRequest } from "../../ui/Confirmation.tsx";
@@ -114,16 +115,14 @@ async function downloadFile(context: ExportContext, state: ExportState): Promise
       byteCount,
     });
   reportProgress(0);
-  const { statusCode } = await fileTransfer.downloadFile({
+  await downloadServerFile(account.api, fileTransfer, {
     url: account.api.getUrl(`/exports/${id}/file`),
-    headers: account.api.getAuthHeaders(),
     path,
     signal,
     onProgress: reportProgress,
+    userMessages: { unreachable: "The download stopped. Check your connection and try again." },
   });
-  if (statusCode === 200) return path;
-  const message = `Download of export id=${id} returned statusCode=${statusCode}`;
-  throw new ApiError(statusCode, { code: "http_error", message });
+  return path;
 }
 
 /** Has the server prepare the file, and resolves with the `FileSystem` path of its download. */

@@ -32,7 +32,7 @@ interface FileExport {
 function describeError(error: unknown): string {
   return error instanceof InsufficientSpaceError
     ? `This phone is too full. Free up ${formatByteCount(error.missingByteCount)} and try again.`
-    : getUserMessage(error, "The download stopped. Check your connection and try again.");
+    : getUserMessage(error);
 }
 
 /** Unmounting cancels a running export. */

@@ -1,10 +1,13 @@
 import type { Product } from "@cropmap/contracts/product";
 import { skipToken, useQuery } from "@tanstack/react-query";
 import type { Account } from "../../account/account.ts";
-import { useAccount, useSettings } from "../../account/AccountContext.ts";
+import { useAccount } from "../../account/AccountContext.ts";
+import { downloadServerFile } from "../../api/download-file.ts";
 import { getRecordDirectory } from "../../database/account-storage.ts";
+import { useColorRamp } from "../../map/useColorRamp.ts";
 import type { FileTransfer } from "../../services/file-transfer.ts";
 import { useServices } from "../../services/ServicesContext.ts";
+import { hasMap } from "../offline-maps/offline-store.ts";
 
 async function loadPreviewUri(
   account: Account,
@@ -15,12 +18,7 @@ async function loadPreviewUri(
   const path = `${getRecordDirectory(account, "product", productId)}/preview-${ramp}.png`;
   if (!(await account.fileSystem.hasFile(path))) {
     const url = account.api.getUrl(`/products/${productId}/preview?ramp=${ramp}`);
-    const { statusCode } = await fileTransfer.downloadFile({
-      url,
-      path,
-      headers: account.api.getAuthHeaders(),
-    });
-    if (statusCode !== 200) throw new Error(`GET ${url}: statusCode=${statusCode}; expected 200`);
+    await downloadServerFile(account.api, fileTransfer, { url, path });
   }
   return account.fileSystem.getImageUri(path);
 }
@@ -29,9 +27,8 @@ async function loadPreviewUri(
 export function useProductPreviewUri(product: Product | null): string | null {
   const account = useAccount();
   const { fileTransfer } = useServices();
-  const ramp = useSettings().hasColorBlindPalette ? "viridis" : "red-yellow-green";
-  const productId =
-    product?.status === "ready" && !product.stats.noResultReason ? product.id : null;
+  const ramp = useColorRamp();
+  const productId = product && hasMap(product) ? product.id : null;
   const { data } = useQuery({
     queryKey: ["product-preview", productId, ramp],
     queryFn: productId ? () => loadPreviewUri(account, fileTransfer, productId, ramp) : skipToken,

@@ -5,7 +5,8 @@ import { type Bounds, expandBounds, getPolygonBounds, listTilesInBounds } from "
 import { orderBy, partition } from "es-toolkit";
 import { getPackNamePrefix } from "../../account/basemap-packs.ts";
 import { fields } from "../../database/schema/fields.ts";
-import { type OfflineContext, readDownloadConditions } from "./offline-context.ts";
+import { readUploadConditions } from "../uploads/upload-blocker.ts";
+import { type OfflineContext } from "./offline-context.ts";
 
 /** Mapbox refuses a download that would store more unique tile packs on one device. */
 const MAX_TILE_PACK_COUNT = 750;
@@ -47,7 +48,7 @@ export function selectPackFields(allFields: Field[], reservedBounds: Bounds[]): 
 }
 
 async function canDownloadPack(context: OfflineContext, field: Field): Promise<boolean> {
-  const { networkStatus, isWifiOnly } = await readDownloadConditions(context);
+  const { networkStatus, isWifiOnly } = await readUploadConditions(context);
   if (networkStatus !== "cellular") return networkStatus === "wifi";
   return !isWifiOnly || Date.now() - Date.parse(field.updatedAt) < RECENT_SAVE_MILLIS;
 }

@@ -1,6 +1,7 @@
 import type { ProductFile, ProductManifest } from "@cropmap/contracts/product-files";
 import { chunk, memoize, sumBy } from "es-toolkit";
 import { getRecordDirectory } from "../../database/account-storage.ts";
+import { readUploadConditions } from "../uploads/upload-blocker.ts";
 import { listDownloadLevels, listLevelFiles } from "./download-levels.ts";
 import {
   isLevelSaved,
@@ -8,11 +9,7 @@ import {
   type PlannedLevel,
   selectMapsToSave,
 } from "./download-plan.ts";
-import {
-  findDownloadBlocker,
-  type OfflineContext,
-  readDownloadConditions,
-} from "./offline-context.ts";
+import { findDownloadBlocker, type OfflineContext } from "./offline-context.ts";
 import {
   hasProduct,
   type OfflineMap,
@@ -119,7 +116,7 @@ export async function saveFieldMaps(
 ): Promise<void> {
   const readMaps = (): Promise<OfflineMap[]> => readOfflineMaps(context.account.database, fieldId);
   const readManifest = memoize(context.files.readManifest);
-  const conditions = await readDownloadConditions(context);
+  const conditions = await readUploadConditions(context);
   const isAllowed = (map: OfflineMap): boolean => findDownloadBlocker(map, conditions) === null;
 
   await measureMaps(context, selectMapsToSave(await readMaps()).filter(isAllowed));

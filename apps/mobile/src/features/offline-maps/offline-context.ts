@@ -1,5 +1,4 @@
 import type { Account } from "../../account/account.ts";
-import { readSettings } from "../../database/settings.ts";
 import type { Services } from "../../services/services.ts";
 import {
   findUploadBlocker,
@@ -15,25 +14,10 @@ export interface OfflineContext extends Pick<Services, "basemap" | "network"> {
 }
 
 /** Downloads wait under the same conditions as uploads. */
-export type DownloadBlocker = UploadBlocker;
-export type DownloadConditions = UploadConditions;
-
-export async function readDownloadConditions({
-  account,
-  network,
-}: OfflineContext): Promise<DownloadConditions> {
-  const { isWifiOnly } = await readSettings(account.database);
-  return {
-    networkStatus: network.getStatus(),
-    isWifiOnly,
-    isSignInExpired: account.credentials.isExpired,
-  };
-}
-
 export function findDownloadBlocker(
   { request }: OfflineMap,
-  conditions: DownloadConditions,
-): DownloadBlocker | null {
+  conditions: UploadConditions,
+): UploadBlocker | null {
   const isWifiOnly = conditions.isWifiOnly && !request?.isCellularAllowed;
   return findUploadBlocker({ ...conditions, isWifiOnly });
 }

@@ -1,15 +1,12 @@
 import { sumBy } from "es-toolkit";
+import type { UploadBlocker, UploadConditions } from "../uploads/upload-blocker.ts";
 import { isLevelSaved, planDownloads, selectMapsToSave } from "./download-plan.ts";
-import {
-  type DownloadBlocker,
-  type DownloadConditions,
-  findDownloadBlocker,
-} from "./offline-context.ts";
+import { findDownloadBlocker } from "./offline-context.ts";
 import type { DownloadFailure } from "./offline-queue.ts";
 import { getTotalByteCount, type OfflineMap } from "./offline-store.ts";
 
 export type OfflinePhase =
-  DownloadBlocker | DownloadFailure | "downloading" | "saved" | "partly_saved" | "not_saved";
+  UploadBlocker | DownloadFailure | "downloading" | "saved" | "partly_saved" | "not_saved";
 
 export interface OfflineStatus {
   phase: OfflinePhase;
@@ -33,7 +30,7 @@ function getIdlePhase(savedByteCount: number, totalByteCount: number | null): Of
 export function getOfflineStatus(
   fieldMaps: OfflineMap[],
   missionId: string,
-  conditions: DownloadConditions & { failure: DownloadFailure | undefined },
+  conditions: UploadConditions & { failure: DownloadFailure | undefined },
 ): OfflineStatus | null {
   const maps = fieldMaps.filter(({ product }) => product.missionId === missionId);
   if (maps.length === 0) return null;

@@ -6,6 +6,7 @@ import {
 } from "@cropmap/contracts/product-files";
 import type { Account } from "../../account/account.ts";
 import { ApiError } from "../../api/api-error.ts";
+import { downloadServerFile } from "../../api/download-file.ts";
 import { getRecordDirectory } from "../../database/account-storage.ts";
 import type { FileTransfer } from "../../services/file-transfer.ts";
 
@@ -47,15 +48,7 @@ export function createProductFiles(
 
   async function downloadIfMissing(url: string, path: string, byteCount?: number): Promise<string> {
     if (await isStored(path, byteCount)) return path;
-    const { statusCode } = await fileTransfer
-      .downloadFile({ url, path, headers: api.getAuthHeaders(), signal })
-      .catch((error) => {
-        throw new ApiError(null, { code: "unreachable", message: `GET ${url}: ${error}` });
-      });
-    if (statusCode !== 200) {
-      const message = `GET ${url}: statusCode=${statusCode}; expected 200`;
-      throw new ApiError(statusCode, { code: "http_error", message });
-    }
+    await downloadServerFile(api, fileTransfer, { url, path, signal });
     if (!(await isStored(path, byteCount))) {
       const message = `GET ${url}: the response does not have byteCount=${byteCount}`;
       throw new ApiError(null, { code: "invalid_response", message });

@@ -3,7 +3,7 @@ import { eq } from "drizzle-orm";
 import { v4 as createUuid } from "uuid";
 import type { Account } from "../../account/account.ts";
 import type { ApiClient } from "../../api/api-client.ts";
-import { ApiError } from "../../api/api-error.ts";
+import { downloadServerFile } from "../../api/download-file.ts";
 import { type AccountStorage, getRecordDirectory } from "../../database/account-storage.ts";
 import { updateNote } from "../../database/records.ts";
 import { scoutNotes } from "../../database/schema/scout-notes.ts";
@@ -69,15 +69,10 @@ export async function loadNotePhoto(
   const path = getNotePhotoPath(account, notePhoto);
   if (await account.fileSystem.hasFile(path)) return path;
 
-  const url = getNotePhotoUrl(account.api, notePhoto);
-  const headers = account.api.getAuthHeaders();
-  const { statusCode } = await fileTransfer.downloadFile({ url, headers, path }).catch((error) => {
-    throw new ApiError(null, { code: "unreachable", message: `GET ${url}: ${error}` });
+  await downloadServerFile(account.api, fileTransfer, {
+    url: getNotePhotoUrl(account.api, notePhoto),
+    path,
+    userMessages: { notFound: "The other phone hasn't sent this photo yet." },
   });
-  if (statusCode === 200) return path;
-  throw new ApiError(statusCode, {
-    code: "http_error",
-    message: `GET ${url}: statusCode=${statusCode}`,
-    userMessage: statusCode === 404 ? "The other phone hasn't sent this photo yet." : undefined,
-  });
+  return path;
 }

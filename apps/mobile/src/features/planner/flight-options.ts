@@ -4,7 +4,7 @@ import type { Services } from "../../services/services.ts";
 
 export type Aircraft = Pick<MissionSettings, "droneModelId" | "controllerId">;
 
-export const DJI_APP_NAMES: Record<WpmlDialect, string> = {
+const DJI_APP_NAMES: Record<WpmlDialect, string> = {
   pilot_2: "DJI Pilot 2",
   dji_fly: "DJI Fly",
 };

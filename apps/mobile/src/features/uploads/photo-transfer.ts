@@ -16,7 +16,7 @@ import type { UploadContext } from "./upload-context.ts";
 
 export type StoredPhoto = LocalPhoto & { localUri: string };
 
-export interface PhotoTransfer {
+export interface PhotoUpload {
   photo: StoredPhoto;
   signal: AbortSignal;
   /** Receives the number of bytes sent since its previous call. */
@@ -28,7 +28,7 @@ type TusTarget = Extract<UploadTarget, { type: "tus" }>;
 /** Resolves with the photo's `remoteKey` once the server has confirmed its size and checksum. */
 export async function transferPhoto(
   context: UploadContext,
-  transfer: PhotoTransfer,
+  transfer: PhotoUpload,
 ): Promise<string> {
   const { database, sync } = context.account;
   const [unsentRecord] = await readOutboxEntries(database, [transfer.photo.id]);
@@ -63,7 +63,7 @@ function getStatusCode(error: unknown): number | null {
   return error instanceof ApiError ? error.statusCode : null;
 }
 
-async function sendToNewUrl(context: UploadContext, transfer: PhotoTransfer): Promise<string> {
+async function sendToNewUrl(context: UploadContext, transfer: PhotoUpload): Promise<string> {
   const target = await context.account.api.request({
     method: "POST",
     path: `/photos/${transfer.photo.id}/upload-url`,
@@ -83,7 +83,7 @@ async function sendToNewUrl(context: UploadContext, transfer: PhotoTransfer): Pr
 /** Resolves with the body of the last chunk's response. */
 async function sendChunks(
   context: UploadContext,
-  transfer: PhotoTransfer,
+  transfer: PhotoUpload,
   target: TusTarget,
 ): Promise<string> {
   const { byteCount } = transfer.photo;
@@ -105,7 +105,7 @@ async function sendChunks(
 
 async function sendBody(
   { account: { api }, fileTransfer }: UploadContext,
-  { photo, signal, onBytesSent }: PhotoTransfer,
+  { photo, signal, onBytesSent }: PhotoUpload,
   { method, url, headers, range }: Pick<UploadRequest, "method" | "url" | "headers" | "range">,
 ): Promise<string> {
   if (signal.aborted) throw new Error(`Upload of photo id=${photo.id} was aborted`);

@@ -2,7 +2,7 @@ import { readSettings } from "../../database/settings.ts";
 import type { NetworkStatus } from "../../services/network.ts";
 import type { UploadContext } from "./upload-context.ts";
 
-/** A condition that holds every transfer, without using a retry. */
+/** A condition that suspends every transfer, without using a retry. */
 export type UploadBlocker = "offline" | "sign_in_expired" | "wifi_required";
 
 export interface UploadConditions {
@@ -18,16 +18,23 @@ export function findUploadBlocker(conditions: UploadConditions): UploadBlocker |
   return null;
 }
 
-export async function readUploadBlocker(context: UploadContext): Promise<UploadBlocker | null> {
-  const { isWifiOnly } = await readSettings(context.account.database);
-  return findUploadBlocker({
-    networkStatus: context.network.getStatus(),
+export async function readUploadConditions({
+  account,
+  network,
+}: Pick<UploadContext, "account" | "network">): Promise<UploadConditions> {
+  const { isWifiOnly } = await readSettings(account.database);
+  return {
+    networkStatus: network.getStatus(),
     isWifiOnly,
-    isSignInExpired: context.account.credentials.isExpired,
-  });
+    isSignInExpired: account.credentials.isExpired,
+  };
 }
 
-/** "Wi-Fi only" holds flight photos, but not small requests. */
+export async function readUploadBlocker(context: UploadContext): Promise<UploadBlocker | null> {
+  return findUploadBlocker(await readUploadConditions(context));
+}
+
+/** "Wi-Fi only" suspends the transfer of flight photos, but not small requests. */
 export function canSendRequests({ account, network }: UploadContext): boolean {
   return network.getStatus() !== "offline" && !account.credentials.isExpired;
 }

@@ -1,6 +1,7 @@
 import { type LatLng, toPosition } from "@cropmap/geo";
 import type { Feature } from "geojson";
 import { createCasedLineLayers } from "../../../map/layers.ts";
+import { createFeature, createFeatureSource, createPointFeature } from "../../../map/shapes.ts";
 import type { MapSource } from "../../../services/map-view.ts";
 import { MAP_COLORS } from "../../../ui/theme.ts";
 import { getDraftPolygon } from "./boundary-draft.ts";
@@ -23,7 +24,7 @@ function listOutlineFeatures(rings: LatLng[][]): Feature[] {
     outerRing.length === 2
       ? { type: "LineString" as const, coordinates: outerRing.map(toPosition) }
       : getDraftPolygon(rings);
-  return [{ type: "Feature", geometry, properties: {} }];
+  return [createFeature(geometry)];
 }
 
 function listHandleFeatures(handles: BoundaryHandle[]): Feature[] {
@@ -31,45 +32,35 @@ function listHandleFeatures(handles: BoundaryHandle[]): Feature[] {
     const { color, radius, strokeWidth } = HANDLE_STYLES[kind];
     const scale =
       handles.length > DENSE_HANDLE_COUNT && kind !== "selected" ? DENSE_HANDLE_SCALE : 1;
-    return {
-      type: "Feature",
-      geometry: { type: "Point", coordinates: toPosition(position) },
-      properties: { color, radius: radius * scale, strokeWidth: strokeWidth * scale },
-    };
+    return createPointFeature(position, {
+      color,
+      radius: radius * scale,
+      strokeWidth: strokeWidth * scale,
+    });
   });
 }
 
 export function createEditorSources(rings: LatLng[][], handles: BoundaryHandle[]): MapSource[] {
   return [
-    {
-      type: "shape",
-      id: "draft",
-      shape: { type: "FeatureCollection", features: listOutlineFeatures(rings) },
-      layers: [
-        {
-          id: "draft-fill",
-          type: "fill",
-          style: { fillColor: MAP_COLORS.selection, fillOpacity: 0.18 },
+    createFeatureSource("draft", listOutlineFeatures(rings), [
+      {
+        id: "draft-fill",
+        type: "fill",
+        style: { fillColor: MAP_COLORS.selection, fillOpacity: 0.18 },
+      },
+      ...createCasedLineLayers("draft", MAP_COLORS.boundary, 2.5),
+    ]),
+    createFeatureSource("handles", listHandleFeatures(handles), [
+      {
+        id: "handles",
+        type: "circle",
+        style: {
+          circleColor: ["get", "color"],
+          circleRadius: ["get", "radius"],
+          circleStrokeColor: MAP_COLORS.casing,
+          circleStrokeWidth: ["get", "strokeWidth"],
         },
-        ...createCasedLineLayers("draft", MAP_COLORS.boundary, 2.5),
-      ],
-    },
-    {
-      type: "shape",
-      id: "handles",
-      shape: { type: "FeatureCollection", features: listHandleFeatures(handles) },
-      layers: [
-        {
-          id: "handles",
-          type: "circle",
-          style: {
-            circleColor: ["get", "color"],
-            circleRadius: ["get", "radius"],
-            circleStrokeColor: MAP_COLORS.casing,
-            circleStrokeWidth: ["get", "strokeWidth"],
-          },
-        },
-      ],
-    },
+      },
+    ]),
   ];
 }

@@ -11,7 +11,7 @@ import OctagonX from "lucide-react-native/icons/octagon-x";
 import Route from "lucide-react-native/icons/route";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { BadgeProps } from "../../../ui/Badge.tsx";
-import type { MissionSummary } from "./field-summaries.ts";
+import type { FieldMission } from "./field-summaries.ts";
 
 export const STATUS_BADGES: Record<Exclude<MissionStatus, "processing" | "done">, BadgeProps> = {
   draft: { label: "Plan saved", icon: Route, tone: "neutral" },
@@ -32,7 +32,7 @@ function calculateMeanProgressPct(products: Product[]): number {
 }
 
 /** Describes a flight in progress if there is one, otherwise the first of `missions`. */
-export function getFieldBadge(missions: MissionSummary[]): BadgeProps {
+export function getFieldBadge(missions: FieldMission[]): BadgeProps {
   const mission =
     missions.find(({ status }) => status === "flying" || status === "paused_battery") ??
     missions.at(0);

@@ -7,14 +7,14 @@ import { fields } from "../../../database/schema/fields.ts";
 import { missions } from "../../../database/schema/missions.ts";
 import { products } from "../../../database/schema/products.ts";
 
-export interface MissionSummary extends Pick<Mission, "status" | "flownAt"> {
+export interface FieldMission extends Pick<Mission, "status" | "flownAt"> {
   products: Product[];
 }
 
 export interface FieldSummary {
   field: Field;
   /** Newest flight first; missions that were not flown come last. */
-  missions: MissionSummary[];
+  missions: FieldMission[];
 }
 
 /** Every field, by name. */
@@ -31,7 +31,7 @@ export async function readFieldSummaries(executor: Executor): Promise<FieldSumma
 
   const fieldsById = new Map<string, FieldSummary>();
   for (const field of fieldRows) fieldsById.set(field.id, { field, missions: [] });
-  const missionsById = new Map<string, MissionSummary>();
+  const missionsById = new Map<string, FieldMission>();
   for (const row of missionRows) {
     const mission = { status: row.status, flownAt: row.flownAt, products: [] };
     missionsById.set(row.id, mission);

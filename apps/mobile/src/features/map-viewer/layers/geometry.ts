@@ -5,27 +5,8 @@ import {
   isInPolygon,
   type LatLng,
   toLatLng,
-  toPosition,
 } from "@cropmap/geo";
-import type {
-  Feature,
-  FeatureCollection,
-  GeoJsonProperties,
-  Geometry,
-  MultiPolygon,
-} from "geojson";
-
-export function createFeature(geometry: Geometry, properties: GeoJsonProperties = {}): Feature {
-  return { type: "Feature", geometry, properties };
-}
-
-export function createPointFeature(position: LatLng, properties?: GeoJsonProperties): Feature {
-  return createFeature({ type: "Point", coordinates: toPosition(position) }, properties);
-}
-
-export function createCollection(features: Feature[]): FeatureCollection {
-  return { type: "FeatureCollection", features };
-}
+import type { MultiPolygon } from "geojson";
 
 export function getMultiPolygonBounds({ coordinates }: MultiPolygon): Bounds {
   return getBounds(coordinates.flatMap(([outerRing]) => outerRing.map(toLatLng)));

@@ -14,14 +14,10 @@ import {
 } from "@cropmap/contracts/weeds";
 import { type Bounds, toPosition } from "@cropmap/geo";
 import type { FeatureCollection, MultiPoint } from "geojson";
+import { createCollection, createFeature, createPointFeature } from "../../../map/shapes.ts";
 import { listTileFiles } from "../../offline-maps/download-levels.ts";
 import type { ProductFiles } from "../../offline-maps/product-files.ts";
-import {
-  createCollection,
-  createFeature,
-  createPointFeature,
-  getMultiPolygonBounds,
-} from "./geometry.ts";
+import { getMultiPolygonBounds } from "./geometry.ts";
 import { listPatchTargets, listZoneTargets, type Target } from "./targets.ts";
 
 /** The largest targets keep their own marker at every zoom level. The others are clustered. */

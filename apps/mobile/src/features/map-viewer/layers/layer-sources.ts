@@ -2,6 +2,7 @@ import type { Coverage } from "@cropmap/contracts/analysis-result";
 import type { ColorRamp } from "@cropmap/contracts/color-ramps";
 import { getPopulationClassColor } from "@cropmap/contracts/product-colors";
 import { createCasedLineLayers, createMarkerLayers } from "../../../map/layers.ts";
+import { createShapeSource } from "../../../map/shapes.ts";
 import type { MapExpression, MapLayer, ShapeSource } from "../../../services/map-view.ts";
 import { MAP_COLORS } from "../../../ui/theme.ts";
 import type {
@@ -24,18 +25,10 @@ export const TARGET_COLORS: Record<Target["kind"], string> = {
 };
 
 /** Independent of the layer's opacity, so that unexamined ground never looks examined. */
-export const UNEXAMINED_OPACITY = 0.6;
+const UNEXAMINED_OPACITY = 0.6;
 
 const TARGET_CLUSTER = { radius: 40, maxZoom: 20 };
 const IS_CLUSTER: MapExpression = ["has", "point_count"];
-
-export function createShapeSource(
-  id: string,
-  shape: ShapeSource["shape"],
-  layers: MapLayer[],
-): ShapeSource {
-  return { type: "shape", id, shape, layers };
-}
 
 function createFillLayer(
   id: string,

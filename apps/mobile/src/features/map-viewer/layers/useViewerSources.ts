@@ -6,13 +6,13 @@ import type { LatLng } from "@cropmap/geo";
 import { partition } from "es-toolkit";
 import { useMemo } from "react";
 import { createBoundarySource, createMarkerLayers } from "../../../map/layers.ts";
+import { createFeatureSource, createPointFeature } from "../../../map/shapes.ts";
 import { useColorRamp } from "../../../map/useColorRamp.ts";
 import type { MapLayer, MapSource, ShapeSource } from "../../../services/map-view.ts";
 import { MAP_COLORS } from "../../../ui/theme.ts";
 import { useTileSources } from "../../offline-maps/useTileSources.ts";
 import type { Viewer } from "../useViewer.ts";
-import { createCollection, createPointFeature } from "./geometry.ts";
-import { createLayerSources, createShapeSource } from "./layer-sources.ts";
+import { createLayerSources } from "./layer-sources.ts";
 
 const NOTE_LAYERS = createMarkerLayers("notes", {
   color: MAP_COLORS.homePoint,
@@ -41,7 +41,7 @@ const TAP_CASING_LAYER: MapLayer = {
 
 function createPointSource(id: string, positions: LatLng[], layers: MapLayer[]): ShapeSource {
   const features = positions.map((position) => createPointFeature(position));
-  return createShapeSource(id, createCollection(features), layers);
+  return createFeatureSource(id, features, layers);
 }
 
 function hasLabels({ layers }: ShapeSource): boolean {

@@ -1,11 +1,10 @@
 import { createLocalProjection, createPolygon, toPosition } from "@cropmap/geo";
 import type { Feature, Polygon } from "geojson";
 import { createMarkerLayers } from "../../../map/layers.ts";
+import { createFeature, createFeatureSource, createPointFeature } from "../../../map/shapes.ts";
 import type { LocationFix } from "../../../services/location.ts";
 import type { MapExpression, MapLayer, ShapeSource } from "../../../services/map-view.ts";
 import { MAP_COLORS } from "../../../ui/theme.ts";
-import { createCollection, createFeature, createPointFeature } from "../layers/geometry.ts";
-import { createShapeSource } from "../layers/layer-sources.ts";
 import type { Target } from "../layers/targets.ts";
 
 const CIRCLE_VERTEX_COUNT = 48;
@@ -78,5 +77,5 @@ export function createLocationSource(fix: LocationFix | null, target: Target | n
     const coordinates = [fix, target].map(toPosition);
     features.push(createFeature({ type: "LineString", coordinates }, { part: "course" }));
   }
-  return createShapeSource("location", createCollection(features), LOCATION_LAYERS);
+  return createFeatureSource("location", features, LOCATION_LAYERS);
 }

@@ -1,7 +1,6 @@
 import {
   getDroneModel,
   isFlyable,
-  LOW_FLIGHT_ALTITUDE_M,
   type MissionRequest,
   planMission,
 } from "@cropmap/flight-planning";
@@ -16,7 +15,7 @@ import { useServices } from "../../../services/ServicesContext.ts";
 import { ActionMenu, type MenuAction } from "../../../ui/ActionMenu.tsx";
 import { Button } from "../../../ui/Button.tsx";
 import { getFlightOptions } from "../flight-options.ts";
-import type { FieldSite } from "../missions/mission-store.ts";
+import { type FieldSite, needsObstacleHeight } from "../missions/mission-store.ts";
 import { AircraftPicker } from "./AircraftPicker.tsx";
 import { CAPTURE_TYPE_NAMES } from "./CaptureSettings.tsx";
 import { HomeNotice } from "./HomeNotice.tsx";
@@ -71,9 +70,7 @@ export function MissionPlanner({
   });
 
   function continueTo(nextScreen: FlightScreenName): void {
-    const needsObstacleHeight =
-      obstacleHeightM === null && settings.altitudeM < LOW_FLIGHT_ALTITUDE_M;
-    if (needsObstacleHeight) setSheet({ name: "obstacle", nextScreen });
+    if (needsObstacleHeight(field, settings.altitudeM)) setSheet({ name: "obstacle", nextScreen });
     else saveAndOpen(nextScreen);
   }
 

@@ -11,10 +11,10 @@ import {
 } from "react";
 import { useWindowDimensions } from "react-native";
 import { DragHandle } from "../../../map/DragHandle.tsx";
-import { createBoundarySource } from "../../../map/layers.ts";
+import { createBoundarySource, createHomeSource } from "../../../map/layers.ts";
 import { useMapController } from "../../../map/map-controller.ts";
 import { MapScreen } from "../../../map/MapScreen.tsx";
-import { createHomeSource, createPlanSources } from "./plan-sources.ts";
+import { createPlanSources } from "./plan-sources.ts";
 import type { HomePoint } from "./useHomePoint.ts";
 
 const COLLAPSED_PANEL_HEIGHT = { min: 196, max: 400 };

@@ -3,11 +3,12 @@ import {
   createPhotoSequence,
   type PlannedMission,
 } from "@cropmap/flight-planning";
-import { calculateMetersPerPixel, type LatLng, toPosition } from "@cropmap/geo";
+import { calculateMetersPerPixel, toPosition } from "@cropmap/geo";
 import { range, uniqBy } from "es-toolkit";
-import type { Feature, FeatureCollection, Geometry, Position } from "geojson";
+import type { Feature, Position } from "geojson";
 import { createMarkerLayers } from "../../../map/layers.ts";
-import type { MapExpression, MapLayer, ShapeSource } from "../../../services/map-view.ts";
+import { createFeature, createFeatureSource } from "../../../map/shapes.ts";
+import type { MapExpression, ShapeSource } from "../../../services/map-view.ts";
 import { MAP_COLORS } from "../../../ui/theme.ts";
 
 /** Beyond these counts the symbols would hide the route. */
@@ -38,15 +39,6 @@ function createSizeScale({ plan, lineSpacingM }: PlannedMission): SizeScale {
   ];
 }
 
-function createFeature(geometry: Geometry, properties: Feature["properties"]): Feature {
-  return { type: "Feature", geometry, properties };
-}
-
-function createSource(id: string, features: Feature[], layers: MapLayer[]): ShapeSource {
-  const shape: FeatureCollection = { type: "FeatureCollection", features };
-  return { type: "shape", id, shape, layers };
-}
-
 /** One feature per color, because thousands of features are slow to send to the map. */
 function groupByBatteryColor(
   segments: BatterySegment[],
@@ -66,7 +58,7 @@ function createLineSource(
   widthPx: number,
   scaleSize: SizeScale,
 ): ShapeSource {
-  return createSource(id, features, [
+  return createFeatureSource(id, features, [
     {
       id: `${id}-casing`,
       type: "line",
@@ -117,9 +109,9 @@ function createTransitSource(segments: BatterySegment[], home: Position): ShapeS
     .flatMap(({ runs }) => [runs[0].entry, runs[runs.length - 1].exit]);
   // A battery usually starts where the previous one ended.
   const coordinates = uniqBy(endpoints, String).map((endpoint) => [home, endpoint]);
-  return createSource(
+  return createFeatureSource(
     "plan-transits",
-    [createFeature({ type: "MultiLineString", coordinates }, {})],
+    [createFeature({ type: "MultiLineString", coordinates })],
     [
       {
         id: "plan-transits-casing",
@@ -146,9 +138,9 @@ function createSampleSource({ plan }: PlannedMission, scaleSize: SizeScale): Sha
     circleStrokeColor: MAP_COLORS.casing,
     circleStrokeWidth: scaleSize(1),
   };
-  return createSource(
+  return createFeatureSource(
     "plan-samples",
-    [createFeature({ type: "MultiPoint", coordinates }, {})],
+    [createFeature({ type: "MultiPoint", coordinates })],
     [{ id: "plan-samples-circle", type: "circle", style }],
   );
 }
@@ -167,7 +159,7 @@ function createBatteryStartSource(segments: BatterySegment[]): ShapeSource {
     text: ["get", "label"],
     textColor: MAP_COLORS.casing,
   });
-  return createSource("plan-batteries", features, layers);
+  return createFeatureSource("plan-batteries", features, layers);
 }
 
 /** Without `hasHomePoint`, the plan's home is provisional and the trips to it are not drawn. */
@@ -185,17 +177,4 @@ export function createPlanSources(
     createTransitSource(hasHomePoint ? annotated : [], toPosition(plan.homePoint)),
     createBatteryStartSource(hasHomePoint ? annotated : []),
   ];
-}
-
-export function createHomeSource(position: LatLng | null): ShapeSource {
-  const features = position
-    ? [createFeature({ type: "Point", coordinates: toPosition(position) }, {})]
-    : [];
-  const layers = createMarkerLayers("home", {
-    color: MAP_COLORS.homePoint,
-    radius: 12,
-    text: "H",
-    textColor: MAP_COLORS.casing,
-  });
-  return createSource("home", features, layers);
 }
