@@ -19,7 +19,7 @@ const PATCH_RADIUS_CM = 300;
 const SIZE_COMPARISON_RADIUS_CM = 150;
 const MAX_UNDERSIZED_MASS_RATIO = 0.1;
 /** A small blob within this many radii of a larger one is a leaf of it. */
-const LEAF_REACH_RADII = 1.7;
+const LEAF_REACH_RADII = 3;
 /** Added to the log odds of crop for an undersized plant. */
 const UNDERSIZED_LOGIT = -3;
 
