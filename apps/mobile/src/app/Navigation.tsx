@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { DefaultTheme, type InitialState, NavigationContainer } from "@react-navigation/native";
+import { type InitialState, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { ErrorBoundary } from "react-error-boundary";
@@ -19,7 +19,7 @@ import { MissionPlannerScreen } from "../features/planner/editor/MissionPlannerS
 import { MissionExportScreen } from "../features/planner/export/MissionExportScreen.tsx";
 import { SettingsScreen } from "../features/settings/SettingsScreen.tsx";
 import { UploadsScreen } from "../features/uploads/screen/UploadsScreen.tsx";
-import { useColors } from "../ui/theme.ts";
+import { useNavigationTheme } from "../ui/useNavigationTheme.ts";
 import { AccountServices } from "./AccountServices.tsx";
 import { ErrorScreen } from "./ErrorScreen.tsx";
 import type { StackParams, TabParams } from "./routes.ts";
@@ -62,12 +62,9 @@ function Screens(): ReactElement {
 
 /** The signed-in app. */
 export function Navigation({ initialState }: { initialState?: InitialState }): ReactElement {
-  const { background } = useColors();
+  const theme = useNavigationTheme();
   return (
-    <NavigationContainer
-      initialState={initialState}
-      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
-    >
+    <NavigationContainer initialState={initialState} theme={theme}>
       <AccountServices>
         {/* Inside the services, so that a screen's error does not end flight supervision. */}
         <ErrorBoundary FallbackComponent={ErrorScreen}>
