@@ -4,7 +4,7 @@ import cors from "@fastify/cors";
 import type { Logger } from "pino";
 import { registerApi } from "../src/api.ts";
 import { SSO_CALLBACK_PATH } from "../src/auth/single-sign-on.ts";
-import { parseConfig } from "../src/config.ts";
+import { type Config, parseConfig } from "../src/config.ts";
 import { closeServerContext, openServerContext, type ServerContext } from "../src/context.ts";
 import { createHttpServer, type HttpServer } from "../src/http/server.ts";
 import { startJobHandlers } from "../src/jobs.ts";
@@ -23,6 +23,8 @@ export interface DevServerOptions extends DevOptions {
   /** Whether this process also runs jobs. Defaults to true. */
   hasWorker?: boolean;
   logger?: Logger;
+  /** Replaces the object store that the variables select. */
+  storage?: Config["storage"];
 }
 
 export interface DevServer {
@@ -38,6 +40,7 @@ export interface DevServer {
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
   const { databaseUrl, port, hasWorker = true, logger } = options;
   const config = parseConfig(createDevEnvironment(options));
+  if (options.storage) config.storage = options.storage;
   await createDatabaseIfMissing(databaseUrl);
 
   const mailSink = await startMailSink();

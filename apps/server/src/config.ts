@@ -9,7 +9,7 @@ import type { OpenMeteoOptions } from "./weather/open-meteo-provider.ts";
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 const baseUrlSchema = httpUrlSchema.transform((url) => url.replace(/\/+$/, ""));
 
-const environmentSchema = z.object({
+export const environmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, "expected a postgres:// URL"),
   PUBLIC_URL: baseUrlSchema,
   HOST: z.string().default("0.0.0.0"),

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { idSchema, timestampSchema } from "./primitives.ts";
 
 export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 200;
+const MAX_PASSWORD_LENGTH = 200;
 export const EMAIL_CODE_LENGTH = 6;
 export const EMAIL_CODE_LIFETIME_MINUTES = 15;
 
@@ -23,12 +23,12 @@ const passwordSchema = z
   .normalize("NFKC")
   .max(MAX_PASSWORD_LENGTH, `Use ${MAX_PASSWORD_LENGTH} characters or fewer.`);
 
-export const newPasswordSchema = passwordSchema.min(
+const newPasswordSchema = passwordSchema.min(
   MIN_PASSWORD_LENGTH,
   `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
 );
 
-export const emailCodeSchema = z
+const emailCodeSchema = z
   .string()
   .trim()
   .regex(

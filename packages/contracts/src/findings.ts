@@ -47,7 +47,7 @@ export function listPopulationClassAreas(
   }));
 }
 
-/** The field's seeding rate stands in where the flight was made before it was entered. */
+/** The field's seeding rate is the fallback if the flight was made before it was entered. */
 export function getEmergencePct(
   plantCount: PlantCount,
   seedingRatePerAcre: number | null,

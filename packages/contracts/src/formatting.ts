@@ -41,7 +41,7 @@ export function formatFieldArea(areaHa: number): string {
   return `${formatArea(areaHa, "metric")} (${formatArea(areaHa, "imperial")})`;
 }
 
-/** Uses square metres or square feet below 400 m², and hectares or acres above. */
+/** Uses square meters or square feet below 400 m², and hectares or acres above. */
 export function formatPatchArea(areaM2: number, units: Units): string {
   if (areaM2 >= 400) return formatArea(areaM2 / SQUARE_METERS_PER_HECTARE, units);
   const value = units === "metric" ? areaM2 : areaM2 / METERS_PER_FOOT ** 2;

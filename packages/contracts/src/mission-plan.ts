@@ -8,8 +8,7 @@ export const MISSION_LIMITS = {
   sampleSpacingM: { min: 20, max: 200 },
 } as const;
 
-export const captureTypeSchema = z.enum(["rgb", "multispectral"]);
-export type CaptureType = z.infer<typeof captureTypeSchema>;
+const captureTypeSchema = z.enum(["rgb", "multispectral"]);
 
 export const flightPatternSchema = z.enum(["mapping", "point_sampling"]);
 export type FlightPattern = z.infer<typeof flightPatternSchema>;

@@ -6,8 +6,8 @@ export const idSchema = z.uuid();
 /** UTC instant in the format of `Date.prototype.toISOString`. */
 export const timestampSchema = z.iso.datetime();
 
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
+const latitudeSchema = z.number().min(-90).max(90);
+const longitudeSchema = z.number().min(-180).max(180);
 export const latLngSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });
 
 export const boundsSchema = z.tuple([

@@ -6,8 +6,7 @@ import { boundsSchema, idSchema, timestampSchema } from "./primitives.ts";
 export const productTypeSchema = z.enum(["orthomosaic", "ndvi", "plant_count", "weeds"]);
 export type ProductType = z.infer<typeof productTypeSchema>;
 
-export const productStatusSchema = z.enum(["queued", "processing", "ready", "failed"]);
-export type ProductStatus = z.infer<typeof productStatusSchema>;
+const productStatusSchema = z.enum(["queued", "processing", "ready", "failed"]);
 
 export const processingProgressSchema = z.object({
   stage: z.enum(["features", "matching", "adjustment", "rendering", "analysis"]),
@@ -64,7 +63,10 @@ export const productStatsSchema = z.object({
 });
 export type ProductStats = z.infer<typeof productStatsSchema>;
 
-/** Written by the server only. The files of a ready product never change. */
+/**
+ * Written by the server only. The files of a ready product never change. During a rebuild a mission
+ * has two products of a type: the older one, which is ready, and its replacement.
+ */
 export const productSchema = z.object({
   id: idSchema,
   missionId: idSchema,

@@ -8,7 +8,7 @@ import { productSchema } from "./product.ts";
 import { scoutNoteSchema } from "./scout-note.ts";
 import { settingsSchema } from "./settings.ts";
 
-export const MAX_PUSH_CHANGE_COUNT = 500;
+const MAX_PUSH_CHANGE_COUNT = 500;
 export const MAX_PUSH_BYTE_COUNT = 4 * 1024 * 1024;
 export const CHANGE_WAIT_TIMEOUT_MILLIS = 25_000;
 

@@ -1,7 +1,7 @@
 import type { TileCoordinate } from "@cropmap/geo";
 import { z } from "zod";
 
-export const TILE_MANIFEST_VERSION = 1;
+const TILE_MANIFEST_VERSION = 1;
 
 /** Horizontally adjacent tiles, starting at column `firstX`. */
 const tileRunSchema = z.object({

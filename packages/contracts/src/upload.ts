@@ -6,7 +6,9 @@ import { productSchema } from "./product.ts";
 export const MAX_SINGLE_REQUEST_BYTE_COUNT = 8 * 2 ** 20;
 export const UPLOAD_CHUNK_BYTE_COUNT = 4 * 2 ** 20;
 export const MAX_NOTE_PHOTO_BYTE_COUNT = 20_000_000;
-export const MAX_PROCESSED_PHOTO_COUNT = 200_000;
+const MAX_PROCESSED_PHOTO_COUNT = 200_000;
+/** For each camera. The final adjustment of this many fills most of its kernel's address space. */
+export const MAX_FLIGHT_CAPTURE_COUNT = 40_000;
 
 export const UPLOAD_CONTENT_TYPE = "application/octet-stream";
 export const TUS_CONTENT_TYPE = "application/offset+octet-stream";
@@ -50,6 +52,5 @@ export type UploadConfirmation = z.infer<typeof uploadConfirmationSchema>;
 export const processRequestSchema = z.object({
   photoIds: z.array(idSchema).min(1).max(MAX_PROCESSED_PHOTO_COUNT),
 });
-export type ProcessRequest = z.infer<typeof processRequestSchema>;
 
 export const processResponseSchema = z.array(productSchema);

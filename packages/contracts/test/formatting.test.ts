@@ -20,7 +20,7 @@ test.each([
   expect(formatDistance(distanceM, units)).toBe(expected);
 });
 
-test("converts metres per second to miles per hour", () => {
+test("converts meters per second to miles per hour", () => {
   expect(formatSpeed(10, "imperial")).toBe("22 mph");
 });
 

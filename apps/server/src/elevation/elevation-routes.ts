@@ -1,5 +1,6 @@
 import { elevationGridSchema } from "@cropmap/contracts/elevation";
 import { z } from "zod";
+import { enforceRateLimit } from "../auth/rate-limits.ts";
 import type { ServerContext } from "../context.ts";
 import {
   latitudeParameterSchema,
@@ -11,6 +12,8 @@ import { buildElevationGrid } from "./elevation-grid.ts";
 import { createTerrariumSource } from "./terrarium-source.ts";
 
 const MAX_EXTENT_DEG = 2;
+/** A new device requests one grid for each field of its account. */
+const ELEVATION_RATE_LIMIT = { name: "elevation", maxRequestCount: 10_000, windowMinutes: 60 };
 
 const boundsQuerySchema = z
   .object({
@@ -27,7 +30,10 @@ const boundsQuerySchema = z
     `east - west and north - south must be positive and at most ${MAX_EXTENT_DEG}°`,
   );
 
-export function registerElevationRoutes(server: HttpServer, { config }: ServerContext): void {
+export function registerElevationRoutes(
+  server: HttpServer,
+  { config, database }: ServerContext,
+): void {
   const elevationSource = createTerrariumSource(config.elevation);
   const schema = {
     summary: "Ground elevation grid of a bounding box",
@@ -35,7 +41,8 @@ export function registerElevationRoutes(server: HttpServer, { config }: ServerCo
     response: { 200: elevationGridSchema },
   };
 
-  server.get("/elevation", { schema }, async ({ query: { west, south, east, north } }) => {
+  server.get("/elevation", { schema }, async ({ auth, query: { west, south, east, north } }) => {
+    await enforceRateLimit(database, ELEVATION_RATE_LIMIT, auth.userId);
     try {
       return await buildElevationGrid(elevationSource, [west, south, east, north]);
     } catch (error) {

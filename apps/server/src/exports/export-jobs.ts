@@ -7,8 +7,9 @@ import { fromDrizzle, type Job, type PgBoss } from "pg-boss";
 import type { ServerContext } from "../context.ts";
 import type { Transaction } from "../database/database.ts";
 import { type FieldExport, fieldExports } from "../database/schema/field-exports.ts";
+import { getExportKey } from "../storage/object-keys.ts";
 import { readExportSource } from "./export-source.ts";
-import { deleteExport, getExportKey, updateExport } from "./export-store.ts";
+import { deleteExport, updateExport } from "./export-store.ts";
 import { writeExportFile } from "./write-export-file.ts";
 
 /** An orthomosaic can take minutes, so it has a queue in which no other export waits. */

@@ -12,9 +12,10 @@ import type { ServerContext } from "../context.ts";
 import { fieldExports } from "../database/schema/field-exports.ts";
 import { ConflictError } from "../http/errors.ts";
 import type { HttpServer } from "../http/server.ts";
+import { getExportKey } from "../storage/object-keys.ts";
 import { enqueueExport } from "./export-jobs.ts";
 import { type ExportSource, readExportSource, requireProductStore } from "./export-source.ts";
-import { deleteExport, getExportKey, requireExport } from "./export-store.ts";
+import { deleteExport, requireExport } from "./export-store.ts";
 import { formatBaseName } from "./file-name.ts";
 import { estimateByteCount } from "./raster-export.ts";
 

@@ -4,6 +4,7 @@ import type { Product, ProductType } from "@cropmap/contracts/product";
 import type { ScoutNote } from "@cropmap/contracts/scout-note";
 import type { ArtifactStore } from "@cropmap/photogrammetry/store";
 import { and, desc, eq } from "drizzle-orm";
+import { uniqBy } from "es-toolkit";
 import type { ServerContext } from "../context.ts";
 import type { Database } from "../database/database.ts";
 import { fields } from "../database/schema/fields.ts";
@@ -20,7 +21,7 @@ export interface ExportSource {
   field: Field;
   /** Null if the request names no mission. */
   flownAt: string | null;
-  /** The mission's products, in any status. */
+  /** One product of each type that the mission has, in any status. */
   products: Product[];
   /** Newest first. */
   notes: ScoutNote[];
@@ -38,9 +39,15 @@ async function readFlight(
     .from(missions)
     .where(and(eq(missions.id, missionId), eq(missions.fieldId, fieldId)));
   if (!mission) throw new NotFoundError(`Field id=${fieldId} has no mission with id=${missionId}`);
+  const missionProducts = await database
+    .select()
+    .from(products)
+    .where(eq(products.missionId, missionId))
+    .orderBy(products.createdAt);
   return {
     flownAt: mission.flownAt ?? mission.createdAt,
-    products: await database.select().from(products).where(eq(products.missionId, missionId)),
+    // During a rebuild, the older product of a type is the ready one.
+    products: uniqBy(missionProducts, ({ type }) => type),
   };
 }
 

@@ -1,12 +1,12 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, inArray, or, sql } from "drizzle-orm";
 import type { ServerContext } from "../context.ts";
 import type { Database } from "../database/database.ts";
 import { type FieldExport, fieldExports } from "../database/schema/field-exports.ts";
 import { NotFoundError } from "../http/errors.ts";
-
-export function getExportKey(exportId: string): string {
-  return `exports/${exportId}`;
-}
+import { enqueueObjectDeletion } from "../storage/object-cleanup.ts";
+import { getExportKey } from "../storage/object-keys.ts";
+import type { AccountTransaction } from "../sync/change-feed.ts";
+import type { DeletedIds } from "../sync/deletion-handlers.ts";
 
 export async function requireExport(
   database: Database,
@@ -37,4 +37,22 @@ export async function updateExport(
 export async function deleteExport(context: ServerContext, exportId: string): Promise<void> {
   await context.database.delete(fieldExports).where(eq(fieldExports.id, exportId));
   await context.objectStore.deleteObject(getExportKey(exportId));
+}
+
+/** A `DeletionHandler`: deletes the exports that were made from the deleted fields and missions. */
+export async function deleteDependentExports(
+  context: ServerContext,
+  { transaction, userId }: AccountTransaction,
+  deletedIds: DeletedIds,
+): Promise<void> {
+  const isDependent = or(
+    inArray(fieldExports.fieldId, deletedIds.field),
+    inArray(sql`${fieldExports.request} ->> 'missionId'`, deletedIds.mission),
+  );
+  const deletedExports = await transaction
+    .delete(fieldExports)
+    .where(and(eq(fieldExports.userId, userId), isDependent))
+    .returning({ id: fieldExports.id });
+  const keys = deletedExports.map(({ id }) => getExportKey(id));
+  await enqueueObjectDeletion(context, transaction, { prefixes: [], keys });
 }

@@ -2,7 +2,7 @@
 import { and, eq } from "drizzle-orm";
 import type { ServerContext } from "../context.ts";
 import type { Transaction } from "../database/database.ts";
-import { photos } from "../database/schema/photos.ts";
+import { type PhotoRow, photos } from "../database/schema/photos.ts";
 import { photoPreparations, processingTasks } from "../database/schema/processing.ts";
 import { getFeaturePrefix } from "../storage/object-keys.ts";
 import { type AccountTransaction, runAccountTransaction } from "../sync/change-feed.ts";
@@ -12,8 +12,6 @@ import { updateMissionStatus } from "./mission-status.ts";
 import { enqueueJobs, type JobReport } from "./queues.ts";
 import { ignoreDeletedAccount } from "./run.ts";
 import type { RunTaskProcess } from "./task-process-pool.ts";
-
-type PhotoRow = typeof photos.$inferSelect;
 
 /** Runs once for each photo, in the transaction that confirms its upload. */
 export async function enqueuePhotoPreparation(
@@ -87,7 +85,7 @@ export async function runPreparationJob(
   }
 }
 
-/** One photo that crashes the decoder must not cost the flight its products. */
+/** One photo that crashes the decoder must not fail the mission's products. */
 export async function failPreparationJob(context: ServerContext, photoId: string): Promise<void> {
   const photo = await findPhoto(context, photoId);
   if (photo) await endPreparation(context, photo, "failed");

@@ -6,10 +6,11 @@ import {
   listAvailableProducts,
   listMissingProducts,
 } from "@cropmap/contracts/product-availability";
+import { MAX_FLIGHT_CAPTURE_COUNT } from "@cropmap/contracts/upload";
 import { and, eq } from "drizzle-orm";
-import { uniq } from "es-toolkit";
+import { countBy, uniq } from "es-toolkit";
 import type { ServerContext } from "../context.ts";
-import { missions } from "../database/schema/missions.ts";
+import { type MissionRow, missions } from "../database/schema/missions.ts";
 import { photos } from "../database/schema/photos.ts";
 import { processingRuns } from "../database/schema/processing.ts";
 import { ConflictError, NotFoundError } from "../http/errors.ts";
@@ -18,7 +19,6 @@ import { updateMissionStatus } from "./mission-status.ts";
 import { listMissionProducts, type ProductDraft } from "./product-rows.ts";
 import { rebuildProducts, retryFailedProducts } from "./start-run.ts";
 
-type MissionRow = typeof missions.$inferSelect;
 type RequestedPhoto = Pick<Photo, "id" | "band">;
 
 async function requireFlownMission(
@@ -85,8 +85,17 @@ async function selectPhotos(
   return selectedPhotos;
 }
 
+function requireSupportedPhotoCount(selectedPhotos: RequestedPhoto[]): void {
+  const captureCount = Math.max(...Object.values(countBy(selectedPhotos, ({ band }) => band)));
+  if (captureCount <= MAX_FLIGHT_CAPTURE_COUNT) return;
+  throw new ConflictError(
+    `The mission has captureCount=${captureCount}; expected <= ${MAX_FLIGHT_CAPTURE_COUNT}`,
+    `One map can be made of at most ${MAX_FLIGHT_CAPTURE_COUNT.toLocaleString("en-US")} photos. Import this flight in parts, or fly higher.`,
+  );
+}
+
 /**
- * Stands in until the alignment has measured the GSD. An imported flight starts with the maps that
+ * Applies until the alignment has measured the GSD. An imported flight starts with the maps that
  * any GSD supports, and a sampling flight is not refused on a forecast.
  */
 function forecastGsdCm(plan: MissionRow["plan"]): number {
@@ -135,6 +144,7 @@ export async function requestProcessing(
   if (isRepeat) {
     await retryFailedProducts(context, account, mission.id, photoIds);
   } else {
+    requireSupportedPhotoCount(selectedPhotos);
     const drafts = draftProducts(mission, selectedPhotos);
     await rebuildProducts(context, account, { missionId: mission.id, photoIds, drafts });
   }

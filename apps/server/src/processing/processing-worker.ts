@@ -6,19 +6,26 @@ import {
   type JobReport,
   PROCESSING_QUEUE,
   type ProcessingJob,
+  promoteOldestJob,
 } from "./queues.ts";
 import { failTaskJob, runTaskJob } from "./task-job.ts";
 import { createTaskProcessPool } from "./task-process-pool.ts";
+
+/** One job in this many is chosen by age, so that small missions cannot starve a large one. */
+const JOBS_PER_PROMOTION = 4;
 
 export async function startProcessingWorker(context: ServerContext): Promise<void> {
   const { config, queue, logger } = context;
   const { runTaskProcess, killIdleProcesses } = createTaskProcessPool(config.storage);
   // By then each job has ended or been aborted, which kills its process.
   queue.once("stopped", killIdleProcesses);
+  let startedJobCount = 0;
 
   async function runJob([job]: Job<ProcessingJob>[]): Promise<JobReport | null> {
     const { data, signal, retryCount } = job;
     try {
+      startedJobCount += 1;
+      if (startedJobCount % JOBS_PER_PROMOTION === 0) await promoteOldestJob(queue);
       const report =
         "photoId" in data
           ? await runPreparationJob(context, data.photoId, runTaskProcess, signal)

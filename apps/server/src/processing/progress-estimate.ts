@@ -50,7 +50,7 @@ export interface StepState {
   completedFraction: number;
   /** Since the start of the step. */
   stepSeconds: number;
-  /** Since the end of the `features` step, whose pace is that of the upload. Null until then. */
+  /** Since the end of the `features` step, whose rate is that of the upload. Null until then. */
   runSeconds: number | null;
 }
 

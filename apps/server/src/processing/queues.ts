@@ -7,6 +7,10 @@ export const PROCESSING_QUEUE = "processing";
 /** Receives each job that has used up its retries. */
 export const DEAD_LETTER_QUEUE = "processing-dead-letter";
 
+/** Shared by all jobs, because `queue.update` selects the oldest job by its key. */
+const JOB_KEY = "processing";
+const PROMOTED_PRIORITY = 1;
+
 export type ProcessingJob = { photoId: string } | { taskId: string };
 
 /** The output of a job that ran its task. */
@@ -32,7 +36,7 @@ export async function createProcessingQueues(queue: PgBoss): Promise<void> {
 
 /**
  * A job's priority falls with the number of jobs that its step or upload already has in the queue.
- * A small mission's jobs therefore overtake the backlog of a large one.
+ * A small mission's jobs therefore run before the backlog of a large one.
  */
 export async function enqueueJobs(
   queue: PgBoss,
@@ -42,7 +46,16 @@ export async function enqueueJobs(
 ): Promise<void> {
   await queue.insert(
     PROCESSING_QUEUE,
-    jobs.map((data, index) => ({ data, priority: -(backlogCount + index) })),
+    jobs.map((data, index) => ({ data, singletonKey: JOB_KEY, priority: -(backlogCount + index) })),
     { db: fromDrizzle(transaction, sql) },
   );
+}
+
+/** Makes the job that has waited longest the next one to run. */
+export async function promoteOldestJob(queue: PgBoss): Promise<void> {
+  await queue.update(PROCESSING_QUEUE, undefined, {
+    singletonKey: JOB_KEY,
+    match: "oldest",
+    priority: PROMOTED_PRIORITY,
+  });
 }

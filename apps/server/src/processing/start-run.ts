@@ -52,7 +52,7 @@ export async function retryFailedProducts(
   await startRun(context, account, { missionId, photoIds, drafts: failedProducts }, failedProducts);
 }
 
-/** Cancels the mission's runs, if it has any, and replaces all of its products. */
+/** Cancels the mission's runs, if it has any, and makes all of its products again. */
 export async function rebuildProducts(
   context: ServerContext,
   account: AccountTransaction,
@@ -66,5 +66,7 @@ export async function rebuildProducts(
     .returning(RUN_COLUMNS);
   await enqueueObjectDeletion(context, transaction, { prefixes: runs.map(getRunPrefix), keys: [] });
   await clearRejectedPhotos(transaction, missionId);
-  await startRun(context, account, request, await listMissionProducts(transaction, missionId));
+  const products = await listMissionProducts(transaction, missionId);
+  const unfinishedProducts = products.filter(({ status }) => status !== "ready");
+  await startRun(context, account, request, unfinishedProducts);
 }

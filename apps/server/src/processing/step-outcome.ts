@@ -11,25 +11,21 @@ import { enqueueObjectDeletion } from "../storage/object-cleanup.ts";
 import { getRunPrefix } from "../storage/object-keys.ts";
 import { deleteRecords } from "../sync/deletion.ts";
 import { updateMissionStatus } from "./mission-status.ts";
-import {
-  insertQueuedProducts,
-  listMissionProducts,
-  listRunProducts,
-  updateProduct,
-} from "./product-rows.ts";
+import { insertQueuedProducts, listRunProducts, updateProduct } from "./product-rows.ts";
 import { publishProgress } from "./progress.ts";
 import { publishProduct } from "./publish-product.ts";
 import { listRejectedPhotoGroups, saveRejectedPhotos } from "./rejected-photos.ts";
 import type { RunTransaction } from "./run.ts";
 import { startStep } from "./steps.ts";
+import { deleteReplacedProducts, partitionMissionProducts } from "./superseded-products.ts";
 import type { StepOutcome } from "./task.ts";
 
 async function updateMissionStats(
   runTransaction: RunTransaction,
   values: Pick<ProductStats, "rejectedPhotos" | "missingProducts">,
 ): Promise<void> {
-  const { transaction, run } = runTransaction;
-  for (const product of await listMissionProducts(transaction, run.missionId)) {
+  const { currentProducts } = await partitionMissionProducts(runTransaction);
+  for (const product of currentProducts) {
     const stats = { ...product.stats, ...values };
     if (!isEqual(stats, product.stats)) await updateProduct(runTransaction, product.id, { stats });
   }
@@ -45,9 +41,9 @@ async function reviseProducts(
   // A mission is never left without products: those that it has will state why they are empty.
   if (availableTypes.length === 0) return;
 
-  const missionProducts = await listMissionProducts(transaction, run.missionId);
+  const { currentProducts } = await partitionMissionProducts(runTransaction);
   const drafts = availableTypes
-    .filter((type) => !missionProducts.some((product) => product.type === type))
+    .filter((type) => !currentProducts.some((product) => product.type === type))
     .map((type) => ({ type, stats: {} }));
   const addedIds = await insertQueuedProducts(runTransaction, run.missionId, drafts);
 
@@ -94,6 +90,7 @@ export async function applyStepOutcome(
   }
   if (failure) await failProducts(runTransaction, failure);
   for (const product of finishedProducts) await publishProduct(runTransaction, product);
+  if (finishedProducts.length > 0) await deleteReplacedProducts(runTransaction);
   for (const step of nextSteps) await startStep(runTransaction, step);
 
   await publishProgress(runTransaction);

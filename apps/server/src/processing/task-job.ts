@@ -2,6 +2,7 @@
 import { eq } from "drizzle-orm";
 import type { ServerContext } from "../context.ts";
 import { processingRuns, processingTasks } from "../database/schema/processing.ts";
+import { products } from "../database/schema/products.ts";
 import { getProductPrefix, getRunPrefix } from "../storage/object-keys.ts";
 import { getServerFaultReason } from "./failure-reasons.ts";
 import { STAGE_PROFILES } from "./progress-estimate.ts";
@@ -58,6 +59,8 @@ async function cleanUpIfDeleted({ database, objectStore }: ServerContext, run: R
   if ((await database.$count(processingRuns, eq(processingRuns.id, run.id))) > 0) return;
   await objectStore.deletePrefix(getRunPrefix(run));
   for (const id of Object.values(run.productIds)) {
+    // A rebuild deletes the run but keeps its ready products.
+    if ((await database.$count(products, eq(products.id, id))) > 0) continue;
     await objectStore.deletePrefix(getProductPrefix({ id, missionId: run.missionId }));
   }
 }

@@ -10,6 +10,7 @@ import {
   RESULT_PATH,
 } from "@cropmap/contracts/product-files";
 import { formatTilePath } from "@cropmap/contracts/tile-manifest";
+import type { WeedPoint } from "@cropmap/contracts/weeds";
 import { getTileContentType, getTileKey } from "@cropmap/photogrammetry/pyramid";
 import { desc, eq } from "drizzle-orm";
 import { z } from "zod";
@@ -121,7 +122,7 @@ function registerWeedPointRoute(server: HttpServer, { database }: ServerContext)
     },
     async handler({ auth, params }, reply) {
       const product = await requireReadyProduct(database, auth.userId, params.productId);
-      const points = await database
+      const points: WeedPoint[] = await database
         .select()
         .from(weedPoints)
         .where(eq(weedPoints.productId, product.id))

@@ -19,18 +19,21 @@ const QUEUE_NAME = "object-cleanup";
 /** A second pass removes what requests and jobs that were running at the deletion wrote later. */
 const SECOND_PASS_DELAY_SECONDS = 6 * 3600;
 
+/** Retries for about four days, to outlast an outage of the object store. */
+export const CLEANUP_QUEUE_OPTIONS = {
+  retryLimit: 100,
+  retryDelay: 10,
+  retryBackoff: true,
+  retryDelayMax: 3600,
+};
+
 interface CleanupJob {
   prefixes: string[];
   keys: string[];
 }
 
 export function createObjectCleanupQueue(queue: PgBoss): Promise<void> {
-  return queue.createQueue(QUEUE_NAME, {
-    retryLimit: 100,
-    retryDelay: 10,
-    retryBackoff: true,
-    retryDelayMax: 3600,
-  });
+  return queue.createQueue(QUEUE_NAME, CLEANUP_QUEUE_OPTIONS);
 }
 
 /** A `DeletionHandler`: the jobs commit or roll back with the deletion. */
@@ -64,7 +67,7 @@ export async function enqueueObjectDeletion(
   transaction: Transaction,
   job: CleanupJob,
 ): Promise<void> {
-  if (job.prefixes.length === 0) return;
+  if (job.prefixes.length === 0 && job.keys.length === 0) return;
 
   const db = fromDrizzle(transaction, sql);
   await queue.send(QUEUE_NAME, job, { db });

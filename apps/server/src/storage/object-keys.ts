@@ -35,3 +35,7 @@ export function getNotePrefix(noteId: string): string {
 export function getNotePhotoKey(noteId: string, photoId: string): string {
   return `${getNotePrefix(noteId)}${photoId}.jpg`;
 }
+
+export function getExportKey(exportId: string): string {
+  return `exports/${exportId}`;
+}

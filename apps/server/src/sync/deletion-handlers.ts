@@ -1,5 +1,6 @@
 import type { EntityType } from "@cropmap/contracts/sync";
 import type { ServerContext } from "../context.ts";
+import { deleteDependentExports } from "../exports/export-store.ts";
 import { releaseDeletedPhotos } from "../processing/features-step.ts";
 import { enqueueObjectCleanup } from "../storage/object-cleanup.ts";
 import type { AccountTransaction } from "./change-feed.ts";
@@ -14,4 +15,8 @@ export type DeletionHandler = (
   deletedIds: DeletedIds,
 ) => Promise<void>;
 
-export const DELETION_HANDLERS: DeletionHandler[] = [enqueueObjectCleanup, releaseDeletedPhotos];
+export const DELETION_HANDLERS: DeletionHandler[] = [
+  enqueueObjectCleanup,
+  releaseDeletedPhotos,
+  deleteDependentExports,
+];

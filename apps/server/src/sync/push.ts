@@ -2,6 +2,7 @@ import { ENTITY_TYPES, type Change, type ChangeResult } from "@cropmap/contracts
 import type { Authentication } from "../auth/tokens.ts";
 import type { ServerContext } from "../context.ts";
 import { getSqlState } from "../database/database.ts";
+import { enqueueNotePhotoCleanup } from "../uploads/note-photo-cleanup.ts";
 import { runAccountTransaction } from "./change-feed.ts";
 import { deleteRecords } from "./deletion.ts";
 import { saveRecords } from "./save-records.ts";
@@ -45,6 +46,10 @@ function applyBatch(
       const saves = typeChanges.filter((change) => change.operation === "save");
       const saveResults = await saveRecords(account, deviceId, entityType, saves);
       saves.forEach((save, index) => (results[changes.indexOf(save)] = saveResults[index]));
+      if (entityType === "note") {
+        const acceptedSaves = saves.filter((_, index) => saveResults[index].status === "accepted");
+        await enqueueNotePhotoCleanup(context, account.transaction, acceptedSaves);
+      }
 
       const deletions = typeChanges.filter((change) => change.operation === "delete");
       await deleteRecords(

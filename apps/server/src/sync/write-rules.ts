@@ -3,13 +3,11 @@ import { randomUUID } from "node:crypto";
 import { hasFlightEnded, isProcessingStatus } from "@cropmap/contracts/mission-status";
 import type { SyncRecord, WritableEntityType } from "@cropmap/contracts/sync";
 import { omit } from "es-toolkit";
-import type { flightSessions, missions } from "../database/schema/missions.ts";
-import type { photos } from "../database/schema/photos.ts";
+import type { flightSessions, MissionRow } from "../database/schema/missions.ts";
+import type { PhotoRow } from "../database/schema/photos.ts";
 import type { scoutNotes } from "../database/schema/scout-notes.ts";
 
-type MissionRow = typeof missions.$inferSelect;
 type SessionRow = typeof flightSessions.$inferSelect;
-type PhotoRow = typeof photos.$inferSelect;
 type NoteRow = typeof scoutNotes.$inferSelect;
 
 interface Write<Row> {

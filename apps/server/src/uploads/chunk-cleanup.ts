@@ -1,9 +1,8 @@
 import { and, eq, gt, lt } from "drizzle-orm";
 import type { ServerContext } from "../context.ts";
 import { photoUploads } from "../database/schema/photo-uploads.ts";
-import { photos } from "../database/schema/photos.ts";
+import { type PhotoRow, photos } from "../database/schema/photos.ts";
 import { getChunkPrefix } from "../storage/object-keys.ts";
-import type { PhotoRow } from "./upload-urls.ts";
 
 const QUEUE_NAME = "chunk-cleanup";
 const DAILY_SCHEDULE = "30 3 * * *";

@@ -4,12 +4,13 @@ import { DataStore, Upload } from "@tus/server";
 import { and, eq } from "drizzle-orm";
 import type { ServerContext } from "../context.ts";
 import { photoUploads } from "../database/schema/photo-uploads.ts";
+import type { PhotoRow } from "../database/schema/photos.ts";
 import { ConflictError } from "../http/errors.ts";
 import { getChunkPrefix } from "../storage/object-keys.ts";
 import { ObjectNotFoundError, type ObjectStore } from "../storage/object-store.ts";
 import { discardChunks } from "./chunk-cleanup.ts";
 import { receivePhoto } from "./receive-photo.ts";
-import { type PhotoRow, readUpload } from "./upload-urls.ts";
+import { readUpload } from "./upload-urls.ts";
 import { ContentMismatchError } from "./verify-content.ts";
 
 /**

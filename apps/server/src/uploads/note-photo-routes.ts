@@ -1,6 +1,10 @@
 import { sha256Schema } from "@cropmap/contracts/photo";
 import { idSchema } from "@cropmap/contracts/primitives";
-import { MAX_NOTE_PHOTO_BYTE_COUNT, SHA256_HEADER } from "@cropmap/contracts/upload";
+import {
+  MAX_NOTE_PHOTO_BYTE_COUNT,
+  SHA256_HEADER,
+  UPLOAD_CONTENT_TYPE,
+} from "@cropmap/contracts/upload";
 import { and, eq } from "drizzle-orm";
 import { z } from "zod";
 import type { ServerContext } from "../context.ts";
@@ -72,7 +76,7 @@ export function registerNotePhotoRoutes(server: HttpServer, context: ServerConte
       const byteCount = await objectStore.getByteCount(key);
       if (byteCount === null) throw new NotFoundError(`photoId=${params.photoId} is not uploaded`);
       return reply
-        .type("image/jpeg")
+        .type(UPLOAD_CONTENT_TYPE)
         .headers({ "Content-Length": byteCount, "Cache-Control": "no-store" })
         .send(await objectStore.openObject(key));
     },

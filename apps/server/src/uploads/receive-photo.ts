@@ -1,12 +1,11 @@
 import type { UploadConfirmation } from "@cropmap/contracts/upload";
 import { and, eq } from "drizzle-orm";
 import type { ServerContext } from "../context.ts";
-import { photos } from "../database/schema/photos.ts";
+import { type PhotoRow, photos } from "../database/schema/photos.ts";
 import { NotFoundError } from "../http/errors.ts";
 import { enqueuePhotoPreparation } from "../processing/photo-preparation.ts";
 import { getPhotoKey } from "../storage/object-keys.ts";
 import { runAccountTransaction } from "../sync/change-feed.ts";
-import type { PhotoRow } from "./upload-urls.ts";
 import { verifyContent } from "./verify-content.ts";
 
 /** Stores `content` if it has the photo's size and checksum, and marks the photo `uploaded`. */

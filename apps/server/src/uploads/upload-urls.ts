@@ -7,7 +7,7 @@ import { and, eq, inArray } from "drizzle-orm";
 import type { Database } from "../database/database.ts";
 import { missions } from "../database/schema/missions.ts";
 import { photoUploads } from "../database/schema/photo-uploads.ts";
-import { photos } from "../database/schema/photos.ts";
+import { type PhotoRow, photos } from "../database/schema/photos.ts";
 import { HttpError, NotFoundError } from "../http/errors.ts";
 import { runAccountTransaction } from "../sync/change-feed.ts";
 
@@ -15,8 +15,6 @@ export const UPLOADS_PATH = "/uploads";
 
 const URL_LIFETIME_MILLIS = 60 * 60_000;
 const STATUSES_BEFORE_UPLOAD = ["completed", "aborted"] as const;
-
-export type PhotoRow = typeof photos.$inferSelect;
 
 export interface PhotoUpload {
   upload: typeof photoUploads.$inferSelect;

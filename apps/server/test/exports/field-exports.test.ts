@@ -1,16 +1,16 @@
 import { randomUUID } from "node:crypto";
 import { INDEX_RASTER_VERSION } from "@cropmap/contracts/index-raster";
 import { HISTOGRAM_BIN_COUNT } from "@cropmap/contracts/index-summary";
+import { RESULT_PATH } from "@cropmap/contracts/product-files";
 import { createTileManifest } from "@cropmap/contracts/tile-manifest";
-import { MANIFEST_KEY, SUMMARY_KEY } from "@cropmap/photogrammetry/pyramid";
+import { MANIFEST_KEY } from "@cropmap/photogrammetry/pyramid";
 import { parse as parseContentDisposition } from "content-disposition";
 import sharp from "sharp";
 import { extractImages } from "unpdf";
 import { afterAll, describe, expect, test } from "vitest";
 import { products } from "../../src/database/schema/products.ts";
-import { getExportKey } from "../../src/exports/export-store.ts";
 import { getProductStore } from "../../src/products/product-store.ts";
-import { getNotePhotoKey } from "../../src/storage/object-keys.ts";
+import { getExportKey, getNotePhotoKey } from "../../src/storage/object-keys.ts";
 import { createField, createMission, createNote, createProduct } from "../support/records.ts";
 import { createTestClient } from "../support/test-client.ts";
 import { startTestServer } from "../support/test-server.ts";
@@ -66,7 +66,7 @@ async function saveFlightWithLowZones(lowZones) {
     lowZones,
   };
   const store = getProductStore(server.context.objectStore, flight.product);
-  await store.write(SUMMARY_KEY, Buffer.from(JSON.stringify(summary)));
+  await store.write(RESULT_PATH, Buffer.from(JSON.stringify(summary)));
   await store.write(MANIFEST_KEY, Buffer.from(JSON.stringify(createTileManifest([]))));
   return flight;
 }
@@ -245,6 +245,19 @@ describe("report", () => {
     ]);
   });
 
+  test("shows a note's photo that is a PNG", async () => {
+    const photo = await sharp({
+      create: { width: 80, height: 60, channels: 4, background: "green" },
+    })
+      .png()
+      .toBuffer();
+    const field = await saveFieldWithNote({ photoId: randomUUID() }, photo);
+
+    const { rawPayload } = await downloadExport(client, field);
+
+    expect(await extractImages(new Uint8Array(rawPayload), 2)).toHaveLength(1);
+  });
+
   test.each([
     ["not uploaded", null],
     ["damaged", Buffer.from("not an image")],
@@ -266,5 +279,19 @@ describe("report", () => {
     const [firstPage] = await downloadReportPages(client, field, { missionId });
 
     expect(firstPage).toContain(`No result: Plant count ${expectedText}`);
+  });
+
+  test("ignores the unfinished replacement of a ready product", async () => {
+    const { field, missionId, product } = await saveFlightWithLowZones([LOW_ZONE]);
+    await server.context.database.insert(products).values({
+      ...product,
+      id: randomUUID(),
+      status: "processing",
+      createdAt: new Date().toISOString(),
+    });
+
+    const [firstPage] = await downloadReportPages(client, field, { missionId });
+
+    expect(firstPage).not.toContain("No result");
   });
 });

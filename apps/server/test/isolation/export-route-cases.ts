@@ -1,4 +1,5 @@
-import { getExportKey, updateExport } from "../../src/exports/export-store.ts";
+import { updateExport } from "../../src/exports/export-store.ts";
+import { getExportKey } from "../../src/storage/object-keys.ts";
 import { createExportRequest, startExport } from "../exports/export-client.ts";
 
 function createReadyExportCase(pathSuffix = "") {

@@ -26,16 +26,16 @@ export const PUBLIC_ROUTES = [
 export const SHARED_DATA_ROUTES = ["GET /weather/wind", "GET /elevation"];
 
 /**
- * These act on the caller's own account. Each case lets `stranger` call the route, and resolves
+ * These act on the caller's own account. Each case lets `otherUser` call the route, and resolves
  * with the response body, which must not mention the owner's field. The owner's data must not change.
  */
 export const CALLER_SCOPED_CASES = {
-  "GET /sync/changes": ({ stranger }) => stranger.pullChanges(),
-  async "GET /sync/wait"({ stranger }) {
-    return (await stranger.request("GET", "/sync/wait?cursor=0")).json();
+  "GET /sync/changes": ({ otherUser }) => otherUser.pullChanges(),
+  async "GET /sync/wait"({ otherUser }) {
+    return (await otherUser.request("GET", "/sync/wait?cursor=0")).json();
   },
-  "POST /sync/changes": ({ stranger, owner: { field, mission } }) =>
-    stranger.pushChanges([
+  "POST /sync/changes": ({ otherUser, owner: { field, mission } }) =>
+    otherUser.pushChanges([
       {
         operation: "save",
         entityType: "field",
@@ -51,11 +51,11 @@ export const CALLER_SCOPED_CASES = {
       { operation: "delete", entityType: "mission", entityId: mission.id },
       { operation: "delete", entityType: "field", entityId: field.id },
     ]),
-  async "POST /auth/sign-out"({ stranger }) {
-    return (await stranger.request("POST", "/auth/sign-out")).body;
+  async "POST /auth/sign-out"({ otherUser }) {
+    return (await otherUser.request("POST", "/auth/sign-out")).body;
   },
-  async "DELETE /account"({ stranger, owner }) {
-    return (await stranger.request("DELETE", "/account", { email: owner.user.email })).body;
+  async "DELETE /account"({ otherUser, owner }) {
+    return (await otherUser.request("DELETE", "/account", { email: owner.user.email })).body;
   },
 };
 

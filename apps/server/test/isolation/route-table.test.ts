@@ -63,16 +63,16 @@ test.each(routes.filter((route) => !PUBLIC_ROUTES.includes(route)))(
 test.each(Object.entries(OWNED_RECORD_CASES))(
   "%s serves only the owner",
   async (route, createRequest) => {
-    const [owner, stranger] = await Promise.all([
+    const [owner, otherUser] = await Promise.all([
       createUploadClient(server),
       createUploadClient(server),
     ]);
     const request = await createRequest({ owner, server });
 
-    const strangerResponse = await sendRequest(stranger, route, request);
+    const otherUserResponse = await sendRequest(otherUser, route, request);
     const ownerResponse = await sendRequest(owner, route, request);
 
-    expect(strangerResponse.status).toBe(404);
+    expect(otherUserResponse.status).toBe(404);
     expect(ownerResponse.status).toBeLessThan(300);
   },
 );
@@ -80,13 +80,13 @@ test.each(Object.entries(OWNED_RECORD_CASES))(
 test.each(Object.entries(CALLER_SCOPED_CASES))(
   "%s neither reveals nor changes another account",
   async (_route, callRoute) => {
-    const [owner, stranger] = await Promise.all([
+    const [owner, otherUser] = await Promise.all([
       createUploadClient(server),
       createUploadClient(server),
     ]);
     const ownerData = await owner.pullChanges();
 
-    const body = await callRoute({ owner, stranger });
+    const body = await callRoute({ owner, otherUser });
 
     expect(JSON.stringify(body)).not.toContain(owner.field.id);
     expect(await owner.pullChanges()).toEqual(ownerData);

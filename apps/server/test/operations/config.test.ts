@@ -1,9 +1,19 @@
 import { readFileSync } from "node:fs";
 import { parseEnv } from "node:util";
 import { expect, test } from "vitest";
-import { parseConfig } from "../../src/config.ts";
+import { environmentSchema, parseConfig } from "../../src/config.ts";
 
-const example = parseEnv(readFileSync(new URL("../../.env.example", import.meta.url), "utf8"));
+function readProjectFile(path) {
+  return readFileSync(new URL(`../../../../${path}`, import.meta.url), "utf8");
+}
+
+const example = parseEnv(readProjectFile("apps/server/.env.example"));
+
+test.each(["apps/server/.env.example", "docs/deployment.md"])("%s lists every variable", (path) => {
+  const listedNames = readProjectFile(path).match(/\b[A-Z][A-Z\d_]+\b/g);
+
+  expect(listedNames).toEqual(expect.arrayContaining(Object.keys(environmentSchema.shape)));
+});
 
 test("accepts .env.example", () => {
   expect(parseConfig(example)).toMatchObject({ port: 3000, sso: null });

@@ -1,8 +1,9 @@
 import { MAX_PUSH_BYTE_COUNT } from "@cropmap/contracts/sync";
-import { sql } from "drizzle-orm";
+import { like, sql } from "drizzle-orm";
 import { drizzle } from "drizzle-orm/node-postgres";
 import { range } from "es-toolkit";
 import { afterAll, expect, test } from "vitest";
+import { rateLimits } from "../../src/database/schema/auth.ts";
 import { registerHealthRoute } from "../../src/http/health-route.ts";
 import { createHttpServer } from "../../src/http/server.ts";
 import { createLogger } from "../../src/logger.ts";
@@ -80,4 +81,18 @@ test("limits public requests by IP address, whatever X-Forwarded-For says", asyn
   );
 
   expect(responses.map(({ statusCode }) => statusCode).toSorted()).toEqual([400, 400, 400, 429]);
+});
+
+test.each([
+  ["wind", "/weather/wind?lat=41.59&lon=-93.62"],
+  ["elevation", "/elevation?west=-93.62&south=41.59&east=-93.619&north=41.591"],
+])("limits an account's %s requests", async (limitName, url) => {
+  const client = await createTestClient(server);
+  await client.request("GET", url);
+  await context.database
+    .update(rateLimits)
+    .set({ requestCount: 1_000_000 })
+    .where(like(rateLimits.key, `${limitName}:%`));
+
+  expect((await client.request("GET", url)).statusCode).toBe(429);
 });

@@ -1,5 +1,6 @@
 import { readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
+import { getProductFileUrl, RESULT_PATH } from "@cropmap/contracts/product-files";
 import {
   CAMERAS,
   createRectangle,
@@ -9,6 +10,7 @@ import {
 } from "@cropmap/farm-simulator";
 import { REJECTION_REASONS } from "@cropmap/photo-metadata";
 import { eq } from "drizzle-orm";
+import { sortBy } from "es-toolkit";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { missions } from "../../src/database/schema/missions.ts";
 import {
@@ -57,7 +59,7 @@ describe("coarse RGB photos, of which one is truncated and one is unreadable", (
     products = await flight.processMission();
   });
 
-  test("give an orthomosaic and VARI of the sound photos", () => {
+  test("give an orthomosaic and VARI of the usable photos", () => {
     expect(products).toMatchObject({
       orthomosaic: { status: "ready", stats: { quality: { usedPhotoCount: 3 } } },
       ndvi: { status: "ready", stats: { vegetationIndex: "vari" } },
@@ -213,6 +215,45 @@ test("a retry after a storage outage reads every photo again", async () => {
   expect(stats.rejectedPhotos).toMatchObject([
     { reason: REJECTION_REASONS.damaged, photoCount: 4 },
   ]);
+});
+
+describe("a rebuild that fails", () => {
+  let flight, oldProduct, productsAfterFailure, resultStatusCode;
+  const listOrthomosaics = async () =>
+    (await flight.client.pullChanges()).records.product.filter(
+      ({ type }) => type === "orthomosaic",
+    );
+
+  beforeAll(async () => {
+    flight = await uploadSmallFlight(server, [RGB_FILE_PATHS[0]]);
+    oldProduct = (await flight.processMission()).orthomosaic;
+    await uploadPhotoFiles(server, flight.client, flight.mission, [TRUNCATED_FILE_PATH]);
+    const restoreObjects = await removePhotoObjects(server, flight.photos);
+    await flight.processMission();
+    productsAfterFailure = await listOrthomosaics();
+    const resultUrl = getProductFileUrl(oldProduct.id, RESULT_PATH);
+    resultStatusCode = (await flight.client.request("GET", resultUrl)).statusCode;
+    await restoreObjects();
+  });
+
+  test("keeps the ready product beside its failed replacement", () => {
+    expect(sortBy(productsAfterFailure, ["createdAt"])).toMatchObject([
+      oldProduct,
+      { status: "failed" },
+    ]);
+  });
+
+  test("keeps serving the files of the ready product", () => {
+    expect(resultStatusCode).toBe(200);
+  });
+
+  test("replaces the ready product once a retry succeeds", async () => {
+    await flight.processMission();
+
+    expect(await listOrthomosaics()).toMatchObject([
+      { status: "ready", stats: { quality: { photoCount: 2 } } },
+    ]);
+  });
 });
 
 test("a rebuild leaves no objects of the old products or of either run", async () => {

@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
+import { MAX_FLIGHT_CAPTURE_COUNT } from "@cropmap/contracts/upload";
+import { eq, sql } from "drizzle-orm";
 import { afterAll, expect, test } from "vitest";
 import { missions } from "../../src/database/schema/missions.ts";
-import { eq } from "drizzle-orm";
 import { startTestServer } from "../support/test-server.ts";
 import { createUploadClient } from "../uploads/upload-client.ts";
 
@@ -21,11 +22,6 @@ async function createClient(missionValues = {}) {
     requestProcessing,
     requestProducts: async (photos?) => (await requestProcessing(photos)).json(),
     readMissionStatus: async () => (await client.pullRecord("mission")).status,
-    async uploadPhoto(values = {}) {
-      const { photo, url, content } = await client.startUpload(values);
-      await client.putContent(url, content);
-      return photo;
-    },
     setPlan: (plan) =>
       server.context.database
         .update(missions)
@@ -134,8 +130,8 @@ test("refuses a mission without photos", async () => {
 });
 
 test("refuses a photo of another account", async () => {
-  const [client, stranger] = await Promise.all([createClient(), createClient()]);
-  const photos = [await client.uploadPhoto(), await stranger.uploadPhoto()];
+  const [client, otherClient] = await Promise.all([createClient(), createClient()]);
+  const photos = [await client.uploadPhoto(), await otherClient.uploadPhoto()];
 
   expect((await client.requestProcessing(photos)).statusCode).toBe(409);
 });
@@ -148,6 +144,20 @@ test("refuses photos that support no product, and says what is missing", async (
 
   expect(response.statusCode).toBe(409);
   expect(response.json().userMessage).toMatch(/both the red and the near-infrared/);
+});
+
+test("refuses a flight with more captures than the limit", async () => {
+  const client = await createClient();
+  const photo = await client.uploadPhoto();
+  await server.context.database.execute(sql`
+    insert into photos (id, user_id, mission_id, file_name, band, lat, lng, taken_at, byte_count, sha256)
+    select gen_random_uuid(), user_id, mission_id, file_name, band, lat, lng, taken_at, byte_count, sha256
+    from photos, generate_series(1, ${MAX_FLIGHT_CAPTURE_COUNT}::integer) where id = ${photo.id}`);
+
+  const response = await client.requestProcessing();
+
+  expect(response.statusCode).toBe(409);
+  expect(response.json().userMessage).toMatch(/at most 40,000 photos/);
 });
 
 test("a refused request leaves the existing products", async () => {

@@ -53,7 +53,7 @@ export async function uploadSmallFlight(server, filePaths, fieldValues = {}) {
     client,
     mission,
     photos: await uploadPhotoFiles(server, client, mission, filePaths),
-    requestProcessing: () => client.request("POST", `/missions/${mission.id}/process`),
+    requestProcessing: (body?) => client.request("POST", `/missions/${mission.id}/process`, body),
     waitForProducts: () => waitForProducts(client, mission),
     processMission: () => processMission(client, mission),
     readMissionStatus: async () => (await client.pullChanges()).records.mission[0].status,

@@ -7,6 +7,7 @@ import { afterAll, beforeEach, expect, onTestFinished, test } from "vitest";
 import { closeServerContext, openServerContext } from "../../src/context.ts";
 import { startJobHandlers } from "../../src/jobs.ts";
 import { PROCESSING_QUEUE } from "../../src/processing/queues.ts";
+import { createPhoto } from "../support/records.ts";
 import { startTestServer } from "../support/test-server.ts";
 import { createUploadClient } from "../uploads/upload-client.ts";
 import {
@@ -122,11 +123,43 @@ test.each([
   await waitUntilPassing(async () => expect(await flight.listKeys()).toEqual([]));
 });
 
+test("a rebuild that cancels a running job keeps the files of its run's ready product", async () => {
+  await Promise.all([startWorker(), startWorker()]);
+  const flight = await uploadSmallFlight(server, [RGB_PATH, RED_PATH, NIR_PATH]);
+  await blockRendering(flight, flight.photos[0]);
+  const readyProduct = await waitUntilPassing(async () => {
+    const { product: products } = (await flight.client.pullChanges()).records;
+    const product = products.find(({ status }) => status === "ready");
+    expect(product).toBeDefined();
+    return product;
+  });
+  await flight.client.saveRecord("photo", createPhoto(flight.mission));
+  const { photo: photos } = (await flight.client.pullChanges()).records;
+
+  await flight.requestProcessing({ photoIds: photos.map(({ id }) => id) });
+
+  await waitForEmptyQueue(server);
+  expect(await flight.listKeys(`products/${readyProduct.id}/`)).not.toEqual([]);
+});
+
+test("a large mission advances while small missions have jobs waiting", async () => {
+  const largeFlight = await createUploadClient(server);
+  await largeFlight.uploadPhoto();
+  const block = await blockPhotoObject(server, await largeFlight.uploadPhoto());
+  await Array.fromAsync({ length: 6 }, async () =>
+    (await createUploadClient(server)).uploadPhoto(),
+  );
+
+  await startWorker();
+  await block.waitForBlockedJob();
+
+  expect(await queue.findJobs(PROCESSING_QUEUE, { queued: true })).not.toEqual([]);
+});
+
 test("a small mission finishes before the earlier backlog of a large one", async () => {
   const largeFlight = await createUploadClient(server);
-  const uploads = await Array.fromAsync({ length: 8 }, () => largeFlight.startUpload());
-  for (const { url, content } of uploads) await largeFlight.putContent(url, content);
-  const block = await blockPhotoObject(server, uploads.at(-1).photo);
+  const photos = await Array.fromAsync({ length: 8 }, () => largeFlight.uploadPhoto());
+  const block = await blockPhotoObject(server, photos.at(-1));
   const smallFlight = await uploadSmallFlight(server, [RGB_PATH]);
   await smallFlight.requestProcessing();
 

@@ -1,5 +1,9 @@
+import { randomUUID } from "node:crypto";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { startObjectCleanup } from "../../src/storage/object-cleanup.ts";
+import { getExportKey } from "../../src/storage/object-keys.ts";
+import { startNotePhotoCleanup } from "../../src/uploads/note-photo-cleanup.ts";
+import { startExport } from "../exports/export-client.ts";
 import { startTestServer } from "../support/test-server.ts";
 import { createUploadClient } from "../uploads/upload-client.ts";
 
@@ -9,6 +13,7 @@ let server;
 beforeAll(async () => {
   server = await startTestServer();
   await startObjectCleanup(server.context);
+  await startNotePhotoCleanup(server.context);
 });
 afterAll(() => server.stop());
 
@@ -50,6 +55,35 @@ test("deleting a note removes its photo", async () => {
   await client.deleteRecord("note", note.id);
 
   await expect.poll(listKeys, POLL_OPTIONS).toEqual([photoKey]);
+});
+
+test("removing the photo from a note removes its object", async () => {
+  const { client, note, photoKey, listKeys } = await createAccountWithObjects();
+
+  await client.saveRecord("note", { ...note, photoId: null });
+
+  await expect.poll(listKeys, POLL_OPTIONS).toEqual([photoKey]);
+});
+
+test("replacing the photo of a note keeps only the new object", async () => {
+  const { client, note, photoKey, listKeys } = await createAccountWithObjects();
+
+  const { id, photoId } = await client.saveRecord("note", { ...note, photoId: randomUUID() });
+  await client.putNotePhoto(`/notes/${id}/photos/${photoId}`, "new content");
+
+  await expect.poll(listKeys, POLL_OPTIONS).toEqual([photoKey, `notes/${id}/${photoId}.jpg`]);
+});
+
+test.each(["mission", "field"])("deleting a %s removes its export files", async (entityType) => {
+  const { objectStore } = server.context;
+  const client = await createUploadClient(server);
+  const response = await startExport(client, client.field, { missionId: client.mission.id });
+  const key = getExportKey(response.json().id);
+  await objectStore.writeObject(key, Buffer.of(1));
+
+  await client.deleteRecord(entityType, client[entityType].id);
+
+  await expect.poll(() => objectStore.getByteCount(key), POLL_OPTIONS).toBeNull();
 });
 
 test("deleting a field removes the objects of its missions and notes", async () => {

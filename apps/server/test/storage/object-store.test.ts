@@ -7,7 +7,8 @@ import { buffer } from "node:stream/consumers";
 import { beforeAll, beforeEach, describe, expect, test } from "vitest";
 import { createDirectoryObjectStore } from "../../src/storage/directory-object-store.ts";
 import { ObjectNotFoundError } from "../../src/storage/object-store.ts";
-import { createS3Client, createS3ObjectStore } from "../../src/storage/s3-object-store.ts";
+import { createS3ObjectStore } from "../../src/storage/s3-object-store.ts";
+import { createTestBucket, TEST_S3_ENDPOINT } from "../support/test-bucket.ts";
 
 const ROOT_PREFIX = "tests/";
 /** More than two of S3's 5 MiB parts. */
@@ -20,23 +21,8 @@ async function openDirectoryStore() {
 }
 
 async function openS3Store() {
-  const config = {
-    endpoint: process.env.TEST_S3_ENDPOINT,
-    region: "us-east-1",
-    bucket: `test-${randomUUID()}`,
-    credentials: {
-      accessKeyId: process.env.TEST_S3_ACCESS_KEY_ID ?? "test",
-      secretAccessKey: process.env.TEST_S3_SECRET_ACCESS_KEY ?? "test",
-    },
-  };
-  const client = createS3Client(config);
-  await client.createBucket({ Bucket: config.bucket });
-  const store = createS3ObjectStore(config);
-  const close = async () => {
-    await store.deletePrefix(ROOT_PREFIX);
-    await client.deleteBucket({ Bucket: config.bucket });
-  };
-  return { store, close };
+  const { config, drop } = await createTestBucket();
+  return { store: createS3ObjectStore(config), close: drop };
 }
 
 async function* createFailingBody(byteCount) {
@@ -169,6 +155,4 @@ function defineObjectStoreTests(openStore) {
 
 describe("directory object store", () => defineObjectStoreTests(openDirectoryStore));
 
-describe.runIf(process.env.TEST_S3_ENDPOINT)("S3 object store", () =>
-  defineObjectStoreTests(openS3Store),
-);
+describe.runIf(TEST_S3_ENDPOINT)("S3 object store", () => defineObjectStoreTests(openS3Store));

@@ -8,7 +8,7 @@ export type TestServer = DevServer;
 
 /** A listening server with its own database and data directory, which `stop` deletes. */
 export async function startTestServer(
-  options: Partial<Pick<DevServerOptions, "port" | "hasWorker" | "variables" | "logger">> = {},
+  options: Partial<Omit<DevServerOptions, "databaseUrl" | "dataDirectory">> = {},
 ): Promise<TestServer> {
   const { databaseUrl, drop } = await createTemporaryDatabase();
   const dataDirectory = await mkdtemp(join(tmpdir(), "cropmap-server-"));

@@ -20,6 +20,14 @@ export async function createUploadClient(server, missionValues = {}) {
       headers: { "Content-Type": UPLOAD_CONTENT_TYPE, ...headers },
     });
 
+  async function startUpload({ byteCount = 1000, ...values } = {}) {
+    const content = randomBytes(byteCount);
+    const photo = createPhoto(mission, { byteCount, sha256: hash("sha256", content), ...values });
+    await client.saveRecord("photo", photo);
+    const target = await requestTarget(photo);
+    return { photo, content, target, url: target.url };
+  }
+
   return {
     ...client,
     field,
@@ -38,12 +46,11 @@ export async function createUploadClient(server, missionValues = {}) {
           "Upload-Offset": String(offset),
         },
       }),
-    async startUpload({ byteCount = 1000, ...values } = {}) {
-      const content = randomBytes(byteCount);
-      const photo = createPhoto(mission, { byteCount, sha256: hash("sha256", content), ...values });
-      await client.saveRecord("photo", photo);
-      const target = await requestTarget(photo);
-      return { photo, content, target, url: target.url };
+    startUpload,
+    async uploadPhoto(values = {}) {
+      const { photo, url, content } = await startUpload(values);
+      await putContent(url, content);
+      return photo;
     },
     async saveNoteWithPhoto() {
       const note = await client.saveRecord("note", createNote(field, { photoId: randomUUID() }));

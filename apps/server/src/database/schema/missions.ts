@@ -43,6 +43,8 @@ export const missions = pgTable(
   ],
 );
 
+export type MissionRow = typeof missions.$inferSelect;
+
 export const flightSessions = pgTable(
   "flight_sessions",
   {

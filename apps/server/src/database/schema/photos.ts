@@ -32,3 +32,5 @@ export const photos = pgTable(
     index("photos_user_index").on(table.userId),
   ],
 );
+
+export type PhotoRow = typeof photos.$inferSelect;
