@@ -1,9 +1,9 @@
 // The pipeline's stages as worker tasks. Stores cross the thread boundary as directory paths.
 import { readFile, stat } from "node:fs/promises";
 import { join } from "node:path";
+import { MAX_PHOTO_BYTE_COUNT } from "@cropmap/contracts/photo";
 import * as maps from "@cropmap/crop-analysis/map-stages";
 import { writeIndexGeoTiff } from "@cropmap/crop-analysis/vegetation-index";
-import { MAX_PHOTO_MEGABYTES } from "@cropmap/photo-metadata";
 import { alignBlock, mergeBlocks, planAlignment } from "@cropmap/photogrammetry/alignment";
 import { writeOrthomosaicGeoTiff } from "@cropmap/photogrammetry/mosaic";
 import { type ArtifactStore, createDirectoryStore } from "@cropmap/photogrammetry/store";
@@ -31,9 +31,10 @@ function getSetStore({ source }: maps.PhotoSet): ArtifactStore {
 /** An oversized file is rejected by its length alone, so its content is not read. */
 async function readPhoto(photoId: string): Promise<Uint8Array> {
   const filePath = filePathsByPhotoId[photoId];
-  const maxByteCount = MAX_PHOTO_MEGABYTES * 1e6;
   const { size } = await stat(filePath);
-  return size > maxByteCount ? new Uint8Array(maxByteCount + 1) : readFile(filePath);
+  return size > MAX_PHOTO_BYTE_COUNT
+    ? new Uint8Array(MAX_PHOTO_BYTE_COUNT + 1)
+    : readFile(filePath);
 }
 
 const tasks = {

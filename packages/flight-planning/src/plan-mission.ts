@@ -9,13 +9,14 @@ import {
   getBoundsCenter,
   getPolygonBounds,
   type LocalPoint,
+  measureDistanceM,
   toLatLng,
   toPosition,
 } from "@cropmap/geo";
 import type { Polygon, Position } from "geojson";
 import { getPlanCamera } from "./aircraft/drone-models.ts";
 import { calculateCaptureGeometry, calculateSpeedLimit, isFlyable } from "./capture-geometry.ts";
-import { countPhotos, type FlightLine, measureDistanceM } from "./lines/flight-line.ts";
+import { countPhotos, type FlightLine } from "./lines/flight-line.ts";
 import { findShortestFlight } from "./lines/heading-search.ts";
 import { generateLines } from "./lines/line-generation.ts";
 import {

@@ -2,7 +2,7 @@ import type { Polygon, Position } from "geojson";
 import { getPolygonBounds } from "./bounds.ts";
 import { calculateAreaHa } from "./measurement.ts";
 
-export const MIN_FIELD_AREA_HA = 0.1;
+const MIN_FIELD_AREA_HA = 0.1;
 const MAX_VERTEX_COUNT = 20_000;
 
 export type BoundaryError =

@@ -15,6 +15,12 @@ export interface LocalProjection {
 
 const INVERSE_ITERATION_COUNT = 3;
 
+export function measureDistanceM(from: LocalPoint, to: LocalPoint): number {
+  const eastM = to.eastM - from.eastM;
+  const northM = to.northM - from.northM;
+  return Math.sqrt(eastM * eastM + northM * northM);
+}
+
 /**
  * Tangent-plane projection of WGS 84, as a second-order Taylor expansion about `origin`.
  * The distance error is under 2 cm within 5 km of `origin`, up to latitude 70°.

@@ -28,9 +28,9 @@ export interface PhotoGrouping {
   rejectedPhotos: RejectedPhoto[];
 }
 
-function pairBands(bands: PreparedBand[]): { captures: Capture[]; leftovers: RejectedPhoto[] } {
+function pairBands(bands: PreparedBand[]): { captures: Capture[]; rejectedBands: RejectedPhoto[] } {
   const captures: Capture[] = [];
-  const leftovers: RejectedPhoto[] = [];
+  const rejectedBands: RejectedPhoto[] = [];
   for (const files of Map.groupBy(bands, ({ captureId }) => captureId).values()) {
     const nir = files.find(({ band }) => band === "nir");
     const red = files.find(({ band }) => band === "red");
@@ -38,12 +38,12 @@ function pairBands(bands: PreparedBand[]): { captures: Capture[]; leftovers: Rej
     if (isComplete) captures.push({ nir, red });
     const unusedFiles = isComplete ? files.filter((file) => file !== nir && file !== red) : files;
     const rejection = createRejection(isComplete ? "duplicate" : "unpaired_band");
-    leftovers.push(...unusedFiles.map(({ photoId }) => ({ photoId, ...rejection })));
+    rejectedBands.push(...unusedFiles.map(({ photoId }) => ({ photoId, ...rejection })));
   }
-  return { captures, leftovers };
+  return { captures, rejectedBands };
 }
 
-/** Color photos make the orthomosaic and bands make NDVI; each stands in when the other is absent. */
+/** Color photos make the orthomosaic and bands make NDVI; each is the fallback for the other. */
 function createPhotoSets(rgbPhotoIds: string[], captures: Capture[]): PhotoSet[] {
   const rgbSet: PhotoSet = {
     source: "rgb",
@@ -71,12 +71,12 @@ export async function groupPhotos(input: {
     concurrency: READ_CONCURRENCY,
   });
   const rgbPhotoIds = photos.filter(({ band }) => band === "rgb").map(({ photoId }) => photoId);
-  const { captures, leftovers } = pairBands(photos.filter((photo) => "captureId" in photo));
+  const { captures, rejectedBands } = pairBands(photos.filter((photo) => "captureId" in photo));
   const unusablePhotos = photos
     .filter((photo) => photo.band === null)
     .map(({ photoId, rejection }) => ({ photoId, ...rejection }));
   return {
     photoSets: createPhotoSets(rgbPhotoIds, captures),
-    rejectedPhotos: unusablePhotos.concat(leftovers),
+    rejectedPhotos: unusablePhotos.concat(rejectedBands),
   };
 }

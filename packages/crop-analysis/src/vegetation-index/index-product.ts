@@ -4,6 +4,7 @@ import {
   INDEX_TILE_BYTE_COUNT,
 } from "@cropmap/contracts/index-raster";
 import type { IndexSummary } from "@cropmap/contracts/index-summary";
+import { RESULT_PATH } from "@cropmap/contracts/product-files";
 import { createTileManifest, type TileEntry } from "@cropmap/contracts/tile-manifest";
 import { calculateMetersPerPixel, getBoundsCenter } from "@cropmap/geo";
 import {
@@ -12,7 +13,6 @@ import {
   getTileRegion,
   MANIFEST_KEY,
   openPyramid,
-  SUMMARY_KEY,
   writeJson,
 } from "@cropmap/photogrammetry/pyramid";
 import type { ArtifactStore } from "@cropmap/photogrammetry/store";
@@ -84,6 +84,6 @@ export async function writeIndexProduct(
     statistics,
     ...findLowZones({ region, values }, plan.vegetationIndex),
   };
-  await writeJson(indexStore, SUMMARY_KEY, summary);
+  await writeJson(indexStore, RESULT_PATH, summary);
   return summary;
 }

@@ -1,18 +1,18 @@
 import { decodeIndexSample } from "@cropmap/contracts/index-raster";
 import { type IndexSummary, indexSummarySchema } from "@cropmap/contracts/index-summary";
+import { RESULT_PATH } from "@cropmap/contracts/product-files";
 import {
   mapTileReader,
   type PixelRegion,
   readJson,
   readRegionPixels,
-  SUMMARY_KEY,
   type TileReader,
 } from "@cropmap/photogrammetry/pyramid";
 import type { ArtifactStore } from "@cropmap/photogrammetry/store";
 import { decodeIndexTile } from "./index-tile.ts";
 
 export async function readIndexSummary(indexStore: ArtifactStore): Promise<IndexSummary> {
-  return indexSummarySchema.parse(await readJson(indexStore, SUMMARY_KEY));
+  return indexSummarySchema.parse(await readJson(indexStore, RESULT_PATH));
 }
 
 /** The values of `region` in row-major order, from the numeric tiles that `readTile` returns. */

@@ -2,7 +2,7 @@ import { CAMERAS, createPhotoRenderer, resizeCamera } from "@cropmap/farm-simula
 import { createMemoryStore } from "../../../photogrammetry/test/support/memory-store.ts";
 import { groupPhotos, preparePhoto } from "../../src/map-stages/index.ts";
 
-export const RGB_CAMERA = resizeCamera(CAMERAS["mavic-3m"], 660);
+const RGB_CAMERA = resizeCamera(CAMERAS["mavic-3m"], 660);
 export const BAND_CAMERA = resizeCamera(CAMERAS["mavic-3m-bands"], 648);
 
 /** Returns the files' bytes by photo ID, such as "red-0". */

@@ -25,7 +25,7 @@ export interface Layout {
 }
 
 const BLOCK_SIZE_M = 660;
-export const ROAD_SPACING_M = 2 * BLOCK_SIZE_M;
+const ROAD_SPACING_M = 2 * BLOCK_SIZE_M;
 const BLOCK_MARGIN_M = 9;
 const FIELD_MARGIN_M = 1.5;
 const TREE_LINE_WIDTH_M = 8;

@@ -7,12 +7,6 @@ export interface FlightLine {
   photoCount: number;
 }
 
-export function measureDistanceM(from: LocalPoint, to: LocalPoint): number {
-  const eastM = to.eastM - from.eastM;
-  const northM = to.northM - from.northM;
-  return Math.sqrt(eastM * eastM + northM * northM);
-}
-
 export function interpolatePoint(from: LocalPoint, to: LocalPoint, fraction: number): LocalPoint {
   return {
     eastM: from.eastM + (to.eastM - from.eastM) * fraction,

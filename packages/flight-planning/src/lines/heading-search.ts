@@ -1,5 +1,5 @@
-import { type LocalPoint, toDegrees, toRadians } from "@cropmap/geo";
-import { countPhotos, type FlightLine, measureDistanceM } from "./flight-line.ts";
+import { type LocalPoint, measureDistanceM, toDegrees, toRadians } from "@cropmap/geo";
+import { countPhotos, type FlightLine } from "./flight-line.ts";
 import type { Survey } from "./line-generation.ts";
 
 /** Headings that differ by 180° give the same lines. */

@@ -17,7 +17,7 @@ const MIN_PHOTOS_PER_MAPPING_LINE = 3;
 const MAX_BRIDGED_INTERVAL_COUNT = 2;
 
 /** Distance between a sample's footprint and the boundary, which keeps headland rows out. */
-export const SAMPLING_EDGE_MARGIN_M = 10;
+const SAMPLING_EDGE_MARGIN_M = 10;
 
 function resizeInterval({ startM, endM }: Interval, lengthM: number): Interval {
   return { startM: (startM + endM - lengthM) / 2, endM: (startM + endM + lengthM) / 2 };

@@ -1,6 +1,5 @@
 import type { MissionPlan } from "@cropmap/contracts/mission-plan";
-import type { LatLng, LocalPoint } from "@cropmap/geo";
-import { measureDistanceM } from "../lines/flight-line.ts";
+import { type LatLng, type LocalPoint, measureDistanceM } from "@cropmap/geo";
 import { calculateReturnAltitudeM, type FlightSite, measureRelief } from "../terrain/clearance.ts";
 import { createTerrainFollower } from "../terrain/terrain-following.ts";
 import {

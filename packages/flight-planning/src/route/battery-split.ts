@@ -1,6 +1,6 @@
-import type { LocalPoint } from "@cropmap/geo";
+import { type LocalPoint, measureDistanceM } from "@cropmap/geo";
 import { calculateLegSeconds } from "../kinematics.ts";
-import { type FlightLine, getLinePoint, measureDistanceM } from "../lines/flight-line.ts";
+import { type FlightLine, getLinePoint } from "../lines/flight-line.ts";
 import { findLastMatch } from "./binary-search.ts";
 import { calculateUsableSeconds, type FlightProfile, isWithinRange } from "./flight-profile.ts";
 

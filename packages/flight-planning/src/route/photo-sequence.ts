@@ -5,9 +5,10 @@ import {
   getBoundsCenter,
   type LatLng,
   type LocalProjection,
+  measureDistanceM,
   toLatLng,
 } from "@cropmap/geo";
-import { type FlightLine, getPhotoPoint, measureDistanceM } from "../lines/flight-line.ts";
+import { type FlightLine, getPhotoPoint } from "../lines/flight-line.ts";
 import type { LineRun } from "./battery-split.ts";
 import { findLastMatch } from "./binary-search.ts";
 

@@ -1,6 +1,6 @@
 import type { MissionPlan } from "@cropmap/contracts/mission-plan";
-import type { LatLng, LocalPoint } from "@cropmap/geo";
-import { getPhotoPoint, measureDistanceM } from "../lines/flight-line.ts";
+import { type LatLng, type LocalPoint, measureDistanceM } from "@cropmap/geo";
+import { getPhotoPoint } from "../lines/flight-line.ts";
 import type { TerrainFollower } from "../terrain/terrain-following.ts";
 import { getRunEntry, getRunExit, type LineRun, type Sortie } from "./battery-split.ts";
 import type { FlightProfile } from "./flight-profile.ts";

@@ -1,6 +1,6 @@
 import { MISSION_LIMITS } from "@cropmap/contracts/mission-plan";
-import type { LocalPoint, LocalProjection } from "@cropmap/geo";
-import { interpolatePoint, measureDistanceM } from "../lines/flight-line.ts";
+import { type LocalPoint, type LocalProjection, measureDistanceM } from "@cropmap/geo";
+import { interpolatePoint } from "../lines/flight-line.ts";
 import type { FlightSite } from "./clearance.ts";
 import { sampleElevationM } from "./elevation-grid.ts";
 

@@ -1,11 +1,11 @@
 import type { MissionPlan } from "@cropmap/contracts/mission-plan";
+import { measureDistanceM } from "@cropmap/geo";
 import type { WpmlDialect } from "../aircraft/drone-model.ts";
 import {
   type BatteryRoute,
   createRoutePlanner,
   type RoutePlanner,
 } from "../route/battery-route.ts";
-import { measureDistanceM } from "../lines/flight-line.ts";
 import { findLastMatch } from "../route/binary-search.ts";
 import { createFlightProfile, isWithinRange } from "../route/flight-profile.ts";
 import { createPhotoSequence, type PhotoRange } from "../route/photo-sequence.ts";
@@ -13,7 +13,7 @@ import type { FlightSite } from "../terrain/clearance.ts";
 import { getWpmlProfile } from "./wayline.ts";
 
 /** DJI Fly accepts 200 waypoints, but the RC 2 becomes unresponsive from about 100. */
-export const MAX_WAYPOINT_COUNTS: Record<WpmlDialect, number> = { pilot_2: 65_535, dji_fly: 90 };
+const MAX_WAYPOINT_COUNTS: Record<WpmlDialect, number> = { pilot_2: 65_535, dji_fly: 90 };
 
 /** The intervals of DJI Fly's Timed Shot mode, descending. */
 const TIMED_SHOT_INTERVALS_SECONDS = [10, 7, 5, 3];

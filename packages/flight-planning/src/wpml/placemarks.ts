@@ -1,5 +1,4 @@
-import { createLocalProjection } from "@cropmap/geo";
-import { measureDistanceM } from "../lines/flight-line.ts";
+import { createLocalProjection, measureDistanceM } from "@cropmap/geo";
 import type { Waypoint } from "../route/waypoints.ts";
 import { createActionGroups } from "./action-groups.ts";
 import type { Wayline } from "./wayline.ts";

@@ -3,6 +3,7 @@ import {
   type OrthomosaicSummary,
   orthomosaicSummarySchema,
 } from "@cropmap/contracts/orthomosaic-summary";
+import { RESULT_PATH } from "@cropmap/contracts/product-files";
 import { getPolygonBounds } from "@cropmap/geo";
 import { sum } from "d3-array";
 import type { Polygon } from "geojson";
@@ -17,7 +18,6 @@ import {
   readJson,
   readRegionPixels,
   renderPreview,
-  SUMMARY_KEY,
   type TileReader,
   writeJson,
 } from "../pyramid/index.ts";
@@ -59,14 +59,14 @@ export async function summarizeOrthomosaic(
     coveragePct: boundary && (await calculateCoveragePct(orthomosaicStore, maxZoom, boundary)),
     approximateAreas,
   };
-  await writeJson(orthomosaicStore, SUMMARY_KEY, summary);
+  await writeJson(orthomosaicStore, RESULT_PATH, summary);
   return summary;
 }
 
 export async function readOrthomosaicSummary(
   orthomosaicStore: ArtifactStore,
 ): Promise<OrthomosaicSummary> {
-  return orthomosaicSummarySchema.parse(await readJson(orthomosaicStore, SUMMARY_KEY));
+  return orthomosaicSummarySchema.parse(await readJson(orthomosaicStore, RESULT_PATH));
 }
 
 export async function renderOrthomosaicPreview(

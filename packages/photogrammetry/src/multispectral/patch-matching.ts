@@ -4,7 +4,7 @@ import { type BandImage, sampleBand } from "./band-image.ts";
 import type { BandMapping } from "./calibrated-mapping.ts";
 
 /** Side of a patch, in samples. */
-export const PATCH_SIZE = 40;
+const PATCH_SIZE = 40;
 /** Unrelated patches rarely reach this normalized correlation. */
 const MIN_CORRELATION = 0.15;
 

@@ -1,7 +1,7 @@
 import type { Radiometry } from "@cropmap/photo-metadata";
 import type { ImagePoint } from "../camera/index.ts";
 
-export const RAW_RANGE = 65_536;
+const RAW_RANGE = 65_536;
 /** The sensors have 10 or 12 bits, shifted left, so they clip slightly below 65,535. */
 export const SATURATED_RAW_VALUE = 65_000;
 

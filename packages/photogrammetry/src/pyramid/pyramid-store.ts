@@ -8,7 +8,6 @@ import type { TileCoordinate } from "@cropmap/geo";
 import type { ArtifactStore } from "../store/index.ts";
 
 export const MANIFEST_KEY = "manifest.json";
-export const SUMMARY_KEY = "summary.json";
 
 /** Resolves to null where the pyramid has no tile. */
 export type TileReader = (tile: TileCoordinate) => Promise<Uint8Array | null>;
