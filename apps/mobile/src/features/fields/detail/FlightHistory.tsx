@@ -10,6 +10,7 @@ import { IconIllustration } from "../../../ui/EmptyState.tsx";
 import { Row } from "../../../ui/Stack.tsx";
 import { TOUCH_TARGET, useColors } from "../../../ui/theme.ts";
 import { Touchable } from "../../../ui/Touchable.tsx";
+import { listLatestProducts } from "../latest-products.ts";
 import type { Flight } from "../useFlights.ts";
 import { FlightProducts } from "./FlightProducts.tsx";
 
@@ -53,7 +54,7 @@ function CollapsedFlight({
         <AppText variant="heading">{formatLongDate(flight.flownAt)}</AppText>
         <Row gap={2}>
           <AppText variant="subtitle" color="textSecondary">
-            {formatCount(flight.products.length, "map")}
+            {formatCount(listLatestProducts(flight.products).length, "map")}
           </AppText>
           <ChevronRight size={18} color={colors.textSecondary} />
         </Row>

@@ -11,6 +11,7 @@ import OctagonX from "lucide-react-native/icons/octagon-x";
 import Route from "lucide-react-native/icons/route";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { BadgeProps } from "../../../ui/Badge.tsx";
+import { listLatestProducts } from "../latest-products.ts";
 import type { FieldMission } from "./field-summaries.ts";
 
 export const STATUS_BADGES: Record<Exclude<MissionStatus, "processing" | "done">, BadgeProps> = {
@@ -37,16 +38,17 @@ export function getFieldBadge(missions: FieldMission[]): BadgeProps {
     missions.find(({ status }) => status === "flying" || status === "paused_battery") ??
     missions.at(0);
   if (!mission) return { label: "Plan a mission", icon: Route, tone: "neutral" };
+  const products = listLatestProducts(mission.products);
   if (mission.status === "processing") {
     return {
-      label: `Processing ${Math.floor(calculateMeanProgressPct(mission.products))}%`,
+      label: `Processing ${Math.floor(calculateMeanProgressPct(products))}%`,
       icon: Loader,
       tone: "info",
     };
   }
   if (mission.status === "done") {
     return {
-      label: `${formatCount(mission.products.length, "map")} ready`,
+      label: `${formatCount(products.length, "map")} ready`,
       icon: Check,
       tone: "success",
     };

@@ -15,6 +15,7 @@ import Pause from "lucide-react-native/icons/pause";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { UploadFailureCode } from "../../../database/schema/uploads.ts";
 import type { BadgeProps } from "../../../ui/Badge.tsx";
+import { listLatestProducts } from "../../fields/latest-products.ts";
 import { type ImportStatus, isImportRunning } from "../../photos/import-status.ts";
 import { formatPhotoProgress } from "../background-work.ts";
 import type { UploadBlocker } from "../upload-blocker.ts";
@@ -172,6 +173,6 @@ export function describeUpload(status: UploadStatus, products: Product[]): Uploa
     progressPct: (100 * uploadedCount) / Math.max(1, totalCount),
     headline: formatPhotoProgress(uploadedCount, totalCount),
     explanation: explainImport(status),
-    ...PHASE_DESCRIBERS[getUploadPhase(status.summary)](status, products),
+    ...PHASE_DESCRIBERS[getUploadPhase(status.summary)](status, listLatestProducts(products)),
   };
 }
