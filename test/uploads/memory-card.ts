@@ -24,6 +24,10 @@ export function getFarmPosition(eastM: number, northM = 0) {
   return createLocalProjection(FARM_CENTER).toLatLng({ eastM, northM });
 }
 
+export function createUntaggedPhoto() {
+  return blankJpeg;
+}
+
 /** A small blank JPEG with a drone's tags. */
 export async function createTaggedPhoto(position: LatLng, elapsedSeconds: number, altitudeM = 100) {
   const time = new Date(FLIGHT_START_MILLIS + elapsedSeconds * 1000);

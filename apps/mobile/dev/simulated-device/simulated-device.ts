@@ -22,7 +22,12 @@ export interface SimulatedDevice {
 
 const INITIAL_CONDITIONS: DeviceConditions = {
   networkStatus: "wifi",
-  permissions: { location: "granted", camera: "granted", photos: "granted" },
+  permissions: {
+    location: "granted",
+    camera: "granted",
+    photos: "granted",
+    mediaLocation: "granted",
+  },
   locationFix: { lat: 41.59, lng: -93.62, accuracyM: 3 },
   headingDeg: 0,
   isBasemapRefused: false,

@@ -38,7 +38,12 @@ function createPermissions(device: SimulatedDevice): Permissions {
     },
     async openSettings() {
       device.setConditions({
-        permissions: { location: "granted", camera: "granted", photos: "granted" },
+        permissions: {
+          location: "granted",
+          camera: "granted",
+          photos: "granted",
+          mediaLocation: "granted",
+        },
       });
     },
   };

@@ -10,16 +10,26 @@ import {
 import type { Permission, Permissions } from "../services/permissions.ts";
 
 const { ANDROID, IOS } = PERMISSIONS;
+const MIN_MEDIA_LOCATION_API_LEVEL = 29;
 
 const SYSTEM_PERMISSIONS: Record<Permission, SystemPermission[]> =
   Platform.OS === "ios"
-    ? { location: [IOS.LOCATION_WHEN_IN_USE], camera: [IOS.CAMERA], photos: [IOS.PHOTO_LIBRARY] }
+    ? {
+        location: [IOS.LOCATION_WHEN_IN_USE],
+        camera: [IOS.CAMERA],
+        photos: [IOS.PHOTO_LIBRARY],
+        mediaLocation: [],
+      }
     : {
         // Android ignores a request for the fine location alone.
         location: [ANDROID.ACCESS_FINE_LOCATION, ANDROID.ACCESS_COARSE_LOCATION],
         camera: [ANDROID.CAMERA],
         // The system photo picker needs no permission.
         photos: [],
+        mediaLocation:
+          Number(Platform.Version) >= MIN_MEDIA_LOCATION_API_LEVEL
+            ? [ANDROID.ACCESS_MEDIA_LOCATION]
+            : [],
       };
 
 function isGranted(status: SystemStatus): boolean {

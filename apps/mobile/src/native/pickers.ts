@@ -1,6 +1,6 @@
 import * as DocumentPicker from "@react-native-documents/picker";
 import { launchCamera, launchImageLibrary, type OptionsCommon } from "react-native-image-picker";
-import { PERMISSIONS, request, requestNotifications } from "react-native-permissions";
+import { requestNotifications } from "react-native-permissions";
 import type { ExternalFile } from "../services/file-system.ts";
 import type { Pickers } from "../services/pickers.ts";
 import { listFilesRecursively } from "./file-system.ts";
@@ -30,8 +30,6 @@ async function pickFile(): Promise<ExternalFile> {
 
 async function pickAndroidDirectory(documentTree: DocumentTree): Promise<ExternalFile[]> {
   const { uri } = await DocumentPicker.pickDirectory({ requestLongTermAccess: true });
-  // Without this permission, Android erases the GPS tags of each photo that the app reads.
-  await request(PERMISSIONS.ANDROID.ACCESS_MEDIA_LOCATION);
   // For the upload notification. A prompt at the start of an upload could interrupt a flight.
   await requestNotifications();
   return documentTree.listFiles(uri);

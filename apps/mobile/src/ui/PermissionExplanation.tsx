@@ -17,6 +17,7 @@ const PERMISSION_HEADINGS: Record<Permission, { title: string; icon: LucideIcon 
   location: { title: "Location is turned off", icon: MapPinOff },
   camera: { title: "Camera access is off", icon: CameraOff },
   photos: { title: "Photo access is off", icon: ImageOff },
+  mediaLocation: { title: "Photo locations are hidden", icon: MapPinOff },
 };
 
 interface PermissionExplanationProps {

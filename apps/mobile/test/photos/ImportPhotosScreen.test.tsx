@@ -1,6 +1,6 @@
 import { DEMO_AREA } from "@cropmap/farm-simulator";
 import { fireEvent, screen } from "@testing-library/react-native";
-import { writeFlightLine } from "../../../../test/uploads/memory-card.ts";
+import { createUntaggedPhoto, writeFlightLine } from "../../../../test/uploads/memory-card.ts";
 import { createField } from "../../../server/test/support/records.ts";
 import { saveField } from "../../src/database/records.ts";
 import { fields } from "../../src/database/schema/fields.ts";
@@ -93,6 +93,27 @@ test("a directory without photos lists its files with a reason", async () => {
 
   expect(await screen.findByText("DJI_0001.MP4")).toBeVisible();
   expect(screen.getByText("This file isn't a JPEG or TIFF photo.")).toBeVisible();
+});
+
+describe("a photo without a position", () => {
+  beforeEach(async () => {
+    await app.services.fileSystem.writeBytes("card/DJI_0001.JPG", await createUntaggedPhoto());
+  });
+
+  test("is explained by a denied media location permission", async () => {
+    app.device.setPermission("mediaLocation", "denied");
+
+    await pickCard();
+
+    expect(await screen.findByText("Photo locations are hidden")).toBeVisible();
+  });
+
+  test("is not attributed to a granted permission", async () => {
+    await pickCard();
+
+    await screen.findByText("This photo has no GPS position.");
+    expect(screen.queryByText("Photo locations are hidden")).toBeNull();
+  });
 });
 
 test("a picker error says what to do", async () => {

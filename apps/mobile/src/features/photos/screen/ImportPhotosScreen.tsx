@@ -8,16 +8,35 @@ import type { ScreenProps } from "../../../app/routes.ts";
 import { Banner } from "../../../ui/Banner.tsx";
 import { Button } from "../../../ui/Button.tsx";
 import { EmptyState, IconIllustration } from "../../../ui/EmptyState.tsx";
+import { PermissionExplanation } from "../../../ui/PermissionExplanation.tsx";
 import { ProgressBar } from "../../../ui/ProgressBar.tsx";
 import { Screen } from "../../../ui/Screen.tsx";
+import type { ImportOrigin } from "../import-plan.ts";
 import type { ScanProgress } from "../scan-files.ts";
 import { IMPORT_TITLE, ImportReview } from "./ImportReview.tsx";
 import { RejectedFiles } from "./RejectedFiles.tsx";
-import { useCardScan } from "./useCardScan.ts";
+import { type CardScan, useCardScan } from "./useCardScan.ts";
 
 export function ImportPhotosScreen({ route }: ScreenProps<"ImportPhotos">): ReactElement {
   const origin = route.params ?? {};
-  const { pickCard, isPending, hasFailed, progress, card } = useCardScan(origin);
+  const scan = useCardScan(origin);
+  return (
+    <>
+      <ImportStep scan={scan} origin={origin} />
+      {scan.hasRedactedPositions && (
+        <PermissionExplanation
+          permission="mediaLocation"
+          message="Android hides where photos were taken unless this app may access them, and a map needs those positions. Allow photo access in settings, then choose the card again."
+          dismissLabel="Not now"
+          onDismiss={scan.dismissRedactionNotice}
+        />
+      )}
+    </>
+  );
+}
+
+function ImportStep({ scan, origin }: { scan: CardScan; origin: ImportOrigin }): ReactElement {
+  const { pickCard, isPending, hasFailed, progress, card } = scan;
   if (card && card.plan.flights.length > 0) {
     return <ImportReview card={card} origin={origin} onPickCard={pickCard} />;
   }

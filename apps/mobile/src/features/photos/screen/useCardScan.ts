@@ -4,7 +4,7 @@ import { useEffect, useRef, useState } from "react";
 import { useAccount } from "../../../account/AccountContext.ts";
 import { useServices } from "../../../services/ServicesContext.ts";
 import { type ImportOrigin, type ImportPlan, planImport } from "../import-plan.ts";
-import { scanFiles, type ScanProgress } from "../scan-files.ts";
+import { type RejectedFile, scanFiles, type ScanProgress } from "../scan-files.ts";
 
 const PROGRESS_INTERVAL_MILLIS = 100;
 
@@ -21,13 +21,21 @@ export interface CardScan {
   /** Null until the picker has returned. */
   progress: ScanProgress | null;
   card: ScannedCard | null;
+  /** Photos lack a position, and the `mediaLocation` permission is denied. */
+  hasRedactedPositions: boolean;
+  dismissRedactionNotice: () => void;
+}
+
+function lacksPosition({ code }: RejectedFile): boolean {
+  return code === "no_position" || code === "invalid_position";
 }
 
 export function useCardScan(origin: ImportOrigin): CardScan {
   const { database, fileSystem } = useAccount();
-  const { pickers } = useServices();
+  const { permissions, pickers } = useServices();
   const [progress, setProgress] = useState<ScanProgress | null>(null);
   const [card, setCard] = useState<ScannedCard | null>(null);
+  const [hasRedactedPositions, setHasRedactedPositions] = useState(false);
   const controllerRef = useRef<AbortController | null>(null);
 
   useEffect(() => () => controllerRef.current?.abort(), []);
@@ -37,6 +45,7 @@ export function useCardScan(origin: ImportOrigin): CardScan {
     const { signal } = controllerRef.current;
     const files = await pickers.pickDirectory();
     if (!files) return;
+    const permissionStatus = await permissions.requestPermission("mediaLocation");
 
     setCard(null);
     setProgress({ scannedCount: 0, fileCount: files.length });
@@ -46,11 +55,22 @@ export function useCardScan(origin: ImportOrigin): CardScan {
     );
     const plan = await planImport(database, scan, origin);
     setCard({ plan, freeByteCount: await fileSystem.getFreeByteCount() });
+    setHasRedactedPositions(
+      permissionStatus === "denied" && scan.rejectedFiles.some(lacksPosition),
+    );
   }
 
   const { mutate, isPending, isError } = useMutation({
     mutationFn: scanCard,
     onSettled: () => setProgress(null),
   });
-  return { pickCard: () => mutate(), isPending, hasFailed: isError, progress, card };
+  return {
+    pickCard: () => mutate(),
+    isPending,
+    hasFailed: isError,
+    progress,
+    card,
+    hasRedactedPositions,
+    dismissRedactionNotice: () => setHasRedactedPositions(false),
+  };
 }
