@@ -1,9 +1,9 @@
-import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { createQueryClient } from "../../api/query-client.ts";
-import { useColors } from "../../ui/theme.ts";
+import { useNavigationTheme } from "../../ui/useNavigationTheme.ts";
 import type { AuthParams } from "./auth-routes.ts";
 import { CreateAccountScreen } from "./CreateAccountScreen.tsx";
 import { NewPasswordScreen } from "./NewPasswordScreen.tsx";
@@ -14,13 +14,11 @@ import { VerifyEmailScreen } from "./VerifyEmailScreen.tsx";
 const Stack = createNativeStackNavigator<AuthParams>();
 
 export function AuthNavigation(): ReactElement {
-  const { background } = useColors();
+  const theme = useNavigationTheme();
   const [queryClient] = useState(createQueryClient);
   return (
     <QueryClientProvider client={queryClient}>
-      <NavigationContainer
-        theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
-      >
+      <NavigationContainer theme={theme}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="SignIn" component={SignInScreen} />
           <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />

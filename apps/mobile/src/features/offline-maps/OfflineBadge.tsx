@@ -1,13 +1,12 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useSnapshot } from "valtio";
-import { useAccount, useSettings } from "../../account/AccountContext.ts";
 import { useDatabaseQuery } from "../../database/useDatabaseQuery.ts";
-import { useNetworkStatus } from "../../services/ServicesContext.ts";
 import { Badge } from "../../ui/Badge.tsx";
 import { TOUCH_TARGET } from "../../ui/theme.ts";
 import { Touchable } from "../../ui/Touchable.tsx";
 import type { Flight } from "../fields/useFlights.ts";
+import { useUploadConditions } from "../uploads/useUploadConditions.ts";
 import { describeOfflineStatus } from "./offline-description.ts";
 import { getOfflineStatus, type OfflineStatus } from "./offline-status.ts";
 import { OFFLINE_MAP_TABLES, readOfflineMaps } from "./offline-store.ts";
@@ -17,9 +16,7 @@ import { OfflineSheet } from "./OfflineSheet.tsx";
 function useOfflineStatus({ missionId, products }: Flight): OfflineStatus | null {
   const [{ fieldId }] = products;
   const conditions = {
-    networkStatus: useNetworkStatus(),
-    isWifiOnly: useSettings().isWifiOnly,
-    isSignInExpired: useSnapshot(useAccount().credentials).isExpired,
+    ...useUploadConditions(),
     failure: useSnapshot(useOfflineQueue().failuresByFieldId)[fieldId],
   };
   const { data: fieldMaps = [] } = useDatabaseQuery({

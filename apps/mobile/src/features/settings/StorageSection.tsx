@@ -15,6 +15,7 @@ import { useConfirmation } from "../../ui/Confirmation.tsx";
 import { ListRow } from "../../ui/ListRow.tsx";
 import { SwitchRow } from "../../ui/SwitchRow.tsx";
 import { clearUploadedPhotos } from "../photos/clear-uploaded-photos.ts";
+import { createClearingConfirmation } from "../photos/clearing-confirmation.ts";
 import { SettingsSection } from "./SettingsSection.tsx";
 import { measureStorageUse } from "./storage-use.ts";
 import { useSettingsForm } from "./useSettingsForm.ts";
@@ -47,12 +48,7 @@ export function StorageSection(): ReactElement {
   const clearableByteCount = storageUse?.clearableByteCount ?? 0;
 
   async function confirmClearing(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: "Clear uploaded photos?",
-      message:
-        "They stay in your account, and so do their maps. Photos that haven't been uploaded stay on this phone.",
-      confirmLabel: `Free up ${formatByteCount(clearableByteCount)}`,
-    });
+    const isConfirmed = await requestConfirmation(createClearingConfirmation(clearableByteCount));
     if (isConfirmed) clearing.mutate();
   }
 

@@ -3,11 +3,8 @@ import { formatArea, formatCount } from "@cropmap/contracts/formatting";
 import { useNavigation } from "@react-navigation/native";
 import FileUp from "lucide-react-native/icons/file-up";
 import Plus from "lucide-react-native/icons/plus";
-import Search from "lucide-react-native/icons/search";
-import SearchX from "lucide-react-native/icons/search-x";
 import WifiOff from "lucide-react-native/icons/wifi-off";
-import { type ReactElement, useState } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { type ReactElement } from "react";
 import { useSettings } from "../../../account/AccountContext.ts";
 import { fields } from "../../../database/schema/fields.ts";
 import { missions } from "../../../database/schema/missions.ts";
@@ -15,11 +12,10 @@ import { products } from "../../../database/schema/products.ts";
 import { useDatabaseQuery } from "../../../database/useDatabaseQuery.ts";
 import { Banner } from "../../../ui/Banner.tsx";
 import { Button } from "../../../ui/Button.tsx";
-import { EmptyState, IconIllustration } from "../../../ui/EmptyState.tsx";
+import { EmptyState } from "../../../ui/EmptyState.tsx";
 import { QueryFallback } from "../../../ui/QueryView.tsx";
-import { Screen, SCREEN_CONTENT_STYLE } from "../../../ui/Screen.tsx";
-import { Column } from "../../../ui/Stack.tsx";
-import { TextField } from "../../../ui/TextField.tsx";
+import { Screen } from "../../../ui/Screen.tsx";
+import { SearchableList } from "../../../ui/SearchableList.tsx";
 import { SyncProblemBanner } from "../../sync/SyncProblemBanner.tsx";
 import { useReadOnlyReason } from "../useReadOnlyReason.ts";
 import { BoundaryIllustration } from "./BoundaryIllustration.tsx";
@@ -58,7 +54,6 @@ export function FieldListScreen(): ReactElement {
 
 function FieldList({ summaries }: { summaries: FieldSummary[] }): ReactElement {
   const { units } = useSettings();
-  const [searchText, setSearchText] = useState("");
   const totalAreaHa = summaries.reduce((total, { field }) => total + field.areaHa, 0);
   return (
     <Screen
@@ -67,59 +62,23 @@ function FieldList({ summaries }: { summaries: FieldSummary[] }): ReactElement {
       headerAction={<NewFieldButton isCompact />}
       isList
     >
-      <FlatList
-        data={filterSummaries(summaries, searchText)}
+      <SearchableList
+        items={summaries}
         keyExtractor={({ field }) => field.id}
         renderItem={({ item }) => <FieldCard {...item} />}
-        windowSize={7}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.list]}
-        ListHeaderComponent={
-          <Column gap={10}>
+        getItemText={({ field }) => `${field.name} ${getCropName(field.crop ?? "")}`}
+        searchLabel="Search fields"
+        noMatchTitle="No field matches"
+        noMatchMessage="Try part of a field's name, or its crop."
+        header={
+          <>
             <OfflineBanner />
             <SyncProblemBanner />
-            <TextField
-              label="Search fields"
-              isLabelHidden
-              placeholder="Search fields"
-              icon={Search}
-              value={searchText}
-              onChangeText={setSearchText}
-              autoCorrect={false}
-              enterKeyHint="search"
-            />
-          </Column>
+          </>
         }
-        ListEmptyComponent={
-          <EmptyState
-            illustration={<IconIllustration icon={SearchX} tone="neutral" />}
-            title="No field matches"
-            message="Try part of a field's name, or its crop."
-          >
-            <Button variant="secondary" label="Clear search" onPress={() => setSearchText("")} />
-          </EmptyState>
-        }
-        ListFooterComponent={searchText ? null : <ImportBoundariesButton />}
+        footer={<ImportBoundariesButton />}
       />
     </Screen>
-  );
-}
-
-/** Lower case without diacritics, so that "pre" finds "Pré". */
-function normalizeForSearch(text: string): string {
-  return text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase()
-    .trim();
-}
-
-function filterSummaries(summaries: FieldSummary[], searchText: string): FieldSummary[] {
-  const searchTerm = normalizeForSearch(searchText);
-  if (!searchTerm) return summaries;
-  return summaries.filter(({ field }) =>
-    normalizeForSearch(`${field.name} ${getCropName(field.crop ?? "")}`).includes(searchTerm),
   );
 }
 
@@ -163,5 +122,3 @@ function ImportBoundariesButton(): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({ list: { gap: 10 } });

@@ -10,6 +10,7 @@ import RotateCw from "lucide-react-native/icons/rotate-cw";
 import type { ReactNode } from "react";
 import { useAccount } from "../../../account/AccountContext.ts";
 import { deleteMission } from "../../../database/records.ts";
+import { useHasActiveFlight } from "../../../database/useHasActiveFlight.ts";
 import { Button, type ButtonProps, ButtonRow } from "../../../ui/Button.tsx";
 import { useConfirmation } from "../../../ui/Confirmation.tsx";
 import { isImportRunning } from "../../photos/import-status.ts";
@@ -84,6 +85,7 @@ function useActionButtons(summary: UploadSummary): Record<ActionName, ButtonProp
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const { runAction, isRunning } = useUploadAction();
+  const isAirborne = useHasActiveFlight({ entityType: "mission", entityId: missionId });
   const absentPhotos = formatCount(failedCount + missingCount, "photo");
 
   async function confirmIncompleteProcessing(): Promise<void> {
@@ -118,7 +120,12 @@ function useActionButtons(summary: UploadSummary): Record<ActionName, ButtonProp
       icon: Play,
       onPress: () => runAction(() => resumeUpload(database, missionId).then(queue.resetBackoff)),
     },
-    deleteFlight: { label: "Delete flight", variant: "danger", onPress: confirmDeletion },
+    deleteFlight: {
+      label: "Delete flight",
+      variant: "danger",
+      disabledReason: isAirborne ? "Land the drone first." : null,
+      onPress: confirmDeletion,
+    },
     retryPhotos: {
       label: `Retry ${formatCount(failedCount, "photo")}`,
       icon: RotateCw,

@@ -10,7 +10,6 @@ import { useSnapshot } from "valtio";
 import { useAccount, useSettings } from "../../../account/AccountContext.ts";
 import { updateSettings } from "../../../database/records.ts";
 import { useDatabaseQuery } from "../../../database/useDatabaseQuery.ts";
-import { useNetworkStatus } from "../../../services/ServicesContext.ts";
 import { Button } from "../../../ui/Button.tsx";
 import { ListCard } from "../../../ui/Card.tsx";
 import { useConfirmation } from "../../../ui/Confirmation.tsx";
@@ -20,6 +19,7 @@ import { QueryView } from "../../../ui/QueryView.tsx";
 import { Screen } from "../../../ui/Screen.tsx";
 import { SwitchRow } from "../../../ui/SwitchRow.tsx";
 import { clearUploadedPhotos } from "../../photos/clear-uploaded-photos.ts";
+import { createClearingConfirmation } from "../../photos/clearing-confirmation.ts";
 import { estimateRemainingSeconds } from "../remaining-time.ts";
 import { findUploadBlocker } from "../upload-blocker.ts";
 import { getUploadPhase } from "../upload-phase.ts";
@@ -30,6 +30,7 @@ import {
 } from "../upload-summaries.ts";
 import { useUploads } from "../UploadsProvider.tsx";
 import { useUploadAction } from "../useUploadAction.ts";
+import { useUploadConditions } from "../useUploadConditions.ts";
 import { UploadCard } from "./UploadCard.tsx";
 
 const IMPORT_LABEL = "Import from memory card";
@@ -83,11 +84,7 @@ function UploadCards({ summaries }: { summaries: UploadSummary[] }): ReactElemen
   const { importer, queue } = useUploads();
   const importStatuses = useSnapshot(importer.statuses);
   const { bytesPerSecond } = useSnapshot(queue.state);
-  const blocker = findUploadBlocker({
-    networkStatus: useNetworkStatus(),
-    isWifiOnly: useSettings().isWifiOnly,
-    isSignInExpired: useSnapshot(useAccount().credentials).isExpired,
-  });
+  const blocker = findUploadBlocker(useUploadConditions());
   const remainingSeconds = bytesPerSecond
     ? estimateRemainingSeconds(summaries, importStatuses, bytesPerSecond)
     : [];
@@ -118,11 +115,7 @@ function StorageActions({ summaries, onImport }: StorageActionsProps): ReactElem
   const clearableByteCount = sumBy(summaries, (summary) => summary.clearableByteCount);
 
   async function confirmClearing(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: `Free up ${formatByteCount(clearableByteCount)} on this phone?`,
-      message: "Only photos that are safely on the server are removed. Your maps stay.",
-      confirmLabel: "Clear photos",
-    });
+    const isConfirmed = await requestConfirmation(createClearingConfirmation(clearableByteCount));
     if (isConfirmed) runAction(() => clearUploadedPhotos(account));
   }
 
