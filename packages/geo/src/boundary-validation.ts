@@ -4,10 +4,13 @@ import { calculateAreaHa } from "./measurement.ts";
 
 const MIN_FIELD_AREA_HA = 0.1;
 const MAX_VERTEX_COUNT = 20_000;
+/** Bounds the quadratic case of the crossing test. A field has a few pairs for each vertex. */
+const MAX_OVERLAPPING_PAIR_COUNT = 1_000_000;
 
 export type BoundaryError =
   | "too_few_vertices"
   | "too_many_vertices"
+  | "too_complex"
   | "invalid_coordinates"
   | "crosses_antimeridian"
   | "self_intersection"
@@ -16,6 +19,7 @@ export type BoundaryError =
 export const BOUNDARY_ERROR_MESSAGES: Record<BoundaryError, string> = {
   too_few_vertices: "A field needs at least 3 corners.",
   too_many_vertices: `The boundary has more than ${MAX_VERTEX_COUNT} corners. Simplify it and export it again.`,
+  too_complex: "The boundary is too jagged to check. Simplify it and export it again.",
   invalid_coordinates: "The corners are not latitudes and longitudes.",
   crosses_antimeridian: "The boundary crosses the 180° meridian. Split it into two fields.",
   self_intersection: "The boundary crosses itself.",
@@ -27,12 +31,21 @@ interface Edge {
   end: Position;
   west: number;
   east: number;
+  south: number;
+  north: number;
 }
 
 function listEdges(ring: Position[]): Edge[] {
   return ring.slice(1).map((end, index) => {
     const start = ring[index];
-    return { start, end, west: Math.min(start[0], end[0]), east: Math.max(start[0], end[0]) };
+    return {
+      start,
+      end,
+      west: Math.min(start[0], end[0]),
+      east: Math.max(start[0], end[0]),
+      south: Math.min(start[1], end[1]),
+      north: Math.max(start[1], end[1]),
+    };
   });
 }
 
@@ -50,15 +63,21 @@ function areEdgesCrossing(first: Edge, second: Edge): boolean {
   );
 }
 
-/** Sweep and prune: compares only edges whose longitude intervals overlap. */
-function hasCrossingEdges(polygon: Polygon): boolean {
+/** Sweep and prune: compares only edges whose bounding boxes overlap. */
+function findEdgeError(polygon: Polygon): BoundaryError | null {
   const edges = polygon.coordinates.flatMap(listEdges).sort((a, b) => a.west - b.west);
-  return edges.some((edge, index) => {
-    for (let other = index + 1; other < edges.length && edges[other].west <= edge.east; other++) {
-      if (areEdgesCrossing(edge, edges[other])) return true;
+  let pairCount = 0;
+  for (const [index, edge] of edges.entries()) {
+    for (let otherIndex = index + 1; otherIndex < edges.length; otherIndex++) {
+      const other = edges[otherIndex];
+      if (other.west > edge.east) break;
+      if (other.south > edge.north || other.north < edge.south) continue;
+      if (areEdgesCrossing(edge, other)) return "self_intersection";
+      pairCount += 1;
     }
-    return false;
-  });
+    if (pairCount > MAX_OVERLAPPING_PAIR_COUNT) return "too_complex";
+  }
+  return null;
 }
 
 function countDistinctVertices(ring: Position[]): number {
@@ -79,7 +98,8 @@ export function findBoundaryError(boundary: Polygon): BoundaryError | null {
   if (!rings.every((ring) => ring.every(isValidPosition))) return "invalid_coordinates";
   const [west, , east] = getPolygonBounds(boundary);
   if (east - west > 180) return "crosses_antimeridian";
-  if (hasCrossingEdges(boundary)) return "self_intersection";
+  const edgeError = findEdgeError(boundary);
+  if (edgeError) return edgeError;
   if (calculateAreaHa(boundary) <= MIN_FIELD_AREA_HA) return "area_too_small";
   return null;
 }

@@ -6,6 +6,9 @@ export interface LatLng {
   lng: number;
 }
 
+/** About 1 cm. */
+const COORDINATE_DECIMAL_COUNT = 7;
+
 export function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
@@ -20,4 +23,12 @@ export function toLatLng([lng, lat]: Position): LatLng {
 
 export function toPosition({ lat, lng }: LatLng): [lng: number, lat: number] {
   return [lng, lat];
+}
+
+/** Shortens a position's JSON. */
+export function roundLatLng({ lat, lng }: LatLng): LatLng {
+  return {
+    lat: Number(lat.toFixed(COORDINATE_DECIMAL_COUNT)),
+    lng: Number(lng.toFixed(COORDINATE_DECIMAL_COUNT)),
+  };
 }

@@ -36,7 +36,7 @@ function createKml(content) {
 const KML_COORDINATES = `<coordinates>${square.coordinates[0].map((position) => `${position},0`).join("\n")}</coordinates>`;
 const KML_PLACEMARK = `<Placemark><name>Étang &amp; Co</name><Polygon><outerBoundaryIs><LinearRing>${KML_COORDINATES}</LinearRing></outerBoundaryIs></Polygon></Placemark>`;
 
-function summarize({ fields }) {
+function summarizeFields({ fields }) {
   return fields.map(({ name, areaHa }) => [name, Math.round(areaHa)]);
 }
 
@@ -47,7 +47,7 @@ describe("shapefile", () => {
   ];
 
   test("names, holes and areas are read", async () => {
-    expect(summarize(await importFile("farm.zip", zipSync(shapefile)))).toEqual(expected);
+    expect(summarizeFields(await importFile("farm.zip", zipSync(shapefile)))).toEqual(expected);
   });
 
   test("projected coordinates become longitude and latitude", async () => {
@@ -69,7 +69,7 @@ describe("shapefile", () => {
       "__MACOSX/Export/._FIELDS.SHP": new Uint8Array(9),
     });
 
-    expect(summarize(await importFile("FARM.ZIP", archive))).toEqual(expected);
+    expect(summarizeFields(await importFile("FARM.ZIP", archive))).toEqual(expected);
   });
 
   test("a Windows code page in the .cpg file is applied", async () => {
@@ -81,7 +81,7 @@ describe("shapefile", () => {
       "fields.cpg": Buffer.from("ANSI 1252\r\n"),
     });
 
-    expect(summarize(await importFile("farm.zip", archive))).toEqual(expected);
+    expect(summarizeFields(await importFile("farm.zip", archive))).toEqual(expected);
   });
 
   test("projected coordinates without a .prj file are rejected with that cause", async () => {
@@ -116,7 +116,7 @@ describe("KML", () => {
   test("a closed path counts as an outline", async () => {
     const kml = createKml(`<Placemark><LineString>${KML_COORDINATES}</LineString></Placemark>`);
 
-    expect(summarize(await importFile("Back 40.kml", kml))).toEqual([["Back 40", 40]]);
+    expect(summarizeFields(await importFile("Back 40.kml", kml))).toEqual([["Back 40", 40]]);
   });
 
   test("an image overlay is not a field", async () => {
@@ -132,7 +132,7 @@ describe("KML", () => {
 describe("GeoJSON", () => {
   test("a byte order mark is ignored", async () => {
     expect(
-      summarize(await importFile("farm.json", "\uFEFF" + createGeoJson(["Süd", square]))),
+      summarizeFields(await importFile("farm.json", "\uFEFF" + createGeoJson(["Süd", square]))),
     ).toEqual([["Süd", 40]]);
   });
 
@@ -172,7 +172,7 @@ describe("GeoJSON", () => {
     const coordinates = [square.coordinates, createSquare(5, { lat: 42, lng: -93 }).coordinates];
 
     expect(
-      summarize(await importFeatures(["North", { type: "MultiPolygon", coordinates }])),
+      summarizeFields(await importFeatures(["North", { type: "MultiPolygon", coordinates }])),
     ).toEqual([
       ["North", 40],
       ["North (2)", 5],

@@ -11,6 +11,10 @@ import {
   validatePrefix,
 } from "./object-store.ts";
 
+const SOCKET_TIMEOUT_MILLIS = 120_000;
+/** Each download holds a socket for as long as its client takes. The default limit is 50. */
+const AGENT_OPTIONS = { maxSockets: Infinity };
+
 export interface S3Config {
   bucket: string;
   region: string;
@@ -18,13 +22,26 @@ export interface S3Config {
   endpoint?: string;
   /** Defaults to the AWS SDK's credential chain: environment variables, then the machine's role. */
   credentials?: { accessKeyId: string; secretAccessKey: string };
+  /** The time without traffic after which a request fails. */
+  socketTimeoutMillis?: number;
 }
 
-export function createS3Client({ region, endpoint, credentials }: S3Config): S3 {
+export function createS3Client({
+  region,
+  endpoint,
+  credentials,
+  socketTimeoutMillis = SOCKET_TIMEOUT_MILLIS,
+}: S3Config): S3 {
   return new S3({
     region,
     endpoint,
     credentials,
+    requestHandler: {
+      // By default, a request to an unresponsive server never ends.
+      socketTimeout: socketTimeoutMillis,
+      httpAgent: AGENT_OPTIONS,
+      httpsAgent: AGENT_OPTIONS,
+    },
     forcePathStyle: endpoint !== undefined,
     // The default sends `aws-chunked` bodies, which not every S3-compatible server decodes.
     requestChecksumCalculation: "WHEN_REQUIRED",

@@ -37,7 +37,7 @@ export function createNameAllocator(maxLength: number): (name: string) => string
   const counts = new Map<string, number>();
 
   /** Never ends in the first half of a surrogate pair. */
-  function truncate(name: string, length: number): string {
+  function truncateName(name: string, length: number): string {
     return name
       .slice(0, length)
       .replace(/[\ud800-\udbff]$/, "")
@@ -45,10 +45,10 @@ export function createNameAllocator(maxLength: number): (name: string) => string
   }
 
   return (name) => {
-    const key = truncate(name, maxLength);
+    const key = truncateName(name, maxLength);
     const count = (counts.get(key) ?? 0) + 1;
     counts.set(key, count);
     const suffix = count === 1 ? "" : ` (${count})`;
-    return truncate(name, maxLength - suffix.length) + suffix;
+    return truncateName(name, maxLength - suffix.length) + suffix;
   };
 }
