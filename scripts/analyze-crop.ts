@@ -38,9 +38,9 @@ async function listImagePaths(inputDirectory: string): Promise<string[]> {
     .sort();
   if (fileNames.length === 0)
     throw new Error(`${inputDirectory} has no JPEG, PNG, TIFF or WebP file`);
-  for (const [name, namesakes] of Map.groupBy(fileNames, (fileName) => parse(fileName).name)) {
-    if (namesakes.length > 1)
-      throw new Error(`${namesakes.join(" and ")} would both write ${name}.json`);
+  for (const [name, collidingNames] of Map.groupBy(fileNames, (fileName) => parse(fileName).name)) {
+    if (collidingNames.length > 1)
+      throw new Error(`${collidingNames.join(" and ")} would both write ${name}.json`);
   }
   return fileNames.map((fileName) => join(inputDirectory, fileName));
 }

@@ -123,7 +123,7 @@ export function planMission(request: MissionRequest): PlannedMission {
   const profile = createFlightProfile({ ...settings, speedMs, photoIntervalM });
   const survey = { rings, home, pattern: settings.pattern, geometry };
 
-  const unproject = (point: LocalPoint): Position => toPosition(projection.toLatLng(point));
+  const unprojectPoint = (point: LocalPoint): Position => toPosition(projection.toLatLng(point));
 
   function planFlight(headingDeg: number): Flight {
     const lines = generateLines(survey, headingDeg);
@@ -136,8 +136,8 @@ export function planMission(request: MissionRequest): PlannedMission {
     const exit = getRunExit(run, profile);
     const farthestM = Math.max(measureDistanceM(home, entry), measureDistanceM(home, exit));
     return {
-      entry: unproject(entry),
-      exit: unproject(exit),
+      entry: unprojectPoint(entry),
+      exit: unprojectPoint(exit),
       photoCount: run.endOffset - run.startOffset,
       isOutOfRange: !isWithinRange(profile, farthestM),
     };
@@ -155,7 +155,7 @@ export function planMission(request: MissionRequest): PlannedMission {
     homePoint,
     lines: lines.map(({ start, end }) => ({
       type: "LineString",
-      coordinates: [unproject(start), unproject(end)],
+      coordinates: [unprojectPoint(start), unprojectPoint(end)],
     })),
     photoIntervalM,
     estFlightMin: flightSeconds / 60,

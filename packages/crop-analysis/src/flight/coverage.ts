@@ -16,7 +16,7 @@ import {
 const SLIVER_WIDTH_M = 0.06;
 const OUTLINE_TOLERANCE_M = 0.25;
 
-export interface CoverageTally {
+export interface CoverageAccumulator {
   areaM2: number;
   photoCount: number;
   /** Unions of 2ⁿ photos each, largest first. */
@@ -24,7 +24,7 @@ export interface CoverageTally {
   skippedPhotoCounts: Map<NoResultReason, number>;
 }
 
-export function createCoverageTally(): CoverageTally {
+export function createCoverageAccumulator(): CoverageAccumulator {
   return { areaM2: 0, photoCount: 0, unions: [], skippedPhotoCounts: new Map() };
 }
 
@@ -32,26 +32,29 @@ function mergeOutlines(regions: Region[]): Region {
   return simplifyRegion(uniteRegions(regions), SLIVER_WIDTH_M);
 }
 
-export function addCoverage(tally: CoverageTally, photo: { ground: Region } | SkippedPhoto): void {
+export function addCoverage(
+  accumulator: CoverageAccumulator,
+  photo: { ground: Region } | SkippedPhoto,
+): void {
   if ("reason" in photo) {
-    tally.skippedPhotoCounts.set(
+    accumulator.skippedPhotoCounts.set(
       photo.reason,
-      (tally.skippedPhotoCounts.get(photo.reason) ?? 0) + 1,
+      (accumulator.skippedPhotoCounts.get(photo.reason) ?? 0) + 1,
     );
     return;
   }
-  tally.areaM2 += calculateAreaM2(photo.ground);
-  tally.photoCount++;
-  tally.unions.push(photo.ground);
+  accumulator.areaM2 += calculateAreaM2(photo.ground);
+  accumulator.photoCount++;
+  accumulator.unions.push(photo.ground);
   // Cascaded union, carried like a binary counter, so each outline is merged log n times.
-  for (let count = tally.photoCount; count % 2 === 0; count /= 2) {
-    tally.unions.push(mergeOutlines(tally.unions.splice(-2)));
+  for (let count = accumulator.photoCount; count % 2 === 0; count /= 2) {
+    accumulator.unions.push(mergeOutlines(accumulator.unions.splice(-2)));
   }
 }
 
 /** Why no ground was examined. */
 export function getNoResultReason(
-  { skippedPhotoCounts }: CoverageTally,
+  { skippedPhotoCounts }: CoverageAccumulator,
   { calibration }: CropAnalysisPlan,
 ): NoResultReason {
   if (calibration.type === "unusable") return calibration.reason;
@@ -64,17 +67,17 @@ export function toHectares(areaM2: number): number {
 }
 
 export function summarizeCoverage(
-  tally: CoverageTally,
+  accumulator: CoverageAccumulator,
   { field, origin }: CropAnalysisPlan,
 ): Coverage {
   const projection = createLocalProjection(origin);
-  const examinedGround = simplifyRegion(uniteRegions(tally.unions), OUTLINE_TOLERANCE_M);
+  const examinedGround = simplifyRegion(uniteRegions(accumulator.unions), OUTLINE_TOLERANCE_M);
   return {
-    examinedAreaHa: toHectares(tally.areaM2),
-    examinedPct: roundTo((100 * tally.areaM2) / calculateAreaM2(field), 3),
+    examinedAreaHa: toHectares(accumulator.areaM2),
+    examinedPct: roundTo((100 * accumulator.areaM2) / calculateAreaM2(field), 3),
     examinedGround: toMultiPolygon(examinedGround, projection),
     unexaminedGround: toMultiPolygon(subtractRegions(field, [examinedGround]), projection),
-    photoCount: tally.photoCount,
-    skippedPhotoCounts: Object.fromEntries(tally.skippedPhotoCounts),
+    photoCount: accumulator.photoCount,
+    skippedPhotoCounts: Object.fromEntries(accumulator.skippedPhotoCounts),
   };
 }

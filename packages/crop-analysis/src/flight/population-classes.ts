@@ -4,7 +4,7 @@ import { toHectares } from "./coverage.ts";
 
 /** Emergence at which one class ends and the next begins. */
 const EMERGENCE_BREAKS = [0.6, 0.75, 0.87, 0.94];
-/** Stands in for the seeding rate where the field has none. */
+/** Replaces the seeding rate where the field has none. */
 const TYPICAL_EMERGENCE = 0.91;
 /** Breaks are rounded to a power of ten no greater than this fraction of the seeding rate. */
 const MAX_ROUNDING_FRACTION = 0.05;

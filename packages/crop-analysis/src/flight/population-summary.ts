@@ -7,11 +7,11 @@ import {
 import { createLocalProjection, getBounds, SQUARE_METERS_PER_ACRE, toLatLng } from "@cropmap/geo";
 import { bisectRight, sort, sum } from "d3-array";
 import { roundTo } from "../numeric/statistics.ts";
-import { type CellTally, mergeSlivers } from "./cell-tally.ts";
+import { type CellAccumulator, mergeSlivers } from "./cell-accumulator.ts";
 import {
   addCoverage,
-  type CoverageTally,
-  createCoverageTally,
+  type CoverageAccumulator,
+  createCoverageAccumulator,
   getNoResultReason,
   summarizeCoverage,
 } from "./coverage.ts";
@@ -32,31 +32,31 @@ import {
   calculateScaledAreaM2,
   chooseScale,
   type Scale,
-  type SpacingTally,
+  type SpacingAccumulator,
 } from "./scale-correction.ts";
 
 /** On less ground, one row more or fewer changes the population by over a tenth. */
 const MIN_CELL_AREA_M2 = 40;
 
-export interface PopulationTally {
-  coverage: CoverageTally;
-  spacing: SpacingTally;
-  cells: Map<string, CellTally>;
+export interface PopulationAccumulator {
+  coverage: CoverageAccumulator;
+  spacing: SpacingAccumulator;
+  cells: Map<string, CellAccumulator>;
 }
 
-export function createPopulationTally(): PopulationTally {
+export function createPopulationAccumulator(): PopulationAccumulator {
   return {
-    coverage: createCoverageTally(),
+    coverage: createCoverageAccumulator(),
     spacing: { areaM2: 0, matchedAreaM2: 0, weightedSpacingCm: 0 },
     cells: new Map(),
   };
 }
 
-function createCellTally(
+function createCellAccumulator(
   part: CellCount,
   photo: PhotoCount,
   { grid, field }: CropAnalysisPlan,
-): CellTally {
+): CellAccumulator {
   const outline = grid
     ? intersectRegions(getGridCell(grid, part.center).square, field)
     : photo.ground;
@@ -69,40 +69,40 @@ function createCellTally(
 }
 
 export function addPhotoCount(
-  tally: PopulationTally,
+  accumulator: PopulationAccumulator,
   photo: PhotoResult["count"],
   plan: CropAnalysisPlan,
 ): void {
-  addCoverage(tally.coverage, photo);
+  addCoverage(accumulator.coverage, photo);
   if ("reason" in photo) return;
   for (const part of photo.cells) {
-    const cell = tally.cells.get(part.cellKey) ?? createCellTally(part, photo, plan);
-    tally.cells.set(part.cellKey, cell);
+    const cell = accumulator.cells.get(part.cellKey) ?? createCellAccumulator(part, photo, plan);
+    accumulator.cells.set(part.cellKey, cell);
     cell.plantCount += part.plantCount;
     if (part.areaM2 > cell.largestPart.areaM2) cell.largestPart = part;
     addArea(cell.area, part.areaM2, photo);
-    addSpacing(tally.spacing, part.areaM2, photo);
+    addSpacing(accumulator.spacing, part.areaM2, photo);
   }
 }
 
-function calculatePlantsPerAcre(cells: CellTally[], scale: Scale): number {
+function calculatePlantsPerAcre(cells: CellAccumulator[], scale: Scale): number {
   const areaM2 = sum(cells, ({ area }) => calculateScaledAreaM2(area, scale));
   return Math.round((sum(cells, ({ plantCount }) => plantCount) * SQUARE_METERS_PER_ACRE) / areaM2);
 }
 
 function describeCells(
-  allCells: CellTally[],
+  allCells: CellAccumulator[],
   scale: Scale,
   plan: CropAnalysisPlan,
 ): Pick<PlantCount, "cells" | "classes"> {
   const projection = createLocalProjection(plan.origin);
   const mergedCells = plan.grid ? mergeSlivers(allCells, plan.grid, scale) : allCells;
-  const tallies = mergedCells.filter(
+  const accumulators = mergedCells.filter(
     ({ area }) => calculateScaledAreaM2(area, scale) >= MIN_CELL_AREA_M2,
   );
-  const populations = tallies.map((cell) => calculatePlantsPerAcre([cell], scale));
+  const populations = accumulators.map((cell) => calculatePlantsPerAcre([cell], scale));
   const breaks = calculateClassBreaks(populations, plan.planting.seedingRatePerAcre);
-  const cells = tallies.map((cell, index): PopulationCell => {
+  const cells = accumulators.map((cell, index): PopulationCell => {
     const outline = toMultiPolygon(cell.outline, projection);
     return {
       id: cell.largestPart.evidenceId,
@@ -116,38 +116,38 @@ function describeCells(
     };
   });
   const areaPerSampleM2 = calculateAreaM2(plan.field) / cells.length;
-  const areasM2 = tallies.map(({ outline }) =>
+  const areasM2 = accumulators.map(({ outline }) =>
     plan.grid ? calculateAreaM2(outline) : areaPerSampleM2,
   );
   return { cells, classes: summarizeClasses(breaks, cells, areasM2) };
 }
 
 export function summarizePopulation(
-  tally: PopulationTally,
+  accumulator: PopulationAccumulator,
   plan: CropAnalysisPlan,
 ): PlantCountResult {
   const version = PLANT_COUNT_VERSION;
-  if (tally.cells.size === 0)
-    return { version, status: "no_result", reason: getNoResultReason(tally.coverage, plan) };
-  if (tally.spacing.areaM2 === 0) return { version, status: "no_result", reason: "no_rows" };
+  if (accumulator.cells.size === 0)
+    return { version, status: "no_result", reason: getNoResultReason(accumulator.coverage, plan) };
+  if (accumulator.spacing.areaM2 === 0) return { version, status: "no_result", reason: "no_rows" };
 
   const { rowSpacingCm, seedingRatePerAcre } = plan.planting;
-  const scale = chooseScale(tally.spacing, rowSpacingCm);
-  const tallies = sort(tally.cells.values(), ({ largestPart }) => largestPart.cellKey);
-  const plantsPerAcre = calculatePlantsPerAcre(tallies, scale);
-  const { cells, classes } = describeCells(tallies, scale, plan);
+  const scale = chooseScale(accumulator.spacing, rowSpacingCm);
+  const accumulators = sort(accumulator.cells.values(), ({ largestPart }) => largestPart.cellKey);
+  const plantsPerAcre = calculatePlantsPerAcre(accumulators, scale);
+  const { cells, classes } = describeCells(accumulators, scale, plan);
   return {
     version,
     status: "counted",
     layout: plan.grid ? "grid" : "samples",
     plantsPerAcre,
     marginPlantsPerAcre: plan.grid ? null : calculateSamplingMargin(cells, plantsPerAcre),
-    plantCount: sum(tallies, ({ plantCount }) => plantCount),
+    plantCount: sum(accumulators, ({ plantCount }) => plantCount),
     emergencePct:
       seedingRatePerAcre === null ? null : roundTo((100 * plantsPerAcre) / seedingRatePerAcre, 1),
     measuredRowSpacingCm: roundTo(scale.measuredRowSpacingCm, 1),
     scaleSource: scale.scaleSource,
-    coverage: summarizeCoverage(tally.coverage, plan),
+    coverage: summarizeCoverage(accumulator.coverage, plan),
     classes,
     cells,
   };

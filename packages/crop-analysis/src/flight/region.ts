@@ -3,17 +3,15 @@ import {
   type LatLng,
   type LocalPoint,
   type LocalProjection,
+  roundLatLng,
   toPosition,
 } from "@cropmap/geo";
 import * as clipper from "clipper2-ts";
 import { range } from "d3-array";
 import type { MultiPolygon, Position } from "geojson";
-import { roundTo } from "../numeric/statistics.ts";
 
 const UNITS_PER_METER = 100;
 const FILL_RULE = clipper.FillRule.NonZero;
-/** About 1 cm. */
-const COORDINATE_DECIMAL_COUNT = 7;
 
 /** Polygons in whole centimeters east and north of the flight's origin; holes wind clockwise. */
 export type Region = clipper.Paths64;
@@ -80,10 +78,6 @@ export function calculateAreaM2(region: Region): number {
   return clipper.areaPaths(region) / UNITS_PER_METER ** 2;
 }
 
-export function measureDistanceM(first: LocalPoint, second: LocalPoint): number {
-  return Math.hypot(first.eastM - second.eastM, first.northM - second.northM);
-}
-
 export function listVertices(region: Region): LocalPoint[] {
   return region.flat().map(toLocalPoint);
 }
@@ -117,11 +111,7 @@ export function selectPointsInRegion<Point extends LocalPoint>(
 }
 
 export function toRoundedLatLng(point: LocalPoint, projection: LocalProjection): LatLng {
-  const { lat, lng } = projection.toLatLng(point);
-  return {
-    lat: roundTo(lat, COORDINATE_DECIMAL_COUNT),
-    lng: roundTo(lng, COORDINATE_DECIMAL_COUNT),
-  };
+  return roundLatLng(projection.toLatLng(point));
 }
 
 function listChildren(node: clipper.PolyPath64): clipper.PolyPath64[] {

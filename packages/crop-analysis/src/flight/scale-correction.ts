@@ -18,7 +18,7 @@ export interface UnscaledArea {
 }
 
 /** Sums over the photos that show rows, weighted by their area. */
-export interface SpacingTally {
+export interface SpacingAccumulator {
   areaM2: number;
   matchedAreaM2: number;
   weightedSpacingCm: number;
@@ -38,23 +38,26 @@ export function addArea(
 }
 
 export function addSpacing(
-  tally: SpacingTally,
+  accumulator: SpacingAccumulator,
   areaM2: number,
   { placement, rowSpacingCm }: PhotoCount,
 ): void {
   if (rowSpacingCm === null) return;
-  tally.areaM2 += areaM2;
-  tally.weightedSpacingCm += areaM2 * rowSpacingCm;
-  if (placement === "matched") tally.matchedAreaM2 += areaM2;
+  accumulator.areaM2 += areaM2;
+  accumulator.weightedSpacingCm += areaM2 * rowSpacingCm;
+  if (placement === "matched") accumulator.matchedAreaM2 += areaM2;
 }
 
-/** `tally.areaM2` must be positive. */
-export function chooseScale(tally: SpacingTally, statedSpacingCm: number | null): Scale {
-  const measuredRowSpacingCm = tally.weightedSpacingCm / tally.areaM2;
+/** `accumulator.areaM2` must be positive. */
+export function chooseScale(
+  accumulator: SpacingAccumulator,
+  statedSpacingCm: number | null,
+): Scale {
+  const measuredRowSpacingCm = accumulator.weightedSpacingCm / accumulator.areaM2;
   const cameraScale = { measuredRowSpacingCm, trueRowSpacingCm: measuredRowSpacingCm };
   if (statedSpacingCm === null) return { ...cameraScale, scaleSource: "camera" };
   const maxRatio =
-    tally.matchedAreaM2 > tally.areaM2 / 2 ? MAX_MATCHED_SCALE_RATIO : MAX_SCALE_RATIO;
+    accumulator.matchedAreaM2 > accumulator.areaM2 / 2 ? MAX_MATCHED_SCALE_RATIO : MAX_SCALE_RATIO;
   return isWithinRatio(measuredRowSpacingCm, statedSpacingCm, maxRatio)
     ? { measuredRowSpacingCm, trueRowSpacingCm: statedSpacingCm, scaleSource: "row_spacing" }
     : { ...cameraScale, scaleSource: "row_spacing_mismatch" };

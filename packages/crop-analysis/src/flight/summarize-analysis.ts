@@ -1,8 +1,12 @@
 import type { PlantCountResult } from "@cropmap/contracts/plant-count";
 import type { WeedMapResult } from "@cropmap/contracts/weeds";
 import type { BatchResult, CropAnalysisPlan } from "./crop-flight.ts";
-import { addPhotoCount, createPopulationTally, summarizePopulation } from "./population-summary.ts";
-import { addPhotoWeeds, createWeedTally, summarizeWeeds } from "./weed-summary.ts";
+import {
+  addPhotoCount,
+  createPopulationAccumulator,
+  summarizePopulation,
+} from "./population-summary.ts";
+import { addPhotoWeeds, createWeedAccumulator, summarizeWeeds } from "./weed-summary.ts";
 
 export interface CropAnalysisResults {
   plantCount: PlantCountResult;
@@ -14,8 +18,8 @@ export async function summarizeCropAnalysis(
   plan: CropAnalysisPlan,
   batchResults: AsyncIterable<BatchResult> | Iterable<BatchResult>,
 ): Promise<CropAnalysisResults> {
-  const population = createPopulationTally();
-  const weeds = createWeedTally();
+  const population = createPopulationAccumulator();
+  const weeds = createWeedAccumulator();
   for await (const { photos } of batchResults) {
     for (const photo of photos) {
       addPhotoCount(population, photo.count, plan);

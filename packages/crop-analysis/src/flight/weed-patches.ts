@@ -1,5 +1,5 @@
 import type { WeedPatch } from "@cropmap/contracts/weeds";
-import type { LocalProjection } from "@cropmap/geo";
+import { type LocalProjection, measureDistanceM } from "@cropmap/geo";
 import { least, min, range, sum } from "d3-array";
 import { Delaunay } from "d3-delaunay";
 import { clamp, roundTo } from "../numeric/statistics.ts";
@@ -9,7 +9,6 @@ import {
   createRegion,
   getCenter,
   intersectRegions,
-  measureDistanceM,
   type Region,
   simplifyRegion,
   uniteRegions,

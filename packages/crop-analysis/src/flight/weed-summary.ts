@@ -10,8 +10,8 @@ import { roundTo } from "../numeric/statistics.ts";
 import { calculateSmallestWeedDiameterCm } from "../weeds/weed-detection.ts";
 import {
   addCoverage,
-  type CoverageTally,
-  createCoverageTally,
+  type CoverageAccumulator,
+  createCoverageAccumulator,
   getNoResultReason,
   summarizeCoverage,
   toHectares,
@@ -23,14 +23,18 @@ import { describePatch, findPatches } from "./weed-patches.ts";
 const INITIAL_GROUP_SIZE_M = 0.04;
 
 /** At most `MAX_WEED_POINT_COUNT` groups, one for each occupied square of side `groupSizeM`. */
-export interface WeedTally {
-  coverage: CoverageTally;
+export interface WeedAccumulator {
+  coverage: CoverageAccumulator;
   groupSizeM: number;
   groups: Map<string, WeedGroup>;
 }
 
-export function createWeedTally(): WeedTally {
-  return { coverage: createCoverageTally(), groupSizeM: INITIAL_GROUP_SIZE_M, groups: new Map() };
+export function createWeedAccumulator(): WeedAccumulator {
+  return {
+    coverage: createCoverageAccumulator(),
+    groupSizeM: INITIAL_GROUP_SIZE_M,
+    groups: new Map(),
+  };
 }
 
 /** Keeps the position of a real weed, because a mean could fall outside the boundary. */
@@ -44,7 +48,7 @@ function mergeGroups(first: WeedGroup, second: WeedGroup): WeedGroup {
   };
 }
 
-function addGroups({ groups, groupSizeM }: WeedTally, newGroups: Iterable<WeedGroup>): void {
+function addGroups({ groups, groupSizeM }: WeedAccumulator, newGroups: Iterable<WeedGroup>): void {
   for (const group of newGroups) {
     const key = `${Math.floor(group.eastM / groupSizeM)},${Math.floor(group.northM / groupSizeM)}`;
     const existingGroup = groups.get(key);
@@ -52,26 +56,29 @@ function addGroups({ groups, groupSizeM }: WeedTally, newGroups: Iterable<WeedGr
   }
 }
 
-export function addPhotoWeeds(tally: WeedTally, photo: PhotoResult["weeds"]): void {
-  addCoverage(tally.coverage, photo);
+export function addPhotoWeeds(accumulator: WeedAccumulator, photo: PhotoResult["weeds"]): void {
+  addCoverage(accumulator.coverage, photo);
   if ("reason" in photo) return;
-  addGroups(tally, photo.weeds);
-  while (tally.groups.size > MAX_WEED_POINT_COUNT) {
-    const finerGroups = tally.groups;
-    tally.groupSizeM *= 2;
-    tally.groups = new Map();
-    addGroups(tally, finerGroups.values());
+  addGroups(accumulator, photo.weeds);
+  while (accumulator.groups.size > MAX_WEED_POINT_COUNT) {
+    const finerGroups = accumulator.groups;
+    accumulator.groupSizeM *= 2;
+    accumulator.groups = new Map();
+    addGroups(accumulator, finerGroups.values());
   }
 }
 
-export function summarizeWeeds(tally: WeedTally, plan: CropAnalysisPlan): WeedMapResult {
-  const { coverage, groupSizeM } = tally;
+export function summarizeWeeds(
+  accumulator: WeedAccumulator,
+  plan: CropAnalysisPlan,
+): WeedMapResult {
+  const { coverage, groupSizeM } = accumulator;
   const version = WEED_MAP_VERSION;
   if (coverage.photoCount === 0)
     return { version, status: "no_result", reason: getNoResultReason(coverage, plan) };
 
   const projection = createLocalProjection(plan.origin);
-  const groups = sort(tally.groups.values(), ({ areaM2 }) => -areaM2);
+  const groups = sort(accumulator.groups.values(), ({ areaM2 }) => -areaM2);
   const patches = findPatches({
     groups,
     groupSizeM,

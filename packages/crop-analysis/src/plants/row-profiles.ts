@@ -110,7 +110,7 @@ export function createRowProfiles(
   { vegetation, rows }: RowScene,
   sampling: ProfileSampling,
 ): RowProfile[] {
-  function project(blobs: Blob[], tiles: (RowLines | null)[]): RowProfile[] {
+  function profileBlobs(blobs: Blob[], tiles: (RowLines | null)[]): RowProfile[] {
     if (blobs.length === 0) return [];
     const cropMap = createCropMap(vegetation, blobs, sampling.greennessExponent);
     return tiles.flatMap((lines) =>
@@ -123,8 +123,8 @@ export function createRowProfiles(
     !isCompound(blob) && crossings.has(getRowLines(rows, blob));
   const mainBlobs = cropBlobs.filter((blob) => !isOnCrossing(blob));
   return [
-    ...project(mainBlobs, rows.tiles),
-    ...project(cropBlobs.filter(isOnCrossing), rows.crossings),
+    ...profileBlobs(mainBlobs, rows.tiles),
+    ...profileBlobs(cropBlobs.filter(isOnCrossing), rows.crossings),
   ];
 }
 

@@ -1,9 +1,6 @@
-import { type LatLng, toPosition } from "@cropmap/geo";
+import { type LatLng, roundLatLng, toPosition } from "@cropmap/geo";
 import { contours } from "d3-contour";
 import type { Polygon } from "geojson";
-
-/** About 1 cm. */
-const COORDINATE_DECIMAL_COUNT = 7;
 
 export interface ContourGrid {
   /** Row-major. NaN counts as below any threshold. */
@@ -19,10 +16,7 @@ export function traceContours(grid: ContourGrid, threshold: number): Polygon[] {
   const { coordinates } = contours()
     .size([grid.columnCount, grid.rowCount])
     .contour(Array.from(grid.values), threshold);
-  const convertPoint = ([x, y]: number[]): number[] =>
-    toPosition(grid.toLatLng(x, y)).map((degrees) =>
-      Number(degrees.toFixed(COORDINATE_DECIMAL_COUNT)),
-    );
+  const convertPoint = ([x, y]: number[]): number[] => toPosition(roundLatLng(grid.toLatLng(x, y)));
   return coordinates.map((rings) => ({
     type: "Polygon",
     coordinates: rings.map((ring) => ring.map(convertPoint)),

@@ -1,21 +1,22 @@
+import { measureDistanceM } from "@cropmap/geo";
 import { least } from "d3-array";
 import type { CellCount } from "./crop-flight.ts";
 import type { PopulationGrid } from "./population-grid.ts";
-import { getCenter, measureDistanceM, type Region, uniteRegions } from "./region.ts";
+import { getCenter, type Region, uniteRegions } from "./region.ts";
 import { calculateScaledAreaM2, type Scale, type UnscaledArea } from "./scale-correction.ts";
 
 const MIN_EXAMINED_SHARE = 0.4;
 const MAX_MERGE_DISTANCE_CELLS = 1.5;
 
 /** The sum of the photos' parts of one cell. */
-export interface CellTally {
+export interface CellAccumulator {
   plantCount: number;
   area: UnscaledArea;
   outline: Region;
   largestPart: CellCount;
 }
 
-function mergeCells(cell: CellTally, sliver: CellTally): CellTally {
+function mergeCells(cell: CellAccumulator, sliver: CellAccumulator): CellAccumulator {
   return {
     plantCount: cell.plantCount + sliver.plantCount,
     area: {
@@ -32,16 +33,16 @@ function mergeCells(cell: CellTally, sliver: CellTally): CellTally {
  * that one more or fewer would change its class.
  */
 export function mergeSlivers(
-  cells: CellTally[],
+  cells: CellAccumulator[],
   { cellSizeM }: PopulationGrid,
   scale: Scale,
-): CellTally[] {
-  const isSliver = ({ area }: CellTally): boolean =>
+): CellAccumulator[] {
+  const isSliver = ({ area }: CellAccumulator): boolean =>
     calculateScaledAreaM2(area, scale) < MIN_EXAMINED_SHARE * cellSizeM ** 2;
   const targets = cells
     .filter((cell) => !isSliver(cell))
     .map((cell) => ({ cell, center: getCenter(cell.outline) }));
-  const isolatedSlivers: CellTally[] = [];
+  const isolatedSlivers: CellAccumulator[] = [];
   for (const sliver of cells.filter(isSliver)) {
     const center = getCenter(sliver.outline);
     const nearest = least(targets, (target) => measureDistanceM(target.center, center));
