@@ -223,7 +223,7 @@ test("a restarted app scouts with the server stopped, and a second device gets t
   const secondPhone = await system.openPhone(await system.createClient(EMAIL));
   await secondPhone.pressTab("Notes");
   await secondPhone.pressButton(/Lambsquarters by the tile inlet/);
-  expect(await secondPhone.readText(/^North 40 · 41/)).toContain(formatCoordinates(TAP_POSITION));
+  expect(await secondPhone.readText(/ · North 40$/)).toContain(formatCoordinates(TAP_POSITION));
   const photo = secondPhone.page.getByLabel("Note photo").locator("img").last();
   const { width } = await sharp(PHOTO_PATH).metadata();
   await expect

@@ -34,25 +34,30 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       {state.routes.map(({ key, name }, index) => {
         const isSelected = index === state.index;
         const Icon = TAB_ICONS[name as keyof TabParams];
+        const selectedColor = isLandscape ? "onAccent" : "text";
+        const label = (
+          <AppText
+            variant="captionStrong"
+            color={isSelected ? selectedColor : "textSecondary"}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
+            {name}
+          </AppText>
+        );
         return (
           <Touchable
             key={key}
             role="tab"
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}
-            style={[styles.tab, isLandscape && styles.landscapeTab]}
+            style={styles.tab}
           >
             <View style={[styles.indicator, isSelected && { backgroundColor: colors.accent }]}>
               <Icon size={22} color={isSelected ? colors.onAccent : colors.textSecondary} />
+              {isLandscape && label}
             </View>
-            <AppText
-              variant="captionStrong"
-              color={isSelected ? "text" : "textSecondary"}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.4}
-            >
-              {name}
-            </AppText>
+            {!isLandscape && label}
           </Touchable>
         );
       })}
@@ -71,8 +76,10 @@ const styles = StyleSheet.create({
     paddingTop: 8,
     paddingBottom: 6,
   },
-  landscapeTab: { flexDirection: "row", gap: 8 },
   indicator: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
     paddingHorizontal: 18,
     paddingVertical: 5,
     borderRadius: RADIUS.pill,

@@ -33,7 +33,7 @@ export function MapHeader({ title, subtitle, onTitlePress, action }: MapHeaderPr
         <AppText
           variant="caption"
           color="textSecondary"
-          numberOfLines={2}
+          numberOfLines={onTitlePress ? 1 : 2}
           maxFontSizeMultiplier={1.3}
           isCentered
           style={styles.subtitleText}

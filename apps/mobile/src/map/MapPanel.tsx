@@ -50,11 +50,15 @@ export function MapPanel({
         key={resetKey}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
-        contentContainerStyle={[PANEL_CONTENT_STYLE, styles.content]}
+        contentContainerStyle={[
+          PANEL_CONTENT_STYLE,
+          styles.content,
+          !footer && { paddingBottom: insets.bottom + GUTTER },
+        ]}
       >
         {children}
       </ScrollView>
-      <PanelFooter>{footer}</PanelFooter>
+      {footer ? <PanelFooter>{footer}</PanelFooter> : null}
     </View>
   );
 }

@@ -50,7 +50,7 @@ export function MapScreen({
   const [panelHeight, setPanelHeight] = useState(0);
   const sideWidth = isLandscape ? Math.min(MAX_SIDE_PANEL_WIDTH + safeArea.right, width / 2) : null;
   const insets = {
-    top: safeArea.top + (isPanelPrimary ? 0 : HEADER_HEIGHT),
+    top: safeArea.top + (isPanelPrimary && !isLandscape ? 0 : HEADER_HEIGHT),
     left: safeArea.left,
     right: sideWidth ?? 0,
     bottom: isLandscape ? safeArea.bottom : panelHeight,

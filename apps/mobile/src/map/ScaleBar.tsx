@@ -22,7 +22,7 @@ export function ScaleBar({
   const { label, lengthM } = chooseScale(MAX_BAR_WIDTH * metersPerPixel, units);
   return (
     <View accessible aria-label={`Map scale: ${label}`} style={styles.container}>
-      <AppText variant="captionStrong" style={styles.label}>
+      <AppText variant="captionStrong" maxFontSizeMultiplier={1.3} style={styles.label}>
         {label}
       </AppText>
       <View style={[styles.bar, { width: lengthM / metersPerPixel }]} />

@@ -10,6 +10,13 @@ export interface AppTextProps extends TextProps {
   isTabular?: boolean;
 }
 
+/** Large styles grow less than body text, as in the platforms' own type scales. */
+const MAX_FONT_SCALES: Partial<Record<keyof typeof TEXT_STYLES, number>> = {
+  display: 1.3,
+  title: 1.6,
+  heading: 1.8,
+};
+
 export function AppText({
   variant = "body",
   color = "text",
@@ -21,6 +28,7 @@ export function AppText({
   const colors = useColors();
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
         TEXT_STYLES[variant],

@@ -62,7 +62,12 @@ export function Button({
       >
         {isLoading && <ActivityIndicator color={colors[labelColor]} />}
         {!isLoading && Icon && <Icon size={20} color={colors[labelColor]} />}
-        <AppText variant="bodyStrong" color={labelColor} isCentered>
+        <AppText
+          variant="bodyStrong"
+          color={labelColor}
+          maxFontSizeMultiplier={isCompact ? 1.4 : 1.7}
+          isCentered
+        >
           {label}
         </AppText>
       </Touchable>

@@ -1,11 +1,15 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { AppText } from "./AppText.tsx";
+import { ButtonRow } from "./Button.tsx";
 import { Column } from "./Stack.tsx";
 import { RADIUS, type Tone, useColors } from "./theme.ts";
 import { useIsLandscape } from "./useIsLandscape.ts";
+
+/** In a lower window, the illustration would push the actions out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 560;
 
 interface EmptyStateProps extends PropsWithChildren {
   illustration: ReactNode;
@@ -21,14 +25,16 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const isLandscape = useIsLandscape();
+  const { height, fontScale } = useWindowDimensions();
+  const hasIllustration = height / fontScale >= MIN_ILLUSTRATED_HEIGHT;
   return (
-    <Column gap={24} style={styles.container}>
-      {!isLandscape && (
+    <Column gap={20} style={styles.container}>
+      {hasIllustration && (
         <View aria-hidden style={styles.centered}>
           {illustration}
         </View>
       )}
-      <Column gap={8} style={styles.text}>
+      <Column gap={8} style={hasIllustration && styles.text}>
         <AppText role="heading" variant="title" isCentered>
           {title}
         </AppText>
@@ -36,7 +42,7 @@ export function EmptyState({
           {message}
         </AppText>
       </Column>
-      <Column gap={8}>{children}</Column>
+      {isLandscape ? <ButtonRow>{children}</ButtonRow> : <Column gap={8}>{children}</Column>}
     </Column>
   );
 }
@@ -82,7 +88,7 @@ export function IconIllustration({
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: "center", paddingVertical: 16 },
+  container: { flexGrow: 1, justifyContent: "center", paddingVertical: 8 },
   centered: { alignItems: "center", justifyContent: "center" },
   text: { maxWidth: 300, alignSelf: "center" },
   illustration: { width: 180, height: 140, borderRadius: 32, overflow: "hidden" },

@@ -15,6 +15,7 @@ import { AppText } from "./AppText.tsx";
 import { IconButton } from "./IconButton.tsx";
 import { Column, Row } from "./Stack.tsx";
 import { GUTTER, RADIUS, useColors } from "./theme.ts";
+import { CurrentToast } from "./Toast.tsx";
 
 interface ModalSheetProps extends PropsWithChildren {
   title: string;
@@ -60,6 +61,9 @@ export function ModalSheet({ title, onClose, footer, children }: ModalSheetProps
           </Column>
         ) : null}
       </View>
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.toastLayer]}>
+        <CurrentToast />
+      </View>
     </KeyboardAvoidingView>
   );
   // iOS presents one Modal at a time, so a confirmation could not follow or cover another sheet.
@@ -86,6 +90,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
+  toastLayer: { pointerEvents: "none" },
   header: { paddingHorizontal: GUTTER, paddingTop: GUTTER, paddingBottom: 8 },
   content: { gap: 12, paddingHorizontal: GUTTER },
   footer: { paddingHorizontal: GUTTER, paddingTop: GUTTER },

@@ -41,6 +41,7 @@ export function SegmentedControl<Value extends string>({
             <AppText
               variant="bodyStrong"
               color={isSelected ? "onPrimary" : "textSecondary"}
+              maxFontSizeMultiplier={1.4}
               style={styles.label}
             >
               {option.label}

@@ -18,6 +18,7 @@ type Toast = Pick<BannerProps, "tone" | "title" | "message">;
 type ShowToast = (toast: Toast) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
+const CurrentToastContext = createContext<Toast | null>(null);
 
 export function useToast(): ShowToast {
   const showToast = useContext(ToastContext);
@@ -25,8 +26,19 @@ export function useToast(): ShowToast {
   return showToast;
 }
 
-export function ToastProvider({ children }: PropsWithChildren): ReactElement {
+/** A modal covers the provider's instance, so `ModalSheet` renders its own. */
+export function CurrentToast(): ReactElement | null {
   const insets = useSafeAreaInsets();
+  const toast = useContext(CurrentToastContext);
+  if (!toast) return null;
+  return (
+    <View style={[styles.toast, { top: insets.top + HEADER_HEIGHT, marginLeft: insets.left }]}>
+      <Banner {...toast} />
+    </View>
+  );
+}
+
+export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
 
   useEffect(() => {
@@ -38,12 +50,10 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 
   return (
     <ToastContext value={setToast}>
-      {children}
-      {toast && (
-        <View style={[styles.toast, { top: insets.top + HEADER_HEIGHT }]}>
-          <Banner {...toast} />
-        </View>
-      )}
+      <CurrentToastContext value={toast}>
+        {children}
+        <CurrentToast />
+      </CurrentToastContext>
     </ToastContext>
   );
 }

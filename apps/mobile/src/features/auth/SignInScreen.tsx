@@ -128,7 +128,7 @@ function PostponeButton(): ReactElement {
 const styles = StyleSheet.create({
   // The link's touch target overlaps the margin of the field above it.
   passwordHeader: { alignItems: "flex-end", marginTop: -8, pointerEvents: "box-none" },
-  passwordHeaderText: { paddingBottom: 6 },
+  passwordHeaderText: { paddingTop: 8, paddingBottom: 6 },
   resetLink: { minHeight: TOUCH_TARGET.minimum, justifyContent: "flex-end" },
   actions: { paddingTop: 4 },
   signUpLink: { minHeight: TOUCH_TARGET.minimum, justifyContent: "center" },

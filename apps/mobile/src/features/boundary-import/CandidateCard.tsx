@@ -1,11 +1,9 @@
 import { formatCoordinates, formatFieldArea } from "@cropmap/contracts/formatting";
 import { getBoundsCenter, getPolygonBounds } from "@cropmap/geo";
-import Circle from "lucide-react-native/icons/circle";
-import CircleCheck from "lucide-react-native/icons/circle-check";
 import { memo, type ReactElement } from "react";
 import { ListCard } from "../../ui/Card.tsx";
+import { CheckMark } from "../../ui/CheckMark.tsx";
 import { ListRow } from "../../ui/ListRow.tsx";
-import { useColors } from "../../ui/theme.ts";
 import { FieldThumbnail } from "../fields/FieldThumbnail.tsx";
 import type { FieldCandidate } from "./boundary-file.ts";
 
@@ -20,7 +18,6 @@ export const CandidateCard = memo(function CandidateCard({
   isSelected,
   onToggle,
 }: CandidateCardProps): ReactElement {
-  const colors = useColors();
   const { name, boundary, areaHa, isDuplicate } = candidate;
   const detail = isDuplicate
     ? "Already in your fields"
@@ -33,13 +30,7 @@ export const CandidateCard = memo(function CandidateCard({
         leading={<FieldThumbnail boundary={boundary} size={64} />}
         title={name}
         subtitle={`${formatFieldArea(areaHa)}\n${detail}`}
-        trailing={
-          isSelected ? (
-            <CircleCheck size={30} color={colors.surface} fill={colors.primary} />
-          ) : (
-            <Circle size={28} color={colors.placeholder} />
-          )
-        }
+        trailing={<CheckMark isChecked={isSelected} />}
         onPress={() => onToggle(candidate)}
       />
     </ListCard>

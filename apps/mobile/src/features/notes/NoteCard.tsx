@@ -33,8 +33,11 @@ export function NoteCard({ note }: { note: NoteEntry }): ReactElement {
           <AppText variant="bodyStrong" numberOfLines={3}>
             {getNoteTitle(note)}
           </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-            {`${fieldName} · ${formatDateTime(note.createdAt)}`}
+          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+            {fieldName}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {formatDateTime(note.createdAt)}
           </AppText>
           {note.isConflictCopy && <ConflictBadge />}
         </Column>

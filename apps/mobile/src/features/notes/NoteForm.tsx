@@ -66,7 +66,7 @@ export function NoteForm({
   return (
     <Screen
       title={title}
-      subtitle={[field?.name, formatCoordinates(location)].filter(Boolean).join(" · ")}
+      subtitle={[formatCoordinates(location), field?.name].filter(Boolean).join(" · ")}
       hasBackButton
       headerAction={
         onDelete && (

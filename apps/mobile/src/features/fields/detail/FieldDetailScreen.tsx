@@ -32,6 +32,9 @@ import { type Flight, useFlights } from "../useFlights.ts";
 import { useReadOnlyReason } from "../useReadOnlyReason.ts";
 import { FlightHistory } from "./FlightHistory.tsx";
 
+/** A longer name does not fit one line in the display style. */
+const MAX_DISPLAY_NAME_LENGTH = 20;
+
 export function FieldDetailScreen({ route }: ScreenProps<"FieldDetail">): ReactElement {
   return (
     <RecordScreen query={useField(route.params.fieldId)} recordName="field">
@@ -80,7 +83,10 @@ function FieldDetail({ field }: { field: Field }): ReactElement {
       }
     >
       <Column>
-        <AppText role="heading" variant="display">
+        <AppText
+          role="heading"
+          variant={field.name.length > MAX_DISPLAY_NAME_LENGTH ? "title" : "display"}
+        >
           {field.name}
         </AppText>
         <AppText

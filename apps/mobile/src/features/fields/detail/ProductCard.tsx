@@ -15,6 +15,7 @@ import Flower from "lucide-react-native/icons/flower-2";
 import ImageIcon from "lucide-react-native/icons/image";
 import Leaf from "lucide-react-native/icons/leaf";
 import Loader from "lucide-react-native/icons/loader";
+import SearchX from "lucide-react-native/icons/search-x";
 import Sprout from "lucide-react-native/icons/sprout";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
@@ -30,7 +31,8 @@ import { useProductPreviewUri } from "../useProductPreviewUri.ts";
 const PRODUCT_ICONS = { orthomosaic: ImageIcon, ndvi: Leaf, plant_count: Sprout, weeds: Flower };
 const MIN_CARD_WIDTH = 136;
 
-function getStatusBadge({ status, progress }: Product): BadgeProps {
+function getStatusBadge({ status, progress, stats }: Product): BadgeProps {
+  if (stats.noResultReason) return { label: "No result", icon: SearchX, tone: "warning" };
   switch (status) {
     case "queued":
       return { label: "Queued", icon: Clock, tone: "neutral" };

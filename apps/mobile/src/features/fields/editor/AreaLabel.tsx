@@ -18,7 +18,7 @@ export function AreaLabel({
   return (
     <MapAnchor controller={controller} position={getBoundsCenter(getPolygonBounds(boundary))}>
       <View style={styles.label}>
-        <AppText variant="bodyStrong" isTabular style={styles.text}>
+        <AppText variant="bodyStrong" maxFontSizeMultiplier={1.3} isTabular style={styles.text}>
           {formatFieldArea(calculateAreaHa(boundary))}
         </AppText>
       </View>

@@ -73,7 +73,7 @@ function FieldEditor({ field, bounds }: { field?: Field; bounds: Bounds }): Reac
         <>
           <MapHeader
             title={field ? "Edit boundary" : "New field"}
-            subtitle="Tap to add a corner, drag to move it"
+            subtitle={hasArea ? "Drag a corner to move it" : "Tap each corner of the field"}
             action={
               <IconButton
                 icon={Undo}

@@ -9,14 +9,14 @@ import { compact, sumBy, upperFirst } from "es-toolkit";
 import Check from "lucide-react-native/icons/check";
 import { type ReactElement, useMemo } from "react";
 import { type Control, useController } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSettings } from "../../../account/AccountContext.ts";
 import { AppText } from "../../../ui/AppText.tsx";
 import { Badge } from "../../../ui/Badge.tsx";
 import { ListCard } from "../../../ui/Card.tsx";
+import { CheckMark } from "../../../ui/CheckMark.tsx";
 import { formatShortDate, formatTime } from "../../../ui/dates.ts";
 import { Column, Row } from "../../../ui/Stack.tsx";
-import { useColors } from "../../../ui/theme.ts";
 import { Touchable } from "../../../ui/Touchable.tsx";
 import { getMedianAltitudeM } from "../group-flights.ts";
 import type { CardFlight } from "../import-plan.ts";
@@ -99,28 +99,8 @@ export function FlightCard({ flight, index, control }: FlightCardProps): ReactEl
   );
 }
 
-function CheckMark({ isChecked }: { isChecked: boolean }): ReactElement {
-  const colors = useColors();
-  const colorStyle = isChecked
-    ? { backgroundColor: colors.primary, borderColor: colors.primary }
-    : { borderColor: colors.textSecondary };
-  return (
-    <View style={[styles.checkMark, colorStyle]}>
-      {isChecked && <Check size={18} strokeWidth={3} color={colors.onPrimary} />}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   header: { flexDirection: "row", gap: 12, padding: 14 },
   date: { flex: 1 },
   badge: { marginTop: 4 },
-  checkMark: {
-    width: 26,
-    height: 26,
-    alignItems: "center",
-    justifyContent: "center",
-    borderWidth: 2,
-    borderRadius: 8,
-  },
 });

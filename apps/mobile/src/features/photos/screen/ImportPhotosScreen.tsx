@@ -59,7 +59,7 @@ function ImportStep({ scan, origin }: { scan: CardScan; origin: ImportOrigin }):
       {card ? (
         <>
           <EmptyState
-            illustration={<IconIllustration icon={ImageOff} />}
+            illustration={<IconIllustration icon={ImageOff} tone="warning" />}
             title="No drone photos here"
             message="Maps need the original JPEG or TIFF files, with their GPS positions. They are in the card's DCIM folder."
           />

@@ -105,6 +105,8 @@ export function MissionPlanner({
       onPress: home.moveToPhone,
     },
   ];
+  // `HomeNotice` then says why the primary action is disabled.
+  const isAskingForHome = home.status === "denied" || home.status === "no_fix";
   const openAircraftPicker = (): void => setSheet({ name: "aircraft" });
   const closeSheet = (): void => setSheet(null);
   const pendingScreen = sheet?.name === "obstacle" ? sheet.nextScreen : undefined;
@@ -127,7 +129,12 @@ export function MissionPlanner({
           isFlyable(settings) ? (
             <>
               <HomeNotice home={home} mission={mission} />
-              <Button {...primaryAction} isLoading={isSaving} />
+              <Button
+                {...primaryAction}
+                isLoading={isSaving}
+                isDisabled={Boolean(primaryAction.disabledReason)}
+                disabledReason={isAskingForHome ? null : primaryAction.disabledReason}
+              />
             </>
           ) : (
             <UnflyableNotice draft={draft} />

@@ -1,7 +1,8 @@
-import { formatHeight } from "@cropmap/contracts/formatting";
+import { formatByteCount, formatHeight } from "@cropmap/contracts/formatting";
 import { getDroneModel, type PlannedMission } from "@cropmap/flight-planning";
 import { getBoundsCenter, getPolygonBounds, type LatLng } from "@cropmap/geo";
 import Drone from "lucide-react-native/icons/drone";
+import HardDrive from "lucide-react-native/icons/hard-drive";
 import Mountain from "lucide-react-native/icons/mountain";
 import TreePine from "lucide-react-native/icons/tree-pine";
 import { type ReactElement, useMemo } from "react";
@@ -45,7 +46,7 @@ export function PlannerPanel({
       <EstimatesPanel plan={mission?.plan} areaHa={field.areaHa} />
       <WindPanel position={center} altitudeM={draft.settings.altitudeM} />
       <TerrainWarning elevationGrid={elevationGrid} homePoint={homePoint} />
-      <PurposePicker draft={draft} products={products} dataByteCount={mission?.dataByteCount} />
+      <PurposePicker draft={draft} products={products} />
       <CoverageSettings draft={draft} />
       {mission && <FlightSettings draft={draft} mission={mission} />}
       <CaptureSettings draft={draft} />
@@ -64,6 +65,13 @@ export function PlannerPanel({
           }
           onPress={onObstaclePress}
         />
+        {mission && (
+          <ListRow
+            icon={HardDrive}
+            title="Space for photos"
+            value={formatByteCount(mission.dataByteCount)}
+          />
+        )}
         {mission && elevationGrid && (
           <ListRow
             icon={Mountain}

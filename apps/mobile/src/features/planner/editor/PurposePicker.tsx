@@ -1,9 +1,8 @@
-import { formatByteCount } from "@cropmap/contracts/formatting";
 import type { MissionPurpose } from "@cropmap/flight-planning";
 import type { ReactElement } from "react";
 import { AppText } from "../../../ui/AppText.tsx";
 import { SegmentedControl } from "../../../ui/SegmentedControl.tsx";
-import { Column, Row } from "../../../ui/Stack.tsx";
+import { Column } from "../../../ui/Stack.tsx";
 import type { PlannedProduct } from "./planned-products.ts";
 import type { PlanDraft } from "./usePlanDraft.ts";
 
@@ -17,15 +16,10 @@ const PURPOSES: { value: MissionPurpose; label: string; productType: PlannedProd
 interface PurposePickerProps {
   draft: PlanDraft;
   products: PlannedProduct[];
-  dataByteCount: number | undefined;
 }
 
 /** The purpose presets, over a summary of what the flight will deliver. */
-export function PurposePicker({
-  draft,
-  products,
-  dataByteCount,
-}: PurposePickerProps): ReactElement {
+export function PurposePicker({ draft, products }: PurposePickerProps): ReactElement {
   const requestedType = PURPOSES.find(({ value }) => value === draft.purpose)?.productType;
   const advice = products.find(({ type }) => type === requestedType)?.advice;
   const availableNames = products.filter((product) => !product.advice).map(({ name }) => name);
@@ -37,20 +31,10 @@ export function PurposePicker({
         value={draft.purpose}
         onChange={draft.selectPurpose}
       />
-      <Row>
-        <Column isFlexible>
-          <AppText variant="caption" color={advice ? "danger" : "textSecondary"}>
-            {advice ?? `You get: ${availableNames.join(", ")}`}
-          </AppText>
-        </Column>
-        {dataByteCount !== undefined && (
-          <AppText
-            variant="captionStrong"
-            color="textSecondary"
-            isTabular
-          >{`${formatByteCount(dataByteCount)} of photos`}</AppText>
-        )}
-      </Row>
+
+      <AppText variant="caption" color={advice ? "danger" : "textSecondary"}>
+        {advice ?? `You get: ${availableNames.join(", ")}`}
+      </AppText>
     </Column>
   );
 }

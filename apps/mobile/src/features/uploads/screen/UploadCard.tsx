@@ -81,5 +81,5 @@ export const UploadCard = memo(function UploadCard(status: UploadStatus): ReactE
 
 const styles = StyleSheet.create({
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  title: { maxWidth: "100%" },
 });
