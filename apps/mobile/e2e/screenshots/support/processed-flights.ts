@@ -1,0 +1,85 @@
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import type { Field } from "@cropmap/contracts/field";
+import { DEMO_AREA, writeFlight } from "@cropmap/farm-simulator";
+import { createPolygon, getBounds } from "@cropmap/geo";
+import { getDatasetPath } from "../../../../../test/dataset-directory.ts";
+import {
+  listPhotoPaths,
+  readPhotoFile,
+  uploadPhotoFiles,
+} from "../../../../server/test/support/photo-files.ts";
+import {
+  processMission,
+  saveSimulatedMission,
+  SIMULATED_FLIGHT,
+} from "../../../../server/test/support/processed-flight.ts";
+import { createField, createMission } from "../../../../server/test/support/records.ts";
+import type { TestClient } from "../../../../server/test/support/test-client.ts";
+import type { TestSystem } from "../../browser/support/test-system.ts";
+
+async function hasProducts(client: TestClient) {
+  const { records } = await client.pullChanges();
+  return Boolean(records.product?.length);
+}
+
+async function processPhotos(
+  system: TestSystem,
+  client: TestClient,
+  fieldValues: Partial<Field>,
+  filePaths: string[],
+) {
+  const flownAt = new Date().toISOString();
+  const { mission } = await saveSimulatedMission(client, fieldValues, { flownAt });
+  await uploadPhotoFiles(system.server, client, mission, filePaths);
+  await processMission(client, mission);
+}
+
+/** A device of the account whose field "North 40" has all four products. The first call processes them. */
+export async function createSimulatedFlightClient(system: TestSystem) {
+  const client = await system.createClient("simulated-flight@example.com");
+  if (await hasProducts(client)) return client;
+
+  const outputDirectory = await mkdtemp(join(tmpdir(), "cropmap-flight-"));
+  try {
+    const { photos } = await writeFlight({
+      ...SIMULATED_FLIGHT,
+      area: DEMO_AREA,
+      pattern: { type: "grid", frontOverlapPct: 55, sideOverlapPct: 45 },
+      outputDirectory,
+    });
+    const filePaths = photos.map(({ filePath }) => filePath);
+    await processPhotos(system, client, { boundary: DEMO_AREA }, filePaths);
+  } finally {
+    await rm(outputDirectory, { recursive: true });
+  }
+  return client;
+}
+
+/** A device of the account whose field "Seneca" has the real mosaic. Needs `DATASET_DIRECTORY`. */
+export async function createSenecaClient(system: TestSystem) {
+  const client = await system.createClient("seneca@example.com");
+  if (await hasProducts(client)) return client;
+
+  const filePaths = await listPhotoPaths(getDatasetPath("flight-seneca", "photos"));
+  const mission = createMission(createField());
+  const positions = await Array.fromAsync(
+    filePaths,
+    async (filePath) => (await readPhotoFile(mission, filePath)).photo,
+  );
+  const [west, south, east, north] = getBounds(positions);
+  const boundary = createPolygon([
+    { lng: west, lat: south },
+    { lng: east, lat: south },
+    { lng: east, lat: north },
+    { lng: west, lat: north },
+  ]);
+  await processPhotos(
+    system,
+    client,
+    { name: "Seneca", boundary, crop: null, rowSpacingCm: null },
+    filePaths,
+  );
+  return client;
+}

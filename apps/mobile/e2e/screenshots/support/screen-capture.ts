@@ -1,0 +1,67 @@
+import type { Page } from "playwright-core";
+
+const DISPLAYS = {
+  regular: {
+    viewport: { width: 390, height: 844 },
+    insets: { top: 47, right: 0, bottom: 34, left: 0 },
+  },
+  small: {
+    viewport: { width: 360, height: 640 },
+    insets: { top: 24, right: 0, bottom: 16, left: 0 },
+  },
+  landscape: {
+    viewport: { width: 640, height: 360 },
+    insets: { top: 24, right: 0, bottom: 16, left: 24 },
+  },
+};
+
+/** Longer than the app's sheet and camera animations. */
+const ANIMATION_MILLIS = 450;
+const THEME_CHANGE_MILLIS = 100;
+
+export async function createScreenCapture(page: Page, pathPrefix: string) {
+  const session = await page.context().newCDPSession(page);
+
+  async function setDisplay(name: keyof typeof DISPLAYS) {
+    const { viewport, insets } = DISPLAYS[name];
+    await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
+    await page.setViewportSize(viewport);
+  }
+
+  async function waitUntilDrawn() {
+    await page.waitForTimeout(ANIMATION_MILLIS);
+    const busyMap = page.locator('.map-canvas[aria-busy="true"]').filter({ visible: true });
+    await busyMap.waitFor({ state: "hidden" });
+  }
+
+  function saveScreenshot(stateName: string, variantName: string) {
+    return page.screenshot({ path: `${pathPrefix}.${stateName}.${variantName}.png` });
+  }
+
+  /** Captures the regular display in light and dark. */
+  async function captureState(stateName: string) {
+    await waitUntilDrawn();
+    await saveScreenshot(stateName, "light");
+    await page.emulateMedia({ colorScheme: "dark" });
+    await page.waitForTimeout(THEME_CHANGE_MILLIS);
+    await saveScreenshot(stateName, "dark");
+    await page.emulateMedia({ colorScheme: "light" });
+  }
+
+  /** Captures as `captureState` does, and also the small and the landscape display. */
+  async function captureAllSizes(stateName: string) {
+    await captureState(stateName);
+    for (const displayName of ["small", "landscape"] as const) {
+      await setDisplay(displayName);
+      await waitUntilDrawn();
+      await saveScreenshot(stateName, displayName);
+    }
+    await setDisplay("regular");
+    await waitUntilDrawn();
+  }
+
+  await setDisplay("regular");
+  return { captureState, captureAllSizes };
+}
+
+export type ScreenCapture = Awaited<ReturnType<typeof createScreenCapture>>;
