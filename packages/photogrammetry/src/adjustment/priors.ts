@@ -55,12 +55,9 @@ const ALTITUDE_PAIRS_PER_PHOTO = 4;
 /** A larger disagreement between neighbors is another battery's offset, or an outlier. */
 const MAX_ALTITUDE_JUMP_M = 6;
 const ROLLING_SHUTTER_SIGMA = 0.001;
-/**
- * Tighter than real lenses vary. Downward photos barely show these two, so small systematic errors
- * would otherwise move them, and a moved principal point shifts the whole map.
- */
+/** In focal lengths. DJI's factory calibrations depart from the design by about this much. */
 const RELATIVE_FOCAL_LENGTH_SIGMA = 0.01;
-const RELATIVE_PRINCIPAL_POINT_SIGMA = 0.003;
+const RELATIVE_PRINCIPAL_POINT_SIGMA = 0.01;
 
 function createTerm(
   block: number,
