@@ -47,6 +47,11 @@ export function createMapController(): MapController {
     state.cameraRequest = ref({ ...camera, durationMillis: ANIMATION_MILLIS });
   }
 
+  function jumpToCamera(layout: MapLayout, camera: MapCamera): void {
+    state.viewport = ref({ ...layout, camera });
+    state.cameraRequest = ref({ ...camera, durationMillis: 0 });
+  }
+
   function centerOn(position: LatLng, zoom?: number): void {
     const { viewport } = state;
     if (viewport)
@@ -69,13 +74,16 @@ export function createMapController(): MapController {
     },
     setLayout(layout, bounds) {
       const { viewport } = state;
-      if (viewport && !(fittedCamera && isAtCamera(viewport, fittedCamera))) {
+      if (!viewport || (fittedCamera && isAtCamera(viewport, fittedCamera))) {
+        fittedCamera = calculateFittedCamera(bounds, layout);
+        jumpToCamera(layout, fittedCamera);
+      } else if (layout.width !== viewport.width || layout.insets.right !== viewport.insets.right) {
+        // A rotation moves the panel, which would otherwise cover the visible center.
+        const { zoom } = viewport.camera;
+        jumpToCamera(layout, calculateCenteredCamera(getVisibleCenter(viewport), zoom, layout));
+      } else {
         state.viewport = ref({ ...layout, camera: viewport.camera });
-        return;
       }
-      fittedCamera = calculateFittedCamera(bounds, layout);
-      state.viewport = ref({ ...layout, camera: fittedCamera });
-      state.cameraRequest = ref({ ...fittedCamera, durationMillis: 0 });
     },
     setCamera(camera) {
       if (state.viewport) state.viewport = ref({ ...state.viewport, camera });

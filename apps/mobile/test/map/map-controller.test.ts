@@ -1,6 +1,6 @@
 import type { Bounds } from "@cropmap/geo";
 import { createMapController } from "../../src/map/map-controller.ts";
-import { projectToScreen } from "../../src/map/viewport.ts";
+import { getVisibleCenter, projectToScreen } from "../../src/map/viewport.ts";
 
 const BOUNDS: Bounds = [-93.62, 41.59, -93.61, 41.6];
 
@@ -28,4 +28,19 @@ test("a camera that the user moved stays when the panel grows", () => {
   controller.setLayout(createLayout(544), BOUNDS);
 
   expect(controller.state.viewport?.camera).toEqual(movedCamera);
+});
+
+test("a rotation keeps the visible center of a camera that the user moved", () => {
+  const controller = createMapController();
+  controller.setLayout(createLayout(400), BOUNDS);
+  controller.setCamera({ center: { lat: 41, lng: -93 }, zoom: 12 });
+  const { lat, lng } = getVisibleCenter(controller.state.viewport!);
+
+  const insets = { top: 56, right: 380, bottom: 0, left: 0 };
+  controller.setLayout({ width: 844, height: 390, insets }, BOUNDS);
+
+  expect(getVisibleCenter(controller.state.viewport!)).toEqual({
+    lat: expect.closeTo(lat, 6),
+    lng: expect.closeTo(lng, 6),
+  });
 });
