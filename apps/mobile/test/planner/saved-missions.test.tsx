@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { screen, waitFor } from "@testing-library/react-native";
 import { createSquare } from "../../../../packages/geo/test/shapes.ts";
 import { pressButton } from "../support/test-app.tsx";
@@ -67,6 +68,18 @@ describe("mission list", () => {
     expect(await screen.findByRole("button", { name: "End here" })).toBeEnabled();
   });
 
+  test("a device that cannot fly can end another device's interrupted mission", async () => {
+    await openFieldWith({
+      status: "paused_battery",
+      flyingDeviceId: randomUUID(),
+      resumeIndex: 100,
+    });
+
+    await pressButton(/Needs a battery/);
+
+    expect(await screen.findByRole("button", { name: "End here" })).toBeEnabled();
+  });
+
   test("a mission is deleted after a confirmation", async () => {
     const app = await openFieldWith({});
 
@@ -86,20 +99,29 @@ describe("export", () => {
     return app;
   }
 
-  test("sharing writes a numbered KMZ for each battery", async () => {
+  async function shareTwoFlights() {
     const { services } = await openExport({ altitudeM: 60 });
-
     await pressButton("Share 2 files");
-
     await waitFor(() => expect(services.sharing.shareFiles).toHaveBeenCalled());
     const [paths] = services.sharing.shareFiles.mock.lastCall;
+    return { paths, fileSystem: services.fileSystem };
+  }
+
+  test("sharing writes a numbered file for each battery", async () => {
+    const { paths } = await shareTwoFlights();
+
     expect(paths.map((path) => path.split("/").pop())).toEqual([
       "north-40-flight-01.kmz",
       "north-40-flight-02.kmz",
     ]);
-    expect(
-      Buffer.from(await services.fileSystem.readBytes(paths[1])).includes("wpmz/waylines.wpml"),
-    ).toBe(true);
+  });
+
+  test("a shared file contains waylines", async () => {
+    const { paths, fileSystem } = await shareTwoFlights();
+
+    expect(Buffer.from(await fileSystem.readBytes(paths[1])).includes("wpmz/waylines.wpml")).toBe(
+      true,
+    );
   });
 
   test("a failed share is shown", async () => {

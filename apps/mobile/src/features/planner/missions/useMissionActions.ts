@@ -16,7 +16,7 @@ import { getFlightOptions } from "../flight-options.ts";
 import { isPlanEditable, type MissionSummary } from "./mission-store.ts";
 import { useDeleteMissionAction } from "./useDeleteMissionAction.ts";
 
-/** The actions that suit the mission's status. The first is the natural next step. */
+/** The actions that suit the mission's status. The first is the primary action. */
 export function useMissionActions(mission: MissionSummary): MenuAction[] {
   const { navigate } = useNavigation();
   const services = useServices();
@@ -26,6 +26,9 @@ export function useMissionActions(mission: MissionSummary): MenuAction[] {
   const isAirborne = useHasActiveFlight({ entityType: "mission", entityId: missionId });
   const options = plan && getFlightOptions(plan, services);
   const isFlownHere = mission.flyingDeviceId === deviceId;
+  // Any device can end such a mission from its summary, so that its photos are processed.
+  const isInterrupted =
+    status === "paused_battery" || (status === "ready" && !isPlanEditable(mission));
   const openPlanner = (): void => navigate("MissionPlanner", { fieldId, missionId });
   const summaryAction = {
     label: "Flight summary",
@@ -48,11 +51,11 @@ export function useMissionActions(mission: MissionSummary): MenuAction[] {
     }
     const hasLanded = status === "completed" || status === "aborted";
     // The status remains `flying` if a sign-out discarded the unsent landing.
-    const isInterrupted = status === "ready" || status === "flying";
-    if (isFlownHere && (hasLanded || isInterrupted)) return summaryAction;
+    if (isFlownHere && (hasLanded || isInterrupted || status === "flying")) return summaryAction;
     if (status === "ready" && options?.canFlyLive) {
       return { ...resume, onPress: () => navigate("Preflight", { missionId }) };
     }
+    if (isInterrupted) return summaryAction;
     if (hasLanded || status === "uploading" || status === "processing") {
       return {
         label: "Show uploads",
@@ -68,7 +71,8 @@ export function useMissionActions(mission: MissionSummary): MenuAction[] {
   }
 
   const actions = [getNextStep()];
-  if (isFlownHere && !isAirborne && actions[0] !== summaryAction) actions.push(summaryAction);
+  if ((isFlownHere || isInterrupted) && !isAirborne && actions[0] !== summaryAction)
+    actions.push(summaryAction);
   if (plan && !isPlanEditable(mission))
     actions.push({ label: "Fly again", icon: Repeat, onPress: openPlanner });
   if (status === "ready" && isPlanEditable(mission) && options?.exportAppName) {
