@@ -39,7 +39,7 @@ function createSimulation(): Simulation {
   return { serverUrl, device, drone, connectDjiSdk: drone.connectSdk };
 }
 
-/** The simulation lives in the top window, so the drone keeps flying while the app's frame reloads. */
+/** The simulation runs in the top window, so the drone keeps flying while the app's frame reloads. */
 export function getSimulation(): Simulation {
   window.parent.simulation ??= createSimulation();
   return window.parent.simulation;

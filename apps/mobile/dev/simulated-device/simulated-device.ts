@@ -12,7 +12,7 @@ export interface DeviceConditions {
   isBasemapRefused: boolean;
 }
 
-/** The phone's surroundings, which the control panel and tests change. */
+/** The simulated `DeviceConditions`, which the control panel and tests change. */
 export interface SimulatedDevice {
   getConditions: () => DeviceConditions;
   setConditions: (changes: Partial<DeviceConditions>) => void;

@@ -10,6 +10,6 @@ export interface LocationService {
   /** Rejects when no fix arrives before the implementation's timeout. */
   getCurrentFix: () => Promise<LocationFix>;
   subscribeToFixes: (listener: (fix: LocationFix) => void) => Unsubscribe;
-  /** The direction that the phone faces, clockwise from true north. Silent without a compass. */
+  /** The direction that the phone faces, clockwise from true north. Needs a compass. */
   subscribeToHeading: (listener: (headingDeg: number) => void) => Unsubscribe;
 }

@@ -21,7 +21,7 @@ interface TileAvailability {
   isOnline: boolean;
 }
 
-/** The server's tiles lie over the saved ones, which remain when the server does not answer. */
+/** The server's tiles are drawn above the saved ones, which stay visible if its requests fail. */
 function createTileSources(
   account: Account,
   { product, tileDirectory, opacity }: TileLayer & { product: Product },

@@ -3,7 +3,7 @@ import { isEqual, sumBy } from "es-toolkit";
 import type { BackgroundNotice, FileTransfer } from "../../services/file-transfer.ts";
 import type { UploadSummary } from "./upload-summaries.ts";
 
-/** Android refuses to start background work with the screen off, so it outlasts a short outage. */
+/** Work keeps running this long while blocked: Android cannot restart it with the screen off. */
 export const OUTAGE_TIMEOUT_MILLIS = 30 * 60_000;
 
 export interface QueueActivity {

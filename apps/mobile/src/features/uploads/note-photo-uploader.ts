@@ -7,7 +7,7 @@ import { calculateBackoffMillis } from "./backoff.ts";
 import { canSendRequests } from "./upload-blocker.ts";
 import type { UploadContext } from "./upload-context.ts";
 
-/** A `WorkerStep`. A note photo is small, so it travels on any network, with unlimited retries. */
+/** A `WorkerStep`. A note photo is small, so it uploads on any network, with unlimited retries. */
 export async function uploadNextNotePhoto(
   context: UploadContext,
   stopSignal: AbortSignal,

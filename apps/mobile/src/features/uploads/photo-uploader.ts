@@ -72,15 +72,15 @@ export function createPhotoUploader(context: UploadContext): PhotoUploader {
     const abortTransfer = (): void => controller.abort();
     stopSignal.addEventListener("abort", abortTransfer);
     missionIdsByTransfer.set(controller, claim.photo.missionId);
-    let isSettled = false;
+    let hasFinalState = false;
     try {
       // Conditions may have changed while the photo was being claimed.
       await abortDisallowedTransfers();
-      if (!stopSignal.aborted) isSettled = await uploadPhoto(claim.photo, controller.signal);
+      if (!stopSignal.aborted) hasFinalState = await uploadPhoto(claim.photo, controller.signal);
     } finally {
       stopSignal.removeEventListener("abort", abortTransfer);
       missionIdsByTransfer.delete(controller);
-      if (!isSettled) await releasePhotos(database, claim.photo.id);
+      if (!hasFinalState) await releasePhotos(database, claim.photo.id);
     }
     return 0;
   };

@@ -41,7 +41,7 @@ export function listHandles({ rings, selection }: BoundaryDraft): BoundaryHandle
   return [...vertices, ...midpoints];
 }
 
-/** The visible handles that a finger can tell apart. Zooming in makes more of them touchable. */
+/** The visible handles that are `MIN_HANDLE_SPACING` apart. Zooming in selects more of them. */
 export function selectTouchableHandles(
   handles: BoundaryHandle[],
   viewport: Viewport,

@@ -4,7 +4,7 @@ import type { Units } from "@cropmap/contracts/settings";
 import type { WeedMap } from "@cropmap/contracts/weeds";
 import type { LatLng } from "@cropmap/geo";
 
-/** A place to walk to. Rank 1 is the largest of its kind. */
+/** A navigation destination. Rank 1 is the largest of its kind. */
 export type Target = LatLng & { rank: number; areaM2: number } & (
     { kind: "patch"; weedCount: number } | { kind: "zone"; meanValue: number }
   );

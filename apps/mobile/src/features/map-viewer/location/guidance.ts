@@ -4,7 +4,7 @@ import type { LocationFix } from "../../../services/location.ts";
 import { findNearest } from "../layers/geometry.ts";
 import type { Target } from "../layers/targets.ts";
 
-/** A walk from target to target. It outlasts a change of layer. */
+/** The state of navigation between targets. It persists across layer changes. */
 export interface Guidance {
   target: Target;
   targetCount: number;

@@ -13,7 +13,7 @@ export interface ScoutLocation {
   headingDeg: number | null;
 }
 
-/** Fixes also stop while the phone lies still, so silence leads to a request, not to a loss. */
+/** A stationary phone emits no updates, so a fix is discarded only if a new request also fails. */
 const FIX_CHECK_INTERVAL_MILLIS = 15_000;
 
 function trackLocation(service: LocationService, location: ScoutLocation): Unsubscribe {

@@ -32,7 +32,7 @@ export function resolveTap(tap: Tap, layer: LayerData | undefined, notes: ScoutN
   return hasNeighbor ? { type: "cluster" } : { type: "target", target };
 }
 
-/** The ground that the user has pointed at. A note is not such a place. */
+/** The position of a selected point or target. Null for a selected note. */
 export function getSelectedPosition(selection: Selection | null): LatLng | null {
   if (selection?.type === "point") return selection.position;
   return selection?.type === "target" ? selection.target : null;

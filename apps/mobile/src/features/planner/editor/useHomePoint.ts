@@ -14,7 +14,7 @@ import { useServices } from "../../../services/ServicesContext.ts";
 import { usePermission } from "../../../services/usePermission.ts";
 import { ELEVATION_MARGIN_M } from "../elevation/elevation-store.ts";
 
-/** `field_corner` stands in for the position of a phone that is far from the field. */
+/** `field_corner` is the fallback when the phone is far from the field. */
 type HomePlacement =
   | { status: "manual" | "phone" | "field_corner"; position: LatLng }
   | { status: "locating" | "denied" | "no_fix"; position: null };
