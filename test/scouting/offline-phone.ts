@@ -3,7 +3,6 @@ import { onTestFinished, vi } from "vitest";
 import { createSimulatedDevice } from "../../apps/mobile/dev/simulated-device/simulated-device.ts";
 import { createSimulatedServices } from "../../apps/mobile/dev/simulated-device/simulated-services.ts";
 import { openAccount } from "../../apps/mobile/src/account/account.ts";
-import { readDownloadConditions } from "../../apps/mobile/src/features/offline-maps/offline-context.ts";
 import { startOfflineQueue } from "../../apps/mobile/src/features/offline-maps/offline-queue.ts";
 import { getOfflineStatus } from "../../apps/mobile/src/features/offline-maps/offline-status.ts";
 import {
@@ -11,6 +10,7 @@ import {
   saveOfflineRequest,
 } from "../../apps/mobile/src/features/offline-maps/offline-store.ts";
 import { getProductFileDirectory } from "../../apps/mobile/src/features/offline-maps/product-files.ts";
+import { readUploadConditions } from "../../apps/mobile/src/features/uploads/upload-blocker.ts";
 import {
   createProductFetch,
   storeFlight,
@@ -45,7 +45,7 @@ export async function openOfflinePhone() {
   onTestFinished(() => queue.stop());
 
   async function readStatus({ field, mission }) {
-    const conditions = await readDownloadConditions({ ...services, account });
+    const conditions = await readUploadConditions({ ...services, account });
     return getOfflineStatus(await readOfflineMaps(account.database, field.id), mission.id, {
       ...conditions,
       failure: queue.failuresByFieldId[field.id],
