@@ -98,6 +98,14 @@ test("a midpoint handle inserts a corner", async () => {
   expect(await screen.findByLabelText("Corner 5")).toBeVisible();
 });
 
+test("a boundary that is small on screen has no midpoint handles to intercept taps", async () => {
+  await drawNewField(createSquareRing(1).slice(0, 3));
+
+  await screen.findByLabelText("Corner 3");
+
+  expect(screen.queryAllByLabelText(/^Add a corner/)).toEqual([]);
+});
+
 test("planting values are stored in metric units", async () => {
   await drawNewField(CORNERS);
   await pressButton("More");

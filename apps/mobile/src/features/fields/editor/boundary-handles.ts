@@ -14,7 +14,8 @@ export interface BoundaryHandle {
   position: LatLng;
 }
 
-const MIN_HANDLE_SPACING = 24;
+/** A midpoint needs more room, or it would take the tap that is meant to add the next corner. */
+const MIN_HANDLE_SPACING = { selected: 24, vertex: 24, midpoint: 44 };
 
 /** Vertices first, then edge midpoints. */
 export function listHandles({ rings, selection }: BoundaryDraft): BoundaryHandle[] {
@@ -52,7 +53,9 @@ export function selectTouchableHandles(
     const point = projectToScreen(handle.position, viewport);
     if (!isOnScreen(point, viewport)) continue;
     if (
-      occupiedPoints.some(({ x, y }) => Math.hypot(x - point.x, y - point.y) < MIN_HANDLE_SPACING)
+      occupiedPoints.some(
+        ({ x, y }) => Math.hypot(x - point.x, y - point.y) < MIN_HANDLE_SPACING[handle.kind],
+      )
     )
       continue;
     touchableHandles.push(handle);
