@@ -1,5 +1,6 @@
 import { createLocalProjection } from "@cropmap/geo";
 import { expect, test } from "vitest";
+import { updateMission } from "../../apps/mobile/src/database/records.ts";
 import { createHarness, startMapping, waitForLanding } from "./support.ts";
 
 test.each([
@@ -95,4 +96,14 @@ test("refuses a plan below an obstacle that was entered after planning", async (
   mission.obstacleHeightM = 95;
 
   await expect(takeOff()).rejects.toThrow("obstacle_clearance");
+});
+
+test("refuses a mission that another device is flying", async () => {
+  const harness = await createHarness();
+  await updateMission(harness.app.storage.database, harness.mission.id, {
+    status: "flying",
+    flyingDeviceId: crypto.randomUUID(),
+  });
+
+  await expect(harness.takeOff()).rejects.toMatchObject({ code: "FLIGHT_IN_PROGRESS" });
 });

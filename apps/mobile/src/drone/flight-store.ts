@@ -26,12 +26,15 @@ export interface ConfirmedPhoto {
   photoIndex: number;
 }
 
-type MissionColumns = Pick<typeof missions.$inferSelect, "status" | "resumeIndex" | "flownAt">;
+type MissionColumns = Pick<
+  typeof missions.$inferSelect,
+  "status" | "resumeIndex" | "flownAt" | "flyingDeviceId"
+>;
 
 async function readMissionColumns(executor: Executor, missionId: string): Promise<MissionColumns> {
-  const { status, resumeIndex, flownAt } = missions;
+  const { status, resumeIndex, flownAt, flyingDeviceId } = missions;
   const [row] = await executor
-    .select({ status, resumeIndex, flownAt })
+    .select({ status, resumeIndex, flownAt, flyingDeviceId })
     .from(missions)
     .where(eq(missions.id, missionId));
   return row;
@@ -44,7 +47,15 @@ export async function readMissionStatus(
   return (await readMissionColumns(executor, missionId)).status;
 }
 
-/** Leaves a status alone that has moved on, such as that of an aborted mission being processed. */
+export async function isFlyingOnOtherDevice(
+  { database, deviceId }: FlightStorage,
+  missionId: string,
+): Promise<boolean> {
+  const { status, flyingDeviceId } = await readMissionColumns(database, missionId);
+  return status === "flying" && flyingDeviceId !== deviceId;
+}
+
+/** Does not overwrite a later status, such as that of an aborted mission being processed. */
 async function leaveFlyingStatus(
   executor: Executor,
   missionId: string,

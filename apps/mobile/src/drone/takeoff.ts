@@ -7,7 +7,7 @@ import { createVirtualStickExecutor } from "./executors/virtual-stick-executor.t
 import { createWaypointExecutor } from "./executors/waypoint-executor.ts";
 import { type FlightMission, readMissionProgress } from "./flight-mission.ts";
 import { INITIAL_FLIGHT_STATE } from "./flight-state.ts";
-import { insertFlight, readMissionStatus } from "./flight-store.ts";
+import { insertFlight, isFlyingOnOtherDevice, readMissionStatus } from "./flight-store.ts";
 import { type Flight, getCurrentStatus } from "./live-state.ts";
 import {
   isReadyForTakeoff,
@@ -56,6 +56,8 @@ export async function prepareFlight(
   const missionStatus = await readMissionStatus(context.database, mission.id);
   if (hasFlightEnded(missionStatus))
     throw new DroneError("MISSION_ENDED", `Mission ${mission.id} has status=${missionStatus}`);
+  if (await isFlyingOnOtherDevice(context, mission.id))
+    throw new DroneError(FLIGHT_IN_PROGRESS_CODE, `Another device is flying mission ${mission.id}`);
   const setup = await prepareDrone(context, mission);
   const progress = await readMissionProgress(context, mission);
   const { homePoint, batteryPct } = context.live.status ?? {};

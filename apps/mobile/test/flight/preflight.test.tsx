@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { updateField } from "../../src/database/records.ts";
 import { pressButton } from "../support/test-app.tsx";
 import { createFlightApp, MINI_3 } from "./flight-app.ts";
 
@@ -27,6 +28,17 @@ test("a virtual stick flight names the buttons that override it", async () => {
 
   await screen.findByText("Ready to fly");
   expect(screen.getByText(/Pause\/RTH button/)).toBeVisible();
+});
+
+test("an obstacle height that is synchronized during the checklist disables Take off", async () => {
+  const app = await createFlightApp();
+  await app.openPreflight();
+  await screen.findByText("Ready to fly");
+
+  await act(() => updateField(app.database, app.mission.fieldId, { obstacleHeightM: 55 }));
+
+  expect(await screen.findByText("Flight too low")).toBeVisible();
+  expect(screen.getByRole("button", { name: "Take off" })).toBeDisabled();
 });
 
 test("the motors stay off until take-off is confirmed", async () => {

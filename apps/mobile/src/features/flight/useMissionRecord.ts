@@ -14,6 +14,7 @@ import {
 } from "../../drone/flight-mission.ts";
 import { readMissionStatus } from "../../drone/flight-store.ts";
 import type { MissionProgress } from "../../drone/mission-progress.ts";
+import { FIELD_SITE_TABLES } from "../planner/missions/mission-store.ts";
 import { useFlightServices } from "./FlightContext.ts";
 
 /** A mission's stored state, for the screens that are used on the ground. */
@@ -33,7 +34,7 @@ export function useMissionRecord(missionId: string): UseQueryResult<MissionRecor
   return useDatabaseQuery({
     // These screens replace each other, and none may start from its predecessor's cached status.
     queryKey: ["mission-record", missionId, useId()],
-    tables: [missions, flightSessions, confirmedPhotos],
+    tables: [missions, flightSessions, confirmedPhotos, ...FIELD_SITE_TABLES],
     structuralSharing: false,
     async read(database) {
       const mission = await readFlightMission(storage, missionId);
