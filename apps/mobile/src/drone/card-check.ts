@@ -1,11 +1,11 @@
-// The app hears of no photo while it is closed or the signal is lost, and the SDK can lose an event.
-// The positions in the card's files settle what was taken.
-import { readPhotoMetadata } from "@cropmap/photo-metadata";
+// No media event arrives while the app is closed or the signal is lost, and the SDK can drop one.
+// The GPS tags of the card's files determine which planned photos were taken.
 import { eq, isNull } from "drizzle-orm";
 import { updateFlightSession, updateMission } from "../database/records.ts";
 import { confirmedPhotos, sessionMedia } from "../database/schema/flight-progress.ts";
 import { flightSessions } from "../database/schema/flight-sessions.ts";
 import type { DjiMediaFile } from "../native/NativeDjiSdk.ts";
+import { readStoredPhotoMetadata } from "../services/stored-photo-metadata.ts";
 import type { DroneContext } from "./drone-context.ts";
 import { type FlightMission, readFlightMission, readMissionProgress } from "./flight-mission.ts";
 import { readMissionStatus, saveConfirmedPhotos, type SessionReference } from "./flight-store.ts";
@@ -26,10 +26,7 @@ async function identifyFile(
   const path = `${directory}/photo-header.tmp`;
   try {
     await card.downloadFile({ file, path, maxByteCount: HEADER_BYTE_COUNT });
-    const result = await readPhotoMetadata({
-      byteCount: await fileSystem.getByteCount(path),
-      readRange: (offset, length) => fileSystem.readBytes(path, { offset, length }),
-    });
+    const result = await readStoredPhotoMetadata(fileSystem, path);
     if (!result.isUsable) return null;
     const wholeMission = { startIndex: 0, endIndex: mission.sequence.photoCount };
     return locatePhoto(mission, [wholeMission], result.metadata.position)?.photoIndex ?? null;
@@ -62,7 +59,7 @@ async function confirmFiles(
   return photoIndices;
 }
 
-/** The quick check before a resume in the air. Resolves with the session's highest photo index. */
+/** Checks one file, for a resume in the air. Resolves with the session's highest photo index. */
 export async function confirmNewestPhoto(
   context: DroneContext,
   card: MemoryCard,

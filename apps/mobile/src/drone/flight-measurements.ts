@@ -13,7 +13,7 @@ function measureDistanceM({ toLocal }: LocalProjection, from: LatLng, to: LatLng
   return getDistance(toVector(toLocal(from), 0), toVector(toLocal(to), 0));
 }
 
-/** A straight stretch keeps only its ends, so a whole battery's track stays small. */
+/** Drops collinear points, so that the track stays small. */
 function extendTrack(projection: LocalProjection, track: LatLng[], position: LatLng): LatLng[] {
   if (track.length < 2) return [...track, position];
   const [start, end] = track.slice(-2);

@@ -94,7 +94,7 @@ export function createFlightSupervisor(
     if (step.type === "finished") applyEvent({ type: "return_home" });
   }
 
-  /** Gives up on a command only where the pilot can fly instead. A running route is commanded until it stops. */
+  /** A command times out only if the pilot can fly instead. A running route is commanded until it stops. */
   function checkAcknowledgment({ activity, timeMillis }: DroneStatus): void {
     const { phase, isAcknowledged } = getFlight().state;
     if (isAcknowledged || activity === "route" || activity === "taking_off") awaitedPhase = null;

@@ -1,6 +1,7 @@
 import type { DjiMediaFile } from "../native/NativeDjiSdk.ts";
 import type { CancelTimer } from "./clock.ts";
 import { type DroneContext, runWithCamera } from "./drone-context.ts";
+import { retryImmediately } from "./retry-immediately.ts";
 import { DroneError, ignoreDroneError, type SdkClient, TIMEOUT_CODE } from "./sdk-client.ts";
 
 const STALL_TIMEOUT_MILLIS = 30_000;
@@ -19,7 +20,7 @@ export interface MemoryCard {
   files: DjiMediaFile[];
   /** Retries a failed, stalled or truncated transfer. */
   downloadFile: (request: DownloadRequest) => Promise<void>;
-  /** After a failed download, tells one unreadable file from a lost connection. */
+  /** After a failed download, distinguishes an unreadable file from a lost connection. */
   isReachable: () => Promise<boolean>;
 }
 
@@ -87,13 +88,10 @@ async function downloadFile(context: DroneContext, request: DownloadRequest): Pr
   const cancelDownload = (): void => context.client.module.cancelMediaDownload();
   request.signal?.addEventListener("abort", cancelDownload);
   try {
-    for (let attempt = 1; ; attempt++) {
-      try {
-        return await downloadOnce(context, request);
-      } catch (error) {
-        if (attempt === DOWNLOAD_ATTEMPT_COUNT || request.signal?.aborted) throw error;
-      }
-    }
+    await retryImmediately(() => downloadOnce(context, request), {
+      attemptCount: DOWNLOAD_ATTEMPT_COUNT,
+      canRetry: () => !request.signal?.aborted,
+    });
   } finally {
     request.signal?.removeEventListener("abort", cancelDownload);
   }

@@ -17,7 +17,7 @@ import { type DroneSetup, SIGNAL_LOSS_ACTION } from "./takeoff-preparation.ts";
 export const MIN_SATELLITE_COUNT = 10;
 const FRESH_BATTERY_PCT = 90;
 const MAX_HOME_DISTANCE_M = 2000;
-/** Virtual stick gives up control within about 30 m of the distance limit. */
+/** Virtual stick releases control within about 30 m of the distance limit. */
 const DISTANCE_LIMIT_MARGIN_M = 50;
 
 export type PreflightProblem =

@@ -1,5 +1,6 @@
 import type { Spec } from "../native/NativeDjiSdk.ts";
 import type { Clock } from "./clock.ts";
+import { retryImmediately } from "./retry-immediately.ts";
 
 type Commands = {
   [
@@ -97,13 +98,10 @@ export function createSdkClient(module: Spec, clock: Clock): SdkClient {
       ...args: unknown[]
     ): Promise<CommandResult<Name>> {
       const { timeoutMillis, attemptCount } = POLICIES[name] ?? DEFAULT_POLICY;
-      for (let attempt = 1; ; attempt++) {
-        try {
-          return await callWithTimeout(name, args, timeoutMillis);
-        } catch (error) {
-          if (attempt === attemptCount || !isTimeout(error)) throw error;
-        }
-      }
+      return retryImmediately(() => callWithTimeout(name, args, timeoutMillis), {
+        attemptCount,
+        canRetry: isTimeout,
+      });
     },
   };
 }

@@ -25,7 +25,7 @@ export interface DroneSetup {
   isCameraConfigured: boolean;
 }
 
-export function getReturnAltitudeM(mission: FlightMission, homePoint: LatLng | null): number {
+function getReturnAltitudeM(mission: FlightMission, homePoint: LatLng | null): number {
   const relief = measureRelief(mission.plan, {
     ...mission,
     homePoint: homePoint ?? mission.plan.homePoint,

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { pressButton } from "../support/test-app.tsx";
-import { MINI_3, startMapping } from "./flight-app.ts";
+import { createFlightApp, MINI_3, startMapping } from "./flight-app.ts";
 
 test("shows the altitude in the user's units", async () => {
   await startMapping();
@@ -18,15 +18,32 @@ test("keeps the screen awake until the drone has landed", async () => {
   expect(releaseLock).toHaveBeenCalled();
 });
 
-test("signal loss shows a banner, vibrates and disables the controls", async () => {
-  const app = await startMapping();
+describe("signal loss", () => {
+  async function loseSignal() {
+    const app = await createFlightApp();
+    await app.takeOff();
+    app.conditions.isSignalLost = true;
+    await app.runSeconds(8);
+    return app;
+  }
 
-  app.conditions.isSignalLost = true;
-  await app.runSeconds(8);
+  test("shows a banner", async () => {
+    await loseSignal();
 
-  expect(screen.getByText("Signal lost 8 seconds ago")).toBeVisible();
-  expect(app.services.haptics.playPattern).toHaveBeenLastCalledWith("error");
-  expect(screen.getByRole("button", { name: "Return home" })).toBeDisabled();
+    expect(screen.getByText("Signal lost 8 seconds ago")).toBeVisible();
+  });
+
+  test("vibrates", async () => {
+    const app = await loseSignal();
+
+    expect(app.services.haptics.playPattern).toHaveBeenLastCalledWith("error");
+  });
+
+  test("disables the controls", async () => {
+    await loseSignal();
+
+    expect(screen.getByRole("button", { name: "Return home" })).toBeDisabled();
+  });
 });
 
 test("Abort takes effect only after confirmation", async () => {

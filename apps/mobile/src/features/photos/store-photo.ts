@@ -1,9 +1,5 @@
 import { getPhotoExtension, type Photo } from "@cropmap/contracts/photo";
-import {
-  type PhotoMetadata,
-  type PhotoRejection,
-  readPhotoMetadata,
-} from "@cropmap/photo-metadata";
+import { type PhotoMetadata, type PhotoRejection } from "@cropmap/photo-metadata";
 import { startOfHour } from "date-fns/startOfHour";
 import { eq } from "drizzle-orm";
 import { v5 as createNameUuid } from "uuid";
@@ -11,6 +7,7 @@ import { type AccountStorage, getRecordDirectory } from "../../database/account-
 import { insertPhotos } from "../../database/records.ts";
 import { type LocalPhoto, photos } from "../../database/schema/photos.ts";
 import { uploadFailures } from "../../database/schema/uploads.ts";
+import { readStoredPhotoMetadata } from "../../services/stored-photo-metadata.ts";
 import { saveMissionUpload } from "../uploads/upload-actions.ts";
 
 export interface PhotoFile extends Pick<Photo, "missionId" | "sessionId" | "fileName"> {
@@ -34,10 +31,7 @@ export async function storeDownloadedPhoto(
 ): Promise<StoreResult> {
   const { fileSystem } = storage;
   const byteCount = await fileSystem.getByteCount(file.path);
-  const result = await readPhotoMetadata({
-    byteCount,
-    readRange: (offset, length) => fileSystem.readBytes(file.path, { offset, length }),
-  });
+  const result = await readStoredPhotoMetadata(fileSystem, file.path);
   if (result.isUsable) return storePhoto(storage, { ...file, byteCount }, result.metadata);
   await fileSystem.deletePath(file.path);
   return { status: "rejected", rejection: result.rejection };

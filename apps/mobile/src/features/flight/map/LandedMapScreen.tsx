@@ -2,7 +2,7 @@ import { hasFlightEnded } from "@cropmap/contracts/mission-status";
 import Play from "lucide-react-native/icons/play";
 import { type PropsWithChildren, type ReactElement, type ReactNode, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import { createBoundarySource } from "../../../map/layers.ts";
+import { createBoundarySource, createHomeSource } from "../../../map/layers.ts";
 import { useMapController } from "../../../map/map-controller.ts";
 import { MapAnchor } from "../../../map/MapAnchor.tsx";
 import { MapHeader } from "../../../map/MapHeader.tsx";
@@ -13,7 +13,6 @@ import { MAP_COLORS, RADIUS } from "../../../ui/theme.ts";
 import type { MissionRecord } from "../useMissionRecord.ts";
 import {
   createCoverageSource,
-  createHomeSource,
   createMissedSource,
   createPlanSource,
   getFlightBounds,

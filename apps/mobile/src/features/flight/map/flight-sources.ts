@@ -8,13 +8,10 @@ import {
   listMissedRanges,
   type MissionProgress,
 } from "../../../drone/mission-progress.ts";
-import { createCasedLineLayers, createMarkerLayers } from "../../../map/layers.ts";
+import { createCasedLineLayers } from "../../../map/layers.ts";
+import { createShapeSource } from "../../../map/shapes.ts";
 import type { MapLayer, ShapeSource } from "../../../services/map-view.ts";
 import { MAP_COLORS } from "../../../ui/theme.ts";
-
-function createSource(id: string, shape: Geometry, layers: MapLayer[]): ShapeSource {
-  return { type: "shape", id, shape, layers };
-}
 
 function createDotLayer(id: string, circleColor: string, circleStrokeColor: string): MapLayer {
   return {
@@ -58,7 +55,7 @@ export function getFlightBounds({ boundary, plan }: FlightMission, homePoint: La
 
 /** Every planned line, dotted. */
 export function createPlanSource({ plan }: FlightMission): ShapeSource {
-  return createSource(
+  return createShapeSource(
     "plan",
     { type: "MultiLineString", coordinates: plan.lines.map((line) => line.coordinates) },
     [
@@ -78,7 +75,7 @@ export function createPlanSource({ plan }: FlightMission): ShapeSource {
 
 /** The route of the current battery. */
 export function createRouteSource({ waypoints }: BatteryRoute): ShapeSource {
-  return createSource(
+  return createShapeSource(
     "route",
     createPath(waypoints),
     createCasedLineLayers("route", MAP_COLORS.boundary, 1.25),
@@ -86,7 +83,7 @@ export function createRouteSource({ waypoints }: BatteryRoute): ShapeSource {
 }
 
 export function createTrackSource(track: LatLng[]): ShapeSource {
-  return createSource(
+  return createShapeSource(
     "track",
     createPath(track),
     createCasedLineLayers("track", MAP_COLORS.route, 1.5),
@@ -100,32 +97,18 @@ export function createCoverageSource(
 ): ShapeSource {
   const ranges = listConfirmedRanges(progress);
   return mission.plan.pattern === "mapping"
-    ? createSource(
+    ? createShapeSource(
         "coverage",
         createLineSegments(mission, ranges),
         createCasedLineLayers("coverage", MAP_COLORS.route, 4),
       )
-    : createSource("coverage", createPhotoPoints(mission, ranges), [
+    : createShapeSource("coverage", createPhotoPoints(mission, ranges), [
         createDotLayer("coverage", MAP_COLORS.route, MAP_COLORS.casing),
       ]);
 }
 
 export function createMissedSource(mission: FlightMission, progress: MissionProgress): ShapeSource {
-  return createSource("missed", createPhotoPoints(mission, listMissedRanges(progress)), [
+  return createShapeSource("missed", createPhotoPoints(mission, listMissedRanges(progress)), [
     createDotLayer("missed", MAP_COLORS.alert, MAP_COLORS.label),
   ]);
-}
-
-export function createHomeSource(homePoint: LatLng): ShapeSource {
-  const style = {
-    color: MAP_COLORS.homePoint,
-    radius: 11,
-    text: "H",
-    textColor: MAP_COLORS.casing,
-  };
-  return createSource(
-    "home",
-    { type: "Point", coordinates: toPosition(homePoint) },
-    createMarkerLayers("home", style),
-  );
 }

@@ -1,7 +1,7 @@
 import Maximize from "lucide-react-native/icons/maximize";
 import { type ReactElement, useMemo } from "react";
 import type { LiveFlight } from "../../../drone/live-state.ts";
-import { createBoundarySource } from "../../../map/layers.ts";
+import { createBoundarySource, createHomeSource } from "../../../map/layers.ts";
 import { useMapController } from "../../../map/map-controller.ts";
 import { MapScreen } from "../../../map/MapScreen.tsx";
 import { IconButton } from "../../../ui/IconButton.tsx";
@@ -9,7 +9,6 @@ import { useLiveState } from "../FlightContext.ts";
 import { DroneMarker } from "../map/DroneMarker.tsx";
 import {
   createCoverageSource,
-  createHomeSource,
   createPlanSource,
   createRouteSource,
   createTrackSource,

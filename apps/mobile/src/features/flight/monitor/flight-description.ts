@@ -4,10 +4,7 @@ import type { Flight, LiveFlight, LiveState } from "../../../drone/live-state.ts
 import { clipRanges, getRouteRange } from "../../../drone/mission-progress.ts";
 
 /** "line 6 of 13", or "stop 20 of 96". */
-export function describePosition(
-  { plan, sequence }: Flight["mission"],
-  photoIndex: number,
-): string {
+function describePosition({ plan, sequence }: Flight["mission"], photoIndex: number): string {
   return plan.pattern === "mapping"
     ? `line ${formatNumber(sequence.getLineIndex(photoIndex) + 1)} of ${formatNumber(sequence.lineCount)}`
     : `stop ${formatNumber(photoIndex + 1)} of ${formatNumber(sequence.photoCount)}`;
