@@ -2,6 +2,7 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { expect, onTestFinished } from "vitest";
+import { createSimulatedDevice } from "../../apps/mobile/dev/simulated-device/simulated-device.ts";
 import { openAccount } from "../../apps/mobile/src/account/account.ts";
 import { photos } from "../../apps/mobile/src/database/schema/photos.ts";
 import { planImport } from "../../apps/mobile/src/features/photos/import-plan.ts";
@@ -103,17 +104,10 @@ export async function openTestPhone(server, email?: string) {
 }
 
 function createNetwork() {
-  const listeners = new Set<() => void>();
-  let status = "wifi";
+  const device = createSimulatedDevice();
   return {
-    getStatus: () => status,
-    subscribeToStatus(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    setStatus(newStatus) {
-      status = newStatus;
-      for (const listener of listeners) listener();
-    },
+    getStatus: () => device.getConditions().networkStatus,
+    subscribeToStatus: device.subscribeToConditions,
+    setStatus: (networkStatus) => device.setConditions({ networkStatus }),
   };
 }

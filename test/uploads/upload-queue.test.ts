@@ -15,6 +15,7 @@ import { products } from "../../apps/mobile/src/database/schema/products.ts";
 import { notePhotoUploads, uploadFailures } from "../../apps/mobile/src/database/schema/uploads.ts";
 import { clearUploadedPhotos } from "../../apps/mobile/src/features/photos/clear-uploaded-photos.ts";
 import { loadNotePhoto, setNotePhoto } from "../../apps/mobile/src/features/photos/note-photos.ts";
+import { storeDownloadedPhoto } from "../../apps/mobile/src/features/photos/store-photo.ts";
 import { calculateBackoffMillis } from "../../apps/mobile/src/features/uploads/backoff.ts";
 import * as actions from "../../apps/mobile/src/features/uploads/upload-actions.ts";
 import { getExternalFile } from "../../apps/mobile/test/support/node-file-system.ts";
@@ -286,6 +287,16 @@ describe("process request", () => {
 
     await expect.poll(listRequestedPhotoCounts, POLL_OPTIONS).toEqual([1, 2]);
   });
+});
+
+test("a photo that is downloaded after its mission's deletion leaves no file", async () => {
+  await deleteMission(phone.account, missionId);
+  const file = { missionId, sessionId: null, fileName: "DJI_0001.JPG", path: "download.tmp" };
+  await phone.fileSystem.writeBytes(file.path, await readFile(cardPath));
+
+  await expect(storeDownloadedPhoto(phone.account, file)).rejects.toThrow();
+
+  expect(await phone.fileSystem.getByteCount(phone.account.directory)).toBe(0);
 });
 
 test("clearing deletes the files of uploaded photos only", async () => {

@@ -3,14 +3,13 @@ import { proxy } from "valtio/vanilla";
 import type { Account } from "../../account/account.ts";
 import { getRecordDirectory } from "../../database/account-storage.ts";
 import { flightSessions } from "../../database/schema/flight-sessions.ts";
-import { missions } from "../../database/schema/missions.ts";
 import { readUploadSummaries } from "../uploads/upload-summaries.ts";
 import { waitUnlessAborted } from "../uploads/wait-unless-aborted.ts";
 import { clearUploadedPhotos } from "./clear-uploaded-photos.ts";
 import type { ImportStatus, ImportStatuses } from "./import-status.ts";
 import { type FlightSelection, saveDestination, saveExpectedPhotos } from "./import-records.ts";
 import type { ScannedPhoto } from "./scan-files.ts";
-import { storePhoto } from "./store-photo.ts";
+import { deleteOrphanedDirectory, storePhoto } from "./store-photo.ts";
 
 /** An import leaves this much free for the system, the database and offline maps. */
 export const RESERVED_BYTE_COUNT = 300_000_000;
@@ -63,10 +62,7 @@ export function createPhotoImporter(account: Account): PhotoImporter {
         await copyPhoto(account, missionId, photo);
       } catch {
         failure = "unreadable";
-        const isDeleted = (await database.$count(missions, eq(missions.id, missionId))) === 0;
-        if (!isDeleted) continue;
-        await fileSystem.deletePath(getRecordDirectory(account, "mission", missionId));
-        break;
+        if (await deleteOrphanedDirectory(account, missionId)) break;
       }
     }
     return failure;

@@ -5,6 +5,7 @@ import { eq } from "drizzle-orm";
 import { v5 as createNameUuid } from "uuid";
 import { type AccountStorage, getRecordDirectory } from "../../database/account-storage.ts";
 import { insertPhotos } from "../../database/records.ts";
+import { missions } from "../../database/schema/missions.ts";
 import { type LocalPhoto, photos } from "../../database/schema/photos.ts";
 import { uploadFailures } from "../../database/schema/uploads.ts";
 import { readStoredPhotoMetadata } from "../../services/stored-photo-metadata.ts";
@@ -24,6 +25,19 @@ export function isPhotoAvailable(photo: Pick<LocalPhoto, "uploadState" | "localU
   return photo.uploadState === "uploaded" || photo.localUri !== null;
 }
 
+/**
+ * A copy that ends after its mission was deleted recreates the mission's directory. Deletes that
+ * directory, and resolves with true, if the mission no longer exists.
+ */
+export async function deleteOrphanedDirectory(
+  storage: AccountStorage,
+  missionId: string,
+): Promise<boolean> {
+  if ((await storage.database.$count(missions, eq(missions.id, missionId))) > 0) return false;
+  await storage.fileSystem.deletePath(getRecordDirectory(storage, "mission", missionId));
+  return true;
+}
+
 /** Adds a file to its mission and to the upload queue. Repeating the call adds nothing. */
 export async function storeDownloadedPhoto(
   storage: AccountStorage,
@@ -32,9 +46,16 @@ export async function storeDownloadedPhoto(
   const { fileSystem } = storage;
   const byteCount = await fileSystem.getByteCount(file.path);
   const result = await readStoredPhotoMetadata(fileSystem, file.path);
-  if (result.isUsable) return storePhoto(storage, { ...file, byteCount }, result.metadata);
-  await fileSystem.deletePath(file.path);
-  return { status: "rejected", rejection: result.rejection };
+  if (!result.isUsable) {
+    await fileSystem.deletePath(file.path);
+    return { status: "rejected", rejection: result.rejection };
+  }
+  try {
+    return await storePhoto(storage, { ...file, byteCount }, result.metadata);
+  } catch (error) {
+    await deleteOrphanedDirectory(storage, file.missionId);
+    throw error;
+  }
 }
 
 /** Like `storeDownloadedPhoto`, for a file whose metadata has been read. */
