@@ -61,7 +61,8 @@ export function formatHeight(heightM: number, units: Units): string {
 export function getDistanceQuantity(distanceM: number, units: Units): Quantity {
   const [largeUnitM, unit] = units === "metric" ? [1000, "km"] : [METERS_PER_MILE, "mi"];
   if (distanceM < largeUnitM) return getHeightQuantity(distanceM, units);
-  return { value: formatNumber(distanceM / largeUnitM, 1), unit };
+  const distance = distanceM / largeUnitM;
+  return { value: formatNumber(distance, distance < 10 ? 1 : 0), unit };
 }
 
 export function formatDistance(distanceM: number, units: Units): string {

@@ -36,7 +36,14 @@ export function MapPanel({
   const placement =
     sideWidth === null
       ? [styles.bottom, isPrimary && styles.tall]
-      : [styles.side, { width: sideWidth, paddingTop: insets.top, paddingRight: insets.right }];
+      : [
+          styles.side,
+          {
+            width: sideWidth,
+            paddingTop: Math.max(insets.top - GUTTER / 2, 0),
+            paddingRight: insets.right,
+          },
+        ];
   return (
     <View
       style={[

@@ -16,7 +16,7 @@ export function Badge({ label, icon: Icon, tone }: BadgeProps): ReactElement {
   return (
     <Row gap={4} style={[styles.badge, { backgroundColor: colors[`${tone}Fill`] }]}>
       <Icon size={14} color={colors[tone]} />
-      <AppText variant="captionStrong" color={tone}>
+      <AppText variant="captionStrong" color={tone} maxFontSizeMultiplier={1.5}>
         {label}
       </AppText>
     </Row>

@@ -24,7 +24,7 @@ export function Stat({ label, value, unit, color }: StatProps): ReactElement {
           </AppText>
         ) : null}
       </AppText>
-      <AppText variant="caption" color="textSecondary">
+      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.5}>
         {label}
       </AppText>
     </View>

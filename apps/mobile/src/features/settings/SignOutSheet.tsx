@@ -1,7 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
+import { useAccount } from "../../account/AccountContext.ts";
 import { useSession } from "../../account/SessionContext.ts";
-import { hasUnsentWork } from "../../sync/unsent-work.ts";
+import { countUnsentWork, hasUnsentWork } from "../../sync/unsent-work.ts";
 import { AppText } from "../../ui/AppText.tsx";
 import { Button } from "../../ui/Button.tsx";
 import { ModalSheet } from "../../ui/ModalSheet.tsx";
@@ -11,9 +12,16 @@ import { useUnsentWork } from "../sync/useSyncStatus.ts";
 
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {
   const session = useSession();
+  const { database } = useAccount();
   const unsentWork = useUnsentWork();
   const isEverythingSent = unsentWork !== undefined && !hasUnsentWork(unsentWork);
-  const signOut = useMutation({ mutationFn: session.signOut });
+  const signOut = useMutation({
+    async mutationFn({ isUnsentWorkKept }: { isUnsentWorkKept: boolean }) {
+      // Counted again, because `unsentWork` can predate the latest write.
+      const isDataKept = isUnsentWorkKept && hasUnsentWork(await countUnsentWork(database));
+      await session.signOut({ isDataKept });
+    },
+  });
 
   return (
     <ModalSheet
@@ -24,7 +32,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
           <Button
             label={isEverythingSent ? "Sign out" : "Keep it and sign out"}
             isLoading={signOut.isPending}
-            onPress={() => signOut.mutate({ isDataKept: !isEverythingSent })}
+            onPress={() => signOut.mutate({ isUnsentWorkKept: true })}
           />
           {isEverythingSent ? (
             <Button
@@ -38,7 +46,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
               variant="danger"
               label="Discard it and sign out"
               isDisabled={signOut.isPending || !unsentWork}
-              onPress={() => signOut.mutate({ isDataKept: false })}
+              onPress={() => signOut.mutate({ isUnsentWorkKept: false })}
             />
           )}
         </>

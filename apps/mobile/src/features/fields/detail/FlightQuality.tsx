@@ -1,3 +1,4 @@
+import { formatCoverage } from "@cropmap/contracts/findings";
 import { formatCount, formatHeight, formatNumber } from "@cropmap/contracts/formatting";
 import type { ProductQuality, ProductStats, RejectedPhotoGroup } from "@cropmap/contracts/product";
 import { PRODUCT_NAMES } from "@cropmap/contracts/product-name";
@@ -45,8 +46,7 @@ export function FlightQuality({ stats }: { stats: ProductStats }): ReactElement 
 }
 
 function describeQuality({ coveragePct, positionAccuracyM }: ProductQuality, units: Units): string {
-  const coverage = formatNumber(coveragePct, coveragePct < 10 ? 1 : 0);
-  return `Covers ${coverage}% of the field · Positions within about ${formatHeight(Math.ceil(positionAccuracyM), units)}`;
+  return `Covers ${formatCoverage(coveragePct)} of the field\nPositions within about ${formatHeight(Math.ceil(positionAccuracyM), units)}`;
 }
 
 function listFileNames({ fileNames, photoCount }: RejectedPhotoGroup): string {

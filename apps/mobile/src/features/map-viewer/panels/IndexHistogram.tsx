@@ -61,7 +61,7 @@ export const IndexHistogram = memo(function IndexHistogram({
 
 const styles = StyleSheet.create({
   bars: { height: MAX_BAR_HEIGHT, alignItems: "flex-end", marginTop: -4 },
-  bar: { flex: 1, minHeight: 2, borderTopLeftRadius: 3, borderTopRightRadius: 3 },
+  bar: { flex: 1, borderTopLeftRadius: 3, borderTopRightRadius: 3 },
   ramp: {
     flexDirection: "row",
     height: 10,

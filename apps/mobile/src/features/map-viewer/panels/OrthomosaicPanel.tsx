@@ -1,6 +1,7 @@
 import { formatCoverage } from "@cropmap/contracts/findings";
 import { formatNumber, getGsdQuantity, getHeightQuantity } from "@cropmap/contracts/formatting";
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { useSettings } from "../../../account/AccountContext.ts";
 import { Banner } from "../../../ui/Banner.tsx";
 import { Row } from "../../../ui/Stack.tsx";
@@ -31,7 +32,7 @@ export function OrthomosaicPanel({ viewer, layer }: OrthomosaicPanelProps): Reac
           text="Outlined areas are approximate: their photos are placed by the drone's GPS alone."
         />
       )}
-      <Row isSpread isWrapping>
+      <Row isSpread isWrapping style={styles.stats}>
         <Stat label="Detail" {...getGsdQuantity(gsdCm)} />
         {quality && <Stat label="Photos" value={formatNumber(quality.usedPhotoCount)} />}
         {quality && (
@@ -52,3 +53,6 @@ export function OrthomosaicPanel({ viewer, layer }: OrthomosaicPanelProps): Reac
     </>
   );
 }
+
+// As high as the NDVI histogram, so that the opacity slider stays where it is between the layers.
+const styles = StyleSheet.create({ stats: { minHeight: 64, alignContent: "center" } });

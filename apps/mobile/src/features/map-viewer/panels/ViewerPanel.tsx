@@ -1,6 +1,5 @@
 import { formatNumber } from "@cropmap/contracts/formatting";
 import type { ProductType } from "@cropmap/contracts/product";
-import { getProductName, PRODUCT_NAMES } from "@cropmap/contracts/product-name";
 import { useNavigation } from "@react-navigation/native";
 import Layers from "lucide-react-native/icons/layers";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
@@ -23,7 +22,7 @@ function listLayerOptions({ products }: Flight): { value: ProductType; label: st
   const indexProduct = products.find(({ type }) => type === "ndvi");
   return [
     { value: "orthomosaic", label: "Photo" },
-    { value: "ndvi", label: indexProduct ? getProductName(indexProduct) : PRODUCT_NAMES.ndvi },
+    { value: "ndvi", label: indexProduct?.stats.vegetationIndex === "vari" ? "Greenness" : "NDVI" },
     { value: "plant_count", label: "Plants" },
     { value: "weeds", label: "Weeds" },
   ];
