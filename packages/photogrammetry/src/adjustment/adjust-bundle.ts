@@ -51,6 +51,8 @@ const SETTLED_LOSS_SCALE_PX = 5;
 const INITIAL_DAMPING = 1e-5;
 const MIN_DAMPING = 1e-9;
 const MAX_DAMPING = 100;
+/** A more strongly damped step gains little also in the long, curved valley of a small group. */
+const MAX_CONVERGED_DAMPING = 1e-7;
 const DAMPING_DECAY = 0.1;
 const DAMPING_GROWTH = 30;
 const MIN_RELATIVE_IMPROVEMENT = 0.005;
@@ -154,12 +156,13 @@ export function adjustBundle(problem: BundleProblem, options: AdjustmentOptions)
     options.onProgress?.(iteration / options.maxIterationCount);
     const improvement = 1 - candidate.cost / estimate.cost;
     if (improvement > 0) estimate = candidate;
+    const isStalled = Math.abs(improvement) < MIN_RELATIVE_IMPROVEMENT;
+    const isConverged = isStalled && damping < MAX_CONVERGED_DAMPING;
     damping = Math.max(damping * (improvement > 0 ? DAMPING_DECAY : DAMPING_GROWTH), MIN_DAMPING);
 
-    const isConverged = Math.abs(improvement) < MIN_RELATIVE_IMPROVEMENT;
     const narrowedPx = Math.max(lossScalePx * LOSS_SCALE_DECAY, finalLossScalePx);
     const rmsErrorPx = Math.sqrt(estimate.cost / problem.tracks.photoIndices.length);
-    if (narrowedPx < lossScalePx && (narrowedPx > rmsErrorPx || isConverged)) {
+    if (narrowedPx < lossScalePx && (narrowedPx > rmsErrorPx || isStalled)) {
       estimate = evaluateEstimate(estimate.bundle, { ...estimate.scene, lossScalePx: narrowedPx });
     } else if (isConverged || damping > MAX_DAMPING) {
       break;

@@ -26,6 +26,8 @@ const MAX_KEYPOINT_ERROR_PX = 1.5;
 /** GPS error and unknown tilt displace points by this much at first. */
 const INITIAL_ERROR_PX = 40;
 const MAX_ITERATION_COUNT = 25;
+/** A small group converges slowly, and its iterations cost little. */
+const PHOTO_ITERATION_BUDGET = 300;
 const THINNING_CELL_SIZE_PX = 80;
 const TERRAIN_CELL_SIZE_PX = 40;
 
@@ -47,7 +49,7 @@ export function solveCoarseModel(
   };
   const bundle = adjustBundle(problem, {
     initialErrorPx: INITIAL_ERROR_PX,
-    maxIterationCount: MAX_ITERATION_COUNT,
+    maxIterationCount: Math.max(MAX_ITERATION_COUNT, PHOTO_ITERATION_BUDGET / photos.length),
     onProgress,
   });
 
