@@ -5,6 +5,8 @@ export type Transfer = {
   url: string;
   headers: { [name: string]: string };
   absolutePath: string;
+  /** Unused on Android, where the queue keeps running and cancels the transfer itself. */
+  isWifiOnly: boolean;
 };
 
 export type TransferResult = { statusCode: number; body: string };

@@ -11,7 +11,7 @@ import { startStallTimer } from "./stall-timer.ts";
 const HEADLESS_TASK_KEY = "UploadService";
 
 async function runTransfer(
-  { url, headers, path, signal, onProgress }: TransferRequest,
+  { url, headers, path, isWifiOnly = false, signal, onProgress }: TransferRequest,
   startTransfer: (transfer: Transfer) => Promise<TransferResult>,
 ): Promise<TransferResult> {
   if (signal?.aborted) throw new Error(`Transfer of path=${path} was aborted`);
@@ -25,7 +25,13 @@ async function runTransfer(
   });
   signal?.addEventListener("abort", cancelTransfer);
   try {
-    return await startTransfer({ id, url, headers, absolutePath: getAbsolutePath(path) });
+    return await startTransfer({
+      id,
+      url,
+      headers,
+      isWifiOnly,
+      absolutePath: getAbsolutePath(path),
+    });
   } finally {
     stallTimer.stop();
     subscription.remove();

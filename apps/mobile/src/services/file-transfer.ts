@@ -5,6 +5,8 @@ export interface TransferRequest {
   headers: Record<string, string>;
   /** A `FileSystem` path. */
   path: string;
+  /** Lets iOS refuse metered networks for an upload that continues while the app is suspended. */
+  isWifiOnly?: boolean;
   signal?: AbortSignal;
   onProgress?: (transferredByteCount: number) => void;
 }

@@ -10,6 +10,7 @@ import {
 import { ApiError } from "../../api/api-error.ts";
 import type { LocalPhoto } from "../../database/schema/photos.ts";
 import type { UploadFailureCode } from "../../database/schema/uploads.ts";
+import { readSettings } from "../../database/settings.ts";
 import type { UploadRequest } from "../../services/file-transfer.ts";
 import { readOutboxEntries } from "../../sync/outbox-entries.ts";
 import type { UploadContext } from "./upload-context.ts";
@@ -104,10 +105,11 @@ async function sendChunks(
 }
 
 async function sendBody(
-  { account: { api }, fileTransfer }: UploadContext,
+  { account: { api, database }, fileTransfer }: UploadContext,
   { photo, signal, onBytesSent }: PhotoUpload,
   { method, url, headers, range }: Pick<UploadRequest, "method" | "url" | "headers" | "range">,
 ): Promise<string> {
+  const { isWifiOnly } = await readSettings(database);
   if (signal.aborted) throw new Error(`Upload of photo id=${photo.id} was aborted`);
   let reportedByteCount = 0;
   const { statusCode, body } = await fileTransfer.uploadFile({
@@ -116,6 +118,7 @@ async function sendBody(
     headers: { ...api.getAuthHeaders(), ...headers },
     path: photo.localUri,
     range,
+    isWifiOnly,
     signal,
     onProgress(transferredByteCount) {
       onBytesSent(transferredByteCount - reportedByteCount);
