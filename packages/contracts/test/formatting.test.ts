@@ -15,6 +15,7 @@ test("formats a field area in hectares and acres", () => {
 test.each([
   [189, "imperial", "620 ft"],
   [3219, "imperial", "2 mi"],
+  [865_200, "imperial", "538 mi"],
   [1500, "metric", "1.5 km"],
 ] as const)("formats %d m in %s units as %s", (distanceM, units, expected) => {
   expect(formatDistance(distanceM, units)).toBe(expected);

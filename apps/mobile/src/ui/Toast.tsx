@@ -12,7 +12,7 @@ import { Banner, type BannerProps } from "./Banner.tsx";
 import { FLOATING_SHADOW, GUTTER, RADIUS } from "./theme.ts";
 
 const TOAST_DURATION_MILLIS = 5000;
-const HEADER_HEIGHT = 68;
+const HEADER_HEIGHT = 80;
 
 type Toast = Pick<BannerProps, "tone" | "title" | "message">;
 type ShowToast = (toast: Toast) => void;

@@ -27,6 +27,6 @@ export async function captureBoundaryImport({ system, openPhone }: SceneContext)
   await phone.captureAllSizes("preview");
 
   await phone.pressButton("Import 2 fields");
-  await phone.readText("Imported 2 fields");
+  await phone.readText("Not flown yet");
   await phone.captureState("imported");
 }

@@ -1,12 +1,12 @@
 import { failRequests, stallRequests } from "../support/faults.ts";
-import { createSimulatedFlightClient } from "../support/processed-flights.ts";
+import { createYoungCornClient } from "../support/processed-flights.ts";
 import type { SceneContext } from "../support/scene.ts";
 
 const EXPORT_URL_PATTERN = /\/exports/;
 
 export async function captureExports({ system, openPhone }: SceneContext) {
-  const phone = await openPhone(await createSimulatedFlightClient(system));
-  await phone.pressButton(/North 40/);
+  const phone = await openPhone(await createYoungCornClient(system));
+  await phone.pressButton(/Seed Trial/);
   await phone.pressButton(/^NDVI/);
   await phone.pressButton("Export");
   await phone.captureAllSizes("options");

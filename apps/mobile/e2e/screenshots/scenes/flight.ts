@@ -64,7 +64,31 @@ export async function captureWaypointFlight({ system, openPhone }: SceneContext)
   await phone.captureAllSizes("battery-swap");
 
   await phone.pressButton("Finish later");
+  await phone.readText("Mission paused");
   await phone.captureState("unfinished-summary");
+}
+
+export async function captureAbortedFlight({ system, openPhone }: SceneContext) {
+  const client = await system.createClient();
+  await savePlannedMission(client, 300);
+  const phone = await openPhone(client);
+  await openPreflight(phone);
+  await phone.pressButton("Take off");
+  await phone.pressButton("Take off now");
+  await flyUntilPhotoCount(phone, 8);
+  await phone.pressButton("Pause");
+  await phone.readText("Paused");
+  await phone.captureAllSizes("paused");
+
+  await phone.pressButton("Abort");
+  await phone.pressButton("Abort mission");
+  await phone.readText("Aborted, hovering");
+  await phone.captureState("hovering");
+
+  await phone.pressButton("Return home");
+  await setDroneConditions(phone, { timeScale: FAST_TIME_SCALE });
+  await phone.readText("Mission aborted");
+  await phone.captureState("summary");
 }
 
 export async function captureSteeredFlight({ system, openPhone }: SceneContext) {
@@ -82,11 +106,7 @@ export async function captureSteeredFlight({ system, openPhone }: SceneContext) 
   await phone.pressButton("Take off");
   await phone.pressButton("Take off now");
   await flyUntilPhotoCount(phone, 6);
-  await phone.pressButton("Pause");
-  await phone.readText("Paused");
-  await phone.captureState("paused");
 
-  await phone.pressButton("Resume");
   await setDroneConditions(phone, { missedPhotoProbability: 0.5, timeScale: 10 });
   await phone.readText("Waiting to land");
   await setDroneConditions(phone, { timeScale: 1 });

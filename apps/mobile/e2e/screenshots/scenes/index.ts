@@ -3,8 +3,13 @@ import { captureSignIn } from "./auth.ts";
 import { captureBoundaryImport } from "./boundary-import.ts";
 import { captureExports } from "./exports.ts";
 import { captureFieldEditor, captureFieldStatuses } from "./fields.ts";
-import { captureSteeredFlight, captureWaypointFlight } from "./flight.ts";
-import { captureMapViewer, captureSenecaMosaic, captureUnfinishedMaps } from "./map-viewer.ts";
+import { captureAbortedFlight, captureSteeredFlight, captureWaypointFlight } from "./flight.ts";
+import {
+  captureCropHealth,
+  captureMapViewer,
+  captureSenecaMosaic,
+  captureUnfinishedMaps,
+} from "./map-viewer.ts";
 import { captureNotes } from "./notes.ts";
 import { captureMissionExport, capturePlanner } from "./planner.ts";
 import { captureQueryStates } from "./query-states.ts";
@@ -19,6 +24,7 @@ export const SCENES: Record<string, Scene> = {
   planner: capturePlanner,
   "mission-export": captureMissionExport,
   "waypoint-flight": captureWaypointFlight,
+  "aborted-flight": captureAbortedFlight,
   "steered-flight": captureSteeredFlight,
   uploads: captureUploads,
   "unfinished-maps": captureUnfinishedMaps,
@@ -26,6 +32,7 @@ export const SCENES: Record<string, Scene> = {
   settings: captureSettings,
   "sync-problems": captureSyncProblems,
   "query-states": captureQueryStates,
+  "crop-health": captureCropHealth,
   "map-viewer": captureMapViewer,
   exports: captureExports,
   ...(process.env.DATASET_DIRECTORY && { seneca: captureSenecaMosaic }),

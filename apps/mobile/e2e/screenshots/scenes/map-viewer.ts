@@ -1,7 +1,6 @@
-import { DEMO_AREA } from "@cropmap/farm-simulator/landscape";
-import { getPolygonBounds } from "@cropmap/geo";
+import { getFarmPosition } from "../../../../../test/uploads/memory-card.ts";
 import { createMission, createProduct } from "../../../../server/test/support/records.ts";
-import { denyPermission, expandPanel, selectOption } from "../support/actions.ts";
+import { collapsePanel, denyPermission, expandPanel, selectOption } from "../support/actions.ts";
 import {
   FAILURE_REASON,
   LONG_FIELD_NAME,
@@ -9,28 +8,61 @@ import {
   saveField,
   writeMissionState,
 } from "../support/farm-records.ts";
-import { createSenecaClient, createSimulatedFlightClient } from "../support/processed-flights.ts";
-import type { SceneContext } from "../support/scene.ts";
+import {
+  createClosedCanopyClient,
+  createSenecaClient,
+  createYoungCornClient,
+} from "../support/processed-flights.ts";
+import type { SceneContext, ScenePhone } from "../support/scene.ts";
 
-/** The position at the given fractions of `DEMO_AREA`, from its southwest corner. */
-function getDemoPosition(eastFraction: number, northFraction: number) {
-  const [west, south, east, north] = getPolygonBounds(DEMO_AREA);
-  return { lng: west + (east - west) * eastFraction, lat: south + (north - south) * northFraction };
+const DOWNLOAD_TIMEOUT_MILLIS = 300_000;
+
+function waitForOfflineMaps(phone: ScenePhone) {
+  return phone.getText("Saved for offline").waitFor({ timeout: DOWNLOAD_TIMEOUT_MILLIS });
+}
+
+export async function captureCropHealth({ system, openPhone }: SceneContext) {
+  const phone = await openPhone(await createClosedCanopyClient(system));
+  await phone.pressButton(/North 40/);
+  await phone.setConditions({
+    locationFix: { ...getFarmPosition(-90, -210), accuracyM: 3 },
+    headingDeg: 330,
+  });
+  await waitForOfflineMaps(phone);
+  await phone.captureState("field-detail");
+
+  await phone.pressButton(/^NDVI/);
+  await phone.readText("Opacity");
+  await phone.captureState("ndvi");
+  await phone.tapMap(getFarmPosition(20, -60));
+  await phone.readText("NDVI ·");
+  await phone.captureAllSizes("reading");
+
+  await phone.pressButton("Clear selection");
+  await expandPanel(phone);
+  await phone.captureState("low-zones");
+
+  await selectOption(phone, "Stretch to field");
+  await collapsePanel(phone);
+  await phone.captureState("stretched-scale");
+
+  await phone.pressButton(/^North 40/);
+  await phone.captureState("flight-dates");
 }
 
 export async function captureMapViewer({ system, openPhone }: SceneContext) {
-  const phone = await openPhone(await createSimulatedFlightClient(system));
-  await phone.pressButton(/North 40/);
+  const phone = await openPhone(await createYoungCornClient(system));
+  await phone.pressButton(/Seed Trial/);
   await phone.setConditions({
-    locationFix: { ...getDemoPosition(0.6, 0.2), accuracyM: 3 },
+    locationFix: { ...getFarmPosition(-22, -4), accuracyM: 3 },
     headingDeg: 330,
   });
-  await phone.readText("Saved for offline");
-  await phone.captureAllSizes("field-detail");
-
-  await phone.pressButton("Saved for offline");
-  await phone.captureState("saved-for-offline");
+  await phone.pressButton(/^(Saving|Saved for offline)/);
+  await phone.captureState("offline-download");
   await phone.pressButton("Close");
+
+  await waitForOfflineMaps(phone);
+  await phone.captureAllSizes("field-detail");
 
   await phone.pressButton(/^Orthomosaic/);
   await phone.readText("Opacity");
@@ -42,12 +74,6 @@ export async function captureMapViewer({ system, openPhone }: SceneContext) {
   await phone.readText("Mark counted plants");
   await phone.captureState("counted-plants");
   await phone.pressButton("Close");
-
-  await selectOption(phone, "NDVI");
-  await phone.tapMap(getDemoPosition(0.3, 0.55));
-  await phone.readText("NDVI ·");
-  await phone.captureAllSizes("ndvi");
-  await phone.pressButton("Clear selection");
 
   await selectOption(phone, "Weeds");
   await phone.captureState("weeds");
@@ -93,12 +119,16 @@ export async function captureUnfinishedMaps({ system, openPhone }: SceneContext)
 
   await denyPermission(phone, "location");
   await phone.captureState("location-denied");
+
+  await client.deleteRecord("field", field.id);
+  await phone.readText("This field was deleted");
+  await phone.captureState("field-deleted");
 }
 
 export async function captureSenecaMosaic({ system, openPhone }: SceneContext) {
   const phone = await openPhone(await createSenecaClient(system));
   await phone.pressButton(/Seneca/);
-  await phone.readText("Saved for offline");
+  await waitForOfflineMaps(phone);
   await phone.captureState("field-detail");
 
   await phone.pressButton(/^Orthomosaic/);

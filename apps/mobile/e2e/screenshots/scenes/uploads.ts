@@ -25,9 +25,11 @@ async function captureCardImport(phone: ScenePhone, cardDirectory: string) {
   await phone.captureState("no-drone-photos");
 
   await writeFlightLine(cardDirectory, { photoCount: 8 });
+  await writeFlightLine(cardDirectory, { eastM: 2000, startMinute: -90 });
   await phone.pickPath("Choose another folder", cardDirectory);
-  await phone.readText("flight found");
+  await phone.readText("2 flights found");
   await phone.captureAllSizes("import-review");
+  await phone.page.getByRole("checkbox", { name: /6 photos/ }).uncheck();
 
   await phone.setConditions({ networkStatus: "offline" });
   await phone.pressButton("Import 8 photos");

@@ -17,14 +17,22 @@ export function scrollToElement(locator: Locator) {
   return locator.evaluate((element) => element.scrollIntoView({ block: "nearest" }));
 }
 
-/** Drags the sheet of a map screen to its full height. */
-export async function expandPanel({ page }: Phone) {
+/** Drags the handle of a map screen's sheet to the page coordinate `targetY`. */
+async function dragPanel({ page }: Phone, targetY: number) {
   const handle = page.getByLabel("Bottom sheet handle").filter({ visible: true });
   const { x, y, width, height } = (await handle.boundingBox())!;
   await page.mouse.move(x + width / 2, y + height / 2);
   await page.mouse.down();
-  await page.mouse.move(x + width / 2, 100, { steps: 6 });
+  await page.mouse.move(x + width / 2, targetY, { steps: 6 });
   await page.mouse.up();
+}
+
+export function expandPanel(phone: Phone) {
+  return dragPanel(phone, 100);
+}
+
+export function collapsePanel(phone: Phone) {
+  return dragPanel(phone, 700);
 }
 
 /** Presses a button that opens a picker, and picks a file that has `content`. */

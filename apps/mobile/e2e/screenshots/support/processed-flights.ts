@@ -2,7 +2,15 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import type { Field } from "@cropmap/contracts/field";
-import { DEMO_AREA, writeFlight } from "@cropmap/farm-simulator";
+import {
+  CAMERAS,
+  createLandscape,
+  DEFAULT_FIELD,
+  DEMO_AREA,
+  type FlightOptions,
+  resizeCamera,
+  writeFlight,
+} from "@cropmap/farm-simulator";
 import { createPolygon, getBounds } from "@cropmap/geo";
 import { getDatasetPath } from "../../../../../test/dataset-directory.ts";
 import {
@@ -19,9 +27,9 @@ import { createField, createMission } from "../../../../server/test/support/reco
 import type { TestClient } from "../../../../server/test/support/test-client.ts";
 import type { TestSystem } from "../../browser/support/test-system.ts";
 
-async function hasProducts(client: TestClient) {
+async function hasField(client: TestClient) {
   const { records } = await client.pullChanges();
-  return Boolean(records.product?.length);
+  return Boolean(records.field?.length);
 }
 
 async function processPhotos(
@@ -36,31 +44,51 @@ async function processPhotos(
   await processMission(client, mission);
 }
 
-/** A device of the account whose field "North 40" has all four products. The first call processes them. */
-export async function createSimulatedFlightClient(system: TestSystem) {
-  const client = await system.createClient("simulated-flight@example.com");
-  if (await hasProducts(client)) return client;
+/** The first call for `email` simulates and processes the flight. */
+async function createFlightClient(
+  system: TestSystem,
+  email: string,
+  fieldName: string,
+  flight: Omit<FlightOptions, "outputDirectory">,
+) {
+  const client = await system.createClient(email);
+  if (await hasField(client)) return client;
 
   const outputDirectory = await mkdtemp(join(tmpdir(), "cropmap-flight-"));
   try {
-    const { photos } = await writeFlight({
-      ...SIMULATED_FLIGHT,
-      area: DEMO_AREA,
-      pattern: { type: "grid", frontOverlapPct: 55, sideOverlapPct: 45 },
-      outputDirectory,
-    });
+    const { photos } = await writeFlight({ ...flight, outputDirectory });
     const filePaths = photos.map(({ filePath }) => filePath);
-    await processPhotos(system, client, { boundary: DEMO_AREA }, filePaths);
+    await processPhotos(system, client, { name: fieldName, boundary: flight.area }, filePaths);
   } finally {
     await rm(outputDirectory, { recursive: true });
   }
   return client;
 }
 
+/** A device of the account whose field "Seed Trial" has all four products. */
+export function createYoungCornClient(system: TestSystem) {
+  return createFlightClient(system, "young-corn@example.com", "Seed Trial", {
+    ...SIMULATED_FLIGHT,
+    area: DEMO_AREA,
+    pattern: { type: "grid", frontOverlapPct: 55, sideOverlapPct: 45 },
+  });
+}
+
+/** A device of the account whose field "North 40" has an orthomosaic and NDVI. */
+export function createClosedCanopyClient(system: TestSystem) {
+  return createFlightClient(system, "closed-canopy@example.com", "North 40", {
+    ...SIMULATED_FLIGHT,
+    landscape: createLandscape({ canopy: "closed" }),
+    area: DEFAULT_FIELD.boundary,
+    camera: resizeCamera(CAMERAS["mavic-3m"], 1000),
+    altitudeM: 120,
+  });
+}
+
 /** A device of the account whose field "Seneca" has the real mosaic. Needs `DATASET_DIRECTORY`. */
 export async function createSenecaClient(system: TestSystem) {
   const client = await system.createClient("seneca@example.com");
-  if (await hasProducts(client)) return client;
+  if (await hasField(client)) return client;
 
   const filePaths = await listPhotoPaths(getDatasetPath("flight-seneca", "photos"));
   const mission = createMission(createField());
