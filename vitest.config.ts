@@ -1,4 +1,12 @@
+import { availableParallelism } from "node:os";
+import { join } from "node:path";
 import { defineConfig } from "vitest/config";
+
+// Every test file and child process imports the same modules, so they share compiled code.
+process.env.NODE_COMPILE_CACHE ??= join(import.meta.dirname, "node_modules/.cache/node");
+
+// Each worker runs a server, and together they must fit PostgreSQL's default of 100 connections.
+const MAX_WORKER_COUNT = 4;
 
 // Node runs the TypeScript itself, as in production; Vite's module runner slows numeric code.
 const experimental = { viteModuleRunner: false, nodeLoader: false };
@@ -11,6 +19,7 @@ const execArgv = ["--disable-warning=MODULE_TYPELESS_PACKAGE_JSON"];
 
 export default defineConfig({
   test: {
+    maxWorkers: Math.min(MAX_WORKER_COUNT, availableParallelism()),
     projects: [
       {
         test: {

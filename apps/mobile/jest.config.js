@@ -1,8 +1,11 @@
+const { availableParallelism } = require("node:os");
+
 module.exports = {
   preset: "@react-native/jest-preset",
   testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
   // Timeouts only end a hung test. Speed is measured by `npm run benchmark`.
   testTimeout: 120_000,
+  maxWorkers: Math.min(4, availableParallelism()),
   resolver: "react-native-worklets/jest/resolver.js",
   // The library's own source, which is the entry that Metro uses.
   moduleNameMapper: { "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src/index.ts" },

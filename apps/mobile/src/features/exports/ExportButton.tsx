@@ -23,15 +23,13 @@ export function ExportButton({ field, flight }: ExportButtonProps): ReactElement
   // Runs after the export sheet has unmounted: on iOS the share sheet would open behind it.
   useEffect(() => {
     if (!exportedFile) return;
-    sharing
-      .shareFiles([exportedFile.path], exportedFile.mimeType)
-      .catch(() =>
-        showToast({
-          tone: "danger",
-          title: "Couldn't share the file",
-          message: "Export it again.",
-        }),
-      );
+    sharing.shareFiles([exportedFile.path], exportedFile.mimeType).catch(() =>
+      showToast({
+        tone: "danger",
+        title: "Couldn't share the file",
+        message: "Export it again.",
+      }),
+    );
   }, [exportedFile, sharing, showToast]);
 
   function shareFile(file: ExportedFile): void {
