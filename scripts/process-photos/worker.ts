@@ -1,7 +1,7 @@
 // The pipeline's stages as worker tasks. Stores cross the thread boundary as directory paths.
 import { readFile, stat } from "node:fs/promises";
 import { join } from "node:path";
-import { MAX_PHOTO_BYTE_COUNT } from "@cropmap/contracts/photo";
+import { MAX_PHOTO_BYTE_COUNT } from "@cropmap/contracts/photo-limits";
 import * as maps from "@cropmap/crop-analysis/map-stages";
 import { writeIndexGeoTiff } from "@cropmap/crop-analysis/vegetation-index";
 import { alignBlock, mergeBlocks, planAlignment } from "@cropmap/photogrammetry/alignment";

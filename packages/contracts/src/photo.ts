@@ -1,7 +1,6 @@
 import { z } from "zod";
+import { MAX_PHOTO_BYTE_COUNT } from "./photo-limits.ts";
 import { idSchema, latLngSchema, timestampSchema } from "./primitives.ts";
-
-export const MAX_PHOTO_BYTE_COUNT = 200_000_000;
 
 export const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
 

@@ -7,8 +7,6 @@ export const MAX_SINGLE_REQUEST_BYTE_COUNT = 8 * 2 ** 20;
 export const UPLOAD_CHUNK_BYTE_COUNT = 4 * 2 ** 20;
 export const MAX_NOTE_PHOTO_BYTE_COUNT = 20_000_000;
 const MAX_PROCESSED_PHOTO_COUNT = 200_000;
-/** For each camera. The final adjustment of this many fills most of its kernel's address space. */
-export const MAX_FLIGHT_CAPTURE_COUNT = 40_000;
 
 export const UPLOAD_CONTENT_TYPE = "application/octet-stream";
 export const TUS_CONTENT_TYPE = "application/offset+octet-stream";

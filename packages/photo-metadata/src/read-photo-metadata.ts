@@ -1,4 +1,5 @@
 import type { Band } from "@cropmap/contracts/photo";
+import { MAX_PHOTO_BYTE_COUNT } from "@cropmap/contracts/photo-limits";
 import type { ByteSource } from "./byte-source.ts";
 import { readCamera, readRadiometry } from "./camera-tags.ts";
 import { readTagBytes } from "./container.ts";
@@ -12,7 +13,6 @@ import {
 import type { PhotoMetadata } from "./photo-metadata.ts";
 import {
   createRejection,
-  MAX_PHOTO_MEGABYTES,
   MAX_PHOTO_MEGAPIXELS,
   type PhotoRejection,
   type RejectionCode,
@@ -73,7 +73,7 @@ function findCaptureFault(tags: Tags, metadata: PhotoMetadata): RejectionCode | 
  * `source.readRange` does. Faults that show only in the pixels are found by feature extraction.
  */
 export async function readPhotoMetadata(source: ByteSource): Promise<PhotoMetadataResult> {
-  if (source.byteCount > MAX_PHOTO_MEGABYTES * 1e6) return rejectPhoto("too_large");
+  if (source.byteCount > MAX_PHOTO_BYTE_COUNT) return rejectPhoto("too_large");
   if (source.byteCount === 0) return rejectPhoto("damaged");
   const tagBytes = await readTagBytes(source);
   if (!tagBytes) return rejectPhoto("not_a_photo");

@@ -1,4 +1,5 @@
-export const MAX_PHOTO_MEGABYTES = 200;
+import { MAX_PHOTO_BYTE_COUNT } from "@cropmap/contracts/photo-limits";
+
 export const MAX_PHOTO_MEGAPIXELS = 150;
 
 /** Why a file is left out, in the user's words. */
@@ -6,7 +7,7 @@ export const REJECTION_REASONS = {
   not_a_photo: "This file isn't a JPEG or TIFF photo.",
   raw_photo: "RAW photos can't be used. Import the JPEG of the same shot.",
   damaged: "This file is damaged or incomplete. Copy it from the memory card again.",
-  too_large: `This photo is over the limit of ${MAX_PHOTO_MEGAPIXELS} megapixels or ${MAX_PHOTO_MEGABYTES} MB.`,
+  too_large: `This photo is over the limit of ${MAX_PHOTO_MEGAPIXELS} megapixels or ${MAX_PHOTO_BYTE_COUNT / 1e6} MB.`,
   too_small: "This is a small preview, not the original photo.",
   no_position: "This photo has no GPS position.",
   invalid_position: "This photo's GPS position isn't valid.",

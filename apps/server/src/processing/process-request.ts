@@ -1,12 +1,12 @@
 import { hasFlightEnded } from "@cropmap/contracts/mission-status";
 import type { Photo } from "@cropmap/contracts/photo";
+import { MAX_FLIGHT_CAPTURE_COUNT } from "@cropmap/contracts/photo-limits";
 import type { Product } from "@cropmap/contracts/product";
 import {
   type FlightDescription,
   listAvailableProducts,
   listMissingProducts,
 } from "@cropmap/contracts/product-availability";
-import { MAX_FLIGHT_CAPTURE_COUNT } from "@cropmap/contracts/upload";
 import { and, eq } from "drizzle-orm";
 import { countBy, uniq } from "es-toolkit";
 import type { ServerContext } from "../context.ts";

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { MAX_FLIGHT_CAPTURE_COUNT } from "@cropmap/contracts/upload";
+import { MAX_FLIGHT_CAPTURE_COUNT } from "@cropmap/contracts/photo-limits";
 import { eq, sql } from "drizzle-orm";
 import { afterAll, expect, test } from "vitest";
 import { missions } from "../../src/database/schema/missions.ts";

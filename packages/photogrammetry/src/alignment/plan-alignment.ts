@@ -1,3 +1,4 @@
+import { MAX_FLIGHT_CAPTURE_COUNT } from "@cropmap/contracts/photo-limits";
 import { median } from "d3-array";
 import { type PhotoSummary, readPhotoSummary } from "../features/photo-artifacts.ts";
 import { WORKING_LONG_SIDE_PX } from "../features/working-size.ts";
@@ -15,8 +16,6 @@ export interface PlanningInput {
   workerCount?: number;
 }
 
-/** The final adjustment of this many photos fills most of its kernel's address space. */
-export const MAX_PHOTO_COUNT = 40_000;
 /** Photos in a block, without its overlap. */
 const MIN_BLOCK_SIZE = 24;
 const MAX_BLOCK_SIZE = 400;
@@ -52,8 +51,10 @@ async function readSummaries(store: ArtifactStore, photoIds: string[]): Promise<
 /** Screens a flight's photos and splits them into the blocks that `alignBlock` solves. */
 export async function planAlignment(input: PlanningInput): Promise<{ blockCount: number }> {
   const { photoIds, store, workerCount = 1 } = input;
-  if (photoIds.length > MAX_PHOTO_COUNT) {
-    throw new RangeError(`photoCount=${photoIds.length} exceeds the limit of ${MAX_PHOTO_COUNT}`);
+  if (photoIds.length > MAX_FLIGHT_CAPTURE_COUNT) {
+    throw new RangeError(
+      `photoCount=${photoIds.length} exceeds the limit of ${MAX_FLIGHT_CAPTURE_COUNT}`,
+    );
   }
   const {
     center: origin,

@@ -1,9 +1,13 @@
+import {
+  allocateWorkspace,
+  type LinearSystem,
+  solveConjugateGradient,
+} from "../numeric/conjugate-gradient.ts";
 import { type PhotoObservations, SHADING_TERM_COUNT } from "./observations.ts";
 
 /** Cost of changing a photo, relative to that of a mismatch. It keeps brightness from drifting. */
 const CORRECTION_PENALTY = 0.02;
-const MAX_ITERATION_COUNT = 60;
-const RELATIVE_TOLERANCE = 1e-3;
+const RELATIVE_TOLERANCE = 1e-6;
 
 /** One value per observation, photo by photo. */
 type ObservedValues = Float32Array[];
@@ -64,35 +68,6 @@ function projectDifferences(
   return projection;
 }
 
-function calculateDotProduct(first: Float64Array, second: Float64Array): number {
-  return first.reduce((sum, value, index) => sum + value * second[index], 0);
-}
-
-function addScaled(base: Float64Array, addend: Float64Array, scale: number): Float64Array {
-  return base.map((value, index) => value + scale * addend[index]);
-}
-
-function solveConjugateGradient(
-  multiplyMatrix: (vector: Float64Array) => Float64Array,
-  rightHandSide: Float64Array,
-): Float64Array {
-  let solution: Float64Array = new Float64Array(rightHandSide.length);
-  let residual = rightHandSide;
-  let direction = rightHandSide;
-  let squaredNorm = calculateDotProduct(residual, residual);
-  const tolerance = squaredNorm * RELATIVE_TOLERANCE ** 2;
-  for (let iteration = 0; iteration < MAX_ITERATION_COUNT && squaredNorm > tolerance; iteration++) {
-    const product = multiplyMatrix(direction);
-    const step = squaredNorm / calculateDotProduct(direction, product);
-    solution = addScaled(solution, direction, step);
-    residual = addScaled(residual, product, -step);
-    const previousSquaredNorm = squaredNorm;
-    squaredNorm = calculateDotProduct(residual, residual);
-    direction = addScaled(residual, direction, squaredNorm / previousSquaredNorm);
-  }
-  return solution;
-}
-
 /**
  * Gain compensation by regularized least squares. Each log value is modeled as ground + photo gain +
  * shading; subtracting the mean at each sample eliminates the ground. Returns gain + shading.
@@ -102,10 +77,14 @@ export function fitExposureModel(
   sampleCount: number,
   logValues: ObservedValues,
 ): ObservedValues {
-  const multiplyNormalMatrix = (parameters: Float64Array): Float64Array => {
-    const corrections = predictValues(photos, parameters);
-    return projectDifferences(photos, sampleCount, corrections, CORRECTION_PENALTY);
+  const system: LinearSystem = {
+    rightHandSide: projectDifferences(photos, sampleCount, logValues, 0),
+    multiplyMatrix(parameters, product) {
+      const corrections = predictValues(photos, parameters);
+      product.set(projectDifferences(photos, sampleCount, corrections, CORRECTION_PENALTY));
+    },
+    relativeTolerance: RELATIVE_TOLERANCE,
   };
-  const rightHandSide = projectDifferences(photos, sampleCount, logValues, 0);
-  return predictValues(photos, solveConjugateGradient(multiplyNormalMatrix, rightHandSide));
+  const workspace = allocateWorkspace(() => new Float64Array(system.rightHandSide.length));
+  return predictValues(photos, solveConjugateGradient(system, workspace));
 }

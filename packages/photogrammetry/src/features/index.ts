@@ -1,3 +1,3 @@
 export * from "./extract-photo-features.ts";
-export { type PhotoSummary, readPhotoSummary, readThumbnail } from "./photo-artifacts.ts";
+export { type PhotoSummary, readThumbnail } from "./photo-artifacts.ts";
 export type { Thumbnail } from "./thumbnail.ts";

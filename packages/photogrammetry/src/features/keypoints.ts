@@ -1,3 +1,4 @@
+import { interpolatePeak } from "../numeric/peak-interpolation.ts";
 import {
   createDescriptorPattern,
   DESCRIPTOR_BYTE_COUNT,
@@ -96,13 +97,6 @@ function selectStrongestPerCell(
     );
   }
   return { bright: listByRank(brightCells), dark: listByRank(darkCells) };
-}
-
-/** Offset of the vertex of the parabola through the responses at `index` and `index ± stride`. */
-function interpolatePeak(response: Float32Array, index: number, stride: number): number {
-  const before = response[index - stride];
-  const after = response[index + stride];
-  return (after - before) / (2 * (2 * response[index] - before - after));
 }
 
 function describeKeypoints(

@@ -95,8 +95,9 @@ function createMatch(
 function selectOneToOne(matches: Match[]): Match[] {
   const bestByTarget = new Map<number, Match>();
   for (const match of matches) {
-    const rival = bestByTarget.get(match.secondIndex);
-    if (!rival || match.distance < rival.distance) bestByTarget.set(match.secondIndex, match);
+    const previousMatch = bestByTarget.get(match.secondIndex);
+    if (!previousMatch || match.distance < previousMatch.distance)
+      bestByTarget.set(match.secondIndex, match);
   }
   return [...bestByTarget.values()];
 }

@@ -31,7 +31,7 @@ const WINDOW_SIZE = 32;
 const OFFSET_COUNT = 16;
 const MIN_CORRELATION = 0.8;
 /** Crop rows give several peaks; the others must be this many times further from a score of 1. */
-const MIN_RIVAL_RATIO = 1.5;
+const MIN_SECOND_PEAK_RATIO = 1.5;
 const PEAK_RADIUS_PX = 2;
 const MAX_REFINEMENT_COUNT = 4;
 /** Texture as fine as a pixel makes full steps oscillate. */
@@ -91,9 +91,9 @@ function findDistinctPeak(): number | null {
     if (scores[index] > scores[peak]) peak = index;
   }
   if (scores[peak] < MIN_CORRELATION) return null;
-  const rivalScore = 1 - (1 - scores[peak]) * MIN_RIVAL_RATIO;
+  const ambiguousScore = 1 - (1 - scores[peak]) * MIN_SECOND_PEAK_RATIO;
   for (let index = 0; index < scores.length; index++) {
-    if (scores[index] < rivalScore) continue;
+    if (scores[index] < ambiguousScore) continue;
     const columnDistance = Math.abs((index % OFFSET_COUNT) - (peak % OFFSET_COUNT));
     const rowDistance = Math.abs(
       Math.floor(index / OFFSET_COUNT) - Math.floor(peak / OFFSET_COUNT),

@@ -1,5 +1,6 @@
 import { maxIndex } from "d3-array";
 import type { ImagePoint } from "../camera/index.ts";
+import { interpolatePeak } from "../numeric/peak-interpolation.ts";
 import { type BandImage, sampleBand } from "./band-image.ts";
 import type { BandMapping } from "./calibrated-mapping.ts";
 
@@ -88,11 +89,6 @@ function correlateFields(
   return product / (Math.sqrt(templateEnergy * windowEnergy) || 1);
 }
 
-/** Offset of the vertex of the parabola through three equally spaced scores. */
-function interpolatePeak(before: number, peak: number, after: number): number {
-  return (after - before) / (2 * (2 * peak - before - after));
-}
-
 /** Null where the patch has too little texture, or its best shift is at the search limit. */
 export function matchPatch(
   nir: BandImage,
@@ -115,7 +111,7 @@ export function matchPatch(
   const [column, row] = [(best % side) - radius, Math.floor(best / side) - radius];
   const isAtLimit = Math.max(Math.abs(column), Math.abs(row)) === radius;
   if (isAtLimit || scores[best] < MIN_CORRELATION) return null;
-  const x = column + interpolatePeak(scores[best - 1], scores[best], scores[best + 1]);
-  const y = row + interpolatePeak(scores[best - side], scores[best], scores[best + side]);
+  const x = column + interpolatePeak(scores, best, 1);
+  const y = row + interpolatePeak(scores, best, side);
   return { center, shift: { x: x * stepPx, y: y * stepPx } };
 }
