@@ -7,3 +7,9 @@ jest.mock(
 );
 setUpTests();
 configure({ asyncUtilTimeout: 30_000 });
+
+// The test renderer has no native handles, which the bottom sheet reports at every mount.
+const { warn } = console;
+console.warn = (message, ...details) => {
+  if (message !== "Couldn't find the scrollable node handle id!") warn(message, ...details);
+};
