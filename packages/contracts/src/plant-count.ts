@@ -9,6 +9,7 @@ export const PLANT_EVIDENCE_VERSION = 1;
 export interface PopulationCell extends LatLng {
   /** Names the cell's `PlantEvidence`. Matches `[\w-]+`. */
   id: string;
+  /** Shares a row on the cell's edge with the ground beyond it, which `plantCount` does not. */
   plantsPerAcre: number;
   plantCount: number;
   /** The ground on which `plantCount` was counted. */

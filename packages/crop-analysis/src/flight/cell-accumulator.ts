@@ -11,6 +11,7 @@ const MAX_MERGE_DISTANCE_CELLS = 1.5;
 /** The sum of the photos' parts of one cell. */
 export interface CellAccumulator {
   plantCount: number;
+  weightedPlantCount: number;
   area: UnscaledArea;
   outline: Region;
   largestPart: CellCount;
@@ -19,6 +20,7 @@ export interface CellAccumulator {
 function mergeCells(cell: CellAccumulator, sliver: CellAccumulator): CellAccumulator {
   return {
     plantCount: cell.plantCount + sliver.plantCount,
+    weightedPlantCount: cell.weightedPlantCount + sliver.weightedPlantCount,
     area: {
       squareMeters: cell.area.squareMeters + sliver.area.squareMeters,
       squareRowSpacings: cell.area.squareRowSpacings + sliver.area.squareRowSpacings,
@@ -29,8 +31,8 @@ function mergeCells(cell: CellAccumulator, sliver: CellAccumulator): CellAccumul
 }
 
 /**
- * Joins each mostly unexamined cell to a neighbor. A strip along the boundary holds so few rows
- * that one more or fewer would change its class.
+ * Joins each mostly unexamined cell to a neighbor. A strip along the boundary holds so few plants
+ * that a short skip would change its class.
  */
 export function mergeSlivers(
   cells: CellAccumulator[],

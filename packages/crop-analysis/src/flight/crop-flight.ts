@@ -53,6 +53,8 @@ export interface PhotoBatch {
 export interface CellCount {
   cellKey: string;
   plantCount: number;
+  /** Counts each plant by the share of its strip, one row spacing wide, that lies on this ground. */
+  weightedPlantCount: number;
   areaM2: number;
   center: LocalPoint;
   evidenceId: string;

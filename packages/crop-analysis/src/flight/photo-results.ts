@@ -1,9 +1,10 @@
-import type { ImagePoint } from "@cropmap/photogrammetry/camera";
+import { type LocalPoint, measureDistanceM } from "@cropmap/geo";
 import { median } from "d3-array";
 import type { ImageAnalysis } from "../detection/image-analysis.ts";
 import { roundTo } from "../numeric/statistics.ts";
 import type { CellCount, CropAnalysisPlan, PhotoResult, PhotoTask } from "./crop-flight.ts";
 import type { PhotoWindow } from "./photo-window.ts";
+import { listStripPoints, POINTS_PER_STRIP } from "./plant-strips.ts";
 import { listGridCells } from "./population-grid.ts";
 import {
   calculateAreaM2,
@@ -13,6 +14,7 @@ import {
   type Region,
   selectPointsInRegion,
   subtractRegions,
+  uniteRegions,
 } from "./region.ts";
 
 const MIN_ROW_GAP_COUNT = 8;
@@ -31,13 +33,9 @@ interface CellPart {
 }
 
 /** The median ignores the irregular gaps between planter passes. */
-function measureRowSpacingCm({ window, analysis }: AnalyzedPhoto): number | null {
-  if (analysis.rowGaps.length < MIN_ROW_GAP_COUNT) return null;
-  function measureGapCm(gap: ImagePoint[]): number {
-    const [first, second] = gap.map(window.toGround);
-    return 100 * Math.hypot(first.eastM - second.eastM, first.northM - second.northM);
-  }
-  return median(analysis.rowGaps, measureGapCm) ?? null;
+function measureRowSpacingCm(gaps: LocalPoint[][]): number | null {
+  if (gaps.length < MIN_ROW_GAP_COUNT) return null;
+  return median(gaps, ([first, second]) => 100 * measureDistanceM(first, second)) ?? null;
 }
 
 function divideIntoCells(
@@ -63,14 +61,26 @@ export function countPhotoPlants(
   );
   const ground = subtractRegions(task.ground, overgrownAreas);
   const plants = analysis.plants.map(window.toGround);
-  const cells = divideIntoCells(ground, photo, plan).map((part): CellCount => ({
-    cellKey: part.cellKey,
-    plantCount: selectPointsInRegion(plants, part.ground).length,
-    areaM2: calculateAreaM2(part.ground),
-    center: getCenter(part.ground),
-    evidenceId: `${part.cellKey}-${photo.batchIndex}`,
-  }));
-  return { ground, cells, rowSpacingCm: measureRowSpacingCm(photo), placement: task.placement };
+  const gaps = analysis.rowGaps.map((gap) => gap.map(window.toGround));
+  const spacingCm = measureRowSpacingCm(gaps);
+  const stripPoints =
+    spacingCm === null
+      ? null
+      : listStripPoints(plants, { gaps, spacingCm }, uniteRegions(overgrownAreas));
+  const cells = divideIntoCells(ground, photo, plan).map((part): CellCount => {
+    const plantCount = selectPointsInRegion(plants, part.ground).length;
+    return {
+      cellKey: part.cellKey,
+      plantCount,
+      weightedPlantCount: stripPoints
+        ? selectPointsInRegion(stripPoints, part.ground).length / POINTS_PER_STRIP
+        : plantCount,
+      areaM2: calculateAreaM2(part.ground),
+      center: getCenter(part.ground),
+      evidenceId: `${part.cellKey}-${photo.batchIndex}`,
+    };
+  });
+  return { ground, cells, rowSpacingCm: spacingCm, placement: task.placement };
 }
 
 export function locatePhotoWeeds({ task, window, analysis }: AnalyzedPhoto): PhotoResult["weeds"] {

@@ -26,7 +26,7 @@ export function createPopulationGrid(field: Region, rowSpacingCm: number): Popul
     MIN_CELL_SIZE_M,
     MAX_CELL_SIZE_M,
   );
-  // With a whole number of rows, cells of an even stand do not alternate between 13 and 14 rows.
+  // With a whole number of rows, `plantCount` of most cells agrees with `weightedPlantCount`.
   const rowSpacingM = rowSpacingCm / 100;
   return { westM, southM, cellSizeM: Math.ceil(targetSizeM / rowSpacingM) * rowSpacingM };
 }

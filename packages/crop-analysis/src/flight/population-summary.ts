@@ -35,7 +35,7 @@ import {
   type SpacingAccumulator,
 } from "./scale-correction.ts";
 
-/** On less ground, one row more or fewer changes the population by over a tenth. */
+/** On less ground, a few skips change the class of a cell. */
 const MIN_CELL_AREA_M2 = 40;
 
 export interface PopulationAccumulator {
@@ -62,6 +62,7 @@ function createCellAccumulator(
     : photo.ground;
   return {
     plantCount: 0,
+    weightedPlantCount: 0,
     area: { squareMeters: 0, squareRowSpacings: 0 },
     outline,
     largestPart: part,
@@ -79,15 +80,15 @@ export function addPhotoCount(
     const cell = accumulator.cells.get(part.cellKey) ?? createCellAccumulator(part, photo, plan);
     accumulator.cells.set(part.cellKey, cell);
     cell.plantCount += part.plantCount;
+    cell.weightedPlantCount += part.weightedPlantCount;
     if (part.areaM2 > cell.largestPart.areaM2) cell.largestPart = part;
     addArea(cell.area, part.areaM2, photo);
     addSpacing(accumulator.spacing, part.areaM2, photo);
   }
 }
 
-function calculatePlantsPerAcre(cells: CellAccumulator[], scale: Scale): number {
-  const areaM2 = sum(cells, ({ area }) => calculateScaledAreaM2(area, scale));
-  return Math.round((sum(cells, ({ plantCount }) => plantCount) * SQUARE_METERS_PER_ACRE) / areaM2);
+function calculatePlantsPerAcre(plantCount: number, areaM2: number): number {
+  return Math.round((plantCount * SQUARE_METERS_PER_ACRE) / areaM2);
 }
 
 function describeCells(
@@ -100,7 +101,9 @@ function describeCells(
   const accumulators = mergedCells.filter(
     ({ area }) => calculateScaledAreaM2(area, scale) >= MIN_CELL_AREA_M2,
   );
-  const populations = accumulators.map((cell) => calculatePlantsPerAcre([cell], scale));
+  const populations = accumulators.map(({ weightedPlantCount, area }) =>
+    calculatePlantsPerAcre(weightedPlantCount, calculateScaledAreaM2(area, scale)),
+  );
   const breaks = calculateClassBreaks(populations, plan.planting.seedingRatePerAcre);
   const cells = accumulators.map((cell, index): PopulationCell => {
     const outline = toMultiPolygon(cell.outline, projection);
@@ -134,7 +137,9 @@ export function summarizePopulation(
   const { rowSpacingCm, seedingRatePerAcre } = plan.planting;
   const scale = chooseScale(accumulator.spacing, rowSpacingCm);
   const accumulators = sort(accumulator.cells.values(), ({ largestPart }) => largestPart.cellKey);
-  const plantsPerAcre = calculatePlantsPerAcre(accumulators, scale);
+  const plantCount = sum(accumulators, (cell) => cell.plantCount);
+  const areaM2 = sum(accumulators, ({ area }) => calculateScaledAreaM2(area, scale));
+  const plantsPerAcre = calculatePlantsPerAcre(plantCount, areaM2);
   const { cells, classes } = describeCells(accumulators, scale, plan);
   return {
     version,
@@ -142,7 +147,7 @@ export function summarizePopulation(
     layout: plan.grid ? "grid" : "samples",
     plantsPerAcre,
     marginPlantsPerAcre: plan.grid ? null : calculateSamplingMargin(cells, plantsPerAcre),
-    plantCount: sum(accumulators, ({ plantCount }) => plantCount),
+    plantCount,
     emergencePct:
       seedingRatePerAcre === null ? null : roundTo((100 * plantsPerAcre) / seedingRatePerAcre, 1),
     measuredRowSpacingCm: roundTo(scale.measuredRowSpacingCm, 1),

@@ -1,4 +1,5 @@
 import type { PopulationCell } from "@cropmap/contracts/plant-count";
+import { SQUARE_METERS_PER_ACRE } from "@cropmap/geo";
 import { sum } from "d3-array";
 
 /** The 97.5 % quantile of Student's t for 1, 2, 3 and 4 degrees of freedom. */
@@ -21,8 +22,8 @@ export function calculateSamplingMargin(
   const totalAreaM2 = sum(samples, ({ examinedAreaM2 }) => examinedAreaM2);
   const squaredErrors = sum(
     samples,
-    (sample) =>
-      (((sample.plantsPerAcre - plantsPerAcre) * sample.examinedAreaM2) / totalAreaM2) ** 2,
+    ({ plantCount, examinedAreaM2 }) =>
+      ((plantCount * SQUARE_METERS_PER_ACRE - plantsPerAcre * examinedAreaM2) / totalAreaM2) ** 2,
   );
   const degreesOfFreedom = samples.length - 1;
   return Math.round(

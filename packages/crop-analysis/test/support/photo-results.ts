@@ -73,6 +73,15 @@ export function createPhotoResult(
   const cellKey = plan.grid
     ? getGridCell(plan.grid, center).key
     : `${center.eastM}_${center.northM}`;
-  const cells = [{ cellKey, plantCount, areaM2: sizeM ** 2, center, evidenceId: cellKey }];
+  const cells = [
+    {
+      cellKey,
+      plantCount,
+      weightedPlantCount: plantCount,
+      areaM2: sizeM ** 2,
+      center,
+      evidenceId: cellKey,
+    },
+  ];
   return { count: { ground, cells, rowSpacingCm, placement }, weeds: { ground, weeds } };
 }
