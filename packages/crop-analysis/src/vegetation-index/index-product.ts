@@ -12,13 +12,11 @@ import {
   getTileKey,
   getTileRegion,
   MANIFEST_KEY,
-  openPyramid,
   writeJson,
 } from "@cropmap/photogrammetry/pyramid";
 import type { ArtifactStore } from "@cropmap/photogrammetry/store";
 import type { Polygon } from "geojson";
 import type { IndexPlan } from "./index-plan.ts";
-import { readIndexRegion } from "./index-reader.ts";
 import {
   downsampleLevel,
   encodeIndexTile,
@@ -27,6 +25,7 @@ import {
 } from "./index-tile.ts";
 import { findLowZones, getZoneRegion } from "./low-zones.ts";
 import { calculateIndexStatistics } from "./statistics.ts";
+import { createValueGrid } from "./value-grid.ts";
 
 /** Copies the cells of `part` that have data, and whose centers are inside `boundary`. */
 export function mergeIndexPart(
@@ -75,14 +74,12 @@ export async function writeIndexProduct(
   if (!statistics) return null;
   await writePyramid(level, plan, indexStore);
 
-  const region = getZoneRegion(plan);
-  const values = await readIndexRegion(await openPyramid(indexStore), region, NaN);
   const summary: IndexSummary = {
     version: INDEX_RASTER_VERSION,
     ...plan,
     cellSizeM: calculateMetersPerPixel(getBoundsCenter(plan.bounds).lat, plan.maxZoom),
     statistics,
-    ...findLowZones({ region, values }, plan.vegetationIndex),
+    ...findLowZones(createValueGrid(level, getZoneRegion(plan)), plan.vegetationIndex),
   };
   await writeJson(indexStore, RESULT_PATH, summary);
   return summary;

@@ -16,14 +16,17 @@ import {
   type PixelRegion,
   traceContours,
 } from "@cropmap/photogrammetry/pyramid";
-import { blur2, least, mean, median } from "d3-array";
+import { blur2, least, median, sum } from "d3-array";
 import type { Polygon } from "geojson";
 import type { IndexPlan } from "./index-plan.ts";
+import type { ValueGrid } from "./value-grid.ts";
 
 /** Cells of at least this size span the gap between crop rows. */
 const MIN_CELL_SIZE_M = 1;
 const MAX_GRID_SIZE_PX = 1024;
 const BLUR_RADIUS_PX = 1;
+/** `blur2` repeats the edge cells in each of its three passes, so these must have no data. */
+const PADDING_PX = 3 * BLUR_RADIUS_PX;
 /** A zone lies this many robust standard deviations below the field's median… */
 const THRESHOLD_DEVIATION_COUNT = 1.5;
 /** …and at least this far, so that a uniform field has none. */
@@ -33,27 +36,31 @@ const MAD_SCALE = 1.4826;
 const MIN_ZONE_AREA_M2 = 50;
 const MAX_ZONE_COUNT = 100;
 
-/** Index values in row-major order; NaN without data. */
-export interface ValueGrid {
-  region: PixelRegion;
-  values: Float32Array;
-}
-
-/** The overview on which zones are traced. */
+/** The grid on which zones are traced. */
 export function getZoneRegion({ bounds, minZoom, maxZoom }: IndexPlan): PixelRegion {
   const worldPixelM = calculateMetersPerPixel(getBoundsCenter(bounds).lat, 0);
   const finestZoom = Math.min(Math.floor(Math.log2(worldPixelM / MIN_CELL_SIZE_M)), maxZoom);
   const zoom = Math.max(findFittingZoom(bounds, MAX_GRID_SIZE_PX, finestZoom), minZoom);
-  return getBoundsRegion(bounds, zoom);
+  const { left, top, width, height } = getBoundsRegion(bounds, zoom);
+  return {
+    z: zoom,
+    left: left - PADDING_PX,
+    top: top - PADDING_PX,
+    width: width + 2 * PADDING_PX,
+    height: height + 2 * PADDING_PX,
+  };
 }
 
-/** Normalized convolution, so that cells without data do not lower their neighbors. */
-function smoothValues({ region: { width }, values }: ValueGrid): Float32Array {
-  const sums = values.map((value) => (Number.isNaN(value) ? 0 : value));
-  const weights = values.map((value) => (Number.isNaN(value) ? 0 : 1));
+/**
+ * Normalized convolution; NaN without data. Cells are weighted by `valueCounts`, because one that
+ * the boundary cuts may hold only the soil beside the outer row.
+ */
+function smoothValues({ region: { width }, valueSums, valueCounts }: ValueGrid): Float32Array {
+  const sums = valueSums.slice();
+  const weights = valueCounts.slice();
   blur2({ data: sums, width }, BLUR_RADIUS_PX);
   blur2({ data: weights, width }, BLUR_RADIUS_PX);
-  return values.map((value, index) => (Number.isNaN(value) ? NaN : sums[index] / weights[index]));
+  return valueCounts.map((count, index) => (count === 0 ? NaN : sums[index] / weights[index]));
 }
 
 function calculateThreshold(values: Float32Array, vegetationIndex: VegetationIndex): number {
@@ -84,7 +91,10 @@ export function findLowZones(
   const { z, left, top, width, height } = grid.region;
   const smoothed = smoothValues(grid);
   const lowZoneThreshold = calculateThreshold(smoothed, vegetationIndex);
-  const deficits = smoothed.map((value) => lowZoneThreshold - value);
+  // Beside NaN, an outline would run through the centers of the zone's outer cells and omit them.
+  const deficits = smoothed.map((value) =>
+    Number.isNaN(value) ? -MIN_DEFICITS[vegetationIndex] : lowZoneThreshold - value,
+  );
   const toLatLng = (x: number, y: number): LatLng =>
     unprojectWorldPixel({ x: left + x, y: top + y }, z);
 
@@ -95,7 +105,10 @@ export function findLowZones(
     const indexes = listCellIndexes(polygon, grid.region);
     const lowestIndex = least(indexes, (index) => smoothed[index])!;
     const position = toLatLng((lowestIndex % width) + 0.5, Math.floor(lowestIndex / width) + 0.5);
-    return { polygon, position, areaM2, meanValue: mean(indexes, (index) => grid.values[index])! };
+    const meanValue =
+      sum(indexes, (index) => grid.valueSums[index]) /
+      sum(indexes, (index) => grid.valueCounts[index]);
+    return { polygon, position, areaM2, meanValue };
   }
 
   const lowZones = traceContours(

@@ -58,8 +58,8 @@ function createMosaicPlan(sideM, maxZoom) {
   };
 }
 
-async function createProduct(getValue) {
-  const plan = planIndexRaster("ndvi", createMosaicPlan(300, 17), BOUNDARY);
+async function createProduct(getValue, { boundary = BOUNDARY, maxZoom = 17 } = {}) {
+  const plan = planIndexRaster("ndvi", createMosaicPlan(300, maxZoom), boundary);
   const [part, level, indexStore] = [new Map(), new Map(), createMemoryStore()];
   for (const tile of listRegionTiles(getBoundsRegion(plan.bounds, plan.maxZoom))) {
     const { left, top } = getTileRegion(tile);
@@ -71,7 +71,7 @@ async function createProduct(getValue) {
       );
     });
   }
-  mergeIndexPart(level, part, BOUNDARY);
+  mergeIndexPart(level, part, boundary);
   return { summary: await writeIndexProduct(level, plan, indexStore), indexStore };
 }
 
@@ -128,6 +128,27 @@ test("finds no low zone between the rows of a uniform crop", async () => {
   const { summary } = await createProduct(({ eastM }) => 0.5 + 0.3 * Math.sin(eastM * 6));
 
   expect(summary.lowZones).toEqual([]);
+});
+
+test.each([19, 20, 21, 22])(
+  "finds no low zone in the soil between the outer rows and a boundary %d m wide",
+  async (widthM) => {
+    const boundary = createRectangle(FARM_CENTER, widthM, 60);
+    const rowSpacingM = widthM / 26;
+    const getValue = ({ eastM }) => 0.5 - 0.3 * Math.cos((2 * Math.PI * eastM) / rowSpacingM);
+
+    const { summary } = await createProduct(getValue, { boundary, maxZoom: 19 });
+
+    expect(summary.lowZones).toEqual([]);
+  },
+);
+
+test("finds a bare strip along the boundary", async () => {
+  const { summary } = await createProduct(({ eastM }) => (eastM < -98 ? 0.2 : 0.8));
+
+  const eastingsM = summary.lowZones.map(({ position }) => PROJECTION.toLocal(position).eastM);
+  expect(eastingsM).toHaveLength(1);
+  expect(eastingsM[0]).toBeLessThan(-98);
 });
 
 test.each([
