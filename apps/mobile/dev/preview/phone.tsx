@@ -16,6 +16,16 @@ simulation.device.subscribeToConditions(() => {
   if (permissions !== previousPermissions) focusManager.onFocus();
 });
 
+// A browser scrolls a clipping view to reveal a focused child, which displaces a bottom sheet.
+document.addEventListener(
+  "scroll",
+  ({ target }) => {
+    if (target instanceof Element && getComputedStyle(target).overflowY === "hidden")
+      target.scrollTop = 0;
+  },
+  { capture: true },
+);
+
 try {
   root.render(<App services={await createPreviewServices(simulation)} />);
 } catch (error) {

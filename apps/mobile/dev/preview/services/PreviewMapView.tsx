@@ -55,7 +55,9 @@ function createMap(
   });
   // A missing tile is normal: offline, or outside the photographed ground.
   map.on("error", (event) => {
-    if (!("tile" in event)) console.error(event.error);
+    // MapLibre reports `idle` only after a frame, and draws none for a failed tile.
+    if ("tile" in event) map.triggerRepaint();
+    else console.error(event.error);
   });
   // Browser tests wait for these attributes, and read the camera to convert positions to pixels.
   map.on("render", () => container.setAttribute("aria-busy", "true"));
