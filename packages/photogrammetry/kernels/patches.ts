@@ -15,7 +15,7 @@ function multiplyAdd(sum: v128, left: v128, right: v128): v128 {
   return f32x4.add(sum, f32x4.mul(left, right));
 }
 
-function interpolate(from: v128, to: v128, fraction: v128): v128 {
+function interpolateValue(from: v128, to: v128, fraction: v128): v128 {
   return multiplyAdd(from, f32x4.sub(to, from), fraction);
 }
 
@@ -32,7 +32,7 @@ function sampleRow(image: usize, indices: v128, fraction: v128): v128 {
   pairs = v128.load16_lane(image + i32x4.extract_lane(indices, 2), pairs, 4);
   pairs = v128.load16_lane(image + i32x4.extract_lane(indices, 3), pairs, 6);
   const left = f32x4.convert_i32x4_s(v128.and(pairs, i32x4.splat(0xff)));
-  return interpolate(left, f32x4.convert_i32x4_s(i32x4.shr_u(pairs, 8)), fraction);
+  return interpolateValue(left, f32x4.convert_i32x4_s(i32x4.shr_u(pairs, 8)), fraction);
 }
 
 /**
@@ -73,7 +73,7 @@ export function samplePatch(
       const indices = i32x4.trunc_sat_f32x4_s(multiplyAdd(lefts, tops, f32x4.splat(<f32>width)));
       const upper = inline.always(sampleRow(image, indices, f32x4.sub(xs, lefts)));
       const lower = inline.always(sampleRow(image + width, indices, f32x4.sub(xs, lefts)));
-      v128.store(patch, interpolate(upper, lower, f32x4.sub(ys, tops)));
+      v128.store(patch, interpolateValue(upper, lower, f32x4.sub(ys, tops)));
     }
   }
 }
@@ -175,7 +175,7 @@ export function correlateTemplate(template: usize, window: usize, scores: usize)
   }
 }
 
-function differentiate(center: usize, byteOffset: usize): v128 {
+function computeDerivative(center: usize, byteOffset: usize): v128 {
   return f32x4.sub(v128.load(center + byteOffset), v128.load(center - byteOffset));
 }
 
@@ -193,10 +193,10 @@ export function computeTemplateShift(fixed: usize, moving: usize, shift: usize):
   for (let index: usize = 0; index < PATCH_SIZE * PATCH_SIZE; index += 4) {
     const offset = getTemplateAddress(0, index / PATCH_SIZE, index % PATCH_SIZE);
     const error = f32x4.sub(v128.load(fixed + offset), v128.load(moving + offset));
-    const fixedX = differentiate(fixed + offset, 4);
-    const fixedY = differentiate(fixed + offset, TEMPLATE_ROW_BYTE_COUNT);
-    const movingX = differentiate(moving + offset, 4);
-    const movingY = differentiate(moving + offset, TEMPLATE_ROW_BYTE_COUNT);
+    const fixedX = computeDerivative(fixed + offset, 4);
+    const fixedY = computeDerivative(fixed + offset, TEMPLATE_ROW_BYTE_COUNT);
+    const movingX = computeDerivative(moving + offset, 4);
+    const movingY = computeDerivative(moving + offset, TEMPLATE_ROW_BYTE_COUNT);
     xx = multiplyAdd(xx, fixedX, movingX);
     xy = multiplyAdd(multiplyAdd(xy, fixedX, movingY), fixedY, movingX);
     yy = multiplyAdd(yy, fixedY, movingY);

@@ -7,7 +7,7 @@ import {
 } from "@cropmap/photogrammetry/camera";
 import { getTerrainHeightM, type Terrain } from "@cropmap/photogrammetry/terrain";
 import type { ScaledImage } from "../detection/calibration.ts";
-import { clamp } from "../numeric/statistics.ts";
+import { clampValue } from "../numeric/statistics.ts";
 import { decodeRgbImage } from "../vegetation/rgb-image.ts";
 import type { PhotoTask, ReadPhoto } from "./crop-flight.ts";
 import { listVertices } from "./region.ts";
@@ -44,8 +44,8 @@ function getPixelRange(
   marginPx: number,
   sizePx: number,
 ): [start: number, end: number] {
-  const start = clamp(Math.floor(Math.min(...coordinates) - marginPx), 0, sizePx - 1);
-  return [start, clamp(Math.ceil(Math.max(...coordinates) + marginPx), start + 1, sizePx)];
+  const start = clampValue(Math.floor(Math.min(...coordinates) - marginPx), 0, sizePx - 1);
+  return [start, clampValue(Math.ceil(Math.max(...coordinates) + marginPx), start + 1, sizePx)];
 }
 
 export async function readPhotoWindow(

@@ -2,7 +2,7 @@ import type { WeedPatch } from "@cropmap/contracts/weeds";
 import { type LocalProjection, measureDistanceM } from "@cropmap/geo";
 import { least, min, range, sum } from "d3-array";
 import { Delaunay } from "d3-delaunay";
-import { clamp, roundTo } from "../numeric/statistics.ts";
+import { clampValue, roundTo } from "../numeric/statistics.ts";
 import type { WeedGroup } from "./crop-flight.ts";
 import {
   calculateAreaM2,
@@ -50,7 +50,7 @@ function createDisks({ groups, groupSizeM, examinedAreaM2 }: WeedSurvey): Disk[]
   const maxRadiusM = MAX_DISK_RADIUS_M + groupSizeM / Math.SQRT2;
   return groups.map((group) => ({
     ...group,
-    radiusM: clamp(weedRadiusM * Math.sqrt(group.weedCount), MIN_DISK_RADIUS_M, maxRadiusM),
+    radiusM: clampValue(weedRadiusM * Math.sqrt(group.weedCount), MIN_DISK_RADIUS_M, maxRadiusM),
   }));
 }
 

@@ -5,7 +5,7 @@ export interface WeightedValue {
   weight: number;
 }
 
-export function clamp(value: number, min: number, max: number): number {
+export function clampValue(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 

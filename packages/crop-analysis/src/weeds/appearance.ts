@@ -1,6 +1,6 @@
 import { deviation, mean, range } from "d3-array";
 import { Matrix, solve } from "ml-matrix";
-import { calculateSigmoid, clamp } from "../numeric/statistics.ts";
+import { calculateSigmoid, clampValue } from "../numeric/statistics.ts";
 import type { Blob } from "../vegetation/blobs.ts";
 import { measureLeafColor, type Vegetation } from "../vegetation/vegetation.ts";
 
@@ -41,7 +41,11 @@ function expandFeatures(
   features: number[],
 ): number[] {
   const scores = features.map((feature, index) =>
-    clamp((feature - means[index]) / deviations[index], -MAX_STANDARD_SCORE, MAX_STANDARD_SCORE),
+    clampValue(
+      (feature - means[index]) / deviations[index],
+      -MAX_STANDARD_SCORE,
+      MAX_STANDARD_SCORE,
+    ),
   );
   return [1, ...scores, ...scores.map((score) => (score * score - 1) / 2)];
 }

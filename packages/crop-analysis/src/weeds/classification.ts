@@ -1,5 +1,5 @@
 import { calculateDistanceCm, type FindNearby, indexPoints } from "../numeric/point-grid.ts";
-import { calculateWeightedMedian, clamp } from "../numeric/statistics.ts";
+import { calculateWeightedMedian, clampValue } from "../numeric/statistics.ts";
 import type { RowScene } from "../rows/row-scene.ts";
 import { type Blob, isCompound, touchesBorder } from "../vegetation/blobs.ts";
 import type { Vegetation } from "../vegetation/vegetation.ts";
@@ -25,7 +25,7 @@ const UNDERSIZED_LOGIT = -3;
 
 function scoreAppearance(blob: Blob, { vegetation }: RowScene, model: AppearanceModel): number {
   const logit = calculateAppearanceLogit(model, measureAppearance(blob, vegetation));
-  return clamp(logit, -MAX_APPEARANCE_LOGIT, MAX_APPEARANCE_LOGIT);
+  return clampValue(logit, -MAX_APPEARANCE_LOGIT, MAX_APPEARANCE_LOGIT);
 }
 
 /** A blob cut by the frame, within reach of a row, may be a leaf of a plant outside the frame. */

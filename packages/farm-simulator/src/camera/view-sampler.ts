@@ -1,4 +1,4 @@
-import { interpolate } from "../landscape/interpolation.ts";
+import { interpolateValue } from "../landscape/interpolation.ts";
 import {
   type Spectrum,
   type TextureCache,
@@ -58,9 +58,9 @@ export function createRowSampler(
     for (let node = 0; node < columnCount; node++) {
       const upper = offset + node;
       rowU[node] =
-        FIXED_POINT_ONE * interpolate(mesh.u[upper], mesh.u[upper + columnCount], weight);
+        FIXED_POINT_ONE * interpolateValue(mesh.u[upper], mesh.u[upper + columnCount], weight);
       rowV[node] =
-        FIXED_POINT_ONE * interpolate(mesh.v[upper], mesh.v[upper + columnCount], weight);
+        FIXED_POINT_ONE * interpolateValue(mesh.v[upper], mesh.v[upper + columnCount], weight);
     }
   }
 

@@ -2,7 +2,7 @@
  * Creeks meander from southwest to northeast, one in each diagonal strip of the plane. They do not
  * depend on the seed, so the default field has the same boundary in every landscape.
  */
-import { interpolate } from "./interpolation.ts";
+import { interpolateValue } from "./interpolation.ts";
 import { type Box, getBoxCenter } from "./plane.ts";
 import { hashIntegers, sampleNoise1d, sampleNoise2d } from "./random.ts";
 
@@ -79,7 +79,7 @@ export function listValleySides(box: Box): HalfPlane[] {
     (getValleyCenterM(stripIndex, endM) - getValleyCenterM(stripIndex, startM)) / (endM - startM);
   const intercepts: number[] = [];
   for (let index = 0; index < BANK_SAMPLE_COUNT; index++) {
-    const downstreamM = interpolate(startM, endM, index / BANK_SAMPLE_COUNT);
+    const downstreamM = interpolateValue(startM, endM, index / BANK_SAMPLE_COUNT);
     intercepts.push(getValleyCenterM(stripIndex, downstreamM) - slope * downstreamM);
   }
   const length = Math.sqrt(1 + slope * slope);

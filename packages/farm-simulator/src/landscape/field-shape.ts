@@ -1,5 +1,5 @@
 import { getHalfPlaneInsetM, type HalfPlane, listValleySides } from "./creeks.ts";
-import { interpolate } from "./interpolation.ts";
+import { interpolateValue } from "./interpolation.ts";
 import {
   type Box,
   type Circle,
@@ -72,8 +72,8 @@ function clipRing(ring: Point[], halfPlane: HalfPlane): Point[] {
     if (startInsetM * endInsetM < 0) {
       const weight = startInsetM / (startInsetM - endInsetM);
       vertices.push({
-        x: interpolate(start.x, end.x, weight),
-        y: interpolate(start.y, end.y, weight),
+        x: interpolateValue(start.x, end.x, weight),
+        y: interpolateValue(start.y, end.y, weight),
       });
     }
     return vertices;

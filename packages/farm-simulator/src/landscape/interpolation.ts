@@ -1,15 +1,15 @@
-export function clamp(value: number, min: number, max: number): number {
+export function clampValue(value: number, min: number, max: number): number {
   if (value < min) return min;
   return value > max ? max : value;
 }
 
-export function interpolate(from: number, to: number, weight: number): number {
+export function interpolateValue(from: number, to: number, weight: number): number {
   return from + (to - from) * weight;
 }
 
 /** Cubic ramp that is 0 where `value` is `zeroAt` and 1 where it is `oneAt`. */
 export function smoothStep(zeroAt: number, oneAt: number, value: number): number {
-  return easeWeight(clamp((value - zeroAt) / (oneAt - zeroAt), 0, 1));
+  return easeWeight(clampValue((value - zeroAt) / (oneAt - zeroAt), 0, 1));
 }
 
 export function easeWeight(weight: number): number {

@@ -2,7 +2,7 @@
 import { getValleyOffsetM } from "./creeks.ts";
 import { type FieldShape, getShapeInsetM, inscribePivot, listFieldShapes } from "./field-shape.ts";
 import { createDefaultField, createRandomField, type Field } from "./fields.ts";
-import { interpolate } from "./interpolation.ts";
+import { interpolateValue } from "./interpolation.ts";
 import type { LandscapeOptions } from "./options.ts";
 import { type Box, type Circle, createBox, getCircleInsetM, projectToPlane } from "./plane.ts";
 import { createRandom, hashIntegers, type Random } from "./random.ts";
@@ -152,7 +152,7 @@ function divideBlock(random: Random, box: Box): FieldShape[] {
 }
 
 function splitAtX(box: Box, fraction: number): Box[] {
-  const x = interpolate(box.left, box.right, fraction);
+  const x = interpolateValue(box.left, box.right, fraction);
   return [
     { ...box, right: x - FIELD_MARGIN_M },
     { ...box, left: x + FIELD_MARGIN_M },
@@ -160,7 +160,7 @@ function splitAtX(box: Box, fraction: number): Box[] {
 }
 
 function splitAtY(box: Box, fraction: number): Box[] {
-  const y = interpolate(box.top, box.bottom, fraction);
+  const y = interpolateValue(box.top, box.bottom, fraction);
   return [
     { ...box, bottom: y - FIELD_MARGIN_M },
     { ...box, top: y + FIELD_MARGIN_M },

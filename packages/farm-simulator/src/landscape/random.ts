@@ -1,4 +1,4 @@
-import { easeWeight, interpolate } from "./interpolation.ts";
+import { easeWeight, interpolateValue } from "./interpolation.ts";
 
 /** Stateless 32-bit hash of a seed and two integers (multiply-xorshift). */
 export function hashIntegers(seed: number, first: number, second = 0): number {
@@ -24,7 +24,7 @@ export type Random = (min?: number, max?: number) => number;
 
 export function createRandom(seed: number): Random {
   let index = 0;
-  return (min = 0, max = 1) => interpolate(min, max, sampleUniform(seed, index++));
+  return (min = 0, max = 1) => interpolateValue(min, max, sampleUniform(seed, index++));
 }
 
 const NOISE_PERIOD = 256;
@@ -37,7 +37,9 @@ const NOISE_TABLE = new Float32Array(NOISE_PERIOD ** 2).map(
 export function sampleNoise1d(seed: number, x: number): number {
   const index = Math.floor(x);
   const weight = easeWeight(x - index);
-  return 2 * interpolate(sampleUniform(seed, index), sampleUniform(seed, index + 1), weight) - 1;
+  return (
+    2 * interpolateValue(sampleUniform(seed, index), sampleUniform(seed, index + 1), weight) - 1
+  );
 }
 
 /**
@@ -55,9 +57,9 @@ export function sampleNoise2d(seed: number, x: number, y: number, spacing: numbe
   const north = (((row | 0) + (offset >> 24)) & NOISE_MASK) * NOISE_PERIOD;
   const south = (north + NOISE_PERIOD) & (NOISE_MASK * NOISE_PERIOD);
   const weight = easeWeight(u - column);
-  const top = interpolate(NOISE_TABLE[north + west], NOISE_TABLE[north + east], weight);
-  const bottom = interpolate(NOISE_TABLE[south + west], NOISE_TABLE[south + east], weight);
-  return interpolate(top, bottom, easeWeight(v - row));
+  const top = interpolateValue(NOISE_TABLE[north + west], NOISE_TABLE[north + east], weight);
+  const bottom = interpolateValue(NOISE_TABLE[south + west], NOISE_TABLE[south + east], weight);
+  return interpolateValue(top, bottom, easeWeight(v - row));
 }
 
 /** Adds uniform noise in [-amplitude, amplitude]. `values[0]` is at position `firstIndex`. */

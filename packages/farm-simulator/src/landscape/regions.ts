@@ -1,4 +1,4 @@
-import { clamp, smoothStep } from "./interpolation.ts";
+import { clampValue, smoothStep } from "./interpolation.ts";
 import { sampleNoise2d } from "./random.ts";
 
 const REGION_SPACINGS_M = [900_000, 310_000, 110_000, 37_000, 13_000];
@@ -16,5 +16,5 @@ export function getGreenShare(x: number, y: number): number {
     share += 0.2 * smoothStep(0.4, 0, Math.abs(noise)) + 0.1 * noise;
     warpM += 0.4 * spacingM * noise;
   }
-  return clamp(share, 0.1, 0.95);
+  return clampValue(share, 0.1, 0.95);
 }
