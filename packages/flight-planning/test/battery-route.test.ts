@@ -1,4 +1,5 @@
 import { calculateDistanceM } from "@cropmap/geo";
+import { sum } from "es-toolkit";
 import { expect, test } from "vitest";
 import { createSquare, IOWA } from "../../geo/test/shapes.ts";
 import {
@@ -8,7 +9,7 @@ import {
   groupPhotoIndices,
   planBatteryRoute,
 } from "../src/index.ts";
-import { fromLocal, planFirstRoute, planTestMission, sum } from "./support.ts";
+import { fromLocal, planFirstRoute, planTestMission } from "./support.ts";
 
 const { plan, segments, routeRequest } = planTestMission({ boundary: createSquare(150) });
 const sequence = createPhotoSequence(plan);

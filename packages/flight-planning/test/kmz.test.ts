@@ -1,5 +1,6 @@
 import { calculateDistanceM } from "@cropmap/geo";
 import { strFromU8, unzipSync } from "fflate";
+import { sum } from "es-toolkit";
 import { expect, test } from "vitest";
 import { createSquare } from "../../geo/test/shapes.ts";
 import {
@@ -8,7 +9,7 @@ import {
   generateExportRoutes,
   getTimedShotIntervalSeconds,
 } from "../src/index.ts";
-import { parseKmz, planFirstRoute, planTestMission, sum } from "./support.ts";
+import { parseKmz, planFirstRoute, planTestMission } from "./support.ts";
 
 const multispectral = planFirstRoute({ droneModelId: "mavic-3m", captureType: "multispectral" });
 const { template, waylines } = parseKmz(createKmz(multispectral));

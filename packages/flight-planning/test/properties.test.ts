@@ -10,6 +10,7 @@ import {
   toRadians,
 } from "@cropmap/geo";
 import * as fc from "fast-check";
+import { sum } from "es-toolkit";
 import { expect, test } from "vitest";
 import { createRing } from "../../geo/test/shapes.ts";
 import {
@@ -24,7 +25,6 @@ import {
   listPhotoPositions,
   measureLineLengthM,
   planTestMission,
-  sum,
 } from "./support.ts";
 
 const RUN_OPTIONS = { seed: 20_270_108, numRuns: 150 };

@@ -6,6 +6,7 @@ import {
   getPolygonBounds,
   toLatLng,
 } from "@cropmap/geo";
+import { sum } from "es-toolkit";
 import { XMLParser } from "fast-xml-parser";
 import { strFromU8, unzipSync } from "fflate";
 import { createRing, createSquare, IOWA } from "../../geo/test/shapes.ts";
@@ -59,10 +60,6 @@ export function planFirstRoute(options = {}) {
 export function listPhotoPositions(plan) {
   const sequence = createPhotoSequence(plan);
   return Array.from({ length: sequence.photoCount }, (_, index) => sequence.getPosition(index));
-}
-
-export function sum(values) {
-  return values.reduce((total, value) => total + value, 0);
 }
 
 /** Measured with Vincenty's formula, independently of the planner's projection. */
