@@ -1,9 +1,6 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import RotateCw from "lucide-react-native/icons/rotate-cw";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement, ReactNode } from "react";
-import { Button } from "./Button.tsx";
-import { EmptyState, IconIllustration } from "./EmptyState.tsx";
+import { ErrorState } from "./ErrorState.tsx";
 import { Skeleton } from "./Skeleton.tsx";
 
 interface QueryFallbackProps {
@@ -21,13 +18,11 @@ export function QueryFallback({
 }: QueryFallbackProps): ReactElement {
   if (!query.isError) return <Skeleton blockHeights={skeletonHeights} />;
   return (
-    <EmptyState
-      illustration={<IconIllustration icon={TriangleAlert} tone="danger" />}
+    <ErrorState
       title={`Couldn't load ${subject}`}
       message="Nothing is lost. Try again, and restart the app if it keeps happening."
-    >
-      <Button label="Try again" icon={RotateCw} onPress={query.refetch} />
-    </EmptyState>
+      onRetry={query.refetch}
+    />
   );
 }
 

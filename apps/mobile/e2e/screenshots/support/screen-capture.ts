@@ -13,6 +13,11 @@ const DISPLAYS = {
     viewport: { width: 640, height: 360 },
     insets: { top: 24, right: 0, bottom: 16, left: 24 },
   },
+  // Chromium has no on-screen keyboard. This is the part of the regular display above one of 336 dp.
+  keyboard: {
+    viewport: { width: 390, height: 508 },
+    insets: { top: 47, right: 0, bottom: 0, left: 0 },
+  },
 };
 
 /** Longer than the app's sheet and camera animations. */
@@ -26,6 +31,7 @@ export async function createScreenCapture(page: Page, pathPrefix: string) {
     const { viewport, insets } = DISPLAYS[name];
     await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
     await page.setViewportSize(viewport);
+    await waitUntilDrawn();
   }
 
   async function waitUntilDrawn() {
@@ -53,15 +59,21 @@ export async function createScreenCapture(page: Page, pathPrefix: string) {
     await captureState(stateName);
     for (const displayName of ["small", "landscape"] as const) {
       await setDisplay(displayName);
-      await waitUntilDrawn();
       await saveScreenshot(stateName, displayName);
     }
     await setDisplay("regular");
-    await waitUntilDrawn();
+  }
+
+  /** Captures a form with its focused input scrolled into view, as a phone does. */
+  async function captureWithKeyboard(stateName: string) {
+    await setDisplay("keyboard");
+    await page.evaluate(() => document.activeElement?.scrollIntoView({ block: "nearest" }));
+    await saveScreenshot(stateName, "keyboard");
+    await setDisplay("regular");
   }
 
   await setDisplay("regular");
-  return { captureState, captureAllSizes };
+  return { captureState, captureAllSizes, captureWithKeyboard };
 }
 
 export type ScreenCapture = Awaited<ReturnType<typeof createScreenCapture>>;
