@@ -1,13 +1,7 @@
-import {
-  createContext,
-  type PropsWithChildren,
-  type ReactNode,
-  useContext,
-  useLayoutEffect,
-  useState,
-} from "react";
-import { useAccount } from "../../account/AccountContext.ts";
-import { useServices } from "../../services/ServicesContext.ts";
+import { createContext, type PropsWithChildren, type ReactNode, useContext } from "react";
+import type { Account } from "../../account/account.ts";
+import { useAccountService } from "../../account/useAccountService.ts";
+import type { Services } from "../../services/services.ts";
 import { createPhotoImporter, type PhotoImporter } from "../photos/photo-importer.ts";
 import { DEFAULT_RETRY_DELAY_MILLIS } from "./backoff.ts";
 import { startUploadQueue, type UploadQueue } from "./upload-queue.ts";
@@ -15,6 +9,7 @@ import { startUploadQueue, type UploadQueue } from "./upload-queue.ts";
 interface Uploads {
   importer: PhotoImporter;
   queue: UploadQueue;
+  stop: () => Promise<void>;
 }
 
 const UploadsContext = createContext<Uploads | null>(null);
@@ -25,27 +20,24 @@ export function useUploads(): Uploads {
   return uploads;
 }
 
+function startUploads(account: Account, { fileTransfer, network }: Services): Uploads {
+  const importer = createPhotoImporter(account);
+  const queue = startUploadQueue(
+    { account, fileTransfer, network, retryDelayMillis: DEFAULT_RETRY_DELAY_MILLIS },
+    importer.statuses,
+  );
+  return {
+    importer,
+    queue,
+    stop() {
+      importer.stop();
+      return queue.stop();
+    },
+  };
+}
+
 /** Runs card imports and the upload queue for the signed-in account, whichever screen is open. */
 export function UploadsProvider({ children }: PropsWithChildren): ReactNode {
-  const account = useAccount();
-  const { fileTransfer, network } = useServices();
-  const [uploads, setUploads] = useState<Uploads | null>(null);
-
-  useLayoutEffect(() => {
-    const importer = createPhotoImporter(account);
-    const context = {
-      account,
-      fileTransfer,
-      network,
-      retryDelayMillis: DEFAULT_RETRY_DELAY_MILLIS,
-    };
-    const queue = startUploadQueue(context, importer.statuses);
-    setUploads({ importer, queue });
-    return () => {
-      importer.stop();
-      void queue.stop();
-    };
-  }, [account, fileTransfer, network]);
-
+  const uploads = useAccountService(startUploads);
   return uploads && <UploadsContext value={uploads}>{children}</UploadsContext>;
 }
