@@ -5,7 +5,7 @@ import { Screen } from "../ui/Screen.tsx";
 
 export function ErrorScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
   return (
-    <Screen title="">
+    <Screen>
       <ErrorState
         title="The app ran into a problem"
         message="Your saved fields, photos and notes are safe. If the drone is in the air, keep it in sight; the controller can bring it home."

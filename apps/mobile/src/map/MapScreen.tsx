@@ -2,6 +2,7 @@ import { type PropsWithChildren, type ReactElement, type ReactNode, useState } f
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSettings } from "../account/AccountContext.ts";
+import { CurrentToast } from "../ui/Toast.tsx";
 import { useIsLandscape } from "../ui/useIsLandscape.ts";
 import { ExpandableMapPanel } from "./ExpandableMapPanel.tsx";
 import { MapCanvas, type MapContentProps } from "./MapCanvas.tsx";
@@ -89,6 +90,9 @@ export function MapScreen({
           <MapPanel {...panelProps} sideWidth={sideWidth} isPrimary={isPanelPrimary} />
         )}
       </KeyboardAvoidingView>
+      <CurrentToast
+        position={{ top: safeArea.top + HEADER_HEIGHT, right: sideWidth ?? 0, left: safeArea.left }}
+      />
     </View>
   );
 }

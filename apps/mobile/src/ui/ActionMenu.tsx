@@ -44,6 +44,9 @@ export function ActionMenu({
           title={label}
           icon={icon}
           subtitle={disabledReason}
+          accessible
+          role="button"
+          aria-disabled
           color="placeholder"
         />
       );

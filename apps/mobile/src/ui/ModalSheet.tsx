@@ -47,7 +47,7 @@ export function ModalSheet({ title, onClose, footer, children }: ModalSheetProps
         ]}
       >
         <Row isSpread style={styles.header}>
-          <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+          <AppText role="heading" variant="title" numberOfLines={3} maxFontSizeMultiplier={1.4}>
             {title}
           </AppText>
           <IconButton variant="muted" icon={X} label="Close" onPress={onClose} />
@@ -62,7 +62,7 @@ export function ModalSheet({ title, onClose, footer, children }: ModalSheetProps
         ) : null}
       </View>
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.toastLayer]}>
-        <CurrentToast />
+        <CurrentToast position={{ top: insets.top, right: insets.right, left: insets.left }} />
       </View>
     </KeyboardAvoidingView>
   );

@@ -23,7 +23,7 @@ export function RecordScreen<Data>({
   const navigation = useNavigation();
   if (query.data) return children(query.data);
   return (
-    <Screen title="" hasBackButton>
+    <Screen hasBackButton>
       {query.data === null ? (
         <EmptyState
           illustration={<IconIllustration icon={SearchX} tone="neutral" />}

@@ -6,12 +6,16 @@ import { AppText } from "./AppText.tsx";
 import { BackButton } from "./BackButton.tsx";
 import { Column, Row } from "./Stack.tsx";
 import { GUTTER, MAX_CONTENT_WIDTH, useColors } from "./theme.ts";
+import { CurrentToast } from "./Toast.tsx";
 
-interface ScreenProps extends PropsWithChildren {
-  title: string;
+interface ScreenHeaderProps {
+  title?: string;
   subtitle?: string;
   hasBackButton?: boolean;
   headerAction?: ReactNode;
+}
+
+interface ScreenProps extends ScreenHeaderProps, PropsWithChildren {
   /** Stays below the scrolling content and above the keyboard. */
   footer?: ReactNode;
   /** The child is a virtualized list that scrolls itself, with `SCREEN_CONTENT_STYLE`. */
@@ -26,15 +30,7 @@ export const SCREEN_CONTENT_STYLE = {
 };
 
 /** The frame of every screen without a map: safe areas, header, keyboard avoidance and footer. */
-export function Screen({
-  title,
-  subtitle,
-  hasBackButton,
-  headerAction,
-  footer,
-  isList,
-  children,
-}: ScreenProps): ReactElement {
+export function Screen({ footer, isList, children, ...headerProps }: ScreenProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -51,40 +47,20 @@ export function Screen({
     >
       <View style={[styles.screen, safeAreaStyle]}>
         <View style={styles.column}>
-          <Row gap={12} style={styles.header}>
-            {hasBackButton && <BackButton variant="outlined" />}
-            <Column isFlexible>
-              <AppText
-                role="heading"
-                variant={hasBackButton ? "title" : "display"}
-                numberOfLines={2}
-                maxFontSizeMultiplier={1.4}
+          <ScreenHeader {...headerProps} />
+          <Column isFlexible>
+            {isList ? (
+              children
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={SCREEN_CONTENT_STYLE}
               >
-                {title}
-              </AppText>
-              {subtitle ? (
-                <AppText
-                  color="textSecondary"
-                  numberOfLines={2}
-                  maxFontSizeMultiplier={1.4}
-                  variant="subtitle"
-                >
-                  {subtitle}
-                </AppText>
-              ) : null}
-            </Column>
-            {headerAction}
-          </Row>
-          {isList ? (
-            children
-          ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={SCREEN_CONTENT_STYLE}
-            >
-              {children}
-            </ScrollView>
-          )}
+                {children}
+              </ScrollView>
+            )}
+            <CurrentToast position={{ bottom: 0 }} />
+          </Column>
           {footer ? (
             <Column gap={8} style={styles.footer}>
               {footer}
@@ -93,6 +69,42 @@ export function Screen({
         </View>
       </View>
     </KeyboardAvoidingView>
+  );
+}
+
+function ScreenHeader({
+  title,
+  subtitle,
+  hasBackButton,
+  headerAction,
+}: ScreenHeaderProps): ReactElement {
+  return (
+    <Row gap={12} style={styles.header}>
+      {hasBackButton && <BackButton variant="outlined" />}
+      <Column isFlexible>
+        {title ? (
+          <AppText
+            role="heading"
+            variant={hasBackButton ? "title" : "display"}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
+            {title}
+          </AppText>
+        ) : null}
+        {subtitle ? (
+          <AppText
+            variant="subtitle"
+            color="textSecondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
+            {subtitle}
+          </AppText>
+        ) : null}
+      </Column>
+      {headerAction}
+    </Row>
   );
 }
 

@@ -11,6 +11,8 @@ import { TOUCH_TARGET, useColors } from "./theme.ts";
 interface SliderProps {
   label: string;
   value: number;
+  /** `value` with its unit, as screen readers say it. */
+  valueText?: string;
   min: number;
   max: number;
   step: number;
@@ -23,11 +25,21 @@ function roundSliderValue(value: number): number {
 }
 
 /** Fills the free width of a row. `label` is read by screen readers only. */
-export function Slider({ label, value, min, max, step, onChange }: SliderProps): ReactElement {
+export function Slider({
+  label,
+  value,
+  valueText,
+  min,
+  max,
+  step,
+  onChange,
+}: SliderProps): ReactElement {
   const colors = useColors();
   return (
     <PlatformSlider
-      aria-label={label}
+      // The library hands its props to the native view, which does not read `aria-*`.
+      accessibilityLabel={label}
+      accessibilityValue={{ text: valueText }}
       value={value}
       minimumValue={min}
       maximumValue={max}
@@ -43,11 +55,8 @@ export function Slider({ label, value, min, max, step, onChange }: SliderProps):
 }
 
 /** A labeled slider between buttons that move it by one step. */
-export function SliderField({
-  valueText,
-  ...sliderProps
-}: SliderProps & { valueText: string }): ReactElement {
-  const { label, value, min, max, step, onChange } = sliderProps;
+export function SliderField(sliderProps: Required<SliderProps>): ReactElement {
+  const { label, value, valueText, min, max, step, onChange } = sliderProps;
   return (
     <Column gap={2}>
       <Row isSpread isWrapping>

@@ -6,13 +6,11 @@ import {
   useEffect,
   useState,
 } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AccessibilityInfo, StyleSheet, View, type ViewStyle } from "react-native";
 import { Banner, type BannerProps } from "./Banner.tsx";
 import { FLOATING_SHADOW, GUTTER, RADIUS } from "./theme.ts";
 
 const TOAST_DURATION_MILLIS = 5000;
-const HEADER_HEIGHT = 80;
 
 type Toast = Pick<BannerProps, "tone" | "title" | "message">;
 type ShowToast = (toast: Toast) => void;
@@ -26,13 +24,16 @@ export function useToast(): ShowToast {
   return showToast;
 }
 
-/** A modal covers the provider's instance, so `ModalSheet` renders its own. */
-export function CurrentToast(): ReactElement | null {
-  const insets = useSafeAreaInsets();
+/** Each frame renders it at a `position` that leaves the frame's own controls visible. */
+export function CurrentToast({
+  position,
+}: {
+  position: Pick<ViewStyle, "top" | "right" | "bottom" | "left">;
+}): ReactElement | null {
   const toast = useContext(CurrentToastContext);
   if (!toast) return null;
   return (
-    <View style={[styles.toast, { top: insets.top + HEADER_HEIGHT, marginLeft: insets.left }]}>
+    <View style={[styles.toast, position]}>
       <Banner {...toast} />
     </View>
   );
@@ -43,17 +44,14 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.title);
+    AccessibilityInfo.announceForAccessibility(`${toast.title} ${toast.message ?? ""}`);
     const timer = setTimeout(() => setToast(null), TOAST_DURATION_MILLIS);
     return () => clearTimeout(timer);
   }, [toast]);
 
   return (
     <ToastContext value={setToast}>
-      <CurrentToastContext value={toast}>
-        {children}
-        <CurrentToast />
-      </CurrentToastContext>
+      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
     </ToastContext>
   );
 }
@@ -61,9 +59,10 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 const styles = StyleSheet.create({
   toast: {
     position: "absolute",
-    left: GUTTER,
-    right: GUTTER,
-    maxWidth: 420,
+    left: 0,
+    right: 0,
+    marginHorizontal: GUTTER,
+    marginVertical: 12,
     borderRadius: RADIUS.input,
     boxShadow: FLOATING_SHADOW,
     pointerEvents: "none",
