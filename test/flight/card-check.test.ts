@@ -24,13 +24,13 @@ test("leaves out a photo that the pilot took away from the plan", async () => {
 
   const { files } = await readDroneFiles(harness.app.storage.database, harness.mission.id);
 
-  expect(files).toHaveLength(harness.aircraft.captures.length - 1);
+  expect(files).toHaveLength(harness.drone.captures.length - 1);
 });
 
 test("a later check completes a mission whose landing the app did not see", async () => {
   const harness = await startMapping("mavic-3m");
   harness.app.kill();
-  await harness.runUntil(() => !harness.aircraft.areMotorsOn);
+  await harness.runUntil(() => !harness.drone.areMotorsOn);
   harness.conditions.isSignalLost = true;
   await harness.relaunchApp();
   harness.app.controller.declareLanding();

@@ -8,9 +8,9 @@ import {
   waitForLanding,
 } from "./support.ts";
 
-describe.each(["mavic-3m", "mini-3"] as const)("%s", (aircraftId) => {
+describe.each(["mavic-3m", "mini-3"] as const)("%s", (modelId) => {
   test("signal loss ends the session as signal_loss, with the mission ready", async () => {
-    const harness = await startMapping(aircraftId);
+    const harness = await startMapping(modelId);
 
     harness.conditions.isSignalLost = true;
     await harness.runSeconds(10);
@@ -22,7 +22,7 @@ describe.each(["mavic-3m", "mini-3"] as const)("%s", (aircraftId) => {
   });
 
   test("a resume in the air after signal loss covers the plan exactly", async () => {
-    const harness = await startMapping(aircraftId);
+    const harness = await startMapping(modelId);
     harness.conditions.isSignalLost = true;
     await harness.runSeconds(4);
     harness.conditions.isSignalLost = false;
@@ -31,37 +31,37 @@ describe.each(["mavic-3m", "mini-3"] as const)("%s", (aircraftId) => {
     await harness.runTask(harness.app.controller.resumeFlight());
     await waitForLanding(harness);
 
-    expect(auditPhotos(harness.mission, harness.aircraft.captures)).toEqual(EXACT_COVERAGE);
+    expect(auditPhotos(harness.mission, harness.drone.captures)).toEqual(EXACT_COVERAGE);
   });
 
   test("after a takeover the app sends no command, even at the return threshold", async () => {
-    const { aircraft, simulator, runSeconds } = await startMapping(aircraftId);
+    const { drone, simulator, runSeconds } = await startMapping(modelId);
     simulator.takeManualControl(ZERO_VECTOR);
     await runSeconds(6);
 
-    aircraft.batteryPct = 15;
+    drone.batteryPct = 15;
     await runSeconds(20);
 
-    expect(aircraft.flightMode).toBe("GPS_NORMAL");
+    expect(drone.flightMode).toBe("GPS_NORMAL");
   });
 
   test("a battery return that the pilot cancels stays canceled", async () => {
-    const { aircraft, simulator, runSeconds } = await startMapping(aircraftId);
-    aircraft.batteryPct = 16;
+    const { drone, simulator, runSeconds } = await startMapping(modelId);
+    drone.batteryPct = 16;
     await runSeconds(2);
-    expect(aircraft.flightMode).toBe("GO_HOME");
+    expect(drone.flightMode).toBe("GO_HOME");
 
     simulator.takeManualControl(ZERO_VECTOR);
     await runSeconds(20);
 
-    expect(aircraft.flightMode).toBe("GPS_NORMAL");
+    expect(drone.flightMode).toBe("GPS_NORMAL");
   });
 
   test("flies on when every callback is lost after the start command", async () => {
-    const harness = await startMapping(aircraftId);
+    const harness = await startMapping(modelId);
     harness.conditions.lostCallbackProbability = 1;
 
-    await harness.runUntil(() => harness.aircraft.flightMode === "AUTO_LANDING");
+    await harness.runUntil(() => harness.drone.flightMode === "AUTO_LANDING");
     harness.conditions.lostCallbackProbability = 0;
     await waitForLanding(harness);
 
@@ -70,11 +70,11 @@ describe.each(["mavic-3m", "mini-3"] as const)("%s", (aircraftId) => {
 });
 
 test("moving the sticks during a pause gives the pilot control", async () => {
-  const { app, aircraft, runSeconds } = await startMapping("mavic-3m");
+  const { app, drone, runSeconds } = await startMapping("mavic-3m");
   app.controller.pauseFlight();
   await runSeconds(6);
 
-  aircraft.pilotVelocity = { ...ZERO_VECTOR, east: 3 };
+  drone.pilotVelocity = { ...ZERO_VECTOR, east: 3 };
   await runSeconds(2);
 
   expect(app.live.flight.state.phase).toBe("pilot_control");
@@ -83,7 +83,7 @@ test("moving the sticks during a pause gives the pilot control", async () => {
 test("a mission that finished while the app was dead is completed from the card", async () => {
   const harness = await startMapping("mavic-3m");
   harness.app.kill();
-  await harness.runUntil(() => !harness.aircraft.areMotorsOn);
+  await harness.runUntil(() => !harness.drone.areMotorsOn);
 
   await harness.relaunchApp();
   await waitForLanding(harness);
@@ -97,7 +97,7 @@ test("a restarted app takes the photos of a Mini 4 Pro again", async () => {
   await harness.relaunchApp();
   await waitForLanding(harness);
 
-  expect(auditPhotos(harness.mission, harness.aircraft.captures).missingPhotoIndices).toEqual([]);
+  expect(auditPhotos(harness.mission, harness.drone.captures).missingPhotoIndices).toEqual([]);
 });
 
 test("a drone that never reconnects can be declared landed", async () => {
@@ -121,49 +121,49 @@ test("a second flight takes only the missed photos", async () => {
   await harness.takeOff();
   await waitForLanding(harness);
 
-  expect(auditPhotos(harness.mission, harness.aircraft.captures)).toEqual(EXACT_COVERAGE);
+  expect(auditPhotos(harness.mission, harness.drone.captures)).toEqual(EXACT_COVERAGE);
 });
 
 test("a failing database does not prevent the battery return", async () => {
-  const { app, aircraft, runSeconds } = await startMapping("mavic-3m");
+  const { app, drone, runSeconds } = await startMapping("mavic-3m");
   await app.storage.database.run("pragma query_only = on");
 
-  aircraft.batteryPct = 16;
+  drone.batteryPct = 16;
   await runSeconds(2);
 
-  expect(aircraft.flightMode).toBe("GO_HOME");
+  expect(drone.flightMode).toBe("GO_HOME");
   expect(app.live.flight.hasSaveFailed).toBe(true);
 });
 
 describe("virtual stick", () => {
   test("the watchdog releases control when the app dies", async () => {
-    const { app, aircraft, runSeconds } = await startMapping("mini-3");
+    const { app, drone, runSeconds } = await startMapping("mini-3");
 
     app.kill();
     await runSeconds(1.4);
 
-    expect(aircraft).toMatchObject({ flightMode: "GPS_NORMAL", hasWatchdogExpired: true });
+    expect(drone).toMatchObject({ flightMode: "GPS_NORMAL", hasWatchdogExpired: true });
   });
 
   test("leaving the foreground releases control", async () => {
-    const { app, aircraft, runSeconds } = await startMapping("mini-3");
+    const { app, drone, runSeconds } = await startMapping("mini-3");
 
     app.controller.setInForeground(false);
     await runSeconds(0.2);
 
-    expect(aircraft).toMatchObject({ flightMode: "GPS_NORMAL", hasWatchdogExpired: false });
+    expect(drone).toMatchObject({ flightMode: "GPS_NORMAL", hasWatchdogExpired: false });
   });
 
   test("swapped roll and pitch axes stop the route before any photo", async () => {
     const harness = await createHarness({
-      conditions: { aircraftId: "mini-3" },
+      conditions: { modelId: "mini-3" },
       homeDistanceM: 300,
     });
-    const { app, aircraft } = harness;
+    const { app, drone } = harness;
     await harness.takeOff();
 
     await harness.runUntil(() => {
-      const param = aircraft.watchdog?.param;
+      const param = drone.watchdog?.param;
       if (param && !param.isSwapped)
         Object.assign(param, { roll: param.pitch, pitch: param.roll, isSwapped: true });
       return app.live.flight.state.phase === "paused";
@@ -187,21 +187,21 @@ test("a restarted app remembers that the battery drains fast", async () => {
 });
 
 test("a Mini 3 whose app never restarts comes home by its own low-battery return", async () => {
-  const { app, aircraft, runUntil } = await startMapping("mini-3");
+  const { app, drone, runUntil } = await startMapping("mini-3");
   app.kill();
 
-  await runUntil(() => !aircraft.areMotorsOn);
+  await runUntil(() => !drone.areMotorsOn);
 
-  expect(Math.hypot(aircraft.position.east, aircraft.position.north)).toBeLessThan(1);
+  expect(Math.hypot(drone.position.east, drone.position.north)).toBeLessThan(1);
 });
 
 test("a resume that fails sends a returning drone home again", async () => {
-  const { app, aircraft, conditions, runSeconds, runTask } = await startMapping("mavic-3m");
+  const { app, drone, conditions, runSeconds, runTask } = await startMapping("mavic-3m");
   app.controller.returnHome();
   await runSeconds(1);
   conditions.isCameraFailing = true;
 
   await expect(runTask(app.controller.resumeFlight())).rejects.toThrow("setCameraValue failed");
 
-  expect(aircraft.flightMode).toBe("GO_HOME");
+  expect(drone.flightMode).toBe("GO_HOME");
 });

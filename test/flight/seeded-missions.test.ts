@@ -12,9 +12,9 @@ test.each([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 463, 829])(
 
 test.each(["mini-4-pro", "mini-3"] as const)(
   "the estimates of a two-battery %s mission match its simulation",
-  async (aircraftId) => {
+  async (modelId) => {
     const result = await compareEstimate({
-      conditions: { aircraftId },
+      conditions: { modelId },
       fieldWidthM: 350,
       fieldHeightM: 350,
       homeDistanceM: 900,

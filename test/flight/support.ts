@@ -16,8 +16,8 @@ export async function createHarness(setup?: FlightSetup) {
 }
 
 /** A flight that has just confirmed its third photo. */
-export async function startMapping(aircraftId: "mavic-3m" | "mini-4-pro" | "mini-3") {
-  const harness = await createHarness({ conditions: { aircraftId } });
+export async function startMapping(modelId: "mavic-3m" | "mini-4-pro" | "mini-3") {
+  const harness = await createHarness({ conditions: { modelId } });
   await harness.takeOff();
   await harness.runUntil(() => harness.app.live.flight.progress.resumeIndex === 3);
   return harness;

@@ -11,16 +11,16 @@ test.each([
   ["distance_limit", { distanceLimitM: 100 }],
   ["return_settings_failed", { heightLimitM: 50 }],
 ])("refuses to take off with the problem %s", async (problem, conditions) => {
-  const { takeOff, aircraft } = await createHarness({ conditions });
+  const { takeOff, drone } = await createHarness({ conditions });
 
   await expect(takeOff()).rejects.toThrow(problem);
 
-  expect(aircraft.areMotorsOn).toBe(false);
+  expect(drone.areMotorsOn).toBe(false);
 });
 
 test("refuses a battery that cannot map for two minutes and return", async () => {
-  const { takeOff, aircraft, runSeconds } = await createHarness();
-  aircraft.batteryPct = 24;
+  const { takeOff, drone, runSeconds } = await createHarness();
+  drone.batteryPct = 24;
   await runSeconds(1);
 
   await expect(takeOff()).rejects.toThrow("battery_low");
@@ -28,7 +28,7 @@ test("refuses a battery that cannot map for two minutes and return", async () =>
 
 test("refuses to resume after a swap with 89%", async () => {
   const harness = await startMapping("mavic-3m");
-  harness.aircraft.batteryPct = 17;
+  harness.drone.batteryPct = 17;
   await waitForLanding(harness);
 
   harness.simulator.swapBattery(89);
@@ -38,20 +38,18 @@ test("refuses to resume after a swap with 89%", async () => {
 });
 
 test("refuses a home point 3 km from the field", async () => {
-  const { takeOff, simulator, aircraft, runSeconds } = await createHarness();
+  const { takeOff, simulator, drone, runSeconds } = await createHarness();
 
-  simulator.moveAircraft(
-    createLocalProjection(aircraft.homePoint).toLatLng({ eastM: 3000, northM: 0 }),
-  );
+  simulator.moveDrone(createLocalProjection(drone.homePoint).toLatLng({ eastM: 3000, northM: 0 }));
   await runSeconds(1);
 
   await expect(takeOff()).rejects.toMatchObject({ code: "PREFLIGHT_FAILED" });
 });
 
 test("the drone's home point replaces the planned one", async () => {
-  const { takeOff, simulator, aircraft, runSeconds, readMission } = await createHarness();
-  const homePoint = createLocalProjection(aircraft.homePoint).toLatLng({ eastM: 200, northM: 0 });
-  simulator.moveAircraft(homePoint);
+  const { takeOff, simulator, drone, runSeconds, readMission } = await createHarness();
+  const homePoint = createLocalProjection(drone.homePoint).toLatLng({ eastM: 200, northM: 0 });
+  simulator.moveDrone(homePoint);
   await runSeconds(1);
 
   await takeOff();
@@ -60,11 +58,11 @@ test("the drone's home point replaces the planned one", async () => {
 });
 
 test("sets the signal-loss action, the return height and the low-battery return", async () => {
-  const { takeOff, aircraft } = await createHarness({ settings: { returnAltitudeM: 75 } });
+  const { takeOff, drone } = await createHarness({ settings: { returnAltitudeM: 75 } });
 
   await takeOff();
 
-  expect(aircraft).toMatchObject({
+  expect(drone).toMatchObject({
     failsafeAction: "GOHOME",
     goHomeHeightM: 75,
     isLowBatteryReturnEnabled: true,
@@ -72,17 +70,17 @@ test("sets the signal-loss action, the return height and the low-battery return"
 });
 
 test("a canceled take-off starts no motor and saves no session", async () => {
-  const { takeOff, aircraft, readSessions } = await createHarness();
+  const { takeOff, drone, readSessions } = await createHarness();
 
   await expect(takeOff(AbortSignal.abort())).rejects.toMatchObject({ code: "CANCELED" });
 
-  expect(aircraft.areMotorsOn).toBe(false);
+  expect(drone.areMotorsOn).toBe(false);
   expect(await readSessions()).toEqual([]);
 });
 
 test("a mission that the drone refuses to start is left as it was", async () => {
   const harness = await createHarness();
-  harness.onMotionCommand = () => (harness.aircraft.uploadedMission = null);
+  harness.onMotionCommand = () => (harness.drone.uploadedMission = null);
 
   await expect(harness.takeOff()).rejects.toMatchObject({ code: "WPMZ_FILE_LOAD_ERROR" });
 

@@ -11,17 +11,21 @@ import { PositionControls } from "./PositionControls.tsx";
 export interface ControlPanelProps {
   serverUrl: string;
   device: SimulatedDevice;
-  drone: DroneSimulator;
+  droneSimulator: DroneSimulator;
 }
 
-export function ControlPanel({ serverUrl, device, drone }: ControlPanelProps): ReactElement {
+export function ControlPanel({
+  serverUrl,
+  device,
+  droneSimulator,
+}: ControlPanelProps): ReactElement {
   return (
     <Column gap={24}>
       <PanelSection title="Mailbox">
         <Mailbox serverUrl={serverUrl} />
       </PanelSection>
       <PanelSection title="Simulated drone">
-        <DroneControls drone={drone} />
+        <DroneControls droneSimulator={droneSimulator} />
       </PanelSection>
       <PanelSection title="Phone">
         <PhoneControls device={device} />

@@ -10,18 +10,30 @@ import { SliderField } from "../../src/ui/Slider.tsx";
 import { Row } from "../../src/ui/Stack.tsx";
 import { SwitchRow } from "../../src/ui/SwitchRow.tsx";
 import {
-  AIRCRAFT_IDS,
-  AIRCRAFT_PROFILES,
-  type AircraftId,
-} from "../drone-simulator/aircraft-profiles.ts";
+  SIMULATED_MODEL_IDS,
+  DRONE_PROFILES,
+  type SimulatedModelId,
+} from "../drone-simulator/drone-profiles.ts";
 import type { Conditions } from "../drone-simulator/conditions.ts";
 import type { DroneSimulator } from "../drone-simulator/drone-simulator.ts";
 
 const REFRESH_INTERVAL_MILLIS = 1000;
 const MISSED_PHOTO_PROBABILITY = 0.1;
 
-export function DroneControls({ drone }: { drone: DroneSimulator }): ReactElement {
-  const { aircraft, conditions } = drone.world;
+const FAULT_SWITCHES = [
+  { title: "Signal lost", conditionName: "isSignalLost" },
+  { title: "Controller unplugged", conditionName: "isControllerUnplugged" },
+  { title: "Camera failure", conditionName: "isCameraFailing" },
+  { title: "Refuse take-off", conditionName: "isTakeoffRefused" },
+  { title: "Refuse the app key", conditionName: "isRegistrationRefused" },
+] as const;
+
+export function DroneControls({
+  droneSimulator,
+}: {
+  droneSimulator: DroneSimulator;
+}): ReactElement {
+  const { drone, conditions } = droneSimulator.world;
   // The simulator mutates its state, so the panel polls it.
   const [, refreshPanel] = useReducer((renderCount: number) => renderCount + 1, 0);
   useEffect(() => {
@@ -35,26 +47,26 @@ export function DroneControls({ drone }: { drone: DroneSimulator }): ReactElemen
   }
 
   function setBatteryPct(batteryPct: number): void {
-    aircraft.batteryPct = batteryPct;
+    drone.batteryPct = batteryPct;
     refreshPanel();
   }
 
-  function powerOnAircraft(aircraftId: AircraftId): void {
-    drone.swapBattery(100);
-    setConditions({ aircraftId });
+  function powerOnDrone(modelId: SimulatedModelId): void {
+    droneSimulator.swapBattery(100);
+    setConditions({ modelId });
   }
 
-  const batteryPct = Math.round(aircraft.batteryPct);
-  const selectableIds = aircraft.areMotorsOn ? [conditions.aircraftId] : AIRCRAFT_IDS;
+  const batteryPct = Math.round(drone.batteryPct);
+  const selectableIds = drone.areMotorsOn ? [conditions.modelId] : SIMULATED_MODEL_IDS;
   return (
     <>
       <Row isWrapping>
-        {selectableIds.map((aircraftId) => (
+        {selectableIds.map((modelId) => (
           <Chip
-            key={aircraftId}
-            label={AIRCRAFT_PROFILES[aircraftId].name}
-            isSelected={aircraftId === conditions.aircraftId}
-            onPress={() => powerOnAircraft(aircraftId)}
+            key={modelId}
+            label={DRONE_PROFILES[modelId].name}
+            isSelected={modelId === conditions.modelId}
+            onPress={() => powerOnDrone(modelId)}
           />
         ))}
       </Row>
@@ -82,16 +94,16 @@ export function DroneControls({ drone }: { drone: DroneSimulator }): ReactElemen
           variant="secondary"
           icon={BatteryFull}
           label="Fresh battery"
-          isDisabled={aircraft.areMotorsOn}
-          onPress={() => powerOnAircraft(conditions.aircraftId)}
+          isDisabled={drone.areMotorsOn}
+          onPress={() => powerOnDrone(conditions.modelId)}
         />
         <Button
           isCompact
           variant="secondary"
           icon={Gamepad2}
           label="Pilot takeover"
-          isDisabled={!aircraft.areMotorsOn}
-          onPress={() => drone.takeManualControl(ZERO_VECTOR)}
+          isDisabled={!drone.areMotorsOn}
+          onPress={() => droneSimulator.takeManualControl(ZERO_VECTOR)}
         />
       </ButtonRow>
       <SliderField
@@ -113,16 +125,14 @@ export function DroneControls({ drone }: { drone: DroneSimulator }): ReactElemen
         onChange={(windSpeedMs) => setConditions({ windSpeedMs })}
       />
       <ListCard>
-        <SwitchRow
-          title="Signal lost"
-          isOn={conditions.isSignalLost}
-          onChange={(isSignalLost) => setConditions({ isSignalLost })}
-        />
-        <SwitchRow
-          title="Camera failure"
-          isOn={conditions.isCameraFailing}
-          onChange={(isCameraFailing) => setConditions({ isCameraFailing })}
-        />
+        {FAULT_SWITCHES.map(({ title, conditionName }) => (
+          <SwitchRow
+            key={conditionName}
+            title={title}
+            isOn={conditions[conditionName]}
+            onChange={(isOn) => setConditions({ [conditionName]: isOn })}
+          />
+        ))}
         <SwitchRow
           title="Miss 1 photo in 10"
           isOn={conditions.missedPhotoProbability > 0}

@@ -10,16 +10,16 @@ import { ControlPanelHost } from "./ControlPanelHost.tsx";
 export function createSimulatedApp(nativeServices: Services): ComponentType {
   const { serverUrl, fileSystem } = nativeServices;
   const device = createSimulatedDevice();
-  const drone = startDemoDrone({ serverUrl, device, fileSystem });
+  const droneSimulator = startDemoDrone({ serverUrl, device, fileSystem });
   const services = {
     ...nativeServices,
     ...createSimulatedServices(device, nativeServices),
-    djiSdk: drone.connectSdk(),
+    djiSdk: droneSimulator.connectSdk(),
   };
 
   return function SimulatedApp(): ReactElement {
     return (
-      <ControlPanelHost serverUrl={serverUrl} device={device} drone={drone}>
+      <ControlPanelHost serverUrl={serverUrl} device={device} droneSimulator={droneSimulator}>
         <App services={services} />
       </ControlPanelHost>
     );

@@ -21,7 +21,7 @@ const TAKEOFF_HEIGHT_M = 1.2;
 const LANDING_CONFIRMATION_HEIGHT_M = 0.7;
 const TOUCHDOWN_SPEED_MS = 0.5;
 const FLARE_SECONDS = 3;
-/** Nearer to home than this, the aircraft does not climb to the return height. */
+/** Nearer to home than this, the drone does not climb to the return height. */
 const DIRECT_LANDING_DISTANCE_M = 5;
 const HOME_ARRIVAL_DISTANCE_M = 0.3;
 
@@ -30,7 +30,7 @@ function moveVertically(upMs: number): Setpoint {
 }
 
 export function isAwaitingLandingConfirmation(world: World): boolean {
-  const { flightMode, isLandingConfirmed, position } = world.aircraft;
+  const { flightMode, isLandingConfirmed, position } = world.drone;
   return (
     flightMode === "AUTO_LANDING" &&
     position.up <= LANDING_CONFIRMATION_HEIGHT_M &&
@@ -40,12 +40,12 @@ export function isAwaitingLandingConfirmation(world: World): boolean {
   );
 }
 
-function flyHome({ aircraft }: World): Setpoint {
-  const { position, goHomeHeightM } = aircraft;
+function flyHome({ drone }: World): Setpoint {
+  const { position, goHomeHeightM } = drone;
   const stopDistanceM = getHorizontalLength(position);
   if (stopDistanceM > DIRECT_LANDING_DISTANCE_M && position.up < goHomeHeightM)
     return moveVertically(CLIMB_SPEED_MS);
-  if (stopDistanceM <= HOME_ARRIVAL_DISTANCE_M) setFlightMode(aircraft, "AUTO_LANDING");
+  if (stopDistanceM <= HOME_ARRIVAL_DISTANCE_M) setFlightMode(drone, "AUTO_LANDING");
   const target = { ...ZERO_VECTOR, up: position.up };
   return {
     velocity: calculateApproachVelocity(position, {
@@ -58,17 +58,17 @@ function flyHome({ aircraft }: World): Setpoint {
 }
 
 function getSetpoint(world: World): Setpoint {
-  const { aircraft } = world;
-  switch (aircraft.flightMode) {
+  const { drone } = world;
+  switch (drone.flightMode) {
     case "GPS_NORMAL":
-      return { velocity: aircraft.pilotVelocity };
+      return { velocity: drone.pilotVelocity };
     case "AUTO_TAKE_OFF":
-      if (aircraft.position.up >= TAKEOFF_HEIGHT_M) setFlightMode(aircraft, "GPS_NORMAL");
+      if (drone.position.up >= TAKEOFF_HEIGHT_M) setFlightMode(drone, "GPS_NORMAL");
       return moveVertically(1);
     case "WAYPOINT":
-      return aircraft.mission ? flyMission(world, aircraft.mission) : moveVertically(0);
+      return drone.mission ? flyMission(world, drone.mission) : moveVertically(0);
     case "VIRTUAL_STICK": {
-      const param = world.conditions.isSignalLost ? null : aircraft.watchdog?.param;
+      const param = world.conditions.isSignalLost ? null : drone.watchdog?.param;
       if (!param) return moveVertically(0);
       // In DJI's ground frame, `roll` is the north velocity and `pitch` is the east velocity.
       return {
@@ -82,22 +82,22 @@ function getSetpoint(world: World): Setpoint {
     case "FORCE_LANDING":
       if (isAwaitingLandingConfirmation(world)) return moveVertically(0);
       return moveVertically(
-        -clamp(aircraft.position.up / FLARE_SECONDS, TOUCHDOWN_SPEED_MS, DESCENT_SPEED_MS),
+        -clamp(drone.position.up / FLARE_SECONDS, TOUCHDOWN_SPEED_MS, DESCENT_SPEED_MS),
       );
   }
 }
 
-/** Flies the aircraft for one tick. The ground is level. */
-export function flyAircraft(world: World): void {
-  const { aircraft } = world;
-  const modeMillis = aircraft.elapsedMillis - aircraft.flightModeSinceMillis;
-  if (aircraft.position.up === 0 && modeMillis < MOTOR_START_MILLIS) return;
+/** Flies the drone for one tick. The ground is level. */
+export function flyDrone(world: World): void {
+  const { drone } = world;
+  const modeMillis = drone.elapsedMillis - drone.flightModeSinceMillis;
+  if (drone.position.up === 0 && modeMillis < MOTOR_START_MILLIS) return;
 
   applySetpoint(world, getSetpoint(world));
-  if (aircraft.position.up > 0) return;
-  aircraft.position = { ...aircraft.position, up: 0 };
-  aircraft.velocity = ZERO_VECTOR;
-  aircraft.areMotorsOn = false;
-  aircraft.hasStartedLowBatteryReturn = false;
-  setFlightMode(aircraft, "GPS_NORMAL");
+  if (drone.position.up > 0) return;
+  drone.position = { ...drone.position, up: 0 };
+  drone.velocity = ZERO_VECTOR;
+  drone.areMotorsOn = false;
+  drone.hasStartedLowBatteryReturn = false;
+  setFlightMode(drone, "GPS_NORMAL");
 }

@@ -34,14 +34,14 @@ type MediaCommands = Pick<
 >;
 
 export function createCameraCommands(world: World): CameraCommands {
-  const { aircraft, conditions } = world;
+  const { drone, conditions } = world;
 
   /** `changes` is empty for a setting that has no effect on simulated photos. */
   function configureCamera(changes: Partial<CameraState>): Promise<void> {
     return sendCommand(world, () => {
-      if (conditions.isCameraFailing || aircraft.camera.isInMediaMode)
+      if (conditions.isCameraFailing || drone.camera.isInMediaMode)
         throw createSdkError("EXECUTION_FAILED");
-      Object.assign(aircraft.camera, changes);
+      Object.assign(drone.camera, changes);
     });
   }
 
@@ -55,7 +55,7 @@ export function createCameraCommands(world: World): CameraCommands {
       configureCamera({ storesBands: sources.includes("MS_NIR_CAMERA") }),
     setGimbalVerticalShotEnabled: () => configureCamera({}),
     rotateGimbal: (gimbalPitchDeg) => configureCamera({ gimbalPitchDeg }),
-    getGimbalPitch: () => sendCommand(world, () => aircraft.camera.gimbalPitchDeg),
+    getGimbalPitch: () => sendCommand(world, () => drone.camera.gimbalPitchDeg),
     shootPhoto: () =>
       sendCommand(world, () => {
         if (!isCameraReady(world)) throw createSdkError("CAMERA_BUSY");
@@ -69,13 +69,13 @@ export function createMediaCommands(
   photoSource: PhotoSource,
   writeFile: WriteFile,
 ): MediaCommands {
-  const { aircraft } = world;
+  const { drone } = world;
   const progressChannel = createEventChannel<DjiDownloadProgress>();
   let isDownloadCanceled = false;
 
   function listCardFiles(): CardFile[] {
-    if (!aircraft.camera.isInMediaMode) throw createSdkError("COMMAND_NOT_SUPPORT_NOW");
-    return aircraft.captures.flatMap(listCaptureFiles);
+    if (!drone.camera.isInMediaMode) throw createSdkError("COMMAND_NOT_SUPPORT_NOW");
+    return drone.captures.flatMap(listCaptureFiles);
   }
 
   async function readPaddedFile(file: CardFile): Promise<Uint8Array> {
@@ -87,7 +87,7 @@ export function createMediaCommands(
 
   function setMediaMode(isInMediaMode: boolean): Promise<void> {
     return sendCommand(world, () => {
-      aircraft.camera.isInMediaMode = isInMediaMode;
+      drone.camera.isInMediaMode = isInMediaMode;
     });
   }
 

@@ -27,8 +27,8 @@ export interface PhotoSource {
   readFile: (file: CardFile) => Promise<Uint8Array>;
 }
 
-export function isCameraReady({ aircraft, conditions }: World): boolean {
-  const { camera, elapsedMillis } = aircraft;
+export function isCameraReady({ drone, conditions }: World): boolean {
+  const { camera, elapsedMillis } = drone;
   return (
     !conditions.isCameraFailing && !camera.isInMediaMode && elapsedMillis >= camera.readyAtMillis
   );
@@ -37,8 +37,8 @@ export function isCameraReady({ aircraft, conditions }: World): boolean {
 /** Does nothing while the camera is not ready. */
 export function triggerCamera(world: World): void {
   if (!isCameraReady(world)) return;
-  const { aircraft, conditions } = world;
-  const { camera, captures, elapsedMillis } = aircraft;
+  const { drone, conditions } = world;
+  const { camera, captures, elapsedMillis } = drone;
   const profile = getProfile(world);
   const hasBands = profile.hasBandCameras && camera.storesBands;
   const rgbIntervalMillis = camera.isFullResolution
@@ -51,13 +51,13 @@ export function triggerCamera(world: World): void {
 
   const capture: Capture = {
     fileIndex: (captures.at(-1)?.fileIndex ?? 0) + 1,
-    aircraftId: conditions.aircraftId,
+    modelId: conditions.modelId,
     position: getLocation(world),
-    homePoint: aircraft.homePoint,
-    altitudeM: aircraft.position.up,
-    headingDeg: aircraft.headingDeg,
+    homePoint: drone.homePoint,
+    altitudeM: drone.position.up,
+    headingDeg: drone.headingDeg,
     gimbalPitchDeg: camera.gimbalPitchDeg,
-    timeMillis: aircraft.epochMillis + elapsedMillis,
+    timeMillis: drone.epochMillis + elapsedMillis,
     hasBands,
     isFullResolution: camera.isFullResolution,
   };

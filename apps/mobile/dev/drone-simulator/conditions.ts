@@ -1,16 +1,22 @@
-import type { AircraftId } from "./aircraft-profiles.ts";
+import type { SimulatedModelId } from "./drone-profiles.ts";
 
 /** The inputs of a simulation. Any of them may change in flight. */
 export interface Conditions {
-  aircraftId: AircraftId;
-  /** Simulated seconds per second while the motors run. */
+  modelId: SimulatedModelId;
+  /** Simulated seconds per second while the motors run. At 0, only `runTick` advances a flight. */
   timeScale: number;
+  /** As on iOS. Read at each launch of the preview. */
+  isSdkMissing: boolean;
+  isRegistrationRefused: boolean;
+  isControllerUnplugged: boolean;
+  isTakeoffRefused: boolean;
   satelliteCount: number;
   windSpeedMs: number;
   /** The direction that the wind comes from, clockwise from north. */
   windDirectionDeg: number;
-  /** 1 for a healthy battery. The aircraft's own return estimate does not know this factor. */
+  /** 1 for a healthy battery. The drone's own return estimate does not know this factor. */
   batteryDrainFactor: number;
+  signalQualityPct: number;
   isSignalLost: boolean;
   /** The camera rejects every setting and takes no photos. */
   isCameraFailing: boolean;
@@ -20,16 +26,22 @@ export interface Conditions {
   lostCallbackProbability: number;
   heightLimitM: number;
   distanceLimitM: number | null;
-  cardCapacityMb: number;
+  /** Null without a memory card. */
+  cardCapacityMb: number | null;
 }
 
 export const DEFAULT_CONDITIONS: Conditions = {
-  aircraftId: "mavic-3m",
+  modelId: "mavic-3m",
   timeScale: 1,
+  isSdkMissing: false,
+  isRegistrationRefused: false,
+  isControllerUnplugged: false,
+  isTakeoffRefused: false,
   satelliteCount: 21,
   windSpeedMs: 0,
   windDirectionDeg: 315,
   batteryDrainFactor: 1,
+  signalQualityPct: 90,
   isSignalLost: false,
   isCameraFailing: false,
   missedPhotoProbability: 0,

@@ -9,11 +9,11 @@ import {
   startDroneSimulator,
 } from "./drone-simulator.ts";
 import { createFarmPhotoSource } from "./farm-photo-source.ts";
-import { createAircraft } from "./world.ts";
+import { createDrone } from "./world.ts";
 
 const DEMO_TIME_SCALE = 10;
 
-export type SavedDrone = Pick<DroneSimulatorOptions, "aircraft" | "conditions">;
+export type SavedDrone = Pick<DroneSimulatorOptions, "drone" | "conditions">;
 
 interface DemoDroneOptions {
   serverUrl: string;
@@ -42,8 +42,8 @@ export function startDemoDrone({
   savedDrone,
 }: DemoDroneOptions): DroneSimulator {
   let { locationFix } = device.getConditions();
-  const drone = startDroneSimulator({
-    aircraft: createAircraft(locationFix ?? FARM_CENTER),
+  const droneSimulator = startDroneSimulator({
+    drone: createDrone(locationFix ?? FARM_CENTER),
     conditions: { ...DEFAULT_CONDITIONS, timeScale: DEMO_TIME_SCALE },
     ...savedDrone,
     ...createFileAccess(fileSystem),
@@ -54,7 +54,7 @@ export function startDemoDrone({
   device.subscribeToConditions(() => {
     const previousFix = locationFix;
     ({ locationFix } = device.getConditions());
-    if (locationFix && locationFix !== previousFix) drone.moveAircraft(locationFix);
+    if (locationFix && locationFix !== previousFix) droneSimulator.moveDrone(locationFix);
   });
-  return drone;
+  return droneSimulator;
 }

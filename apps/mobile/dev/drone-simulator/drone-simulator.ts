@@ -6,7 +6,7 @@ import type { DjiGeneratedMediaFile, DjiStatus, Spec } from "../../src/native/Na
 import { listCaptureFiles, type PhotoSource } from "./camera.ts";
 import { createCameraCommands, createMediaCommands, type WriteFile } from "./camera-commands.ts";
 import type { Conditions } from "./conditions.ts";
-import { flyAircraft } from "./autopilot.ts";
+import { flyDrone } from "./autopilot.ts";
 import { createEventChannel } from "./event-channel.ts";
 import { applyFailsafes } from "./failsafes.ts";
 import {
@@ -19,7 +19,7 @@ import {
 import { isCallbackLost } from "./radio-link.ts";
 import { createStatus, isConnected } from "./status.ts";
 import {
-  type Aircraft,
+  type SimulatedDrone,
   type Capture,
   createCameraState,
   isReturning,
@@ -30,7 +30,7 @@ import {
 
 export interface DroneSimulatorOptions {
   /** The simulator mutates this object. */
-  aircraft: Aircraft;
+  drone: SimulatedDrone;
   /** Read at every tick, so the caller may mutate it. */
   conditions: Conditions;
   clock: Clock;
@@ -44,9 +44,11 @@ export interface DroneSimulator {
   /** Returns the native module of a newly launched app. Earlier listeners get no more events. */
   connectSdk: () => Spec;
   world: World;
-  /** Carries a landed aircraft to `position`. Ignored in flight. */
-  moveAircraft: (position: LatLng) => void;
-  /** Power-cycles a landed aircraft with another battery. Ignored in flight. */
+  /** Advances the simulation by `TICK_MILLIS`, in addition to the ticks of its clock. */
+  runTick: () => void;
+  /** Carries a landed drone to `position`. Ignored in flight. */
+  moveDrone: (position: LatLng) => void;
+  /** Power-cycles a landed drone with another battery. Ignored in flight. */
   swapBattery: (batteryPct: number) => void;
   /** Presses the controller's pause button, and holds the sticks at `velocity`. */
   takeManualControl: (velocity: Vector) => void;
@@ -56,17 +58,17 @@ export interface DroneSimulator {
 }
 
 export function startDroneSimulator(options: DroneSimulatorOptions): DroneSimulator {
-  const { aircraft, conditions, clock, getRandom } = options;
+  const { drone, conditions, clock, getRandom } = options;
   let statusChannel = createEventChannel<DjiStatus>();
   let mediaChannel = createEventChannel<DjiGeneratedMediaFile>();
   const tasks: { dueMillis: number; run: () => void }[] = [];
   const world: World = {
-    aircraft,
+    drone,
     conditions,
     getRandom,
-    projection: createLocalProjection(aircraft.homePoint),
+    projection: createLocalProjection(drone.homePoint),
     scheduleTask: (delayMillis, run) =>
-      tasks.push({ dueMillis: aircraft.elapsedMillis + delayMillis, run }),
+      tasks.push({ dueMillis: drone.elapsedMillis + delayMillis, run }),
     announceCapture,
   };
   let isEmittingStatus = false;
@@ -76,7 +78,7 @@ export function startDroneSimulator(options: DroneSimulatorOptions): DroneSimula
     if (!isConnected(world) || isCallbackLost(world)) return;
     for (const { fileIndex, band } of listCaptureFiles(capture)) {
       mediaChannel.emit({
-        elapsedMillis: aircraft.elapsedMillis,
+        elapsedMillis: drone.elapsedMillis,
         fileIndex,
         fileType: band === "rgb" ? "JPEG" : "TIFF",
       });
@@ -84,23 +86,20 @@ export function startDroneSimulator(options: DroneSimulatorOptions): DroneSimula
   }
 
   function runTick(): void {
-    aircraft.elapsedMillis += TICK_MILLIS;
-    aircraft.epochMillis = Math.max(
-      aircraft.epochMillis,
-      clock.getTimeMillis() - aircraft.elapsedMillis,
-    );
-    if (aircraft.areMotorsOn) {
+    drone.elapsedMillis += TICK_MILLIS;
+    drone.epochMillis = Math.max(drone.epochMillis, clock.getTimeMillis() - drone.elapsedMillis);
+    if (drone.areMotorsOn) {
       applyFailsafes(world);
-      flyAircraft(world);
+      flyDrone(world);
     }
     if (isEmittingStatus) statusChannel.emit(createStatus(world));
-    for (const task of remove(tasks, ({ dueMillis }) => dueMillis <= aircraft.elapsedMillis))
+    for (const task of remove(tasks, ({ dueMillis }) => dueMillis <= drone.elapsedMillis))
       task.run();
   }
 
   function runTicks(): void {
     cancelTimer = clock.startTimer(TICK_MILLIS, runTicks);
-    const tickCount = aircraft.areMotorsOn ? conditions.timeScale : 1;
+    const tickCount = drone.areMotorsOn ? conditions.timeScale : 1;
     for (let tickIndex = 0; tickIndex < tickCount; tickIndex++) runTick();
   }
 
@@ -129,28 +128,29 @@ export function startDroneSimulator(options: DroneSimulatorOptions): DroneSimula
   return {
     connectSdk,
     world,
-    moveAircraft({ lat, lng }) {
-      if (aircraft.areMotorsOn) return;
-      aircraft.homePoint = { lat, lng };
-      aircraft.position = ZERO_VECTOR;
-      world.projection = createLocalProjection(aircraft.homePoint);
+    runTick,
+    moveDrone({ lat, lng }) {
+      if (drone.areMotorsOn) return;
+      drone.homePoint = { lat, lng };
+      drone.position = ZERO_VECTOR;
+      world.projection = createLocalProjection(drone.homePoint);
     },
     swapBattery(batteryPct) {
-      if (aircraft.areMotorsOn) return;
-      aircraft.batteryPct = batteryPct;
-      aircraft.poweredOnAtMillis = aircraft.elapsedMillis;
-      aircraft.uploadedMission = null;
-      aircraft.mission = null;
-      aircraft.camera = createCameraState();
+      if (drone.areMotorsOn) return;
+      drone.batteryPct = batteryPct;
+      drone.poweredOnAtMillis = drone.elapsedMillis;
+      drone.uploadedMission = null;
+      drone.mission = null;
+      drone.camera = createCameraState();
     },
     takeManualControl(velocity) {
-      if (!aircraft.areMotorsOn || !isConnected(world)) return;
-      setFlightMode(aircraft, "GPS_NORMAL");
-      aircraft.pilotVelocity = velocity;
+      if (!drone.areMotorsOn || !isConnected(world)) return;
+      setFlightMode(drone, "GPS_NORMAL");
+      drone.pilotVelocity = velocity;
     },
     pressReturnButton() {
-      if (aircraft.areMotorsOn && isConnected(world) && !isReturning(aircraft))
-        setFlightMode(aircraft, "GO_HOME");
+      if (drone.areMotorsOn && isConnected(world) && !isReturning(drone))
+        setFlightMode(drone, "GO_HOME");
     },
     stop: () => cancelTimer(),
   };

@@ -63,7 +63,7 @@ function getWindVelocity({ conditions }: World): Vector {
   );
 }
 
-/** The ground speed along the horizontal part of `course` at the aircraft's maximum airspeed. */
+/** The ground speed along the horizontal part of `course` at the drone's maximum airspeed. */
 export function calculateMaxGroundSpeedMs(world: World, course: Vector): number {
   const wind = getWindVelocity(world);
   const tailwindMs = getDotProduct(wind, course) / (getHorizontalLength(course) || 1);
@@ -79,28 +79,25 @@ export function calculateDrainPctPerSecond(world: World, velocity: Vector): numb
   return ((1 + DRAG_POWER_FRACTION * excessDrag) * 100) / (enduranceMinutes * 60);
 }
 
-/** Moves the aircraft for one tick, within its acceleration, yaw rate and airspeed. */
+/** Moves the drone for one tick, within its acceleration, yaw rate and airspeed. */
 export function applySetpoint(world: World, { velocity, headingDeg }: Setpoint): void {
-  const { aircraft, conditions } = world;
+  const { drone, conditions } = world;
   const speedRatio = calculateMaxGroundSpeedMs(world, velocity) / getHorizontalLength(velocity);
   const velocityChange = subtractVectors(
     scaleVector(velocity, Math.min(1, speedRatio)),
-    aircraft.velocity,
+    drone.velocity,
   );
-  aircraft.velocity = addVectors(
-    aircraft.velocity,
+  drone.velocity = addVectors(
+    drone.velocity,
     limitLength(velocityChange, ACCELERATION_MS2 * TICK_SECONDS),
   );
-  aircraft.position = addVectors(aircraft.position, scaleVector(aircraft.velocity, TICK_SECONDS));
+  drone.position = addVectors(drone.position, scaleVector(drone.velocity, TICK_SECONDS));
 
   const maxYawDeg = YAW_RATE_DEG_PER_SECOND * TICK_SECONDS;
-  const yawDeg = getRotationDeg(aircraft.headingDeg, headingDeg ?? aircraft.headingDeg);
-  aircraft.headingDeg = getRotationDeg(
-    0,
-    aircraft.headingDeg + clamp(yawDeg, -maxYawDeg, maxYawDeg),
-  );
+  const yawDeg = getRotationDeg(drone.headingDeg, headingDeg ?? drone.headingDeg);
+  drone.headingDeg = getRotationDeg(0, drone.headingDeg + clamp(yawDeg, -maxYawDeg, maxYawDeg));
 
   const drainPctPerSecond =
-    calculateDrainPctPerSecond(world, aircraft.velocity) * conditions.batteryDrainFactor;
-  aircraft.batteryPct = Math.max(0, aircraft.batteryPct - drainPctPerSecond * TICK_SECONDS);
+    calculateDrainPctPerSecond(world, drone.velocity) * conditions.batteryDrainFactor;
+  drone.batteryPct = Math.max(0, drone.batteryPct - drainPctPerSecond * TICK_SECONDS);
 }

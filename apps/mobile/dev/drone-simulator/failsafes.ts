@@ -12,7 +12,7 @@ import {
   DESCENT_SPEED_MS,
 } from "./dynamics.ts";
 import {
-  type Aircraft,
+  type SimulatedDrone,
   type FlightMode,
   isReturning,
   setFlightMode,
@@ -21,7 +21,7 @@ import {
 } from "./world.ts";
 
 const SIGNAL_LOSS_DELAY_MILLIS = 3000;
-/** The charge with which the aircraft's own low-battery return aims to land. */
+/** The charge with which the drone's own low-battery return aims to land. */
 const LANDING_RESERVE_PCT = 6;
 const FORCED_LANDING_RESERVE_PCT = 1;
 
@@ -37,7 +37,7 @@ const SIGNAL_LOSS_MODES: Record<string, FlightMode> = {
 
 /** The charge that a healthy battery spends on returning and landing, in the present wind. */
 export function calculateReturnCostPct(world: World): number {
-  const { position, goHomeHeightM } = world.aircraft;
+  const { position, goHomeHeightM } = world.drone;
   const course = getDirection({ ...position, up: 0 }, ZERO_VECTOR);
   const speedMs = Math.min(RETURN_SPEED_MS, calculateMaxGroundSpeedMs(world, course));
   const heightM = Math.max(position.up, goHomeHeightM);
@@ -53,45 +53,41 @@ export function calculatePctNeededToGoHome(world: World): number {
   return Math.round(calculateReturnCostPct(world) + LANDING_RESERVE_PCT);
 }
 
-export function releaseVirtualStick(aircraft: Aircraft): void {
-  aircraft.watchdog = null;
-  if (aircraft.flightMode === "VIRTUAL_STICK") setFlightMode(aircraft, "GPS_NORMAL");
+export function releaseVirtualStick(drone: SimulatedDrone): void {
+  drone.watchdog = null;
+  if (drone.flightMode === "VIRTUAL_STICK") setFlightMode(drone, "GPS_NORMAL");
 }
 
-function applyWatchdog({ aircraft }: World): void {
-  if (!aircraft.watchdog || aircraft.elapsedMillis <= aircraft.watchdog.expiresAtMillis) return;
-  releaseVirtualStick(aircraft);
-  aircraft.hasWatchdogExpired = true;
+function applyWatchdog({ drone }: World): void {
+  if (!drone.watchdog || drone.elapsedMillis <= drone.watchdog.expiresAtMillis) return;
+  releaseVirtualStick(drone);
+  drone.hasWatchdogExpired = true;
 }
 
-function applySignalLossAction({ aircraft, conditions }: World): void {
-  aircraft.signalLostMillis = conditions.isSignalLost ? aircraft.signalLostMillis + TICK_MILLIS : 0;
-  if (aircraft.signalLostMillis !== SIGNAL_LOSS_DELAY_MILLIS || isReturning(aircraft)) return;
-  const config =
-    aircraft.flightMode === "WAYPOINT" ? aircraft.mission?.wayline.missionConfig : undefined;
+function applySignalLossAction({ drone, conditions }: World): void {
+  drone.signalLostMillis = conditions.isSignalLost ? drone.signalLostMillis + TICK_MILLIS : 0;
+  if (drone.signalLostMillis !== SIGNAL_LOSS_DELAY_MILLIS || isReturning(drone)) return;
+  const config = drone.flightMode === "WAYPOINT" ? drone.mission?.wayline.missionConfig : undefined;
   if (config?.exitOnRCLost === "goContinue") return;
-  setFlightMode(
-    aircraft,
-    SIGNAL_LOSS_MODES[config?.executeRCLostAction ?? aircraft.failsafeAction],
-  );
+  setFlightMode(drone, SIGNAL_LOSS_MODES[config?.executeRCLostAction ?? drone.failsafeAction]);
 }
 
 function applyLowBatteryActions(world: World): void {
-  const { aircraft } = world;
+  const { drone } = world;
   const descentCostPct =
-    (aircraft.position.up / DESCENT_SPEED_MS) * calculateDrainPctPerSecond(world, ZERO_VECTOR);
-  if (aircraft.batteryPct <= descentCostPct + FORCED_LANDING_RESERVE_PCT) {
-    if (aircraft.flightMode !== "FORCE_LANDING") setFlightMode(aircraft, "FORCE_LANDING");
+    (drone.position.up / DESCENT_SPEED_MS) * calculateDrainPctPerSecond(world, ZERO_VECTOR);
+  if (drone.batteryPct <= descentCostPct + FORCED_LANDING_RESERVE_PCT) {
+    if (drone.flightMode !== "FORCE_LANDING") setFlightMode(drone, "FORCE_LANDING");
     return;
   }
-  // The aircraft starts this return once per flight: a pilot who cancels it is not overruled.
-  if (!aircraft.isLowBatteryReturnEnabled || aircraft.hasStartedLowBatteryReturn) return;
-  if (isReturning(aircraft) || aircraft.batteryPct > calculatePctNeededToGoHome(world)) return;
-  aircraft.hasStartedLowBatteryReturn = true;
-  setFlightMode(aircraft, "GO_HOME");
+  // The drone starts this return once per flight: a pilot who cancels it is not overruled.
+  if (!drone.isLowBatteryReturnEnabled || drone.hasStartedLowBatteryReturn) return;
+  if (isReturning(drone) || drone.batteryPct > calculatePctNeededToGoHome(world)) return;
+  drone.hasStartedLowBatteryReturn = true;
+  setFlightMode(drone, "GO_HOME");
 }
 
-/** What the aircraft and the native module do without the app. */
+/** What the drone and the native module do without the app. */
 export function applyFailsafes(world: World): void {
   applyWatchdog(world);
   applySignalLossAction(world);

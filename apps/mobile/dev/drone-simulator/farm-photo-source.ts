@@ -25,12 +25,12 @@ export function createFarmPhotoSource(serverUrl: string): PhotoSource {
   return {
     getByteCount: (file) => LISTED_BYTE_COUNTS[getFileKind(file)],
     async readFile(file) {
-      const { aircraftId, position, homePoint, altitudeM, headingDeg, timeMillis } = file.capture;
+      const { modelId, position, homePoint, altitudeM, headingDeg, timeMillis } = file.capture;
       const widthPx =
         WIDTHS_PX[getFileKind(file)] ??
-        (aircraftId === "mini-4-pro" ? MINI_4_PRO_FULL_WIDTH_PX : null);
+        (modelId === "mini-4-pro" ? MINI_4_PRO_FULL_WIDTH_PX : null);
       const parameters = {
-        camera: aircraftId,
+        camera: modelId,
         band: file.band,
         ...position,
         altitudeM,

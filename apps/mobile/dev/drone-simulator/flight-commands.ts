@@ -4,7 +4,7 @@ import { releaseVirtualStick } from "./failsafes.ts";
 import { sendCommand } from "./radio-link.ts";
 import { parseKmz, type Wayline } from "./wayline.ts";
 import {
-  type Aircraft,
+  type SimulatedDrone,
   createSdkError,
   getProfile,
   isReturning,
@@ -38,16 +38,16 @@ type VirtualStickCommands = Pick<
 const WRONG_STATE = "COMMAND_NOT_SUPPORT_NOW";
 
 export function createSettingCommands(world: World): SettingCommands {
-  const { aircraft, conditions } = world;
-  const writeSettings = (settings: Partial<Aircraft>): Promise<void> =>
-    sendCommand(world, () => void Object.assign(aircraft, settings));
+  const { drone, conditions } = world;
+  const writeSettings = (settings: Partial<SimulatedDrone>): Promise<void> =>
+    sendCommand(world, () => void Object.assign(drone, settings));
   return {
     getFirmwareVersion: () => sendCommand(world, () => getProfile(world).firmwareVersion),
     getFlightSettings: () =>
       sendCommand(world, () => ({
-        goHomeHeight: aircraft.goHomeHeightM,
-        failsafeAction: aircraft.failsafeAction,
-        isLowBatteryRthEnabled: aircraft.isLowBatteryReturnEnabled,
+        goHomeHeight: drone.goHomeHeightM,
+        failsafeAction: drone.failsafeAction,
+        isLowBatteryRthEnabled: drone.isLowBatteryReturnEnabled,
         heightLimit: conditions.heightLimitM,
         distanceLimit: conditions.distanceLimitM ?? 0,
         isDistanceLimitEnabled: conditions.distanceLimitM !== null,
@@ -60,31 +60,36 @@ export function createSettingCommands(world: World): SettingCommands {
   };
 }
 
+function startMotors({ drone, conditions }: World): void {
+  if (conditions.isTakeoffRefused) throw createSdkError("CANNOT_TURN_ON_MOTORS");
+  drone.areMotorsOn = true;
+}
+
 export function createActionCommands(world: World): ActionCommands {
-  const { aircraft } = world;
+  const { drone } = world;
   return {
     startTakeoff: () =>
       sendCommand(world, () => {
-        if (aircraft.areMotorsOn) throw createSdkError(WRONG_STATE);
-        aircraft.areMotorsOn = true;
-        setFlightMode(aircraft, "AUTO_TAKE_OFF");
+        if (drone.areMotorsOn) throw createSdkError(WRONG_STATE);
+        startMotors(world);
+        setFlightMode(drone, "AUTO_TAKE_OFF");
       }),
     startGoHome: () =>
       sendCommand(world, () => {
-        if (!aircraft.areMotorsOn || aircraft.mission?.state === "ENTER_WAYLINE")
+        if (!drone.areMotorsOn || drone.mission?.state === "ENTER_WAYLINE")
           throw createSdkError(WRONG_STATE);
-        if (!isReturning(aircraft)) setFlightMode(aircraft, "GO_HOME");
+        if (!isReturning(drone)) setFlightMode(drone, "GO_HOME");
       }),
     // Only the Matrice 4 series has this key.
     confirmGoHome: () => Promise.reject(createSdkError("REQUEST_HANDLER_NOT_FOUND")),
     stopGoHome: () =>
       sendCommand(world, () => {
-        if (aircraft.flightMode !== "GO_HOME") throw createSdkError(WRONG_STATE);
-        setFlightMode(aircraft, "GPS_NORMAL");
+        if (drone.flightMode !== "GO_HOME") throw createSdkError(WRONG_STATE);
+        setFlightMode(drone, "GPS_NORMAL");
       }),
     confirmLanding: () =>
       sendCommand(world, () => {
-        aircraft.isLandingConfirmed = true;
+        drone.isLandingConfirmed = true;
       }),
   };
 }
@@ -100,7 +105,7 @@ function exceedsFlightLimits({ conditions, projection }: World, wayline: Wayline
 }
 
 export function createMissionCommands(world: World, readFile: ReadFile): MissionCommands {
-  const { aircraft } = world;
+  const { drone } = world;
   return {
     pushKmzFile: (absolutePath) =>
       sendCommand(world, async () => {
@@ -110,19 +115,19 @@ export function createMissionCommands(world: World, readFile: ReadFile): Mission
         const kmz = await readFile(absolutePath);
         const [, wayline] = attempt(() => parseKmz(kmz));
         if (!name || !wayline) throw createSdkError("WPMZ_FILE_LOAD_ERROR");
-        aircraft.uploadedMission = { name, wayline };
+        drone.uploadedMission = { name, wayline };
       }),
     startMission: (missionName) =>
       sendCommand(world, () => {
-        const { uploadedMission, mission } = aircraft;
+        const { uploadedMission, mission } = drone;
         if (uploadedMission?.name !== missionName) throw createSdkError("WPMZ_FILE_LOAD_ERROR");
-        if (isReturning(aircraft) || (mission && mission.state !== "FINISHED"))
+        if (isReturning(drone) || (mission && mission.state !== "FINISHED"))
           throw createSdkError(WRONG_STATE);
         if (exceedsFlightLimits(world, uploadedMission.wayline))
           throw createSdkError("WAYLINE_EXCEEDS_LIMIT");
-        aircraft.areMotorsOn = true;
-        setFlightMode(aircraft, "WAYPOINT");
-        aircraft.mission = {
+        startMotors(world);
+        setFlightMode(drone, "WAYPOINT");
+        drone.mission = {
           ...uploadedMission,
           state: "ENTER_WAYLINE",
           targetIndex: 0,
@@ -133,49 +138,48 @@ export function createMissionCommands(world: World, readFile: ReadFile): Mission
       }),
     pauseMission: () =>
       sendCommand(world, () => {
-        if (aircraft.mission?.state !== "EXECUTING") throw createSdkError(WRONG_STATE);
-        setFlightMode(aircraft, "GPS_NORMAL");
+        if (drone.mission?.state !== "EXECUTING") throw createSdkError(WRONG_STATE);
+        setFlightMode(drone, "GPS_NORMAL");
       }),
     resumeMission: () =>
       sendCommand(world, () => {
-        if (aircraft.mission?.state !== "INTERRUPTED")
+        if (drone.mission?.state !== "INTERRUPTED")
           throw createSdkError("CANNOT_RESUME_WAYLINE_IN_CUR_STATE");
-        setFlightMode(aircraft, "WAYPOINT");
-        aircraft.mission.state = "EXECUTING";
+        setFlightMode(drone, "WAYPOINT");
+        drone.mission.state = "EXECUTING";
       }),
     stopMission: () =>
       sendCommand(world, () => {
-        if (!aircraft.mission || aircraft.mission.state === "FINISHED")
-          throw createSdkError(WRONG_STATE);
-        if (aircraft.flightMode === "WAYPOINT") setFlightMode(aircraft, "GPS_NORMAL");
+        if (!drone.mission || drone.mission.state === "FINISHED") throw createSdkError(WRONG_STATE);
+        if (drone.flightMode === "WAYPOINT") setFlightMode(drone, "GPS_NORMAL");
         // `FINISHED` follows a stop as well as a completed mission.
-        aircraft.mission.state = "FINISHED";
+        drone.mission.state = "FINISHED";
       }),
   };
 }
 
 export function createVirtualStickCommands(world: World): VirtualStickCommands {
-  const { aircraft } = world;
+  const { drone } = world;
   return {
     enableVirtualStick: (timeoutMillis) =>
       sendCommand(world, () => {
-        if (aircraft.flightMode !== "GPS_NORMAL") throw createSdkError(WRONG_STATE);
-        setFlightMode(aircraft, "VIRTUAL_STICK");
-        aircraft.watchdog = {
+        if (drone.flightMode !== "GPS_NORMAL") throw createSdkError(WRONG_STATE);
+        setFlightMode(drone, "VIRTUAL_STICK");
+        drone.watchdog = {
           param: null,
           timeoutMillis,
-          expiresAtMillis: aircraft.elapsedMillis + timeoutMillis,
+          expiresAtMillis: drone.elapsedMillis + timeoutMillis,
         };
-        aircraft.hasWatchdogExpired = false;
+        drone.hasWatchdogExpired = false;
       }),
     setVirtualStickParam(param) {
-      if (!aircraft.watchdog) return;
-      aircraft.watchdog.param = param;
-      aircraft.watchdog.expiresAtMillis = aircraft.elapsedMillis + aircraft.watchdog.timeoutMillis;
+      if (!drone.watchdog) return;
+      drone.watchdog.param = param;
+      drone.watchdog.expiresAtMillis = drone.elapsedMillis + drone.watchdog.timeoutMillis;
     },
     disableVirtualStick() {
-      aircraft.watchdog = null;
-      return sendCommand(world, () => releaseVirtualStick(aircraft));
+      drone.watchdog = null;
+      return sendCommand(world, () => releaseVirtualStick(drone));
     },
   };
 }

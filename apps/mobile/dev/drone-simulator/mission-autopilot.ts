@@ -28,7 +28,7 @@ function isStop(placemark: Placemark): boolean {
 
 /** `flyToWaylineMode` `safely`: climbs first, then flies level to the first waypoint. */
 function enterWayline(world: World, { wayline }: MissionRun): Setpoint {
-  const { position } = world.aircraft;
+  const { position } = world.drone;
   const waypoint = getPlacemarkPosition(world, wayline.Folder.Placemark[0]);
   const target =
     waypoint.up - position.up > ARRIVAL_DISTANCE_M ? { ...position, up: waypoint.up } : waypoint;
@@ -43,7 +43,7 @@ function enterWayline(world: World, { wayline }: MissionRun): Setpoint {
 }
 
 function flyLeg(world: World, mission: MissionRun): Setpoint {
-  const { position, headingDeg: currentHeadingDeg } = world.aircraft;
+  const { position, headingDeg: currentHeadingDeg } = world.drone;
   const placemarks = mission.wayline.Folder.Placemark;
   const previous = placemarks[mission.targetIndex - 1];
   const target = getPlacemarkPosition(world, placemarks[mission.targetIndex]);
@@ -59,7 +59,7 @@ function flyLeg(world: World, mission: MissionRun): Setpoint {
 }
 
 function hasReachedTarget(world: World, { wayline, targetIndex }: MissionRun): boolean {
-  const { position } = world.aircraft;
+  const { position } = world.drone;
   const placemarks = wayline.Folder.Placemark;
   const target = getPlacemarkPosition(world, placemarks[targetIndex]);
   if (targetIndex === 0 || isStop(placemarks[targetIndex]))
@@ -88,7 +88,7 @@ function advanceTarget(world: World, mission: MissionRun): void {
 function runDistanceTrigger(world: World, mission: MissionRun): void {
   const trigger = mission.distanceTrigger;
   if (!trigger) return;
-  const distanceM = getHorizontalLength(subtractVectors(world.aircraft.position, trigger.start));
+  const distanceM = getHorizontalLength(subtractVectors(world.drone.position, trigger.start));
   if (distanceM < trigger.photoCount * trigger.intervalM) return;
   trigger.photoCount++;
   triggerCamera(world);
@@ -97,7 +97,7 @@ function runDistanceTrigger(world: World, mission: MissionRun): void {
 
 /** Returns the time at which the action is complete. */
 function startAction(world: World, action: WaylineAction): number {
-  const { camera, elapsedMillis } = world.aircraft;
+  const { camera, elapsedMillis } = world.drone;
   const parameters = action.actionActuatorFuncParam;
   switch (action.actionActuatorFunc) {
     case "gimbalRotate":
@@ -116,7 +116,7 @@ function runArrivalActions(world: World, mission: MissionRun): boolean {
   const actions = mission.wayline.Folder.Placemark[mission.targetIndex - 1].actionGroup
     .filter((group) => group.actionTrigger.actionTriggerType === "reachPoint")
     .flatMap((group) => group.action);
-  while (world.aircraft.elapsedMillis >= mission.waitUntilMillis) {
+  while (world.drone.elapsedMillis >= mission.waitUntilMillis) {
     if (mission.actionIndex === actions.length) return true;
     mission.waitUntilMillis = startAction(world, actions[mission.actionIndex++]);
   }
@@ -135,7 +135,7 @@ export function flyMission(world: World, mission: MissionRun): Setpoint {
   if (mission.targetIndex < placemarkCount) return flyLeg(world, mission);
 
   const returnsHome = mission.wayline.missionConfig.finishAction === "goHome";
-  setFlightMode(world.aircraft, returnsHome ? "GO_HOME" : "GPS_NORMAL");
+  setFlightMode(world.drone, returnsHome ? "GO_HOME" : "GPS_NORMAL");
   mission.state = "FINISHED";
   return HOVER;
 }

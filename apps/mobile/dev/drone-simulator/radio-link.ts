@@ -5,7 +5,7 @@ export function isCallbackLost({ conditions, getRandom }: World): boolean {
   return getRandom() < conditions.lostCallbackProbability;
 }
 
-/** Runs `command` on the aircraft. If its callback is lost, the promise never settles. */
+/** Runs `command` on the drone. If its callback is lost, the promise never settles. */
 export async function sendCommand<Result>(
   world: World,
   command: () => Result | Promise<Result>,

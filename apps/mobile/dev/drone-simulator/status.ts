@@ -10,10 +10,17 @@ const IDENTIFICATION_MILLIS = 400;
 const MIN_SATELLITES_FOR_FIX = 4;
 const MB_PER_CAPTURE = 9;
 
-const DISCONNECTED_STATUS: Omit<DjiStatus, "elapsedMillis" | "hasWatchdogExpired"> = {
-  isRegistered: true,
-  registrationErrorCode: null,
-  isRemoteControllerConnected: true,
+/** The part of the status that the phone knows without the drone. */
+type PhoneStatus = Pick<
+  DjiStatus,
+  | "elapsedMillis"
+  | "isRegistered"
+  | "registrationErrorCode"
+  | "isRemoteControllerConnected"
+  | "hasWatchdogExpired"
+>;
+
+const DISCONNECTED_STATUS: Omit<DjiStatus, keyof PhoneStatus> = {
   isFlightControllerConnected: false,
   signalQuality: null,
   productType: null,
@@ -39,9 +46,12 @@ const DISCONNECTED_STATUS: Omit<DjiStatus, "elapsedMillis" | "hasWatchdogExpired
   isVirtualStickEnabled: false,
 };
 
-export function isConnected({ aircraft, conditions }: World): boolean {
+export function isConnected({ drone, conditions }: World): boolean {
   return (
-    !conditions.isSignalLost && aircraft.elapsedMillis - aircraft.poweredOnAtMillis >= BOOT_MILLIS
+    !conditions.isRegistrationRefused &&
+    !conditions.isControllerUnplugged &&
+    !conditions.isSignalLost &&
+    drone.elapsedMillis - drone.poweredOnAtMillis >= BOOT_MILLIS
   );
 }
 
@@ -49,48 +59,53 @@ function toCoordinate({ lat, lng }: LatLng): DjiCoordinate {
   return { latitude: lat, longitude: lng };
 }
 
+function createPhoneStatus({ drone, conditions }: World): PhoneStatus {
+  return {
+    elapsedMillis: drone.elapsedMillis,
+    isRegistered: !conditions.isRegistrationRefused,
+    registrationErrorCode: conditions.isRegistrationRefused ? "INVALID_APP_KEY" : null,
+    isRemoteControllerConnected: !conditions.isControllerUnplugged,
+    hasWatchdogExpired: drone.hasWatchdogExpired,
+  };
+}
+
 export function createStatus(world: World): DjiStatus {
-  const { aircraft, conditions } = world;
-  const { elapsedMillis, hasWatchdogExpired, position, velocity } = aircraft;
-  if (!isConnected(world)) return { ...DISCONNECTED_STATUS, elapsedMillis, hasWatchdogExpired };
+  const { drone, conditions } = world;
+  const { elapsedMillis, position, velocity } = drone;
+  if (!isConnected(world)) return { ...createPhoneStatus(world), ...DISCONNECTED_STATUS };
 
   const profile = getProfile(world);
   const isIdentified =
-    elapsedMillis - aircraft.poweredOnAtMillis >= BOOT_MILLIS + IDENTIFICATION_MILLIS;
+    elapsedMillis - drone.poweredOnAtMillis >= BOOT_MILLIS + IDENTIFICATION_MILLIS;
   const hasFix = conditions.satelliteCount >= MIN_SATELLITES_FOR_FIX;
   const isFlying = position.up > 0;
   return {
-    elapsedMillis,
-    isRegistered: true,
-    registrationErrorCode: null,
-    isRemoteControllerConnected: true,
+    ...createPhoneStatus(world),
     isFlightControllerConnected: true,
-    signalQuality: 90,
+    signalQuality: conditions.signalQualityPct,
     productType: isIdentified ? profile.productType : "UNRECOGNIZED",
     cameraType: isIdentified ? profile.cameraType : null,
     location: hasFix ? toCoordinate(getLocation(world)) : null,
     altitude: position.up,
     velocity: { x: velocity.north, y: velocity.east, z: -velocity.up },
-    compassHeading: aircraft.headingDeg,
+    compassHeading: drone.headingDeg,
     satelliteCount: conditions.satelliteCount,
     isHomeLocationSet: hasFix || isFlying,
-    homeLocation: toCoordinate(aircraft.homePoint),
-    flightMode: aircraft.flightMode,
-    areMotorsOn: aircraft.areMotorsOn,
+    homeLocation: toCoordinate(drone.homePoint),
+    flightMode: drone.flightMode,
+    areMotorsOn: drone.areMotorsOn,
     isFlying,
     isLandingConfirmationNeeded: isAwaitingLandingConfirmation(world),
     windSpeed: isFlying ? Math.round(conditions.windSpeedMs * 10) : 0,
-    batteryPercent: Math.round(aircraft.batteryPct),
+    batteryPercent: Math.round(drone.batteryPct),
     batteryPercentNeededToGoHome: isFlying ? calculatePctNeededToGoHome(world) : 0,
-    storageState: "INSERTED",
+    storageState: conditions.cardCapacityMb === null ? "NOT_INSERTED" : "INSERTED",
     storageLeftCapacity: Math.max(
       0,
-      conditions.cardCapacityMb - aircraft.captures.length * MB_PER_CAPTURE,
+      (conditions.cardCapacityMb ?? 0) - drone.captures.length * MB_PER_CAPTURE,
     ),
-    missionState:
-      aircraft.mission?.state ?? (profile.hasWaypointMissions ? "READY" : "NOT_SUPPORTED"),
-    waypointIndex: aircraft.mission && Math.max(0, aircraft.mission.targetIndex - 1),
-    isVirtualStickEnabled: aircraft.flightMode === "VIRTUAL_STICK",
-    hasWatchdogExpired,
+    missionState: drone.mission?.state ?? (profile.hasWaypointMissions ? "READY" : "NOT_SUPPORTED"),
+    waypointIndex: drone.mission && Math.max(0, drone.mission.targetIndex - 1),
+    isVirtualStickEnabled: drone.flightMode === "VIRTUAL_STICK",
   };
 }

@@ -1,7 +1,7 @@
 import type { LatLng, LocalProjection } from "@cropmap/geo";
 import { type Vector, ZERO_VECTOR } from "../../src/drone/vector.ts";
 import type { DjiVirtualStickParam } from "../../src/native/NativeDjiSdk.ts";
-import { AIRCRAFT_PROFILES, type AircraftId, type AircraftProfile } from "./aircraft-profiles.ts";
+import { DRONE_PROFILES, type SimulatedModelId, type DroneProfile } from "./drone-profiles.ts";
 import type { Conditions } from "./conditions.ts";
 import type { Wayline } from "./wayline.ts";
 
@@ -36,7 +36,7 @@ export interface MissionRun {
 /** One release of the shutter. */
 export interface Capture {
   fileIndex: number;
-  aircraftId: AircraftId;
+  modelId: SimulatedModelId;
   position: LatLng;
   homePoint: LatLng;
   altitudeM: number;
@@ -62,8 +62,8 @@ export interface Watchdog {
   expiresAtMillis: number;
 }
 
-/** Plain JSON, so that the aircraft can outlive a reload of the app. */
-export interface Aircraft {
+/** Plain JSON, so that the drone can outlive a reload of the app. */
+export interface SimulatedDrone {
   elapsedMillis: number;
   /** The Unix time at `elapsedMillis` = 0. */
   epochMillis: number;
@@ -95,9 +95,9 @@ export interface Aircraft {
 }
 
 export interface World {
-  aircraft: Aircraft;
+  drone: SimulatedDrone;
   conditions: Conditions;
-  /** Centered on `aircraft.homePoint`. */
+  /** Centered on `drone.homePoint`. */
   projection: LocalProjection;
   /** Uniform in [0, 1). */
   getRandom: () => number;
@@ -107,7 +107,7 @@ export interface World {
 }
 
 /** The safety settings start at values that preflight must change. */
-export function createAircraft(homePoint: LatLng): Aircraft {
+export function createDrone(homePoint: LatLng): SimulatedDrone {
   return {
     elapsedMillis: 0,
     epochMillis: 0,
@@ -146,25 +146,24 @@ export function createCameraState(): CameraState {
   };
 }
 
-export function getProfile({ conditions }: World): AircraftProfile {
-  return AIRCRAFT_PROFILES[conditions.aircraftId];
+export function getProfile({ conditions }: World): DroneProfile {
+  return DRONE_PROFILES[conditions.modelId];
 }
 
-export function getLocation({ aircraft: { position }, projection }: World): LatLng {
+export function getLocation({ drone: { position }, projection }: World): LatLng {
   return projection.toLatLng({ eastM: position.east, northM: position.north });
 }
 
 /** Any change of mode interrupts a running mission. */
-export function setFlightMode(aircraft: Aircraft, flightMode: FlightMode): void {
-  if (aircraft.flightMode === "WAYPOINT" && aircraft.mission)
-    aircraft.mission.state = "INTERRUPTED";
-  aircraft.flightMode = flightMode;
-  aircraft.flightModeSinceMillis = aircraft.elapsedMillis;
-  aircraft.pilotVelocity = ZERO_VECTOR;
-  aircraft.isLandingConfirmed = false;
+export function setFlightMode(drone: SimulatedDrone, flightMode: FlightMode): void {
+  if (drone.flightMode === "WAYPOINT" && drone.mission) drone.mission.state = "INTERRUPTED";
+  drone.flightMode = flightMode;
+  drone.flightModeSinceMillis = drone.elapsedMillis;
+  drone.pilotVelocity = ZERO_VECTOR;
+  drone.isLandingConfirmed = false;
 }
 
-export function isReturning({ flightMode }: Aircraft): boolean {
+export function isReturning({ flightMode }: SimulatedDrone): boolean {
   return (
     flightMode === "GO_HOME" || flightMode === "AUTO_LANDING" || flightMode === "FORCE_LANDING"
   );

@@ -5,14 +5,14 @@ import "./main.css";
 import { PhoneFrame } from "./PhoneFrame.tsx";
 import { getSimulation } from "./simulation.ts";
 
-const { serverUrl, device, drone } = getSimulation();
+const { serverUrl, device, droneSimulator } = getSimulation();
 
 createRoot(document.getElementById("root")!).render(
   <>
     <PhoneFrame />
     <aside className="control-panel" aria-label="Simulator controls">
       <Card>
-        <ControlPanel serverUrl={serverUrl} device={device} drone={drone} />
+        <ControlPanel serverUrl={serverUrl} device={device} droneSimulator={droneSimulator} />
       </Card>
     </aside>
   </>,

@@ -10,7 +10,7 @@ import { previewFileSystem } from "./services/file-system.ts";
 export interface Simulation {
   serverUrl: string;
   device: SimulatedDevice;
-  drone: DroneSimulator;
+  droneSimulator: DroneSimulator;
   /** Called at each launch of the app. */
   connectDjiSdk: () => Services["djiSdk"];
 }
@@ -30,13 +30,24 @@ function createSimulation(): Simulation {
   const savedDrone: SavedDrone | null = JSON.parse(
     sessionStorage.getItem(DRONE_STORAGE_KEY) ?? "null",
   );
-  const drone = startDemoDrone({ serverUrl, device, savedDrone, fileSystem: previewFileSystem });
+  const droneSimulator = startDemoDrone({
+    serverUrl,
+    device,
+    savedDrone,
+    fileSystem: previewFileSystem,
+  });
   // The drone and its memory card survive a reload of the whole page.
   addEventListener("pagehide", () => {
-    const { aircraft, conditions } = drone.world;
-    sessionStorage.setItem(DRONE_STORAGE_KEY, JSON.stringify({ aircraft, conditions }));
+    const { drone, conditions } = droneSimulator.world;
+    sessionStorage.setItem(DRONE_STORAGE_KEY, JSON.stringify({ drone, conditions }));
   });
-  return { serverUrl, device, drone, connectDjiSdk: drone.connectSdk };
+  return {
+    serverUrl,
+    device,
+    droneSimulator,
+    connectDjiSdk: () =>
+      droneSimulator.world.conditions.isSdkMissing ? null : droneSimulator.connectSdk(),
+  };
 }
 
 /** The simulation runs in the top window, so the drone keeps flying while the app's frame reloads. */

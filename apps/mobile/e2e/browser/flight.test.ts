@@ -46,10 +46,10 @@ test("check 6: a low battery brings the drone home, and a fresh one resumes the 
   await phone.pressButton("Take off now");
 
   await phone.page.waitForFunction(() => {
-    const { aircraft, conditions } = window.simulation!.drone.world;
+    const { drone, conditions } = window.simulation!.droneSimulator.world;
     conditions.timeScale = 30;
-    if (aircraft.captures.length < 35) return false;
-    aircraft.batteryPct = 20;
+    if (drone.captures.length < 35) return false;
+    drone.batteryPct = 20;
     return true;
   });
 
@@ -59,7 +59,7 @@ test("check 6: a low battery brings the drone home, and a fresh one resumes the 
     .toMatchObject({ status: "paused_battery" });
   const { resumeIndex, resumePoint } = await readServerMission(client);
   const { east, north } = await phone.page.evaluate(
-    () => window.simulation!.drone.world.aircraft.position,
+    () => window.simulation!.droneSimulator.world.drone.position,
   );
   expect(Math.hypot(east, north)).toBeLessThan(1);
   expect(await readCaptures(phone)).toHaveLength(resumeIndex);
@@ -68,7 +68,7 @@ test("check 6: a low battery brings the drone home, and a fresh one resumes the 
   );
   expect(await phone.getButton("Resume mission").isDisabled()).toBe(true);
 
-  await phone.page.evaluate(() => window.simulation!.drone.swapBattery(100));
+  await phone.page.evaluate(() => window.simulation!.droneSimulator.swapBattery(100));
   await phone.pressButton("Resume mission");
   await setDroneConditions(phone, { timeScale: 10 });
   await phone.pressButton("Take off now");

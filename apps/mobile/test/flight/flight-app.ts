@@ -10,7 +10,7 @@ import { createFileAccess } from "../../dev/drone-simulator/demo-drone.ts";
 import { startDroneSimulator } from "../../dev/drone-simulator/drone-simulator.ts";
 import { HEADER_ONLY_PHOTO_SOURCE } from "../../dev/drone-simulator/jpeg-header.ts";
 import { createManualClock } from "../../dev/drone-simulator/manual-clock.ts";
-import { createAircraft } from "../../dev/drone-simulator/world.ts";
+import { createDrone } from "../../dev/drone-simulator/world.ts";
 import { saveField, saveMission } from "../../src/database/records.ts";
 import { createTestApp, pressButton } from "../support/test-app.tsx";
 
@@ -30,17 +30,17 @@ export async function createFlightApp({
 }: FlightAppOptions = {}) {
   const app = await createTestApp();
   const clock = createManualClock(Date.now());
-  const aircraft = createAircraft(FARM_CENTER);
+  const drone = createDrone(FARM_CENTER);
   const conditions = { ...DEFAULT_CONDITIONS, ...options.conditions };
-  const drone = startDroneSimulator({
-    aircraft,
+  const droneSimulator = startDroneSimulator({
+    drone,
     conditions,
     clock,
     photoSource,
     getRandom: createRandom(1),
     ...createFileAccess(app.services.fileSystem),
   });
-  app.services.djiSdk = drone.connectSdk();
+  app.services.djiSdk = droneSimulator.connectSdk();
 
   const field = createField({ boundary: createRectangle(FARM_CENTER, 35, 35) });
   const { plan } = planMission({
@@ -66,7 +66,7 @@ export async function createFlightApp({
   }
 
   async function runUntilText(text: string | RegExp) {
-    while (aircraft.areMotorsOn && !screen.queryByText(text)) await runSeconds(2);
+    while (drone.areMotorsOn && !screen.queryByText(text)) await runSeconds(2);
 
     return screen.findByText(text);
   }
@@ -92,9 +92,9 @@ export async function createFlightApp({
 
   return {
     ...app,
-    aircraft,
-    conditions,
     drone,
+    conditions,
+    droneSimulator,
     mission,
     plan,
     runSeconds,
@@ -113,6 +113,6 @@ export async function startMapping(options?: FlightAppOptions) {
 }
 
 export const MINI_3 = {
-  conditions: { aircraftId: "mini-3" },
+  conditions: { modelId: "mini-3" },
   settings: { droneModelId: "mini-3" },
 } as const;

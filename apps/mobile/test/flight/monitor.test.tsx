@@ -50,7 +50,7 @@ test("Abort takes effect only after confirmation", async () => {
   const app = await startMapping();
 
   await pressButton("Abort");
-  expect(app.aircraft.flightMode).toBe("WAYPOINT");
+  expect(app.drone.flightMode).toBe("WAYPOINT");
   await pressButton("Abort mission");
 
   expect(await screen.findByText("Aborted, hovering")).toBeVisible();
@@ -85,11 +85,11 @@ test("a drone that waits above the ground lands after Land now", async () => {
 
 test("Resume mission is enabled only by a fresh battery", async () => {
   const app = await startMapping();
-  app.aircraft.batteryPct = 15;
+  app.drone.batteryPct = 15;
   await app.runUntilText("Swap the battery");
   expect(screen.getByRole("button", { name: "Resume mission" })).toBeDisabled();
 
-  app.drone.swapBattery(90);
+  app.droneSimulator.swapBattery(90);
   await app.runSeconds(3);
 
   expect(

@@ -32,12 +32,12 @@ describe("after a rendering error", () => {
   test("the app still commands the battery return", async () => {
     const app = await startMapping();
     await failMapRendering(app);
-    app.aircraft.isLowBatteryReturnEnabled = false;
+    app.drone.isLowBatteryReturnEnabled = false;
 
-    app.aircraft.batteryPct = 13;
+    app.drone.batteryPct = 13;
     await app.runSeconds(1);
 
-    expect(app.aircraft.flightMode).toBe("GO_HOME");
+    expect(app.drone.flightMode).toBe("GO_HOME");
   });
 
   test("the monitor can be reopened", async () => {

@@ -13,12 +13,12 @@ test("a camera failure disables Take off and says how to fix it", async () => {
 });
 
 test("an unsupported drone is named as such, and its settings stay untouched", async () => {
-  const app = await createFlightApp({ conditions: { aircraftId: "unsupported" } });
+  const app = await createFlightApp({ conditions: { modelId: "unsupported" } });
 
   await app.openPreflight();
 
   expect(await screen.findByText(/^This model isn't supported\./)).toBeVisible();
-  expect(app.aircraft.failsafeAction).toBe("HOVER");
+  expect(app.drone.failsafeAction).toBe("HOVER");
 });
 
 test("a virtual stick flight names the buttons that override it", async () => {
@@ -49,7 +49,7 @@ test("the motors stay off until take-off is confirmed", async () => {
   await pressButton("Not yet");
   await app.runSeconds(5);
 
-  expect(app.aircraft.areMotorsOn).toBe(false);
+  expect(app.drone.areMotorsOn).toBe(false);
 });
 
 test("a device without DJI's SDK offers export", async () => {

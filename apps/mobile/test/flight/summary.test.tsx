@@ -70,7 +70,7 @@ test("a download stops with a message when the phone is full", async () => {
 test("a download from another memory card says so", async () => {
   const app = await startMapping();
   await app.runUntilText("Flight complete");
-  app.aircraft.captures = [];
+  app.drone.captures = [];
 
   await pressButton("Download from drone");
 

@@ -39,11 +39,12 @@ export async function openPreflight(phone: Phone) {
 
 export function setDroneConditions(phone: Phone, changes: Partial<Conditions>) {
   return phone.page.evaluate(
-    (conditions) => void Object.assign(window.simulation!.drone.world.conditions, conditions),
+    (conditions) =>
+      void Object.assign(window.simulation!.droneSimulator.world.conditions, conditions),
     changes,
   );
 }
 
 export function readCaptures(phone: Phone) {
-  return phone.page.evaluate(() => window.simulation!.drone.world.aircraft.captures);
+  return phone.page.evaluate(() => window.simulation!.droneSimulator.world.drone.captures);
 }

@@ -14,8 +14,8 @@ async function flyUntilPhotoCount(phone: Phone, photoCount: number) {
   await setDroneConditions(phone, { timeScale: FAST_TIME_SCALE });
   await phone.page.waitForFunction(
     (expectedCount) => {
-      const { aircraft, conditions } = window.simulation!.drone.world;
-      if (aircraft.captures.length < expectedCount) return false;
+      const { drone, conditions } = window.simulation!.droneSimulator.world;
+      if (drone.captures.length < expectedCount) return false;
       conditions.timeScale = 1;
       return true;
     },
@@ -50,7 +50,7 @@ export async function captureWaypointFlight({ system, openPhone }: SceneContext)
   await phone.pressButton(/Back to the flight/);
 
   await phone.page.evaluate(() => {
-    window.simulation!.drone.world.aircraft.batteryPct = 20;
+    window.simulation!.droneSimulator.world.drone.batteryPct = 20;
   });
   await phone.readText("Low battery");
   await phone.captureState("low-battery");
@@ -97,9 +97,9 @@ export async function captureSteeredFlight({ system, openPhone }: SceneContext) 
   const phone = await openPhone(client);
   await openPreflight(phone);
   await phone.readText("item to fix");
-  await phone.captureState("wrong-aircraft");
+  await phone.captureState("wrong-drone");
 
-  await setDroneConditions(phone, { aircraftId: "mini-3" });
+  await setDroneConditions(phone, { modelId: "mini-3" });
   await phone.readText("10 of 10 pass");
   await phone.captureState("preflight-passing");
 

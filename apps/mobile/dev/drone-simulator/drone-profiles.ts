@@ -1,5 +1,5 @@
 /** Kept apart from the planner's model table, so that a simulated flight tests that table. */
-export interface AircraftProfile {
+export interface DroneProfile {
   name: string;
   productType: string;
   cameraType: string;
@@ -26,7 +26,7 @@ const MINI = {
   hasBandCameras: false,
 };
 
-export const AIRCRAFT_PROFILES = {
+export const DRONE_PROFILES = {
   "mavic-3m": {
     name: "Mavic 3M",
     productType: "DJI_MAVIC_3_ENTERPRISE_SERIES",
@@ -73,8 +73,8 @@ export const AIRCRAFT_PROFILES = {
     hasWaypointMissions: false,
     requiresLandingConfirmation: false,
   },
-} satisfies Record<string, AircraftProfile>;
+} satisfies Record<string, DroneProfile>;
 
-export type AircraftId = keyof typeof AIRCRAFT_PROFILES;
+export type SimulatedModelId = keyof typeof DRONE_PROFILES;
 
-export const AIRCRAFT_IDS = Object.keys(AIRCRAFT_PROFILES) as AircraftId[];
+export const SIMULATED_MODEL_IDS = Object.keys(DRONE_PROFILES) as SimulatedModelId[];
