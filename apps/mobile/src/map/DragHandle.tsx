@@ -53,6 +53,7 @@ export function DragHandle({
     if (!gesture.isDragging) {
       if (Math.hypot(offset.x, offset.y) < DRAG_THRESHOLD) return;
       gesture.isDragging = true;
+      controller.stopAutoFit();
       onDragStart?.();
     }
     onDrag(offsetByPixels(gesture.startPosition, offset, viewport.camera.zoom));

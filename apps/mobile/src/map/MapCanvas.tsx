@@ -18,9 +18,7 @@ export interface MapContentProps {
   onMapPress?: (position: LatLng) => void;
 }
 
-interface MapCanvasProps extends MapContentProps, PropsWithChildren {
-  insets: MapLayout["insets"];
-}
+type MapCanvasProps = PropsWithChildren<MapContentProps & Omit<MapLayout, "width" | "height">>;
 
 const ATTRIBUTION_MARGIN = 8;
 
@@ -31,6 +29,7 @@ export function MapCanvas({
   sources,
   onMapPress,
   insets,
+  cornerOverlays,
   children,
 }: MapCanvasProps): ReactElement {
   const { MapView } = useServices();
@@ -38,18 +37,11 @@ export function MapCanvas({
   const tileAuthorization = useTileAuthorization();
   const { cameraRequest } = useSnapshot(controller.state);
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const { top, right, bottom, left } = insets;
-  const [west, south, east, north] = bounds;
+  const { bottom, left } = insets;
 
   useEffect(() => {
-    if (width === 0) return;
-    controller.setLayout({ width, height, insets: { top, right, bottom, left } }, [
-      west,
-      south,
-      east,
-      north,
-    ]);
-  }, [controller, width, height, top, right, bottom, left, west, south, east, north]);
+    if (width > 0) controller.setLayout({ width, height, insets, cornerOverlays }, bounds);
+  }, [controller, width, height, insets, cornerOverlays, bounds]);
 
   const attributionOffset = useMemo(
     () => ({ left: left + ATTRIBUTION_MARGIN, bottom: bottom + ATTRIBUTION_MARGIN }),

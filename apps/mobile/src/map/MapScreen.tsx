@@ -2,17 +2,21 @@ import { type PropsWithChildren, type ReactElement, type ReactNode, useState } f
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSettings } from "../account/AccountContext.ts";
+import { TOUCH_TARGET } from "../ui/theme.ts";
 import { CurrentToast } from "../ui/Toast.tsx";
 import { useIsLandscape } from "../ui/useIsLandscape.ts";
 import { ExpandableMapPanel } from "./ExpandableMapPanel.tsx";
 import { MapCanvas, type MapContentProps } from "./MapCanvas.tsx";
 import { MapPanel } from "./MapPanel.tsx";
 import { MapUnavailableBanner } from "./MapUnavailableBanner.tsx";
-import { ScaleBar } from "./ScaleBar.tsx";
+import { SCALE_BAR_SIZE, ScaleBar } from "./ScaleBar.tsx";
+import type { CornerOverlay } from "./viewport.ts";
 
 interface MapScreenProps extends MapContentProps, PropsWithChildren {
-  /** A `MapHeader`, and any banners below it. */
+  /** A `MapHeader`, and any banners below it. The bounds are fitted below them. */
   header: ReactNode;
+  /** Transient badges below the header, which do not move the map. */
+  notices?: ReactNode;
   /** `IconButton`s, stacked in the bottom-right corner of the visible map. */
   controls?: ReactNode;
   /** `MapAnchor`s and `DragHandle`s. */
@@ -27,14 +31,38 @@ interface MapScreenProps extends MapContentProps, PropsWithChildren {
   isPanelPrimary?: boolean;
 }
 
-const HEADER_HEIGHT = 56;
-const ATTRIBUTION_HEIGHT = 24;
+interface Size {
+  width: number;
+  height: number;
+}
+
+const ATTRIBUTION_SIZE = { width: 112, height: 22 };
 const EDGE_MARGIN = 12;
+const GAP = 8;
 const MAX_SIDE_PANEL_WIDTH = 380;
+
+function createOverlay(side: CornerOverlay["side"], { width, height }: Size): CornerOverlay {
+  return { side, width: EDGE_MARGIN + width + GAP, height: EDGE_MARGIN + height + GAP };
+}
+
+function listCornerOverlays(controlsSize: Size): CornerOverlay[] {
+  const scaleHeight = ATTRIBUTION_SIZE.height + SCALE_BAR_SIZE.height;
+  return [
+    createOverlay("left", ATTRIBUTION_SIZE),
+    createOverlay("left", { ...SCALE_BAR_SIZE, height: scaleHeight }),
+    createOverlay("right", controlsSize),
+  ];
+}
+
+/** A strip is too low for bounds below its header, so they are fitted between the two buttons. */
+const STRIP_OVERLAYS = (["left", "right"] as const).map((side) =>
+  createOverlay(side, { width: TOUCH_TARGET.minimum, height: Infinity }),
+);
 
 /** An edge-to-edge map under a header and a panel. `children` are the panel's content. */
 export function MapScreen({
   header,
+  notices,
   controls,
   overlays,
   footer,
@@ -49,9 +77,12 @@ export function MapScreen({
   const { units } = useSettings();
   const isLandscape = useIsLandscape();
   const [panelHeight, setPanelHeight] = useState(0);
+  const [headerHeight, setHeaderHeight] = useState(TOUCH_TARGET.minimum);
+  const [controlsSize, setControlsSize] = useState<Size>({ width: 0, height: 0 });
+  const isStrip = isPanelPrimary && !isLandscape;
   const sideWidth = isLandscape ? Math.min(MAX_SIDE_PANEL_WIDTH + safeArea.right, width / 2) : null;
   const insets = {
-    top: safeArea.top + (isPanelPrimary && !isLandscape ? 0 : HEADER_HEIGHT),
+    top: safeArea.top + (isStrip ? 0 : GAP + headerHeight),
     left: safeArea.left,
     right: sideWidth ?? 0,
     bottom: isLandscape ? safeArea.bottom : panelHeight,
@@ -65,7 +96,11 @@ export function MapScreen({
 
   return (
     <View style={styles.screen}>
-      <MapCanvas {...mapProps} insets={insets}>
+      <MapCanvas
+        {...mapProps}
+        insets={insets}
+        cornerOverlays={isStrip ? STRIP_OVERLAYS : listCornerOverlays(controlsSize)}
+      >
         {overlays}
       </MapCanvas>
       <KeyboardAvoidingView
@@ -74,14 +109,25 @@ export function MapScreen({
       >
         <View style={[styles.chrome, styles.passThrough, chromeMargins]}>
           <View style={[styles.stack, styles.passThrough]}>
-            {header}
-            <MapUnavailableBanner />
+            <View
+              style={[styles.stack, styles.passThrough]}
+              onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+            >
+              {header}
+              <MapUnavailableBanner />
+            </View>
+            {notices}
           </View>
           <View style={[styles.bottomRow, styles.passThrough]}>
             <View style={styles.scale}>
               {!isPanelPrimary && <ScaleBar controller={mapProps.controller} units={units} />}
             </View>
-            <View style={[styles.stack, styles.controls, styles.passThrough]}>{controls}</View>
+            <View
+              style={[styles.stack, styles.controls, styles.passThrough]}
+              onLayout={({ nativeEvent }) => setControlsSize(nativeEvent.layout)}
+            >
+              {controls}
+            </View>
           </View>
         </View>
         {collapsedPanelHeight && !isLandscape ? (
@@ -105,11 +151,11 @@ const styles = StyleSheet.create({
     flex: 1,
     justifyContent: "space-between",
     padding: EDGE_MARGIN,
-    paddingTop: 8,
+    paddingTop: GAP,
     overflow: "hidden",
   },
-  stack: { gap: 8 },
+  stack: { gap: GAP },
   bottomRow: { flexDirection: "row", alignItems: "flex-end", justifyContent: "space-between" },
   controls: { alignItems: "flex-end" },
-  scale: { marginBottom: ATTRIBUTION_HEIGHT, pointerEvents: "none" },
+  scale: { marginBottom: ATTRIBUTION_SIZE.height, pointerEvents: "none" },
 });

@@ -7,7 +7,7 @@ import { AppText } from "../ui/AppText.tsx";
 import { MAP_COLORS } from "../ui/theme.ts";
 import { type MapController, useViewport } from "./map-controller.ts";
 
-const MAX_BAR_WIDTH = 100;
+export const SCALE_BAR_SIZE = { width: 72, height: 22 };
 
 export function ScaleBar({
   controller,
@@ -19,7 +19,7 @@ export function ScaleBar({
   const viewport = useViewport(controller);
   if (!viewport) return null;
   const metersPerPixel = calculateMetersPerPixel(viewport.camera.center.lat, viewport.camera.zoom);
-  const { label, lengthM } = chooseScale(MAX_BAR_WIDTH * metersPerPixel, units);
+  const { label, lengthM } = chooseScale(SCALE_BAR_SIZE.width * metersPerPixel, units);
   return (
     <View accessible aria-label={`Map scale: ${label}`} style={styles.container}>
       <AppText variant="captionStrong" maxFontSizeMultiplier={1.3} style={styles.label}>

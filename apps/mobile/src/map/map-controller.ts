@@ -1,4 +1,5 @@
 import type { Bounds, LatLng } from "@cropmap/geo";
+import { isEqual } from "es-toolkit";
 import { useState } from "react";
 import { proxy, ref, useSnapshot } from "valtio";
 import { type CameraRequest, type MapCamera, MAX_MAP_ZOOM } from "../services/map-view.ts";
@@ -22,6 +23,7 @@ interface MapState {
 /** Moves the camera relative to the part of the map that no panel covers. */
 export interface MapController {
   state: MapState;
+  /** Keeps `bounds` fitted, instead of the screen's own, until the camera is moved from them. */
   fitBounds: (bounds: Bounds) => void;
   centerOn: (position: LatLng, zoom?: number) => void;
   zoomBy: (zoomDelta: number) => void;
@@ -42,6 +44,8 @@ function isAtCamera(viewport: Viewport, camera: MapCamera): boolean {
 export function createMapController(): MapController {
   const state = proxy<MapState>({ viewport: null, cameraRequest: null });
   let fittedCamera: MapCamera | null = null;
+  let requestedBounds: Bounds | null = null;
+  let lastLayoutArguments: [MapLayout, Bounds] | null = null;
 
   function animateCamera(camera: MapCamera): void {
     state.cameraRequest = ref({ ...camera, durationMillis: ANIMATION_MILLIS });
@@ -62,7 +66,10 @@ export function createMapController(): MapController {
     state,
     centerOn,
     fitBounds(bounds) {
-      if (state.viewport) animateCamera(calculateFittedCamera(bounds, state.viewport));
+      if (!state.viewport) return;
+      requestedBounds = bounds;
+      fittedCamera = calculateFittedCamera(bounds, state.viewport);
+      animateCamera(fittedCamera);
     },
     zoomBy(zoomDelta) {
       if (!state.viewport) return;
@@ -73,9 +80,11 @@ export function createMapController(): MapController {
       fittedCamera = null;
     },
     setLayout(layout, bounds) {
+      if (isEqual([layout, bounds], lastLayoutArguments)) return;
+      lastLayoutArguments = [layout, bounds];
       const { viewport } = state;
       if (!viewport || (fittedCamera && isAtCamera(viewport, fittedCamera))) {
-        fittedCamera = calculateFittedCamera(bounds, layout);
+        fittedCamera = calculateFittedCamera(requestedBounds ?? bounds, layout);
         jumpToCamera(layout, fittedCamera);
       } else if (layout.width !== viewport.width || layout.insets.right !== viewport.insets.right) {
         // A rotation moves the panel, which would otherwise cover the visible center.

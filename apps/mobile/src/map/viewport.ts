@@ -1,4 +1,5 @@
 import { type Bounds, type LatLng, projectToWorldPixel, unprojectWorldPixel } from "@cropmap/geo";
+import { clamp, maxBy } from "es-toolkit";
 import type { MapCamera } from "../services/map-view.ts";
 
 /** Position in dp from the map view's top-left corner. */
@@ -7,19 +8,34 @@ export interface ScreenPoint {
   y: number;
 }
 
+/** Controls that cover a bottom corner of the visible map. The size is measured from that corner. */
+export interface CornerOverlay {
+  side: "left" | "right";
+  width: number;
+  height: number;
+}
+
 export interface MapLayout {
   width: number;
   height: number;
   /** The margins that the header, the panel and the system bars cover. */
   insets: { top: number; right: number; bottom: number; left: number };
+  cornerOverlays?: readonly CornerOverlay[];
 }
 
 export interface Viewport extends MapLayout {
   camera: MapCamera;
 }
 
+interface Rectangle {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
 const FIT_MARGIN_RATIO = 0.09;
-const MIN_VISIBLE_SIZE = 80;
+const MIN_FIT_SIZE = 64;
 const MAX_FIT_ZOOM = 20;
 
 export function projectToScreen(
@@ -55,7 +71,37 @@ export function getVisibleCenter({ camera, insets }: Viewport): LatLng {
   return offsetByPixels(camera.center, offset, camera.zoom);
 }
 
-/** The camera that fits `bounds` into the uncovered part of the map. */
+/** The rectangles that no overlay covers. Each passes above some overlays and beside the others. */
+function listFreeRectangles({
+  width,
+  height,
+  insets,
+  cornerOverlays = [],
+}: MapLayout): Rectangle[] {
+  const marginX = FIT_MARGIN_RATIO * (width - insets.left - insets.right);
+  const marginY = FIT_MARGIN_RATIO * (height - insets.top - insets.bottom);
+  const bottomMargins = [
+    marginY,
+    ...cornerOverlays.map((overlay) => Math.max(marginY, overlay.height)),
+  ];
+
+  function getSideMargin(side: CornerOverlay["side"], bottomMargin: number): number {
+    const adjacentOverlays = cornerOverlays.filter(
+      (overlay) => overlay.side === side && overlay.height > bottomMargin,
+    );
+    return Math.max(marginX, ...adjacentOverlays.map((overlay) => overlay.width));
+  }
+
+  // The top margin gives up to half of its height to a larger bottom margin.
+  return bottomMargins.map((bottomMargin) => ({
+    left: insets.left + getSideMargin("left", bottomMargin),
+    top: insets.top + Math.max(marginY / 2, 2 * marginY - bottomMargin),
+    right: width - insets.right - getSideMargin("right", bottomMargin),
+    bottom: height - insets.bottom - bottomMargin,
+  }));
+}
+
+/** The camera that shows `bounds` as large and as central as the insets and overlays allow. */
 export function calculateFittedCamera(
   [west, south, east, north]: Bounds,
   layout: MapLayout,
@@ -63,16 +109,23 @@ export function calculateFittedCamera(
   const { width, height, insets } = layout;
   const northWest = projectToWorldPixel({ lat: north, lng: west }, 0);
   const southEast = projectToWorldPixel({ lat: south, lng: east }, 0);
-  const visibleWidth = Math.max(MIN_VISIBLE_SIZE, width - insets.left - insets.right);
-  const visibleHeight = Math.max(MIN_VISIBLE_SIZE, height - insets.top - insets.bottom);
-  const scale = Math.min(
-    visibleWidth / (southEast.x - northWest.x),
-    visibleHeight / (southEast.y - northWest.y),
-  );
-  const zoom = Math.min(MAX_FIT_ZOOM, Math.log2(scale * (1 - 2 * FIT_MARGIN_RATIO)));
-  const center = unprojectWorldPixel(
-    { x: (northWest.x + southEast.x) / 2, y: (northWest.y + southEast.y) / 2 },
-    0,
-  );
-  return calculateCenteredCamera(center, zoom, layout);
+  const size = { x: southEast.x - northWest.x, y: southEast.y - northWest.y };
+
+  function calculateScale({ left, top, right, bottom }: Rectangle): number {
+    return Math.min(
+      Math.max(MIN_FIT_SIZE, right - left) / size.x,
+      Math.max(MIN_FIT_SIZE, bottom - top) / size.y,
+      2 ** MAX_FIT_ZOOM,
+    );
+  }
+
+  const rectangle = maxBy(listFreeRectangles(layout), calculateScale)!;
+  const scale = calculateScale(rectangle);
+  const centeredLeft = (width + insets.left - insets.right - size.x * scale) / 2;
+  const centeredTop = (height + insets.top - insets.bottom - size.y * scale) / 2;
+  const left = clamp(centeredLeft, rectangle.left, rectangle.right - size.x * scale);
+  const top = clamp(centeredTop, rectangle.top, rectangle.bottom - size.y * scale);
+  const zoom = Math.log2(scale);
+  const offset = { x: width / 2 - left, y: height / 2 - top };
+  return { center: offsetByPixels({ lat: north, lng: west }, offset, zoom), zoom };
 }

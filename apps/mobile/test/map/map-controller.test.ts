@@ -44,3 +44,14 @@ test("a rotation keeps the visible center of a camera that the user moved", () =
     lng: expect.closeTo(lng, 6),
   });
 });
+
+test("requested bounds stay fitted when the panel grows", () => {
+  const controller = createMapController();
+  controller.setLayout(createLayout(100), BOUNDS);
+  controller.fitBounds([-93, 41, -92.99, 41.01]);
+  controller.setCamera(controller.state.cameraRequest!);
+
+  controller.setLayout(createLayout(544), BOUNDS);
+
+  expect(getVisibleCenter(controller.state.viewport!).lat).toBeCloseTo(41.005, 5);
+});

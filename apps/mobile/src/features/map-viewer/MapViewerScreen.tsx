@@ -9,6 +9,7 @@ import { useNotes } from "../notes/note-queries.ts";
 import { useViewerSources } from "./layers/useViewerSources.ts";
 import { HeadingCone } from "./location/HeadingCone.tsx";
 import { LocatedMapScreen } from "./location/LocatedMapScreen.tsx";
+import { MapNotices } from "./MapNotices.tsx";
 import { ViewerPanel } from "./panels/ViewerPanel.tsx";
 import { SelectionCallout } from "./selection/SelectionCallout.tsx";
 import { useViewer, type ViewerRecords } from "./useViewer.ts";
@@ -75,6 +76,7 @@ function MapViewer({ records, params }: MapViewerProps): ReactElement {
       collapsedPanelHeight={flight && panelHeight}
       panelResetKey={state.panelResetKey}
       header={<ViewerHeader viewer={viewer} />}
+      notices={<MapNotices viewer={viewer} />}
       controls={<ViewerControls viewer={viewer} />}
       footer={<ViewerFooter viewer={viewer} />}
       overlays={

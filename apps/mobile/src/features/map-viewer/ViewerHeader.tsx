@@ -10,7 +10,6 @@ import { useColors } from "../../ui/theme.ts";
 import { ExportButton } from "../exports/ExportButton.tsx";
 import type { Flight } from "../fields/useFlights.ts";
 import { hasMap } from "../offline-maps/offline-store.ts";
-import { MapNotices } from "./MapNotices.tsx";
 import type { Viewer } from "./useViewer.ts";
 
 function describeFlight({ flownAt, products }: Flight): string {
@@ -51,7 +50,6 @@ export function ViewerHeader({ viewer }: { viewer: Viewer }): ReactElement {
         onTitlePress={flight && (() => setIsPickerOpen(true))}
         action={<ExportButton field={field} flight={flight ?? null} />}
       />
-      <MapNotices viewer={viewer} />
       {isPickerOpen && (
         <ModalSheet title="Flight date" onClose={() => setIsPickerOpen(false)}>
           <ListCard>{flights.map(renderFlight)}</ListCard>
