@@ -2,7 +2,14 @@ import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { type ReactElement, useEffect, useMemo, useRef, useState } from "react";
 import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 import { RADIUS, useColors } from "../ui/theme.ts";
-import { type MapPanelProps, PANEL_CONTENT_STYLE, PanelFooter } from "./MapPanel.tsx";
+import { type MapPanelProps, PANEL_CONTENT_STYLE, PanelFooter, PanelHeader } from "./MapPanel.tsx";
+import { useAndroidBack } from "./useAndroidBack.ts";
+
+interface ExpandableMapPanelProps extends MapPanelProps {
+  collapsedHeight: number;
+  /** Without it, the expanded sheet covers the map, whose layout then stays as it is. */
+  expandedHeight?: number;
+}
 
 /** Vertical travel before the sheet takes a drag, so that sliders keep horizontal drags. */
 const DRAG_ACTIVATION_OFFSETS: [number, number] = [-8, 8];
@@ -10,20 +17,28 @@ const DRAG_ACTIVATION_OFFSETS: [number, number] = [-8, 8];
 /** A bottom sheet that can be dragged up from `collapsedHeight`, above a fixed footer. */
 export function ExpandableMapPanel({
   collapsedHeight,
+  expandedHeight,
+  header,
   footer,
   resetKey,
   onHeightChange,
   children,
-}: MapPanelProps & { collapsedHeight: number }): ReactElement {
+}: ExpandableMapPanelProps): ReactElement {
   const colors = useColors();
   const [footerHeight, setFooterHeight] = useState(0);
-  const snapPoints = useMemo(() => [collapsedHeight, "84%"], [collapsedHeight]);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const snapPoints = useMemo(
+    () => [collapsedHeight, expandedHeight ?? "84%"],
+    [collapsedHeight, expandedHeight],
+  );
   const sheetRef = useRef<BottomSheet>(null);
+  const reservedHeight = isExpanded && expandedHeight ? expandedHeight : collapsedHeight;
 
+  useAndroidBack(isExpanded, () => sheetRef.current?.collapse());
   useEffect(() => sheetRef.current?.collapse(), [resetKey]);
   useEffect(
-    () => onHeightChange(footerHeight + collapsedHeight),
-    [onHeightChange, footerHeight, collapsedHeight],
+    () => onHeightChange(footerHeight + reservedHeight),
+    [onHeightChange, footerHeight, reservedHeight],
   );
 
   function handleFooterLayout({ nativeEvent }: LayoutChangeEvent): void {
@@ -32,6 +47,7 @@ export function ExpandableMapPanel({
 
   return (
     <>
+      <View style={[styles.spacer, { height: reservedHeight }]} />
       <BottomSheet
         ref={sheetRef}
         accessible={false}
@@ -44,7 +60,9 @@ export function ExpandableMapPanel({
         failOffsetX={DRAG_ACTIVATION_OFFSETS}
         backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
         handleIndicatorStyle={[styles.handle, { backgroundColor: colors.borderStrong }]}
+        onChange={(index) => setIsExpanded(index > 0)}
       >
+        <PanelHeader>{header}</PanelHeader>
         <BottomSheetScrollView key={resetKey} contentContainerStyle={PANEL_CONTENT_STYLE}>
           {children}
         </BottomSheetScrollView>
@@ -62,5 +80,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
+  spacer: { pointerEvents: "none" },
   handle: { width: 40, height: 5 },
 });

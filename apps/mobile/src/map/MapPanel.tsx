@@ -5,6 +5,7 @@ import { Column } from "../ui/Stack.tsx";
 import { FLOATING_SHADOW, GUTTER, RADIUS, useColors } from "../ui/theme.ts";
 
 export interface MapPanelProps extends PropsWithChildren {
+  header?: ReactNode;
   footer?: ReactNode;
   resetKey?: number;
   /** Reports the height of the map that the panel covers. */
@@ -12,6 +13,10 @@ export interface MapPanelProps extends PropsWithChildren {
 }
 
 export const PANEL_CONTENT_STYLE = { gap: 12, paddingHorizontal: GUTTER, paddingBottom: 4 };
+
+export function PanelHeader({ children }: PropsWithChildren): ReactElement | null {
+  return children ? <View style={styles.header}>{children}</View> : null;
+}
 
 export function PanelFooter({ children }: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
@@ -26,6 +31,7 @@ export function PanelFooter({ children }: PropsWithChildren): ReactElement {
 export function MapPanel({
   sideWidth,
   isPrimary,
+  header,
   footer,
   resetKey,
   onHeightChange,
@@ -53,13 +59,18 @@ export function MapPanel({
       ]}
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
     >
+      {header ? (
+        <View style={styles.topGutter}>
+          <PanelHeader>{header}</PanelHeader>
+        </View>
+      ) : null}
       <ScrollView
         key={resetKey}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
         contentContainerStyle={[
           PANEL_CONTENT_STYLE,
-          styles.content,
+          !header && styles.topGutter,
           !footer && { paddingBottom: insets.bottom + GUTTER },
         ]}
       >
@@ -75,6 +86,7 @@ const styles = StyleSheet.create({
   bottom: { maxHeight: "72%", borderTopRightRadius: RADIUS.sheet },
   tall: { height: "72%" },
   side: { borderBottomLeftRadius: RADIUS.sheet },
-  content: { paddingTop: GUTTER },
+  topGutter: { paddingTop: GUTTER },
+  header: { paddingHorizontal: GUTTER, paddingBottom: 8 },
   footer: { paddingHorizontal: GUTTER, paddingTop: 8 },
 });

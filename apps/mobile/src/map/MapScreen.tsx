@@ -21,10 +21,14 @@ interface MapScreenProps extends MapContentProps, PropsWithChildren {
   controls?: ReactNode;
   /** `MapAnchor`s and `DragHandle`s. */
   overlays?: ReactNode;
+  /** Stays above the panel's scrolling content. */
+  panelHeader?: ReactNode;
   /** The panel's buttons, which never scroll away. */
   footer?: ReactNode;
   /** Makes the portrait panel a draggable sheet that first shows this much of its content. */
   collapsedPanelHeight?: number;
+  /** Limits the expanded sheet, and keeps the bounds fitted into the map that remains above it. */
+  expandedPanelHeight?: number;
   /** A change collapses the panel and scrolls it to its top. */
   panelResetKey?: number;
   /** The panel is the main content, and the map a strip above it. */
@@ -65,8 +69,10 @@ export function MapScreen({
   notices,
   controls,
   overlays,
+  panelHeader,
   footer,
   collapsedPanelHeight,
+  expandedPanelHeight,
   panelResetKey,
   isPanelPrimary,
   children,
@@ -90,9 +96,15 @@ export function MapScreen({
   const chromeMargins = {
     marginTop: safeArea.top,
     marginLeft: safeArea.left,
-    marginBottom: isLandscape ? safeArea.bottom : (collapsedPanelHeight ?? 0),
+    marginBottom: isLandscape ? safeArea.bottom : 0,
   };
-  const panelProps = { footer, children, resetKey: panelResetKey, onHeightChange: setPanelHeight };
+  const panelProps = {
+    header: panelHeader,
+    footer,
+    children,
+    resetKey: panelResetKey,
+    onHeightChange: setPanelHeight,
+  };
 
   return (
     <View style={styles.screen}>
@@ -131,13 +143,21 @@ export function MapScreen({
           </View>
         </View>
         {collapsedPanelHeight && !isLandscape ? (
-          <ExpandableMapPanel {...panelProps} collapsedHeight={collapsedPanelHeight} />
+          <ExpandableMapPanel
+            {...panelProps}
+            collapsedHeight={collapsedPanelHeight}
+            expandedHeight={expandedPanelHeight}
+          />
         ) : (
           <MapPanel {...panelProps} sideWidth={sideWidth} isPrimary={isPanelPrimary} />
         )}
       </KeyboardAvoidingView>
       <CurrentToast
-        position={{ top: safeArea.top + HEADER_HEIGHT, right: sideWidth ?? 0, left: safeArea.left }}
+        position={{
+          top: safeArea.top + GAP + headerHeight,
+          right: sideWidth ?? 0,
+          left: safeArea.left,
+        }}
       />
     </View>
   );

@@ -1,13 +1,5 @@
-import {
-  createContext,
-  type PropsWithChildren,
-  type ReactNode,
-  useContext,
-  useLayoutEffect,
-  useState,
-} from "react";
-import { useAccount } from "../../account/AccountContext.ts";
-import { useServices } from "../../services/ServicesContext.ts";
+import { createContext, type PropsWithChildren, type ReactNode, useContext } from "react";
+import { useAccountService } from "../../account/useAccountService.ts";
 import { type OfflineQueue, startOfflineQueue } from "./offline-queue.ts";
 
 const OfflineQueueContext = createContext<OfflineQueue | null>(null);
@@ -20,15 +12,6 @@ export function useOfflineQueue(): OfflineQueue {
 
 /** Downloads the signed-in account's maps, whichever screen is open. */
 export function OfflineMapsProvider({ children }: PropsWithChildren): ReactNode {
-  const account = useAccount();
-  const services = useServices();
-  const [queue, setQueue] = useState<OfflineQueue | null>(null);
-
-  useLayoutEffect(() => {
-    const startedQueue = startOfflineQueue(account, services);
-    setQueue(startedQueue);
-    return () => void startedQueue.stop();
-  }, [account, services]);
-
+  const queue = useAccountService(startOfflineQueue);
   return queue && <OfflineQueueContext value={queue}>{children}</OfflineQueueContext>;
 }
