@@ -18,7 +18,7 @@ import { getPlanCamera } from "./aircraft/drone-models.ts";
 import { calculateCaptureGeometry, calculateSpeedLimit, isFlyable } from "./capture-geometry.ts";
 import { countPhotos, type FlightLine } from "./lines/flight-line.ts";
 import { findShortestFlight } from "./lines/heading-search.ts";
-import { generateLines } from "./lines/line-generation.ts";
+import { generateLines, type Survey } from "./lines/line-generation.ts";
 import {
   getRunEntry,
   getRunExit,
@@ -125,8 +125,8 @@ export function planMission(request: MissionRequest): PlannedMission {
 
   const unprojectPoint = (point: LocalPoint): Position => toPosition(projection.toLatLng(point));
 
-  function planFlight(headingDeg: number): Flight {
-    const lines = generateLines(survey, headingDeg);
+  function planFlight(flownSurvey: Survey, headingDeg: number): Flight {
+    const lines = generateLines(flownSurvey, headingDeg);
     const sorties = splitByBattery(lines.map(toWholeRun), profile, home);
     return { headingDeg, lines, sorties, flightSeconds: calculateMissionSeconds(sorties, profile) };
   }
@@ -146,7 +146,7 @@ export function planMission(request: MissionRequest): PlannedMission {
   const { headingDeg, lines, sorties, flightSeconds } =
     settings.headingDeg === null
       ? findShortestFlight(survey, planFlight)
-      : planFlight(settings.headingDeg);
+      : planFlight(survey, settings.headingDeg);
   const plan: MissionPlan = {
     ...settings,
     speedMs,

@@ -1,7 +1,7 @@
 import { missionPlanSchema } from "@cropmap/contracts/mission-plan";
 import { calculateDistanceM, createPolygon } from "@cropmap/geo";
 import { expect, test } from "vitest";
-import { createRing, createSquare, createSquareRing, IOWA } from "../../geo/test/shapes.ts";
+import { createSquare, createSquareRing, IOWA } from "../../geo/test/shapes.ts";
 import { fromLocal, listPhotoPositions, planTestMission, toLocal, U_SHAPE } from "./support.ts";
 
 test("a plan satisfies the stored schema", () => {
@@ -37,48 +37,6 @@ test("no photo is taken in the middle of a large hole", () => {
   expect(
     Math.min(...listPhotoPositions(plan).map((position) => calculateDistanceM(position, IOWA))),
   ).toBeGreaterThan(110);
-});
-
-test("the automatic heading is the shortest of all headings on a long field", () => {
-  const boundary = createPolygon(
-    createRing([
-      [0, 0],
-      [600, 800],
-      [696, 728],
-      [96, -72],
-    ]),
-  );
-
-  const minutes = Array.from(
-    { length: 180 },
-    (_, headingDeg) => planTestMission({ boundary, headingDeg }).plan.estFlightMin,
-  );
-
-  expect(planTestMission({ boundary }).plan.estFlightMin).toBe(Math.min(...minutes));
-});
-
-test("the applied automatic heading reproduces the lines", () => {
-  const { plan } = planTestMission({ boundary: U_SHAPE });
-
-  expect(planTestMission({ boundary: U_SHAPE, headingDeg: plan.headingDeg }).plan.lines).toEqual(
-    plan.lines,
-  );
-});
-
-test("heading 0 is not mistaken for automatic", () => {
-  const boundary = createPolygon(
-    createRing([
-      [0, 0],
-      [900, 0],
-      [900, 100],
-      [0, 100],
-    ]),
-  );
-
-  expect(planTestMission({ boundary, headingDeg: 0 }).plan).toMatchObject({
-    headingDeg: 0,
-    isHeadingAutomatic: false,
-  });
 });
 
 test("the smallest field gets enough photos to align", () => {

@@ -10,7 +10,7 @@ import {
   toRadians,
 } from "@cropmap/geo";
 import * as fc from "fast-check";
-import { sum } from "es-toolkit";
+import { memoize, sum } from "es-toolkit";
 import { expect, test } from "vitest";
 import { createRing } from "../../geo/test/shapes.ts";
 import {
@@ -72,10 +72,13 @@ const missions = fc
   })
   .filter((options) => isFlyable(createSettings(options)));
 
+/** Every test generates the same missions from the seed, so each is planned once. */
+const planCachedMission = memoize(planTestMission, { getCacheKey: JSON.stringify });
+
 function checkMissions(check, overrides = {}) {
   return fc.assert(
     fc.property(missions, (options) =>
-      check({ ...planTestMission({ ...options, ...overrides }), boundary: options.boundary }),
+      check({ ...planCachedMission({ ...options, ...overrides }), boundary: options.boundary }),
     ),
     RUN_OPTIONS,
   );
@@ -122,7 +125,7 @@ function createFrame(boundary, headingDeg) {
 }
 
 /** Times the waypoints with a trapezoidal speed profile between stops. */
-function timeRoute({ waypoints }) {
+function calculateRouteSeconds({ waypoints }) {
   const {
     accelerationMs2,
     turnSeconds,
@@ -199,7 +202,7 @@ test("estFlightMin is the line length plus the transits of every battery, divide
         ...routeRequest,
         photoRanges: [{ startIndex, endIndex: plan.estPhotos }],
       });
-      flownSeconds += timeRoute(route);
+      flownSeconds += calculateRouteSeconds(route);
       startIndex += route.photoCount;
     }
     const lineLengthM = measureLineLengthM(plan);

@@ -6,7 +6,7 @@ import {
   getPolygonBounds,
   toLatLng,
 } from "@cropmap/geo";
-import { sum } from "es-toolkit";
+import { range, sum } from "es-toolkit";
 import { XMLParser } from "fast-xml-parser";
 import { strFromU8, unzipSync } from "fflate";
 import { createRing, createSquare, IOWA } from "../../geo/test/shapes.ts";
@@ -50,6 +50,13 @@ export function planTestMission({
   const mission = planMission({ ...site, boundary, settings: createSettings(settings) });
   const photoRanges = [{ startIndex: 0, endIndex: mission.plan.estPhotos }];
   return { ...mission, routeRequest: { ...site, plan: mission.plan, photoRanges } };
+}
+
+/** How much longer the automatic heading's flight is than the best of all 180 headings. */
+export function calculateHeadingExcessPct(boundary) {
+  const estimateMinutes = (headingDeg) =>
+    planTestMission({ boundary, headingDeg }).plan.estFlightMin;
+  return (estimateMinutes(null) / Math.min(...range(180).map(estimateMinutes)) - 1) * 100;
 }
 
 export function planFirstRoute(options = {}) {

@@ -1,83 +1,81 @@
-import { type LocalPoint, measureDistanceM, toDegrees, toRadians } from "@cropmap/geo";
 import { countPhotos, type FlightLine } from "./flight-line.ts";
+import { HEADING_COUNT, listHeadingCandidates, measurePerimeterM } from "./heading-candidates.ts";
 import type { Survey } from "./line-generation.ts";
-
-/** Headings that differ by 180° give the same lines. */
-const HEADING_COUNT = 180;
+import { simplifyRing } from "./ring-simplification.ts";
 
 /**
  * The number of lines that one search may plan, which keeps replanning within a frame on a typical
  * field. A larger field gets more, because a better heading saves more time there.
  */
-const SEARCH_BUDGET = { min: 900, perKmOfPerimeter: 150, max: 3500 };
+const SEARCH_BUDGET = { min: 1200, perKmOfPerimeter: 300, max: 4500 };
 
-/** The cost of a candidate heading besides its lines, in lines. */
-const OVERHEAD = { fixed: 4, perVertex: 0.25 };
+/** The work of planning a heading besides its lines, in lines. */
+const OVERHEAD = { fixed: 4, perVertex: 0.15 };
 
-/** Lines bridge small notches and holes, so the ranking uses a coarse outline. */
-const MAX_RANKED_EDGE_COUNT = 60;
+/** The tolerance of the simplified boundary, in line spacings. */
+const SIMPLIFICATION_TOLERANCE = 1 / 50;
 
-const SINES = Array.from({ length: HEADING_COUNT }, (_, degrees) => Math.sin(toRadians(degrees)));
+/** The number of headings that are planned on the exact boundary. */
+const SHORTLIST_LENGTH = 2;
 
-function measurePerimeterM(ring: LocalPoint[]): number {
-  return ring.slice(1).reduce((sumM, end, index) => sumM + measureDistanceM(ring[index], end), 0);
+/** Lines that are skewed against the field's sides must save this share of the flight time. */
+const MIN_SKEW_SAVING_FRACTIONS = { mapping: 0.015, point_sampling: 0.1 };
+
+interface Flight {
+  headingDeg: number;
+  lines: FlightLine[];
+  flightSeconds: number;
 }
 
-/** Total edge length for each whole degree of direction. Merges edges shorter than `minEdgeM`. */
-function sumEdgeLengthsByDirection(ring: LocalPoint[], minEdgeM: number): Map<number, number> {
-  const lengthsM = new Map<number, number>();
-  let [start] = ring;
-  for (const end of ring) {
-    const lengthM = measureDistanceM(start, end);
-    if (lengthM < minEdgeM) continue;
-    const bearingDeg = toDegrees(Math.atan2(end.eastM - start.eastM, end.northM - start.northM));
-    const directionDeg = Math.round(bearingDeg + HEADING_COUNT) % HEADING_COUNT;
-    lengthsM.set(directionDeg, (lengthsM.get(directionDeg) ?? 0) + lengthM);
-    start = end;
-  }
-  return lengthsM;
+/** The work of planning one heading, in lines. */
+function estimatePlanningWork({ rings, geometry }: Survey, perimeterM: number): number {
+  const vertexCount = rings.reduce((count, ring) => count + ring.length, 0);
+  const meanLineCount = perimeterM / Math.PI / geometry.lineSpacingM;
+  return OVERHEAD.fixed + OVERHEAD.perVertex * vertexCount + meanLineCount;
 }
 
-/** Sorts all headings by their approximate line count: each line crosses the boundary twice. */
-function rankHeadings(edgeLengthsM: Map<number, number>): number[] {
-  const crossedLengthsM = SINES.map(() => 0);
-  edgeLengthsM.forEach((lengthM, directionDeg) => {
-    for (let angleDeg = 0; angleDeg < HEADING_COUNT; angleDeg++) {
-      crossedLengthsM[(directionDeg + angleDeg) % HEADING_COUNT] += lengthM * SINES[angleDeg];
-    }
-  });
-  return [...crossedLengthsM.keys()].sort((a, b) => crossedLengthsM[a] - crossedLengthsM[b]);
-}
-
-/** Half of the budget goes to the headings with the fewest lines, and half to evenly spaced ones. */
-function listCandidateHeadings(survey: Survey): number[] {
-  const [outerRing] = survey.rings;
-  const perimeterM = measurePerimeterM(outerRing);
-  const edgeLengthsM = sumEdgeLengthsByDirection(outerRing, perimeterM / MAX_RANKED_EDGE_COUNT);
-  const ranked = rankHeadings(edgeLengthsM);
+/** How many headings of `simplifiedSurvey` fit into the budget that the shortlist leaves. */
+function calculateCandidateCount(survey: Survey, simplifiedSurvey: Survey): number {
   const { min, max, perKmOfPerimeter } = SEARCH_BUDGET;
+  const perimeterM = measurePerimeterM(simplifiedSurvey.rings[0]);
   const budget = Math.min(Math.max((perimeterM / 1000) * perKmOfPerimeter, min), max);
-  const vertexCount = survey.rings.reduce((count, ring) => count + ring.length, 0);
-  const meanLineCount = perimeterM / Math.PI / survey.geometry.lineSpacingM;
-  const cost = OVERHEAD.fixed + OVERHEAD.perVertex * vertexCount + meanLineCount;
-  const halfCount = Math.max(1, Math.round(budget / cost / 2));
-
-  const leading = ranked.slice(0, halfCount);
-  const spaced = leading.map(
-    (_, index) => (leading[0] + Math.round((index * HEADING_COUNT) / halfCount)) % HEADING_COUNT,
-  );
-  return [...new Set([...leading, ...spaced])];
+  const remainingBudget = budget - SHORTLIST_LENGTH * estimatePlanningWork(survey, perimeterM);
+  const count = Math.floor(remainingBudget / estimatePlanningWork(simplifiedSurvey, perimeterM));
+  return Math.min(Math.max(count, SHORTLIST_LENGTH), HEADING_COUNT);
 }
 
-/** Plans each candidate heading, and returns the plan with the shortest flight. */
-export function findShortestFlight<Flight extends { lines: FlightLine[]; flightSeconds: number }>(
+/** Plans many headings on a simplified boundary, and the shortest few of them on the exact one. */
+export function findShortestFlight<PlannedFlight extends Flight>(
   survey: Survey,
-  planFlight: (headingDeg: number) => Flight,
-): Flight {
-  // Total time would favor a sampling grid for fitting fewer samples into the field.
-  const getCost = ({ lines, flightSeconds }: Flight): number =>
-    survey.pattern === "point_sampling" ? flightSeconds / countPhotos(lines) : flightSeconds;
-  return listCandidateHeadings(survey)
-    .map(planFlight)
-    .reduce((best, flight) => (getCost(flight) < getCost(best) ? flight : best));
+  planFlight: (survey: Survey, headingDeg: number) => PlannedFlight,
+): PlannedFlight {
+  const toleranceM = survey.geometry.lineSpacingM * SIMPLIFICATION_TOLERANCE;
+  const rings = survey.rings.map((ring) => simplifyRing(ring, toleranceM));
+  const simplifiedSurvey = { ...survey, rings };
+  const { headingsDeg, sideHeadingsDeg } = listHeadingCandidates(
+    rings[0],
+    calculateCandidateCount(survey, simplifiedSurvey),
+  );
+
+  function calculateCost({ headingDeg, lines, flightSeconds }: Flight): number {
+    // Total time would favor a sampling grid for fitting fewer samples into the field.
+    const seconds =
+      survey.pattern === "point_sampling" ? flightSeconds / countPhotos(lines) : flightSeconds;
+    const isAlongSide = sideHeadingsDeg.includes(headingDeg);
+    return isAlongSide ? seconds * (1 - MIN_SKEW_SAVING_FRACTIONS[survey.pattern]) : seconds;
+  }
+
+  function rankFlights(rankedSurvey: Survey, candidatesDeg: number[]): PlannedFlight[] {
+    return candidatesDeg
+      .map((headingDeg) => planFlight(rankedSurvey, headingDeg))
+      .map((flight) => ({ flight, cost: calculateCost(flight) }))
+      .sort((a, b) => a.cost - b.cost)
+      .map(({ flight }) => flight);
+  }
+
+  if (headingsDeg.length <= SHORTLIST_LENGTH) return rankFlights(survey, headingsDeg)[0];
+  const shortlistDeg = rankFlights(simplifiedSurvey, headingsDeg)
+    .slice(0, SHORTLIST_LENGTH)
+    .map(({ headingDeg }) => headingDeg);
+  return rankFlights(survey, shortlistDeg)[0];
 }

@@ -1,5 +1,6 @@
 import { MISSION_LIMITS } from "@cropmap/contracts/mission-plan";
 import { type LocalPoint, type LocalProjection, measureDistanceM } from "@cropmap/geo";
+import { listSignificantIndices } from "../douglas-peucker.ts";
 import { interpolatePoint } from "../lines/flight-line.ts";
 import type { FlightSite } from "./clearance.ts";
 import { sampleElevationM } from "./elevation-grid.ts";
@@ -18,25 +19,12 @@ export interface TerrainFollower {
   listSlopeChanges: (from: LocalPoint, to: LocalPoint) => LocalPoint[];
 }
 
-/** Douglas-Peucker on evenly spaced heights. Returns the retained interior indices, ascending. */
-function simplifyProfile(
-  heightsM: number[],
-  first: number,
-  last: number,
-  toleranceM: number,
-): number[] {
-  const slope = (heightsM[last] - heightsM[first]) / (last - first);
-  let worst = { index: first, errorM: 0 };
-  for (let index = first + 1; index < last; index++) {
-    const errorM = Math.abs(heightsM[first] + slope * (index - first) - heightsM[index]);
-    if (errorM > worst.errorM) worst = { index, errorM };
-  }
-  if (worst.errorM <= toleranceM) return [];
-  return [
-    ...simplifyProfile(heightsM, first, worst.index, toleranceM),
-    worst.index,
-    ...simplifyProfile(heightsM, worst.index, last, toleranceM),
-  ];
+/** The interior indices of evenly spaced `heightsM` at which the slope must change. */
+function simplifyProfile(heightsM: number[], toleranceM: number): number[] {
+  return listSignificantIndices(heightsM.length, toleranceM, (index, firstIndex, lastIndex) => {
+    const slope = (heightsM[lastIndex] - heightsM[firstIndex]) / (lastIndex - firstIndex);
+    return Math.abs(heightsM[firstIndex] + slope * (index - firstIndex) - heightsM[index]);
+  });
 }
 
 export function createTerrainFollower(
@@ -57,9 +45,7 @@ export function createTerrainFollower(
     const points = Array.from({ length: stepCount + 1 }, (_, index) =>
       interpolatePoint(from, to, index / stepCount),
     );
-    return simplifyProfile(points.map(getHeightM), 0, stepCount, toleranceM).map(
-      (index) => points[index],
-    );
+    return simplifyProfile(points.map(getHeightM), toleranceM).map((index) => points[index]);
   }
 
   return { getHeightM, listSlopeChanges };
