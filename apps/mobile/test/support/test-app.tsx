@@ -43,10 +43,15 @@ export async function createTestApp(overrides: Partial<Services> = {}) {
 
 export type TestApp = Awaited<ReturnType<typeof createTestApp>>;
 
-/** Lays the visible map out at a phone's size, and returns what it is asked to draw. */
-export async function getMapProps(): Promise<MapViewProps> {
+/** Gives the visible map a phone's size. It draws nothing before that. */
+export async function layOutMap() {
   const layout = { width: 390, height: 844 };
   await fireEvent(await screen.findByTestId("map"), "layout", { nativeEvent: { layout } });
+}
+
+/** Returns what the visible map is asked to draw. */
+export async function getMapProps(): Promise<MapViewProps> {
+  await layOutMap();
   return (await screen.findByTestId("map-view")).props as MapViewProps;
 }
 
