@@ -1,7 +1,5 @@
 import { randomUUID } from "node:crypto";
 import { onTestFinished, vi } from "vitest";
-import { createSimulatedDevice } from "../../apps/mobile/dev/simulated-device/simulated-device.ts";
-import { createSimulatedServices } from "../../apps/mobile/dev/simulated-device/simulated-services.ts";
 import { openAccount } from "../../apps/mobile/src/account/account.ts";
 import { startOfflineQueue } from "../../apps/mobile/src/features/offline-maps/offline-queue.ts";
 import { getOfflineStatus } from "../../apps/mobile/src/features/offline-maps/offline-status.ts";
@@ -15,8 +13,7 @@ import {
   createProductFetch,
   storeFlight,
 } from "../../apps/mobile/test/scouting/synthetic-flight.ts";
-import { createNodeFileTransfer } from "../../apps/mobile/test/support/node-file-transfer.ts";
-import { createPhoneServices } from "../sync/test-phone.ts";
+import { createTestPhone } from "../support/test-phone.ts";
 
 export function waitUntil(isSatisfied) {
   return vi.waitUntil(isSatisfied, { timeout: 60_000, interval: 10 });
@@ -35,10 +32,8 @@ export async function openOfflinePhone() {
     return serveFile(url);
   }
 
-  const device = createSimulatedDevice();
-  const storage = createPhoneServices("http://server.test");
-  const fileTransfer = createNodeFileTransfer({ fileSystem: storage.fileSystem, fetch });
-  const services = { ...storage, ...createSimulatedServices(device, { fetch, fileTransfer }) };
+  const { services, device, connection } = createTestPhone();
+  connection.fetch = fetch;
   const session = { user: { id: randomUUID() }, token: "token", deviceId: randomUUID() };
   const account = await openAccount(services, session);
   let queue = startOfflineQueue(account, services);

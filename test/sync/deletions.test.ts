@@ -20,12 +20,8 @@ import {
   createNote,
 } from "../../apps/server/test/support/records.ts";
 import { startTestServer } from "../../apps/server/test/support/test-server.ts";
-import {
-  interceptNextResponse,
-  openPhone,
-  storeLocalPhoto,
-  synchronizeInOrder,
-} from "./test-phone.ts";
+import { openPhone } from "../support/test-phone.ts";
+import { interceptNextResponse, storeLocalPhoto, synchronizeInOrder } from "./support.ts";
 
 const server = await startTestServer();
 afterAll(() => server.stop());

@@ -10,11 +10,11 @@ import { fields } from "../../apps/mobile/src/database/schema/fields.ts";
 import { outbox } from "../../apps/mobile/src/database/schema/outbox.ts";
 import { scoutNotes } from "../../apps/mobile/src/database/schema/scout-notes.ts";
 import { createField, createNote } from "../../apps/server/test/support/records.ts";
-import { createPhoneServices } from "./test-phone.ts";
+import { createTestPhone, POLL_OPTIONS } from "../support/test-phone.ts";
 
 let sqlite, database;
 beforeEach(async () => {
-  ({ sqlite } = createPhoneServices(""));
+  ({ sqlite } = createTestPhone().services);
   database = await openDatabase(sqlite, "test.sqlite");
 });
 
@@ -67,8 +67,7 @@ describe("migrations", () => {
 
 describe("a query on the notes table", () => {
   let field, observer, readCount;
-  const expectNoteCount = () =>
-    expect.poll(() => observer.getCurrentResult().data, { timeout: 60_000 });
+  const expectNoteCount = () => expect.poll(() => observer.getCurrentResult().data, POLL_OPTIONS);
 
   beforeEach(async () => {
     field = createField();

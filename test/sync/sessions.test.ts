@@ -17,7 +17,8 @@ import {
 } from "../../apps/server/test/support/records.ts";
 import { createTestClient } from "../../apps/server/test/support/test-client.ts";
 import { startTestServer } from "../../apps/server/test/support/test-server.ts";
-import { interceptNextResponse, openPhone, rejectRequest, storeLocalPhoto } from "./test-phone.ts";
+import { openPhone, POLL_OPTIONS } from "../support/test-phone.ts";
+import { interceptNextResponse, rejectRequest, storeLocalPhoto } from "./support.ts";
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -110,18 +111,12 @@ describe("sign-out", () => {
 });
 
 describe("automatic sync", () => {
-  function startSyncing(account, status = "wifi") {
-    const network = { status, getStatus: () => network.status };
-    network.subscribeToStatus = (listener) => {
-      network.notifyListener = listener;
-      return () => {};
-    };
-    onTestFinished(startAutoSync(account, network).stop);
-    return network;
+  function startSyncing(syncedPhone) {
+    onTestFinished(startAutoSync(syncedPhone, syncedPhone.services.network).stop);
   }
 
   function expectRowCount(account, table) {
-    return expect.poll(async () => await account.database.$count(table), { timeout: 20_000 });
+    return expect.poll(async () => await account.database.$count(table), POLL_OPTIONS);
   }
 
   test("carries a local write to the other device", async () => {
@@ -153,10 +148,10 @@ describe("automatic sync", () => {
   });
 
   test("resumes on reconnection", async () => {
-    const network = startSyncing(phone, "offline");
+    phone.device.setConditions({ networkStatus: "offline" });
+    startSyncing(phone);
 
-    network.status = "cellular";
-    network.notifyListener();
+    phone.device.setConditions({ networkStatus: "cellular" });
 
     await expectRowCount(phone, outbox).toBe(0);
   });

@@ -1,16 +1,25 @@
+import { randomUUID } from "node:crypto";
 import { copyFile, readdir, readFile, rename, writeFile } from "node:fs/promises";
 import { basename, join } from "node:path";
 import { createRectangle } from "@cropmap/farm-simulator";
 import { findBoundaryError, isInPolygon } from "@cropmap/geo";
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
-import { saveField, saveMission } from "../../apps/mobile/src/database/records.ts";
+import {
+  saveField,
+  saveFlightSession,
+  saveMission,
+} from "../../apps/mobile/src/database/records.ts";
 import { missions } from "../../apps/mobile/src/database/schema/missions.ts";
 import { RESERVED_BYTE_COUNT } from "../../apps/mobile/src/features/photos/photo-importer.ts";
 import { storeDownloadedPhoto } from "../../apps/mobile/src/features/photos/store-photo.ts";
-import { createField, createMission } from "../../apps/server/test/support/records.ts";
+import {
+  createField,
+  createFlightSession,
+  createMission,
+} from "../../apps/server/test/support/records.ts";
 import { startTestServer } from "../../apps/server/test/support/test-server.ts";
 import { getFarmPosition, writeFlightLine } from "./memory-card.ts";
-import { openTestPhone } from "./test-phone.ts";
+import { openUploadPhone } from "./upload-phone.ts";
 
 let server, phone;
 
@@ -19,7 +28,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 beforeEach(async () => {
-  phone = await openTestPhone(server);
+  phone = await openUploadPhone(server);
 });
 
 const writeLine = (options?) => writeFlightLine(phone.cardDirectory, options);
@@ -164,6 +173,14 @@ describe("destination", () => {
     expect((await planDestination()).mission.id).toBe(id);
   });
 
+  test("is the mission whose flight session never ended", async () => {
+    const mission = await saveExportedMission({ flyingDeviceId: randomUUID() });
+    await saveFlightSession(phone.database, createFlightSession(mission, { endedAt: null }));
+    await writeLine({ startMinute: 5 });
+
+    expect((await planDestination()).mission.id).toBe(mission.id);
+  });
+
   test("is not a mission that was planned after the flight", async () => {
     await saveExportedMission({ createdAt: "2026-07-01T00:00:00.000Z" });
     await writeLine();
@@ -218,11 +235,11 @@ describe("copying", () => {
   });
 
   test("imports a flight larger than the free space in batches", async () => {
-    const { fileSystem, account } = phone;
+    const { fileSystem, directory } = phone;
     const [path] = await writeLine();
     const capacityByteCount = RESERVED_BYTE_COUNT + 2.5 * (await readFile(path)).length;
     fileSystem.getFreeByteCount = async () =>
-      capacityByteCount - (await fileSystem.getByteCount(account.directory));
+      capacityByteCount - (await fileSystem.getByteCount(directory));
     phone.startQueue();
 
     await phone.importCard();
@@ -245,7 +262,7 @@ describe("storeDownloadedPhoto", () => {
   async function storeContent(missionId, content) {
     await phone.fileSystem.writeBytes("download.partial", content);
     const file = { missionId, sessionId: null, fileName: "DJI_0001.JPG", path: "download.partial" };
-    return storeDownloadedPhoto(phone.account, file);
+    return storeDownloadedPhoto(phone, file);
   }
 
   test("stores a photo that a later card import does not copy again", async () => {

@@ -21,8 +21,9 @@ import * as actions from "../../apps/mobile/src/features/uploads/upload-actions.
 import { getExternalFile } from "../../apps/mobile/test/support/node-file-system.ts";
 import { createFlightSession, createNote } from "../../apps/server/test/support/records.ts";
 import { startTestServer } from "../../apps/server/test/support/test-server.ts";
+import { openPhone, POLL_OPTIONS } from "../support/test-phone.ts";
 import { writeFlightLine } from "./memory-card.ts";
-import { openTestPhone, POLL_OPTIONS } from "./test-phone.ts";
+import { openUploadPhone } from "./upload-phone.ts";
 
 let server, phone, missionId, cardPath;
 
@@ -31,7 +32,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 beforeEach(async () => {
-  phone = await openTestPhone(server);
+  phone = await openUploadPhone(server);
   [cardPath] = await writeFlightLine(phone.cardDirectory, { photoCount: 1 });
   missionId = await phone.importCard();
 });
@@ -120,7 +121,7 @@ describe("transfer", () => {
   test("is aborted when its mission is deleted", async () => {
     const { signal } = await startStalledTransfer();
 
-    await deleteMission(phone.account, missionId);
+    await deleteMission(phone, missionId);
 
     await expect.poll(() => signal.aborted, POLL_OPTIONS).toBe(true);
   });
@@ -129,12 +130,12 @@ describe("transfer", () => {
 describe.each([
   {
     cause: "going offline",
-    interrupt: () => phone.network.setStatus("offline"),
-    resume: () => phone.network.setStatus("wifi"),
+    interrupt: () => phone.device.setConditions({ networkStatus: "offline" }),
+    resume: () => phone.device.setConditions({ networkStatus: "wifi" }),
   },
   {
     cause: "leaving Wi-Fi",
-    interrupt: () => phone.network.setStatus("cellular"),
+    interrupt: () => phone.device.setConditions({ networkStatus: "cellular" }),
     resume: () => updateSettings(phone.database, { isWifiOnly: false }),
   },
   {
@@ -144,8 +145,8 @@ describe.each([
   },
   {
     cause: "an expired token",
-    interrupt: () => (phone.account.credentials.isExpired = true),
-    resume: () => (phone.account.credentials.isExpired = false),
+    interrupt: () => (phone.credentials.isExpired = true),
+    resume: () => (phone.credentials.isExpired = false),
   },
 ])("interruption by $cause", ({ interrupt, resume }) => {
   beforeEach(async () => {
@@ -209,7 +210,7 @@ describe("damaged local file", () => {
     await phone.waitForSummary({ uploadedCount: 1, missingCount: 1 });
   });
 
-  test("holds the process request", async () => {
+  test("blocks the process request", async () => {
     expect(await phone.readPhase()).toBe("photos_missing");
   });
 
@@ -290,23 +291,23 @@ describe("process request", () => {
 });
 
 test("a photo that is downloaded after its mission's deletion leaves no file", async () => {
-  await deleteMission(phone.account, missionId);
+  await deleteMission(phone, missionId);
   const file = { missionId, sessionId: null, fileName: "DJI_0001.JPG", path: "download.tmp" };
   await phone.fileSystem.writeBytes(file.path, await readFile(cardPath));
 
-  await expect(storeDownloadedPhoto(phone.account, file)).rejects.toThrow();
+  await expect(storeDownloadedPhoto(phone, file)).rejects.toThrow();
 
-  expect(await phone.fileSystem.getByteCount(phone.account.directory)).toBe(0);
+  expect(await phone.fileSystem.getByteCount(phone.directory)).toBe(0);
 });
 
 test("clearing deletes the files of uploaded photos only", async () => {
   phone.startQueue();
   await waitForPhoto({ uploadState: "uploaded" });
-  phone.network.setStatus("offline");
+  phone.device.setConditions({ networkStatus: "offline" });
   await importSecondPhoto();
   const paths = (await phone.readPhotos()).map(({ localUri }) => localUri);
 
-  await clearUploadedPhotos(phone.account);
+  await clearUploadedPhotos(phone);
 
   expect(await Promise.all(paths.map(phone.fileSystem.hasFile))).toEqual([false, true]);
 });
@@ -314,14 +315,14 @@ test("clearing deletes the files of uploaded photos only", async () => {
 test("a note's photo reaches the account's other device", async () => {
   const note = createNote({ id: (await phone.readSummary()).fieldId });
   await saveNote(phone.database, note);
-  await setNotePhoto(phone.account, note.id, await getExternalFile(cardPath));
+  await setNotePhoto(phone, note.id, await getExternalFile(cardPath));
   const [notePhoto] = await phone.database.select().from(notePhotoUploads);
-  const otherPhone = await openTestPhone(server, phone.client.user.email);
+  const otherPhone = await openPhone(server, phone.user.email);
 
   phone.startQueue();
   await expect.poll(() => phone.database.$count(notePhotoUploads), POLL_OPTIONS).toBe(0);
 
-  const path = await loadNotePhoto(otherPhone.account, otherPhone.fileTransfer, notePhoto);
+  const path = await loadNotePhoto(otherPhone, otherPhone.services.fileTransfer, notePhoto);
   expect(Buffer.from(await otherPhone.fileSystem.readBytes(path))).toEqual(
     await readFile(cardPath),
   );

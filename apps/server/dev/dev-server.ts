@@ -6,7 +6,7 @@ import { registerApi } from "../src/api.ts";
 import { SSO_CALLBACK_PATH } from "../src/auth/single-sign-on.ts";
 import { type Config, parseConfig } from "../src/config.ts";
 import { closeServerContext, openServerContext, type ServerContext } from "../src/context.ts";
-import { createHttpServer, type HttpServer } from "../src/http/server.ts";
+import { createHttpServer, type HttpServer, startListening } from "../src/http/server.ts";
 import { startJobHandlers } from "../src/jobs.ts";
 import { createDatabaseIfMissing } from "./databases.ts";
 import { createDevEnvironment, type DevOptions } from "./environment.ts";
@@ -58,7 +58,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   await httpServer.register(openMeteoStandIn);
   await httpServer.register(imageryPlugin);
   await registerApi(httpServer, context);
-  await httpServer.listen({ host: config.host, port });
+  await startListening(httpServer, { host: config.host, port });
 
   // With port 0 the address is known only now.
   const url = `http://127.0.0.1:${(httpServer.server.address() as AddressInfo).port}`;

@@ -8,6 +8,17 @@ import type { OpenMeteoOptions } from "./weather/open-meteo-provider.ts";
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 const baseUrlSchema = httpUrlSchema.transform((url) => url.replace(/\/+$/, ""));
+const proxyListSchema = z
+  .string()
+  .transform((list) => list.split(",").map((address) => address.trim()))
+  .pipe(
+    z.array(
+      z.union(
+        [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+        "expected an IP address or a CIDR range",
+      ),
+    ),
+  );
 
 export const environmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, "expected a postgres:// URL"),
@@ -15,7 +26,7 @@ export const environmentSchema = z.object({
   HOST: z.string().default("0.0.0.0"),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
-  TRUSTED_PROXIES: z.string().optional(),
+  TRUSTED_PROXIES: proxyListSchema.optional(),
   AUTH_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(60),
   PROCESSING_CONCURRENCY: z.coerce.number().int().positive().default(availableParallelism),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
@@ -50,8 +61,8 @@ export interface Config {
   host: string;
   port: number;
   logLevel: Environment["LOG_LEVEL"];
-  /** Comma-separated addresses or CIDR ranges whose `X-Forwarded-For` header is trusted. */
-  trustedProxies: string | undefined;
+  /** Addresses or CIDR ranges whose `X-Forwarded-For` header is trusted. */
+  trustedProxies: string[] | undefined;
   authRequestsPerMinute: number;
   /** The number of processing jobs that one worker runs at once. */
   processingConcurrency: number;
@@ -68,7 +79,7 @@ export function parseConfig(variables: Record<string, string | undefined>): Conf
     error: (issue) => (issue.input === undefined ? "is required" : undefined),
   });
   if (error) {
-    const problems = error.issues.map(({ path, message }) => `${path.join(".")}: ${message}`);
+    const problems = error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`);
     throw new StartupError(`Invalid configuration. ${problems.join("; ")}`);
   }
 

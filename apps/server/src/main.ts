@@ -1,7 +1,7 @@
 import { registerApi } from "./api.ts";
 import { parseConfig } from "./config.ts";
 import { closeServerContext, openServerContext } from "./context.ts";
-import { createHttpServer } from "./http/server.ts";
+import { createHttpServer, startListening } from "./http/server.ts";
 import { runService } from "./lifecycle.ts";
 
 await runService(async () => {
@@ -9,7 +9,7 @@ await runService(async () => {
   const context = await openServerContext(config);
   const server = createHttpServer(context);
   await registerApi(server, context);
-  await server.listen({ host: config.host, port: config.port });
+  await startListening(server, config);
 
   return {
     async stop() {

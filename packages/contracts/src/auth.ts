@@ -36,7 +36,7 @@ const emailCodeSchema = z
     `Enter the ${EMAIL_CODE_LENGTH} digits from the e-mail.`,
   );
 
-export const userSchema = z.object({ id: idSchema, email: z.string(), createdAt: timestampSchema });
+const userSchema = z.object({ id: idSchema, email: z.string(), createdAt: timestampSchema });
 export type User = z.infer<typeof userSchema>;
 
 export const authSessionSchema = z.object({ token: z.string(), user: userSchema });

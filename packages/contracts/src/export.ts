@@ -4,7 +4,7 @@ import { idSchema } from "./primitives.ts";
 import type { Product, ProductType } from "./product.ts";
 import { unitsSchema } from "./settings.ts";
 
-export const exportContentSchema = z.enum([
+const exportContentSchema = z.enum([
   "report",
   "orthomosaic",
   "index",
@@ -17,7 +17,7 @@ export const exportContentSchema = z.enum([
 ]);
 export type ExportContent = z.infer<typeof exportContentSchema>;
 
-export const exportFormatSchema = z.enum(["pdf", "geotiff", "shapefile", "geojson"]);
+const exportFormatSchema = z.enum(["pdf", "geotiff", "shapefile", "geojson"]);
 export type ExportFormat = z.infer<typeof exportFormatSchema>;
 
 export const EXPORT_FILE_TYPES: Record<ExportFormat, { extension: string; mimeType: string }> = {

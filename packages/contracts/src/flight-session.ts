@@ -1,13 +1,7 @@
 import { z } from "zod";
 import { idSchema, timestampSchema } from "./primitives.ts";
 
-export const endReasonSchema = z.enum([
-  "battery",
-  "user_return",
-  "complete",
-  "signal_loss",
-  "abort",
-]);
+const endReasonSchema = z.enum(["battery", "user_return", "complete", "signal_loss", "abort"]);
 export type EndReason = z.infer<typeof endReasonSchema>;
 
 export const flightSessionSchema = z.object({

@@ -6,11 +6,11 @@ import { boundsSchema, latLngSchema, polygonSchema } from "./primitives.ts";
 export const HISTOGRAM_BINS_PER_UNIT = 200;
 export const HISTOGRAM_BIN_COUNT = 2 * HISTOGRAM_BINS_PER_UNIT;
 
-export const indexRangeSchema = z.object({ min: z.number(), max: z.number() });
+const indexRangeSchema = z.object({ min: z.number(), max: z.number() });
 export type IndexRange = z.infer<typeof indexRangeSchema>;
 
 /** Statistics of the raster's cells inside the field boundary. */
-export const indexStatisticsSchema = z.object({
+const indexStatisticsSchema = z.object({
   areaM2: z.number(),
   mean: z.number(),
   median: z.number(),
@@ -21,7 +21,7 @@ export const indexStatisticsSchema = z.object({
 });
 export type IndexStatistics = z.infer<typeof indexStatisticsSchema>;
 
-export const lowIndexZoneSchema = z.object({
+const lowIndexZoneSchema = z.object({
   polygon: polygonSchema,
   /** Where the index is lowest: the point to walk to. */
   position: latLngSchema,

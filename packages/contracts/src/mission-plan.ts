@@ -10,7 +10,7 @@ export const MISSION_LIMITS = {
 
 const captureTypeSchema = z.enum(["rgb", "multispectral"]);
 
-export const flightPatternSchema = z.enum(["mapping", "point_sampling"]);
+const flightPatternSchema = z.enum(["mapping", "point_sampling"]);
 export type FlightPattern = z.infer<typeof flightPatternSchema>;
 
 function createRangeSchema({ min, max }: { min: number; max: number }): z.ZodNumber {

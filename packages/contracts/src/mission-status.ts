@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 /** The statuses that a device writes. */
-export const flightStatusSchema = z.enum([
+const flightStatusSchema = z.enum([
   "draft",
   "ready",
   "flying",
@@ -12,7 +12,7 @@ export const flightStatusSchema = z.enum([
 export type FlightStatus = z.infer<typeof flightStatusSchema>;
 
 /** The statuses that only the server writes. */
-export const processingStatusSchema = z.enum(["uploading", "processing", "done", "failed"]);
+const processingStatusSchema = z.enum(["uploading", "processing", "done", "failed"]);
 export type ProcessingStatus = z.infer<typeof processingStatusSchema>;
 
 export const missionStatusSchema = z.enum([

@@ -7,7 +7,7 @@ export const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
 export const bandSchema = z.enum(["rgb", "red", "nir"]);
 export type Band = z.infer<typeof bandSchema>;
 
-export const uploadStateSchema = z.enum(["pending", "uploading", "uploaded", "failed"]);
+const uploadStateSchema = z.enum(["pending", "uploading", "uploaded", "failed"]);
 export type UploadState = z.infer<typeof uploadStateSchema>;
 
 /** The synchronized part of a photo. `localUri` and retry state stay on the device. */

@@ -8,7 +8,7 @@ export type ProductType = z.infer<typeof productTypeSchema>;
 
 const productStatusSchema = z.enum(["queued", "processing", "ready", "failed"]);
 
-export const processingProgressSchema = z.object({
+const processingProgressSchema = z.object({
   stage: z.enum(["features", "matching", "adjustment", "rendering", "analysis"]),
   progressPct: z.number().min(0).max(100),
   remainingSeconds: z.number().nullable(),
@@ -18,7 +18,7 @@ export type ProcessingProgress = z.infer<typeof processingProgressSchema>;
 export const MAX_LISTED_FILE_NAME_COUNT = 100;
 
 /** The photos that were left out for one reason. */
-export const rejectedPhotoGroupSchema = z.object({
+const rejectedPhotoGroupSchema = z.object({
   /** In the user's words, phrased for one photo. */
   reason: z.string(),
   photoCount: z.int(),
@@ -28,7 +28,7 @@ export const rejectedPhotoGroupSchema = z.object({
 export type RejectedPhotoGroup = z.infer<typeof rejectedPhotoGroupSchema>;
 
 /** Counts are of the photos of one camera; the bands of a multispectral capture count as one. */
-export const productQualitySchema = z.object({
+const productQualitySchema = z.object({
   photoCount: z.int(),
   usedPhotoCount: z.int(),
   /** The share of the field that the product shows. */
@@ -42,7 +42,7 @@ export const productQualitySchema = z.object({
 });
 export type ProductQuality = z.infer<typeof productQualitySchema>;
 
-export const productStatsSchema = z.object({
+const productStatsSchema = z.object({
   gsdCm: z.number().optional(),
   minZoom: z.int().optional(),
   maxZoom: z.int().optional(),

@@ -25,7 +25,7 @@ export const ENTITY_TYPES = [
   "product",
   "note",
 ] as const;
-export const entityTypeSchema = z.enum(ENTITY_TYPES);
+const entityTypeSchema = z.enum(ENTITY_TYPES);
 export type EntityType = z.infer<typeof entityTypeSchema>;
 
 const writableEntityTypeSchema = entityTypeSchema.exclude(["product"]);

@@ -8,7 +8,7 @@ import type { Services } from "../services/services.ts";
 import { createSyncEngine, type SyncEngine } from "../sync/sync-engine.ts";
 import { deleteAccountPacks } from "./basemap-packs.ts";
 
-export interface Credentials {
+interface Credentials {
   token: string;
   /** The server refuses the token. Local data stays usable. */
   isExpired: boolean;

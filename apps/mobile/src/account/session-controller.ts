@@ -14,7 +14,7 @@ const REVOCATION_TIMEOUT_MILLIS = 4000;
 /** Marked with `ref`, so valtio does not wrap the database in a proxy. */
 type AccountRef = ReturnType<typeof ref<Account>>;
 
-export interface SessionState {
+interface SessionState {
   status: "restoring" | "failed" | "ready";
   account: AccountRef | null;
   /** The sign-in flow is shown although `account` is still open. */

@@ -5,7 +5,7 @@ import { ApiError } from "./api-error.ts";
 
 const DEFAULT_TIMEOUT_MILLIS = 20_000;
 
-export interface ApiRequest<Result> {
+interface ApiRequest<Result> {
   /** Defaults to GET. */
   method?: "GET" | "POST" | "PUT" | "DELETE";
   path: string;

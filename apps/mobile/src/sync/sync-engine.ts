@@ -5,7 +5,7 @@ import { pushOutbox } from "./push.ts";
 import { applyRemoteDeletions } from "./remote-deletions.ts";
 import type { SyncContext } from "./sync-context.ts";
 
-export interface SyncState {
+interface SyncState {
   /** Why the latest attempt failed, in the user's words. */
   failureMessage: string | null;
   /** While true, deletions from other devices are not applied. */

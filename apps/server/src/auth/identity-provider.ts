@@ -10,7 +10,7 @@ export interface Identity {
   verifiedEmail: string | null;
 }
 
-export interface AuthorizationSecrets {
+interface AuthorizationSecrets {
   state: string;
   pkceVerifier: string;
 }

@@ -12,6 +12,7 @@ import {
   type ZodTypeProvider,
 } from "fastify-type-provider-zod";
 import type { ServerContext } from "../context.ts";
+import { StartupError } from "../lifecycle.ts";
 import { handleError, NotFoundError } from "./errors.ts";
 
 /** A route that needs more sets its own `bodyLimit`. */
@@ -51,6 +52,18 @@ export function createHttpServer({
   });
   server.addHook("preClose", async () => drainConnections(server.server));
   return server;
+}
+
+/** Throws `StartupError` if the address is unavailable. */
+export async function startListening(
+  server: HttpServer,
+  { host, port }: { host: string; port: number },
+): Promise<void> {
+  await server.ready();
+  await server.listen({ host, port }).catch((cause: NodeJS.ErrnoException) => {
+    const message = `Cannot listen on ${host}:${port} (${cause.code}). Check HOST and PORT.`;
+    throw new StartupError(message, { cause });
+  });
 }
 
 /** Closes each keep-alive connection when its request ends, and all of them at the timeout. */

@@ -21,11 +21,15 @@ const SECOND_PASS_DELAY_SECONDS = 6 * 3600;
 
 /** Retries for about four days, to outlast an outage of the object store. */
 export const CLEANUP_QUEUE_OPTIONS = {
+  notify: true,
   retryLimit: 100,
   retryDelay: 10,
   retryBackoff: true,
   retryDelayMax: 3600,
 };
+
+/** A backlog is processed without a polling delay between its jobs. */
+export const CLEANUP_WORKER_OPTIONS = { burstWhenBatchFull: true };
 
 interface CleanupJob {
   prefixes: string[];
@@ -75,7 +79,7 @@ export async function enqueueObjectDeletion(
 }
 
 export async function startObjectCleanup({ queue, objectStore }: ServerContext): Promise<void> {
-  await queue.work<CleanupJob>(QUEUE_NAME, async ([{ data }]) => {
+  await queue.work<CleanupJob>(QUEUE_NAME, CLEANUP_WORKER_OPTIONS, async ([{ data }]) => {
     for (const prefix of data.prefixes) await objectStore.deletePrefix(prefix);
     for (const key of data.keys) await objectStore.deleteObject(key);
   });

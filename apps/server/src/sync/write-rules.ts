@@ -56,9 +56,9 @@ function applyMissionRule({ stored, values, deviceId }: Write<MissionRow>): Deci
     return { values: newValues };
   }
 
-  // A device may take over a mission that is not in flight.
-  if (values.flyingDeviceId === deviceId && stored.status !== "flying")
-    return { values: newValues };
+  // A mission that a lost device left `flying` is taken over by marking it interrupted.
+  const canTakeOver = stored.status !== "flying" || values.status === "ready";
+  if (values.flyingDeviceId === deviceId && canTakeOver) return { values: newValues };
   if (stored.flyingDeviceId !== null) return { rejectionReason: OTHER_DEVICE_REASON };
   const isReplanned = "plan" in values || (values.status && !hasFlightEnded(values.status));
   if (hasFlightEnded(stored.status) && isReplanned) {

@@ -30,5 +30,7 @@ export async function discardStaleChunks(context: ServerContext): Promise<void> 
 export async function startChunkCleanup(context: ServerContext): Promise<void> {
   await context.queue.createQueue(QUEUE_NAME);
   await context.queue.schedule(QUEUE_NAME, DAILY_SCHEDULE);
-  await context.queue.work(QUEUE_NAME, () => discardStaleChunks(context));
+  await context.queue.work(QUEUE_NAME, { pollingIntervalSeconds: 60 }, () =>
+    discardStaleChunks(context),
+  );
 }

@@ -4,7 +4,7 @@ import { fromDrizzle, type PgBoss } from "pg-boss";
 import type { ServerContext } from "../context.ts";
 import type { Transaction } from "../database/database.ts";
 import { scoutNotes } from "../database/schema/scout-notes.ts";
-import { CLEANUP_QUEUE_OPTIONS } from "../storage/object-cleanup.ts";
+import { CLEANUP_QUEUE_OPTIONS, CLEANUP_WORKER_OPTIONS } from "../storage/object-cleanup.ts";
 import { getNotePhotoKey, getNotePrefix } from "../storage/object-keys.ts";
 
 const QUEUE_NAME = "note-photo-cleanup";
@@ -43,7 +43,7 @@ async function deleteReplacedPhotos(
 }
 
 export async function startNotePhotoCleanup(context: ServerContext): Promise<void> {
-  await context.queue.work<CleanupJob>(QUEUE_NAME, ([{ data }]) =>
+  await context.queue.work<CleanupJob>(QUEUE_NAME, CLEANUP_WORKER_OPTIONS, ([{ data }]) =>
     deleteReplacedPhotos(context, data.noteId),
   );
 }

@@ -27,8 +27,15 @@ test("treats an empty variable as unset", () => {
   expect(parseConfig({ ...example, PORT: "" }).port).toBe(3000);
 });
 
+test("reads TRUSTED_PROXIES as a list", () => {
+  const { trustedProxies } = parseConfig({ ...example, TRUSTED_PROXIES: "10.0.0.0/8, ::1" });
+
+  expect(trustedProxies).toEqual(["10.0.0.0/8", "::1"]);
+});
+
 test.each([
   [{ PORT: "eighty" }, "PORT"],
+  [{ TRUSTED_PROXIES: "proxy.example.com" }, "TRUSTED_PROXIES: expected an IP address"],
   [{ S3_BUCKET: "photos" }, "exactly one of STORAGE_DIRECTORY, S3_BUCKET"],
   [{ OIDC_CLIENT_ID: "app" }, "all or none of OIDC_ISSUER_URL"],
   [{ OIDC_ISSUER_URL: "http://login.example.com" }, "expected an https:// URL"],

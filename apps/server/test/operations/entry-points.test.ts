@@ -10,14 +10,15 @@ import { startTestServer } from "../support/test-server.ts";
 const server = await startTestServer();
 afterAll(() => server.stop());
 
-function startEntry(fileName, databaseUrl = server.context.config.databaseUrl) {
+function startEntry(fileName, variables = {}) {
+  const { NODE_COMPILE_CACHE } = process.env;
   const env = createDevEnvironment({
-    databaseUrl,
+    databaseUrl: server.context.config.databaseUrl,
     dataDirectory: server.context.config.storage.directory,
     variables: { PORT: "0", LOG_LEVEL: "info" },
   });
   const child = spawn(process.execPath, [join(import.meta.dirname, "../../src", fileName)], {
-    env,
+    env: { ...env, NODE_COMPILE_CACHE, ...variables },
   });
   onTestFinished(() => void child.kill("SIGKILL"));
   let output = "";
@@ -56,10 +57,9 @@ test("an unreachable PostgreSQL gives one line that names DATABASE_URL and no pa
   onTestFinished(() => void listener.close());
   await once(listener, "listening");
 
-  const { exitCode, output } = await startEntry(
-    "main.ts",
-    `postgres://user:secret@127.0.0.1:${listener.address().port}/farm`,
-  ).exit;
+  const { exitCode, output } = await startEntry("main.ts", {
+    DATABASE_URL: `postgres://user:secret@127.0.0.1:${listener.address().port}/farm`,
+  }).exit;
 
   expect(exitCode).toBe(1);
   expect(output).toMatch(/^Cannot connect to PostgreSQL.*DATABASE_URL\.\n$/);

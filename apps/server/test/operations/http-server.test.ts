@@ -5,7 +5,7 @@ import { range } from "es-toolkit";
 import { afterAll, expect, test } from "vitest";
 import { rateLimits } from "../../src/database/schema/auth.ts";
 import { registerHealthRoute } from "../../src/http/health-route.ts";
-import { createHttpServer } from "../../src/http/server.ts";
+import { createHttpServer, startListening } from "../../src/http/server.ts";
 import { createLogger } from "../../src/logger.ts";
 import { createTestClient } from "../support/test-client.ts";
 import { startTestServer } from "../support/test-server.ts";
@@ -27,6 +27,14 @@ test("health gives 503 without PostgreSQL", async () => {
   registerHealthRoute(isolatedServer, { ...context, database });
 
   expect((await isolatedServer.inject("/health")).statusCode).toBe(503);
+});
+
+test("a port that is in use gives an error that names PORT", async () => {
+  const address = { host: "127.0.0.1", port: Number(new URL(server.url).port) };
+
+  await expect(startListening(createHttpServer(context), address)).rejects.toThrow(
+    /EADDRINUSE.*PORT/,
+  );
 });
 
 test("OpenAPI marks which routes need a token", async () => {

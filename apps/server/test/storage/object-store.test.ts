@@ -7,6 +7,7 @@ import { buffer } from "node:stream/consumers";
 import { beforeAll, beforeEach, describe, expect, test } from "vitest";
 import { createDirectoryObjectStore } from "../../src/storage/directory-object-store.ts";
 import { ObjectNotFoundError } from "../../src/storage/object-store.ts";
+import { openObjectStore } from "../../src/storage/open-object-store.ts";
 import { createS3ObjectStore } from "../../src/storage/s3-object-store.ts";
 import { createTestBucket, TEST_S3_ENDPOINT } from "../support/test-bucket.ts";
 
@@ -118,7 +119,7 @@ function defineObjectStoreTests(openStore) {
     expect(await store.listKeys(prefix)).toEqual([]);
   });
 
-  test("deletes a prefix at any depth, and keeps a sibling whose name starts alike", async () => {
+  test("deletes a prefix at any depth, and keeps a sibling whose name has the same start", async () => {
     for (const name of ["1/a.jpg", "1/tiles/3/4.webp", "10/a.jpg"]) {
       await store.writeObject(prefix + name, Buffer.from(name));
     }
@@ -156,3 +157,9 @@ function defineObjectStoreTests(openStore) {
 describe("directory object store", () => defineObjectStoreTests(openDirectoryStore));
 
 describe.runIf(TEST_S3_ENDPOINT)("S3 object store", () => defineObjectStoreTests(openS3Store));
+
+test("a directory that cannot be created is reported at startup", async () => {
+  const directory = path.join(import.meta.filename, "objects");
+
+  await expect(openObjectStore({ directory })).rejects.toThrow("Cannot write to STORAGE_DIRECTORY");
+});

@@ -6,7 +6,7 @@ import type { UploadSummary } from "./upload-summaries.ts";
 /** Work keeps running this long while blocked: Android cannot restart it with the screen off. */
 export const OUTAGE_TIMEOUT_MILLIS = 30 * 60_000;
 
-export interface QueueActivity {
+interface QueueActivity {
   /** The missions that have something left to send. */
   summaries: UploadSummary[];
   isBlocked: boolean;

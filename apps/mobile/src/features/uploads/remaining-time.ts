@@ -1,3 +1,4 @@
+import { formatDuration } from "@cropmap/contracts/formatting";
 import { type ImportStatuses, isImportRunning } from "../photos/import-status.ts";
 import type { UploadSummary } from "./upload-summaries.ts";
 
@@ -15,4 +16,9 @@ export function estimateRemainingSeconds(
     }
     return byteCount / bytesPerSecond;
   });
+}
+
+export function formatTimeLeft(seconds: number | null): string | undefined {
+  if (seconds === null) return undefined;
+  return seconds < 60 ? "Under 1 min left" : `${formatDuration(seconds)} left`;
 }

@@ -1,11 +1,5 @@
-import {
-  formatByteCount,
-  formatCount,
-  formatDuration,
-  formatNumber,
-} from "@cropmap/contracts/formatting";
-import type { ProcessingProgress, Product } from "@cropmap/contracts/product";
-import { minBy } from "es-toolkit";
+import { formatByteCount, formatCount, formatNumber } from "@cropmap/contracts/formatting";
+import type { Product } from "@cropmap/contracts/product";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Check from "lucide-react-native/icons/check";
 import Clock from "lucide-react-native/icons/clock";
@@ -18,6 +12,8 @@ import type { BadgeProps } from "../../../ui/Badge.tsx";
 import { listLatestProducts } from "../../fields/latest-products.ts";
 import { type ImportStatus, isImportRunning } from "../../photos/import-status.ts";
 import { formatPhotoProgress } from "../background-work.ts";
+import { describeProcessingProgress } from "../processing-progress.ts";
+import { formatTimeLeft } from "../remaining-time.ts";
 import type { UploadBlocker } from "../upload-blocker.ts";
 import { getUploadPhase, type UploadPhase } from "../upload-phase.ts";
 import type { UploadSummary } from "../upload-summaries.ts";
@@ -58,19 +54,6 @@ const FAILURE_TEXTS: Record<UploadFailureCode, string> = {
   file_lost: "A photo file is damaged",
 };
 
-const STAGE_TEXTS: Record<ProcessingProgress["stage"], string> = {
-  features: "Reading the photos",
-  matching: "Matching the photos",
-  adjustment: "Lining up the photos",
-  rendering: "Stitching the map",
-  analysis: "Checking the crop",
-};
-
-function formatTimeLeft(seconds: number | null): string | undefined {
-  if (seconds === null) return undefined;
-  return seconds < 60 ? "Under 1 min left" : `${formatDuration(seconds)} left`;
-}
-
 function explainImport({ summary, importStatus }: UploadStatus): string | undefined {
   if (!importStatus || summary.missingCount === 0 || summary.isIncompleteAccepted) return undefined;
   const photoCount = formatCount(summary.missingCount, "photo");
@@ -109,22 +92,11 @@ const describeMissingPhotos: DescribePhase = (status) => {
   };
 };
 
-const describeProcessing: DescribePhase = ({ summary }, products) => {
-  const badge = { label: "Processing", icon: Loader, tone: "info" } as const;
-  const progress = minBy(
-    products.flatMap((product) => (product.status === "processing" && product.progress) || []),
-    ({ progressPct }) => progressPct,
-  );
-  const explanation = `${formatCount(summary.uploadedCount, "photo")} uploaded. You can close the app.`;
-  if (!progress) return { badge, progressPct: 0, headline: "Waiting to start", explanation };
-  return {
-    badge,
-    progressPct: progress.progressPct,
-    headline: `${STAGE_TEXTS[progress.stage]} · ${Math.floor(progress.progressPct)}%`,
-    detail: formatTimeLeft(progress.remainingSeconds),
-    explanation,
-  };
-};
+const describeProcessing: DescribePhase = ({ summary }, products) => ({
+  badge: { label: "Processing", icon: Loader, tone: "info" },
+  ...describeProcessingProgress(products),
+  explanation: `${formatCount(summary.uploadedCount, "photo")} uploaded. You can close the app.`,
+});
 
 const describeProcessingFailure: DescribePhase = ({ summary }, products) => {
   const failedProducts = products.filter(({ status }) => status === "failed");
