@@ -209,7 +209,7 @@ describe("basemap packs", () => {
 
   test("deleting an account's data keeps only the packs of other accounts", async () => {
     const { phone, listPacks } = await openFieldWithPack();
-    await phone.services.basemap.downloadPack("other-account", [0, 0, 0.01, 0.01], () => {});
+    await phone.services.basemap.downloadPack("other-account", [0, 0, 0.01, 0.01]);
     await phone.stopQueue();
     await phone.account.database.close();
 

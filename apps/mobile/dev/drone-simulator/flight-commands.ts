@@ -26,10 +26,7 @@ type ActionCommands = Pick<
   Spec,
   "startTakeoff" | "startGoHome" | "confirmGoHome" | "stopGoHome" | "confirmLanding"
 >;
-type MissionCommands = Pick<
-  Spec,
-  "pushKmzFile" | "startMission" | "pauseMission" | "resumeMission" | "stopMission"
->;
+type MissionCommands = Pick<Spec, "pushKmzFile" | "startMission" | "pauseMission" | "stopMission">;
 type VirtualStickCommands = Pick<
   Spec,
   "enableVirtualStick" | "setVirtualStickParam" | "disableVirtualStick"
@@ -140,13 +137,6 @@ export function createMissionCommands(world: World, readFile: ReadFile): Mission
       sendCommand(world, () => {
         if (drone.mission?.state !== "EXECUTING") throw createSdkError(WRONG_STATE);
         setFlightMode(drone, "GPS_NORMAL");
-      }),
-    resumeMission: () =>
-      sendCommand(world, () => {
-        if (drone.mission?.state !== "INTERRUPTED")
-          throw createSdkError("CANNOT_RESUME_WAYLINE_IN_CUR_STATE");
-        setFlightMode(drone, "WAYPOINT");
-        drone.mission.state = "EXECUTING";
       }),
     stopMission: () =>
       sendCommand(world, () => {

@@ -12,11 +12,9 @@ export function createSimulatedBasemap(device: SimulatedDevice, serverUrl: strin
     isAccessRefused: async () => device.getConditions().isBasemapRefused,
     getTileUrl: ({ z, x, y }) => `${serverUrl}/dev/basemap/${z}/${x}/${y}`,
     listPacks: async () => [...packs.values()],
-    async downloadPack(name, bounds, onProgress) {
+    async downloadPack(name, bounds) {
       const byteCount = listTilesInBounds(bounds, PACK_ZOOM).length * TILE_BYTE_COUNT;
-      const pack = { name, bounds, progressPct: 100, byteCount };
-      packs.set(name, pack);
-      onProgress(pack);
+      packs.set(name, { name, bounds, progressPct: 100, byteCount });
     },
     async deletePack(name) {
       packs.delete(name);

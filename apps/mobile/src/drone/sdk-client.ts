@@ -50,7 +50,6 @@ const POLICIES: Partial<Record<CommandName, CommandPolicy>> = {
   stopGoHome: MOTION_POLICY,
   startMission: MOTION_POLICY,
   pauseMission: MOTION_POLICY,
-  resumeMission: MOTION_POLICY,
   stopMission: MOTION_POLICY,
   enableVirtualStick: MOTION_POLICY,
   disableVirtualStick: MOTION_POLICY,

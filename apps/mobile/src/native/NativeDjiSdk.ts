@@ -160,8 +160,6 @@ export interface Spec extends TurboModule {
   startMission(missionName: string): Promise<void>;
   /** `WaypointMissionManager.pauseMission` */
   pauseMission(): Promise<void>;
-  /** `WaypointMissionManager.resumeMission` */
-  resumeMission(): Promise<void>;
   /** `WaypointMissionManager.stopMission` */
   stopMission(missionName: string): Promise<void>;
 

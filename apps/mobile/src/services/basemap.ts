@@ -14,10 +14,6 @@ export interface Basemap {
   getTileUrl: (tile: TileCoordinate) => string;
   listPacks: () => Promise<BasemapPack[]>;
   /** Creates or resumes an offline pack, and resolves once it is complete. */
-  downloadPack: (
-    name: string,
-    bounds: Bounds,
-    onProgress: (pack: BasemapPack) => void,
-  ) => Promise<void>;
+  downloadPack: (name: string, bounds: Bounds) => Promise<void>;
   deletePack: (name: string) => Promise<void>;
 }

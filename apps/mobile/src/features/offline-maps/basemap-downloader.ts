@@ -76,7 +76,7 @@ export async function synchronizePacks(
   let failureCount = 0;
   for (const [name, field] of pendingFields) {
     if (signal.aborted || !(await canDownloadPack(context, field))) continue;
-    await basemap.downloadPack(name, getPackBounds(field), () => {}).catch(() => failureCount++);
+    await basemap.downloadPack(name, getPackBounds(field)).catch(() => failureCount++);
   }
   return failureCount;
 }

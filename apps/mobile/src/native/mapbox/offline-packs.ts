@@ -10,26 +10,26 @@ const MAX_PACK_ZOOM = 16;
 type ProgressListener = Parameters<typeof offlineManager.subscribe>[1];
 type ErrorListener = NonNullable<Parameters<typeof offlineManager.subscribe>[2]>;
 type OfflinePack = Parameters<ProgressListener>[0];
-type PackStatus = Parameters<ProgressListener>[1];
 
 /** `pack.bounds` changes its format once the pack is stored, so the metadata holds a copy. */
 function getPackBounds(pack: OfflinePack): Bounds {
   return JSON.parse(pack.metadata.boundsJson);
 }
 
-function describePack(pack: OfflinePack, status: PackStatus): BasemapPack {
+async function describePack(pack: OfflinePack): Promise<BasemapPack> {
+  // The library also lists a pack whose download failed before Mapbox stored it. It has no status.
+  const status = await pack.status().catch(() => null);
   return {
     name: pack.name,
     bounds: getPackBounds(pack),
     // The percentage is null or NaN until Mapbox has counted the tiles.
-    progressPct: status.percentage || 0,
-    byteCount: status.completedResourceSize,
+    progressPct: status?.percentage || 0,
+    byteCount: status?.completedResourceSize ?? 0,
   };
 }
 
 export async function listPacks(): Promise<BasemapPack[]> {
-  const packs = await offlineManager.getPacks();
-  return Promise.all(packs.map(async (pack) => describePack(pack, await pack.status())));
+  return Promise.all((await offlineManager.getPacks()).map(describePack));
 }
 
 async function startDownload(
@@ -70,18 +70,13 @@ async function requireCompletePack(name: string): Promise<void> {
   throw new Error(`Pack name=${name} made no progress for ${STALL_TIMEOUT_SECONDS} s`);
 }
 
-export async function downloadPack(
-  name: string,
-  bounds: Bounds,
-  onProgress: (pack: BasemapPack) => void,
-): Promise<void> {
+export async function downloadPack(name: string, bounds: Bounds): Promise<void> {
   let stallTimer: StallTimer | undefined;
   try {
     await new Promise<void>((resolve, reject) => {
       stallTimer = startStallTimer(() => resolve(requireCompletePack(name)));
-      const handleStatus: ProgressListener = (pack, status) => {
+      const handleStatus: ProgressListener = (_pack, status) => {
         stallTimer?.reportProgress();
-        onProgress(describePack(pack, status));
         if (status.percentage === 100) resolve();
       };
       const handleError: ErrorListener = (_pack, { message }) =>
