@@ -6,7 +6,7 @@ import { APP_DIRECTORY } from "../../scripts/check-phone/react-native-cli.ts";
 
 const INFO_PLIST_PATH = "ios/DroneCropMapping/Info.plist";
 const XCODE_PROJECT_PATH = "ios/DroneCropMapping.xcodeproj/project.pbxproj";
-const [REDIRECT_SCHEME, REDIRECT_HOST] = APP_SSO_REDIRECT_URL.split("://");
+const [DEEP_LINK_SCHEME] = APP_SSO_REDIRECT_URL.split("://");
 
 function readAppFile(filePath: string) {
   return readFileSync(path.join(APP_DIRECTORY, filePath), "utf8");
@@ -55,12 +55,12 @@ test("Info.plist registers every bundled font", () => {
   expect(registeredNames.sort()).toEqual(listFileNames("assets/fonts/*.ttf").sort());
 });
 
-test("Android opens the single sign-on redirect", () => {
+test("Android registers the deep link scheme", () => {
   expect(readAppFile("android/app/src/main/AndroidManifest.xml")).toContain(
-    `android:scheme="${REDIRECT_SCHEME}" android:host="${REDIRECT_HOST}"`,
+    `<data android:scheme="${DEEP_LINK_SCHEME}" />`,
   );
 });
 
-test("iOS opens the single sign-on redirect", () => {
-  expect(readAppFile(INFO_PLIST_PATH)).toContain(`<string>${REDIRECT_SCHEME}</string>`);
+test("iOS registers the deep link scheme", () => {
+  expect(readAppFile(INFO_PLIST_PATH)).toContain(`<string>${DEEP_LINK_SCHEME}</string>`);
 });

@@ -24,6 +24,7 @@ import { AccountServices } from "./AccountServices.tsx";
 import { ErrorScreen } from "./ErrorScreen.tsx";
 import type { StackParams, TabParams } from "./routes.ts";
 import { TabBar } from "./TabBar.tsx";
+import { useDeepLinks } from "./useDeepLinks.ts";
 
 const Stack = createNativeStackNavigator<StackParams>();
 const Tab = createBottomTabNavigator<TabParams>();
@@ -63,8 +64,9 @@ function Screens(): ReactElement {
 /** The signed-in app. */
 export function Navigation({ initialState }: { initialState?: InitialState }): ReactElement {
   const theme = useNavigationTheme();
+  const linking = useDeepLinks();
   return (
-    <NavigationContainer initialState={initialState} theme={theme}>
+    <NavigationContainer initialState={initialState} linking={linking} theme={theme}>
       <AccountServices>
         {/* Inside the services, so that a screen's error does not end flight supervision. */}
         <ErrorBoundary FallbackComponent={ErrorScreen}>

@@ -20,6 +20,7 @@ import { createWakeLock } from "./wake-lock.ts";
 export function createNativeServices(): Services {
   return {
     serverUrl: SERVER_URL,
+    deepLinkPrefixes: ["dronecropmapping://"],
     fetch,
     djiSdk: NativeDjiSdk,
     MapView: MapboxMapView,

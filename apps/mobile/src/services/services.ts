@@ -19,6 +19,8 @@ import type { WakeLock } from "./wake-lock.ts";
 export interface Services {
   /** The backend's address, without a trailing slash. */
   serverUrl: string;
+  /** The URL prefixes that the operating system opens with this app. */
+  deepLinkPrefixes: string[];
   fetch: (url: string, init?: RequestInit) => Promise<Response>;
   /** Null where DJI's SDK does not exist: on iOS and in the emulator flavor. */
   djiSdk: DjiSdkModule | null;

@@ -37,6 +37,7 @@ export function createTestServices(overrides: Partial<Services> = {}) {
       fileTransfer: createNodeFileTransfer({ fileSystem, fetch }),
     }),
     serverUrl: SERVER_URL,
+    deepLinkPrefixes: [],
     djiSdk: null,
     MapView: FakeMapView,
     authBrowser: { redirectUrl: "dronecropmapping://sso", openAuthSession: async () => null },

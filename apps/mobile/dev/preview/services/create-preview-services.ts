@@ -24,6 +24,7 @@ export async function createPreviewServices({
   return {
     ...createSimulatedServices(device, { fetch, fileTransfer: previewFileTransfer }),
     serverUrl,
+    deepLinkPrefixes: [],
     djiSdk: connectDjiSdk(),
     MapView: createPreviewMapView(
       createBasemapSource(serverUrl, import.meta.env.VITE_MAPBOX_TOKEN),

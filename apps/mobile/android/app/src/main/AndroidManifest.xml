@@ -42,7 +42,7 @@
                 <action android:name="android.intent.action.VIEW" />
                 <category android:name="android.intent.category.DEFAULT" />
                 <category android:name="android.intent.category.BROWSABLE" />
-                <data android:scheme="dronecropmapping" android:host="sso" />
+                <data android:scheme="dronecropmapping" />
             </intent-filter>
         </activity>
 
