@@ -30,6 +30,8 @@ export default defineConfig({
             "test/**/*.test.ts",
           ],
           exclude: ["**/*.dataset.test.ts"],
+          // Importing the server takes longer than most test files, so a worker imports it once.
+          isolate: false,
           experimental,
           execArgv,
           ...timeouts,

@@ -1,5 +1,20 @@
 const { availableParallelism } = require("node:os");
 
+const COMMONJS_PACKAGES = [
+  "@babel",
+  "@jest",
+  "@testing-library",
+  "@xmldom",
+  "es-toolkit",
+  "jest-[^/]+",
+  "pretty-format",
+  "proj4",
+  "proj4js-definitions",
+  "react",
+  "react-reconciler",
+  "semver",
+];
+
 module.exports = {
   preset: "@react-native/jest-preset",
   testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
@@ -13,8 +28,5 @@ module.exports = {
   setupFilesAfterEnv: ["./test/support/setup.ts"],
   transform: { "\\.mjs$": "babel-jest" },
   // Like Metro, transform every dependency, apart from large ones that are already CommonJS.
-  transformIgnorePatterns: [
-    "\\.cjs$",
-    "node_modules/(react|react-reconciler|@testing-library|@babel)/",
-  ],
+  transformIgnorePatterns: ["\\.cjs$", `node_modules/(${COMMONJS_PACKAGES.join("|")})/`],
 };

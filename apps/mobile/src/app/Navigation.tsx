@@ -42,7 +42,8 @@ function Tabs(): ReactElement {
 
 function Screens(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    // iOS 26's full-screen back swipe would take over the drag of a marker or a slider.
+    <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="FieldEditor" component={FieldEditorScreen} />
       <Stack.Screen name="FieldDetail" component={FieldDetailScreen} />

@@ -1,7 +1,8 @@
 import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from "react";
-import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSettings } from "../account/AccountContext.ts";
+import { KeyboardSafeView } from "../ui/KeyboardSafeView.tsx";
 import { TOUCH_TARGET } from "../ui/theme.ts";
 import { CurrentToast } from "../ui/Toast.tsx";
 import { useIsLandscape } from "../ui/useIsLandscape.ts";
@@ -115,8 +116,7 @@ export function MapScreen({
       >
         {overlays}
       </MapCanvas>
-      <KeyboardAvoidingView
-        behavior="padding"
+      <KeyboardSafeView
         style={[styles.screen, styles.passThrough, isLandscape && styles.landscape]}
       >
         <View style={[styles.chrome, styles.passThrough, chromeMargins]}>
@@ -151,7 +151,7 @@ export function MapScreen({
         ) : (
           <MapPanel {...panelProps} sideWidth={sideWidth} isPrimary={isPanelPrimary} />
         )}
-      </KeyboardAvoidingView>
+      </KeyboardSafeView>
       <CurrentToast
         position={{
           top: safeArea.top + GAP + headerHeight,

@@ -10,6 +10,7 @@ import { AppText } from "./AppText.tsx";
 import { Column } from "./Stack.tsx";
 import { RADIUS, type Tone, TOUCH_TARGET, useColors } from "./theme.ts";
 import { Touchable } from "./Touchable.tsx";
+import { useAnnouncement } from "./useAnnouncement.ts";
 
 const TONE_ICONS: Record<Tone, LucideIcon> = {
   success: CircleCheck,
@@ -24,7 +25,13 @@ export interface BannerProps {
   title: string;
   message?: string;
   icon?: LucideIcon;
+  /** Screen readers say it when it appears. True by default for the danger tone. */
+  isAnnounced?: boolean;
   onPress?: () => void;
+}
+
+export function getBannerText({ title, message }: Pick<BannerProps, "title" | "message">): string {
+  return message ? `${title}\n${message}` : title;
 }
 
 export function Banner({
@@ -32,9 +39,11 @@ export function Banner({
   title,
   message,
   icon: Icon = TONE_ICONS[tone],
+  isAnnounced = tone === "danger",
   onPress,
 }: BannerProps): ReactElement {
   const colors = useColors();
+  useAnnouncement(isAnnounced ? getBannerText({ title, message }) : null);
   const style = [styles.banner, { backgroundColor: colors[`${tone}Fill`] }];
   const content = (
     <>
@@ -53,7 +62,7 @@ export function Banner({
   );
   if (!onPress)
     return (
-      <View accessible role="alert" aria-live="polite" style={style}>
+      <View accessible role="alert" style={style}>
         {content}
       </View>
     );

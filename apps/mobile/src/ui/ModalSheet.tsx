@@ -1,18 +1,11 @@
 import X from "lucide-react-native/icons/x";
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from "react-native";
+import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FullWindowOverlay } from "react-native-screens";
 import { AppText } from "./AppText.tsx";
 import { IconButton } from "./IconButton.tsx";
+import { KeyboardSafeView } from "./KeyboardSafeView.tsx";
 import { Column, Row } from "./Stack.tsx";
 import { GUTTER, RADIUS, useColors } from "./theme.ts";
 import { CurrentToast } from "./Toast.tsx";
@@ -21,15 +14,22 @@ interface ModalSheetProps extends PropsWithChildren {
   title: string;
   onClose: () => void;
   footer?: ReactNode;
+  /** The child is a virtualized list that scrolls itself. */
+  isList?: boolean;
 }
 
 /** A sheet over the whole app, shown for as long as it is mounted. */
-export function ModalSheet({ title, onClose, footer, children }: ModalSheetProps): ReactElement {
+export function ModalSheet({
+  title,
+  onClose,
+  footer,
+  isList,
+  children,
+}: ModalSheetProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const content = (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <KeyboardSafeView
       style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop: insets.top + GUTTER }]}
     >
       <Pressable
@@ -52,9 +52,13 @@ export function ModalSheet({ title, onClose, footer, children }: ModalSheetProps
           </AppText>
           <IconButton variant="muted" icon={X} label="Close" onPress={onClose} />
         </Row>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        {isList ? (
+          children
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        )}
         {footer ? (
           <Column gap={8} style={styles.footer}>
             {footer}
@@ -64,7 +68,7 @@ export function ModalSheet({ title, onClose, footer, children }: ModalSheetProps
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.toastLayer]}>
         <CurrentToast position={{ top: insets.top, right: insets.right, left: insets.left }} />
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardSafeView>
   );
   // iOS presents one Modal at a time, so a confirmation could not follow or cover another sheet.
   if (Platform.OS === "ios") return <FullWindowOverlay>{content}</FullWindowOverlay>;

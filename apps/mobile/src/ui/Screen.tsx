@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { type PropsWithChildren, type ReactElement, type ReactNode, useContext } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "./AppText.tsx";
 import { BackButton } from "./BackButton.tsx";
+import { KeyboardSafeView } from "./KeyboardSafeView.tsx";
 import { Column, Row } from "./Stack.tsx";
 import { GUTTER, MAX_CONTENT_WIDTH, useColors } from "./theme.ts";
 import { CurrentToast } from "./Toast.tsx";
@@ -41,10 +42,7 @@ export function Screen({ footer, isList, children, ...headerProps }: ScreenProps
     paddingBottom: isAboveTabBar ? 0 : insets.bottom,
   };
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.screen, { backgroundColor: colors.background }]}
-    >
+    <KeyboardSafeView style={[styles.screen, { backgroundColor: colors.background }]}>
       <View style={[styles.screen, safeAreaStyle]}>
         <View style={styles.column}>
           <ScreenHeader {...headerProps} />
@@ -68,7 +66,7 @@ export function Screen({ footer, isList, children, ...headerProps }: ScreenProps
           ) : null}
         </View>
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardSafeView>
   );
 }
 

@@ -8,15 +8,17 @@ interface StatProps {
   value: string;
   unit?: string;
   color?: ColorName;
+  /** A smaller number, for a row of long values. */
+  isCompact?: boolean;
 }
 
 const THIN_SPACE = "\u2009";
 
 /** A large number with its unit, above its label. */
-export function Stat({ label, value, unit, color }: StatProps): ReactElement {
+export function Stat({ label, value, unit, color, isCompact }: StatProps): ReactElement {
   return (
     <View accessible aria-label={unit ? `${label}: ${value} ${unit}` : `${label}: ${value}`}>
-      <AppText variant="title" color={color} isTabular>
+      <AppText variant={isCompact ? "heading" : "title"} color={color} isTabular>
         {value}
         {unit ? (
           <AppText variant="captionStrong" color="textSecondary">

@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { AppText } from "./AppText.tsx";
 import { Column, Row } from "./Stack.tsx";
 import { FONTS, RADIUS, TEXT_STYLES, TOUCH_TARGET, useColors } from "./theme.ts";
+import { useAnnouncement } from "./useAnnouncement.ts";
 
 export interface TextFieldProps extends Omit<TextInputProps, "style"> {
   label: string;
@@ -31,6 +32,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(errorMessage);
   const validBorderColor = isFocused ? colors.primary : colors.borderStrong;
   const borderColor = errorMessage ? colors.danger : validBorderColor;
   return (

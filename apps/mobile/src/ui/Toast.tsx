@@ -7,7 +7,7 @@ import {
   useState,
 } from "react";
 import { AccessibilityInfo, StyleSheet, View, type ViewStyle } from "react-native";
-import { Banner, type BannerProps } from "./Banner.tsx";
+import { Banner, type BannerProps, getBannerText } from "./Banner.tsx";
 import { FLOATING_SHADOW, GUTTER, RADIUS } from "./theme.ts";
 
 const TOAST_DURATION_MILLIS = 5000;
@@ -34,7 +34,7 @@ export function CurrentToast({
   if (!toast) return null;
   return (
     <View style={[styles.toast, position]}>
-      <Banner {...toast} />
+      <Banner {...toast} isAnnounced={false} />
     </View>
   );
 }
@@ -44,7 +44,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(`${toast.title} ${toast.message ?? ""}`);
+    AccessibilityInfo.announceForAccessibility(getBannerText(toast));
     const timer = setTimeout(() => setToast(null), TOAST_DURATION_MILLIS);
     return () => clearTimeout(timer);
   }, [toast]);

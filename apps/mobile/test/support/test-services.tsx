@@ -2,14 +2,9 @@ import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { View } from "react-native";
-import { createSimulatedBasemap } from "../../dev/simulated-device/simulated-basemap.ts";
-import { createSimulatedDevice } from "../../dev/simulated-device/simulated-device.ts";
-import { createSimulatedServices } from "../../dev/simulated-device/simulated-services.ts";
 import type { MapViewProps } from "../../src/services/map-view.ts";
 import type { Services } from "../../src/services/services.ts";
-import { createNodeFileSystem } from "./node-file-system.ts";
-import { createNodeFileTransfer } from "./node-file-transfer.ts";
-import { createNodeSqlite } from "./node-sqlite.ts";
+import { createNodeServices } from "./node-services.ts";
 
 const SERVER_URL = "http://server.test";
 
@@ -28,34 +23,24 @@ async function rejectRequest(): Promise<Response> {
 export function createTestServices(overrides: Partial<Services> = {}) {
   const { fetch = rejectRequest, ...otherOverrides } = overrides;
   const directory = mkdtempSync(join(rootDirectory, "device-"));
-  const device = createSimulatedDevice();
-  const fileSystem = createNodeFileSystem(directory);
-  const secrets = new Map<string, string>();
-  const services: Services = {
-    ...createSimulatedServices(device, {
-      fetch,
-      fileTransfer: createNodeFileTransfer({ fileSystem, fetch }),
-    }),
+  const { services: nodeServices, device } = createNodeServices({
+    directory,
     serverUrl: SERVER_URL,
+    fetch,
+  });
+  const services: Services = {
+    ...nodeServices,
     deepLinkPrefixes: [],
     djiSdk: null,
     MapView: FakeMapView,
     authBrowser: { redirectUrl: "dronecropmapping://sso", openAuthSession: async () => null },
-    basemap: createSimulatedBasemap(device, SERVER_URL),
-    fileSystem,
     haptics: { playPattern: jest.fn() },
     pickers: {
       pickFile: async () => null,
       pickDirectory: async () => null,
       pickPhoto: async () => null,
     },
-    secureStorage: {
-      readValue: async (key) => secrets.get(key) ?? null,
-      writeValue: async (key, value) => void secrets.set(key, value),
-      deleteValue: async (key) => void secrets.delete(key),
-    },
     sharing: { shareFiles: jest.fn(async () => {}) },
-    sqlite: createNodeSqlite(directory),
     wakeLock: { acquireLock: jest.fn(() => jest.fn()) },
     ...otherOverrides,
   };

@@ -2,7 +2,6 @@ import { useIsFocused } from "@react-navigation/native";
 import type { PropsWithChildren, ReactElement } from "react";
 import {
   Image,
-  KeyboardAvoidingView,
   ScrollView,
   StatusBar,
   StyleSheet,
@@ -10,6 +9,7 @@ import {
   type ImageSourcePropType,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { KeyboardSafeView } from "../../ui/KeyboardSafeView.tsx";
 import { GUTTER, MAP_COLORS, RADIUS, useColors } from "../../ui/theme.ts";
 import { useIsLandscape } from "../../ui/useIsLandscape.ts";
 import heroImage from "./sign-in-hero.jpg";
@@ -26,10 +26,7 @@ export function SignInLayout({ children }: PropsWithChildren): ReactElement {
     ? [styles.sidePanel, { paddingTop: insets.top, paddingRight: insets.right }]
     : styles.bottomPanel;
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.screen, { backgroundColor: colors.surface }]}
-    >
+    <KeyboardSafeView style={[styles.screen, { backgroundColor: colors.surface }]}>
       {isFocused && !isLandscape && <StatusBar barStyle="light-content" />}
       <View style={[styles.screen, isLandscape && styles.row]}>
         <View style={[styles.hero, { minHeight: insets.top + RADIUS.sheet }]}>
@@ -50,7 +47,7 @@ export function SignInLayout({ children }: PropsWithChildren): ReactElement {
           </ScrollView>
         </View>
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardSafeView>
   );
 }
 
