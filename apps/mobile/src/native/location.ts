@@ -13,7 +13,7 @@ function convertPosition({ coords }: GeolocationResponse): LocationFix {
   return { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy };
 }
 
-function getCurrentFix(): Promise<LocationFix> {
+function requestFix(): Promise<LocationFix> {
   return new Promise((resolve, reject) => {
     Geolocation.getCurrentPosition(
       (position) => resolve(convertPosition(position)),
@@ -23,22 +23,35 @@ function getCurrentFix(): Promise<LocationFix> {
   });
 }
 
-function watchFixes(listener: (fix: LocationFix) => void): Unsubscribe {
-  // On Android, a watch that starts while location is switched off never recovers by itself.
-  const scheduleRestart = debounce(() => {
-    Geolocation.clearWatch(watchId);
-    watchId = startWatch();
-  }, WATCH_RETRY_MILLIS);
+function createFixSource(): Pick<LocationService, "getCurrentFix" | "subscribeToFixes"> {
+  let restartActiveWatch: (() => void) | null = null;
 
-  function startWatch(): number {
+  function watchFixes(listener: (fix: LocationFix) => void): Unsubscribe {
+    // On Android, a watch that starts while location is switched off never recovers by itself.
+    const scheduleRestart = debounce(restartWatch, WATCH_RETRY_MILLIS);
     const onPosition = (position: GeolocationResponse): void => listener(convertPosition(position));
-    return Geolocation.watchPosition(onPosition, scheduleRestart, WATCH_OPTIONS);
+    const startWatch = (): number =>
+      Geolocation.watchPosition(onPosition, scheduleRestart, WATCH_OPTIONS);
+
+    function restartWatch(): void {
+      Geolocation.clearWatch(watchId);
+      watchId = startWatch();
+    }
+
+    let watchId = startWatch();
+    restartActiveWatch = restartWatch;
+    return () => {
+      restartActiveWatch = null;
+      scheduleRestart.cancel();
+      Geolocation.clearWatch(watchId);
+    };
   }
 
-  let watchId = startWatch();
-  return () => {
-    scheduleRestart.cancel();
-    Geolocation.clearWatch(watchId);
+  return {
+    // On iOS, the library's `getCurrentPosition` stops the active watch and never resumes it.
+    getCurrentFix: () => requestFix().finally(() => restartActiveWatch?.()),
+    // The library can give two concurrent watches the same ID, so the app keeps only one.
+    subscribeToFixes: shareSubscription(watchFixes),
   };
 }
 
@@ -59,10 +72,5 @@ export function createLocationService(): LocationService {
     // DJI's controllers have no Google Play services.
     locationProvider: "android",
   });
-  return {
-    getCurrentFix,
-    // The library can give two concurrent watches the same ID, so the app keeps only one.
-    subscribeToFixes: shareSubscription(watchFixes),
-    subscribeToHeading: shareSubscription(watchHeading),
-  };
+  return { ...createFixSource(), subscribeToHeading: shareSubscription(watchHeading) };
 }

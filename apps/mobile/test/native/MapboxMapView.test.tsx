@@ -1,4 +1,6 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MapboxMapView } from "../../src/native/mapbox/MapboxMapView.tsx";
 import { createSourceKeys } from "../../src/native/mapbox/source-keys.ts";
 import type { MapCamera, MapSource } from "../../src/services/map-view.ts";
@@ -10,6 +12,8 @@ jest.mock("@rnmapbox/maps", () => {
   return {
     MapView: (props: object) => <View testID="mapbox" {...props} />,
     Camera: () => null,
+    RasterSource: () => null,
+    RasterLayer: () => null,
     addCustomHeader(_name: string, _value: string, options: { urlRegexp: string }) {
       mockUrlPattern = new RegExp(options.urlRegexp);
     },
@@ -24,7 +28,7 @@ async function renderMap() {
       cameraRequest={{ center: { lat: 41, lng: -93 }, zoom: 15, durationMillis: 0 }}
       sources={[]}
       tileAuthorization={{ urlPrefix: "https://maps.example.com/products/", header: "Bearer a" }}
-      attributionOffset={{ left: 0, bottom: 0 }}
+      attributionOffset={{ left: 8, bottom: 300 }}
       onPress={() => {}}
       onCameraChange={(camera) => cameras.push(camera)}
     />,
@@ -81,6 +85,27 @@ test("the camera is reported during a gesture and its deceleration", async () =>
   await emitCamera(17, { isGestureActive: false });
 
   expect(cameras.map(({ zoom }) => zoom)).toEqual([16, 17]);
+});
+
+test.each([
+  ["android", 300],
+  ["ios", 266],
+] as const)(
+  "on %s, the logo's margin for an offset of 300 over a 34 dp inset is %i",
+  async (os, bottom) => {
+    jest.replaceProperty(Platform, "OS", os);
+    jest.mocked(useSafeAreaInsets).mockReturnValue({ top: 0, right: 0, bottom: 34, left: 0 });
+
+    await renderMap();
+
+    expect(screen.getByTestId("mapbox")).toHaveProp("logoPosition", { left: 8, bottom });
+  },
+);
+
+test("the style names no remote resource, whose failure would block the overlays", async () => {
+  await renderMap();
+
+  expect(screen.getByTestId("mapbox").props.styleJSON).not.toMatch(/(mapbox|https?):\/\//);
 });
 
 test("inserting a source changes the keys of only the sources above it", () => {

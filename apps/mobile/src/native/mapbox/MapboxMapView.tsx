@@ -2,11 +2,13 @@ import { toLatLng } from "@cropmap/geo";
 import { addCustomHeader, type MapState, MapView } from "@rnmapbox/maps";
 import { escapeRegExp } from "es-toolkit";
 import { type ReactElement, useLayoutEffect, useRef } from "react";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { CameraRequest, MapViewProps } from "../../services/map-view.ts";
 import { MAP_STYLE_JSON } from "./map-style.ts";
 import { MapboxCamera } from "./MapboxCamera.tsx";
 import { MapboxSource } from "./MapboxSource.tsx";
+import { SatelliteSource } from "./SatelliteSource.tsx";
 import { createSourceKeys } from "./source-keys.ts";
 
 const LOGO_WIDTH = 92;
@@ -19,6 +21,15 @@ const GESTURE_SETTINGS = {
   quickZoomEnabled: false,
 };
 
+type Offset = MapViewProps["attributionOffset"];
+
+/** Mapbox measures from the edges of the view on Android, and from its safe area on iOS. */
+function useLogoPosition({ left, bottom }: Offset): Offset {
+  const safeArea = useSafeAreaInsets();
+  if (Platform.OS !== "ios") return { left, bottom };
+  return { left: Math.max(0, left - safeArea.left), bottom: Math.max(0, bottom - safeArea.bottom) };
+}
+
 export function MapboxMapView({
   cameraRequest,
   sources,
@@ -27,6 +38,7 @@ export function MapboxMapView({
   onPress,
   onCameraChange,
 }: MapViewProps): ReactElement {
+  const logoPosition = useLogoPosition(attributionOffset);
   const appliedRequestRef = useRef<CameraRequest | null>(null);
 
   useLayoutEffect(() => {
@@ -56,12 +68,13 @@ export function MapboxMapView({
       compassEnabled={false}
       scaleBarEnabled={false}
       gestureSettings={GESTURE_SETTINGS}
-      logoPosition={attributionOffset}
-      attributionPosition={{ ...attributionOffset, left: attributionOffset.left + LOGO_WIDTH }}
+      logoPosition={logoPosition}
+      attributionPosition={{ ...logoPosition, left: logoPosition.left + LOGO_WIDTH }}
       onPress={({ geometry }) => onPress(toLatLng(geometry.coordinates))}
       onCameraChanged={handleCameraChanged}
     >
       <MapboxCamera request={cameraRequest} />
+      <SatelliteSource />
       {createSourceKeys(sources).map((key, index) => (
         <MapboxSource key={key} source={sources[index]} />
       ))}

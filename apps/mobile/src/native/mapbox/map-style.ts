@@ -1,16 +1,15 @@
 import { MAP_COLORS } from "../../ui/theme.ts";
 
 /**
- * Mapbox adds no overlay until its style has loaded, and no labeled source until the glyphs have.
- * Both are therefore part of the app, and only the imagery depends on the network and the token.
+ * Mapbox adds no overlay until its style has loaded, which includes the metadata of the style's
+ * sources, and no labeled source until the glyphs have. This style therefore names nothing remote;
+ * `SatelliteSource` adds the imagery afterwards.
  */
 export const MAP_STYLE_JSON = JSON.stringify({
   version: 8,
   glyphs: "asset://glyphs/{fontstack}/{range}.pbf",
-  // The source of Mapbox's Satellite style, from which the offline packs are made.
-  sources: { satellite: { type: "raster", url: "mapbox://mapbox.satellite", tileSize: 256 } },
+  sources: {},
   layers: [
     { id: "background", type: "background", paint: { "background-color": MAP_COLORS.background } },
-    { id: "satellite", type: "raster", source: "satellite" },
   ],
 });
