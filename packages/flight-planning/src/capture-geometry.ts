@@ -1,7 +1,7 @@
 import { MISSION_LIMITS, type MissionSettings } from "@cropmap/contracts/mission-plan";
-import { calculateFootprint, calculateGsdCm, type Footprint } from "./aircraft/camera.ts";
-import { isPhotoTriggeredByApp } from "./aircraft/drone-model.ts";
-import { getDroneModel, getPlanCamera } from "./aircraft/drone-models.ts";
+import { calculateFootprint, calculateGsdCm, type Footprint } from "./drones/camera.ts";
+import { isPhotoTriggeredByApp } from "./drones/drone-model.ts";
+import { getDroneModel, getPlanCamera } from "./drones/drone-models.ts";
 
 /** The shutter speed that the motion blur limit assumes. */
 export const EXPOSURE_SECONDS = 1 / 1000;
@@ -19,7 +19,7 @@ export interface CaptureGeometry {
 
 export interface SpeedLimit {
   speedMs: number;
-  cause: "aircraft" | "photo_interval" | "motion_blur";
+  cause: "drone" | "photo_interval" | "motion_blur";
 }
 
 export function calculateCaptureGeometry(settings: MissionSettings): CaptureGeometry {
@@ -42,7 +42,7 @@ export function calculateCaptureGeometry(settings: MissionSettings): CaptureGeom
 /** The lowest applicable limit, rounded down to 0.1 m/s. */
 export function calculateSpeedLimit(settings: MissionSettings): SpeedLimit {
   const model = getDroneModel(settings.droneModelId);
-  const limits: SpeedLimit[] = [{ cause: "aircraft", speedMs: model.maxSpeedMs }];
+  const limits: SpeedLimit[] = [{ cause: "drone", speedMs: model.maxSpeedMs }];
   if (settings.pattern === "mapping") {
     const { photoIntervalM, gsdCm } = calculateCaptureGeometry(settings);
     const triggerDelaySeconds = isPhotoTriggeredByApp(model) ? APP_TRIGGER_DELAY_SECONDS : 0;

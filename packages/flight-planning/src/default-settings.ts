@@ -1,6 +1,6 @@
 import type { MissionSettings } from "@cropmap/contracts/mission-plan";
 import { DEFAULT_SETTINGS } from "@cropmap/contracts/settings";
-import type { DroneModel } from "./aircraft/drone-model.ts";
+import type { DroneModel } from "./drones/drone-model.ts";
 
 /** An RGB mapping mission. */
 export function createDefaultSettings(model: DroneModel): MissionSettings {

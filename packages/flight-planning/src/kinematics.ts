@@ -1,4 +1,4 @@
-/** The aircraft behavior that the estimates assume, in still air. */
+/** The drone behavior that the estimates assume, in still air. */
 export const KINEMATICS = {
   accelerationMs2: 2.5,
   climbSpeedMs: 4,

@@ -14,7 +14,7 @@ import {
   toPosition,
 } from "@cropmap/geo";
 import type { Polygon, Position } from "geojson";
-import { getPlanCamera } from "./aircraft/drone-models.ts";
+import { getPlanCamera } from "./drones/drone-models.ts";
 import { calculateCaptureGeometry, calculateSpeedLimit, isFlyable } from "./capture-geometry.ts";
 import { countPhotos, type FlightLine } from "./lines/flight-line.ts";
 import { findShortestFlight } from "./lines/heading-search.ts";

@@ -4,8 +4,8 @@ import {
   getMaxWeedGsdCm,
   listAvailableProducts,
 } from "@cropmap/contracts/product-availability";
-import { calculateGsdCm } from "./aircraft/camera.ts";
-import { getDroneModel, getPlanCamera } from "./aircraft/drone-models.ts";
+import { calculateGsdCm } from "./drones/camera.ts";
+import { getDroneModel, getPlanCamera } from "./drones/drone-models.ts";
 import { getMinAltitudeM } from "./terrain/clearance.ts";
 
 export type MissionPurpose = "field_map" | "crop_health" | "plant_count" | "weeds";
@@ -31,7 +31,7 @@ function getTargetGsdCm(purpose: MissionPurpose, crop: string | null): number {
   return weedLimitCm === null ? TARGET_GSD_CM[purpose] : weedLimitCm * WEED_LIMIT_FRACTION;
 }
 
-/** Sets the pattern, capture type and altitude that suit `purpose` on the selected aircraft. */
+/** Sets the pattern, capture type and altitude that suit `purpose` on the selected drone. */
 export function applyPurpose(
   settings: MissionSettings,
   purpose: MissionPurpose,

@@ -39,7 +39,7 @@ test("a route from a new home starts and ends above that home", () => {
   expect(calculateDistanceM(waypoints.at(-1), IOWA)).toBeLessThan(0.01);
 });
 
-test("a resume in the air starts at the aircraft and ends at home", () => {
+test("a resume in the air starts at the drone and ends at home", () => {
   const { waypoints } = planBatteryRoute({ ...routeRequest, startPoint: IOWA });
 
   expect(calculateDistanceM(waypoints[0], IOWA)).toBeLessThan(0.01);

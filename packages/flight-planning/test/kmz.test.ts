@@ -71,7 +71,7 @@ test.each([
   expect(Object.keys(element)).toEqual(expect.arrayContaining(expectedNames.split(" ")));
 });
 
-test("the aircraft goes home at the end and on signal loss", () => {
+test("the drone goes home at the end and on signal loss", () => {
   expect(waylines.missionConfig).toMatchObject({
     finishAction: "goHome",
     exitOnRCLost: "executeLostAction",
@@ -148,7 +148,7 @@ test("DJI Fly takes a photo at each sampling stop", () => {
   );
 });
 
-test("an aircraft without waypoint firmware gets no KMZ", () => {
+test("a drone without waypoint firmware gets no KMZ", () => {
   expect(() => createKmz(planFirstRoute({ droneModelId: "mini-3" }))).toThrow(
     "cannot execute a KMZ",
   );
@@ -198,6 +198,7 @@ test.each([
 
 test.each([
   ["Prés / Château_2", "pres-chateau-2-flight-03.kmz"],
+  ["Miller's lease", "millers-lease-flight-03.kmz"],
   ["北", "field-flight-03.kmz"],
 ])("the third file of %s is %s", (fieldName, expected) => {
   expect(formatKmzFileName(fieldName, 2)).toBe(expected);

@@ -50,7 +50,7 @@ test.each([
   expect(getFlightMethod(getDroneModel(droneModelId), controllerId)).toBe(expected);
 });
 
-test("the camera type separates aircraft of one product type", () => {
+test("the camera type separates drone of one product type", () => {
   expect(
     findDroneModelBySdkTypes({ productType: "DJI_MAVIC_3_ENTERPRISE_SERIES", cameraType: "M3T" })
       .id,

@@ -1,6 +1,8 @@
 import type { Polygon, Position } from "geojson";
 import { getPolygonBounds } from "./bounds.ts";
+import { toLatLng } from "./coordinates.ts";
 import { calculateAreaHa } from "./measurement.ts";
+import { isInRing } from "./polygon.ts";
 
 const MIN_FIELD_AREA_HA = 0.1;
 const MAX_VERTEX_COUNT = 20_000;
@@ -14,6 +16,7 @@ export type BoundaryError =
   | "invalid_coordinates"
   | "crosses_antimeridian"
   | "self_intersection"
+  | "hole_outside"
   | "area_too_small";
 
 export const BOUNDARY_ERROR_MESSAGES: Record<BoundaryError, string> = {
@@ -23,6 +26,7 @@ export const BOUNDARY_ERROR_MESSAGES: Record<BoundaryError, string> = {
   invalid_coordinates: "The corners are not latitudes and longitudes.",
   crosses_antimeridian: "The boundary crosses the 180° meridian. Split it into two fields.",
   self_intersection: "The boundary crosses itself.",
+  hole_outside: "A hole lies outside the boundary.",
   area_too_small: "A field must be larger than 0.1 ha (0.25 ac).",
 };
 
@@ -102,4 +106,13 @@ export function findBoundaryError(boundary: Polygon): BoundaryError | null {
   if (edgeError) return edgeError;
   if (calculateAreaHa(boundary) <= MIN_FIELD_AREA_HA) return "area_too_small";
   return null;
+}
+
+function containsAllHoles({ coordinates: [outerRing, ...holes] }: Polygon): boolean {
+  return holes.every((hole) => hole.some((position) => isInRing(toLatLng(position), outerRing)));
+}
+
+/** For a drawn or imported boundary. A stored one may violate `hole_outside` and must still parse. */
+export function findNewBoundaryError(boundary: Polygon): BoundaryError | null {
+  return findBoundaryError(boundary) ?? (containsAllHoles(boundary) ? null : "hole_outside");
 }

@@ -179,6 +179,14 @@ describe("GeoJSON", () => {
     ]);
   });
 
+  test("a crop attribute is read in any letter case", async () => {
+    const feature = { type: "Feature", properties: { CROP_TYPE: " Corn " }, geometry: square };
+
+    const { fields } = await importFile("farm.json", JSON.stringify(feature));
+
+    expect(fields[0].cropName).toBe("Corn");
+  });
+
   test("a long name is shortened to the limit", async () => {
     expect((await importFeatures(["x".repeat(99), square])).fields[0].name).toHaveLength(60);
   });

@@ -21,7 +21,7 @@ async function openNewPlan(options?: Parameters<typeof createPlannerApp>[0]) {
 }
 
 describe("settings", () => {
-  test("a new plan has the default overlaps and the last aircraft", async () => {
+  test("a new plan has the default overlaps and the last drone", async () => {
     const app = await createPlannerApp();
     await updateSettings(app.database, { defaultSideOverlapPct: 82 });
     await app.addMission({}, { droneModelId: "air-3" });
@@ -105,7 +105,7 @@ describe("flight method", () => {
     expect(screen.queryByText("Preflight")).toBeNull();
   });
 
-  test("an aircraft that this phone can neither fly nor export for says so", async () => {
+  test("a drone that this phone can neither fly nor export for says so", async () => {
     const app = await createPlannerApp();
 
     await app.openPlanner((await app.addMission({}, { droneModelId: "mini-3" })).id);

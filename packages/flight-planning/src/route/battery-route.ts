@@ -29,7 +29,7 @@ export interface RouteRequest extends FlightSite {
 export interface BatteryRouteRequest extends RouteRequest {
   /** The charge at take-off. Defaults to 100. */
   batteryPct?: number;
-  /** The position of an airborne aircraft. Defaults to `homePoint`. */
+  /** The position of an airborne drone. Defaults to `homePoint`. */
   startPoint?: LatLng;
 }
 

@@ -33,7 +33,7 @@ export function getRunExit(run: LineRun, profile: FlightProfile): LocalPoint {
 }
 
 /**
- * Pops runs from `pendingRuns` (a stack, next run last) for as long as the aircraft can still land
+ * Pops runs from `pendingRuns` (a stack, next run last) for as long as the drone can still land
  * at `home` within `usableSeconds`. The remainder of a divided run stays on the stack.
  */
 function takeSortie(

@@ -1,6 +1,6 @@
 import type { MissionPlan } from "@cropmap/contracts/mission-plan";
-import { getModelFlightMinutes } from "../aircraft/drone-model.ts";
-import { type CameraSelection, getDroneModel, getPlanCamera } from "../aircraft/drone-models.ts";
+import { getModelFlightMinutes } from "../drones/drone-model.ts";
+import { type CameraSelection, getDroneModel, getPlanCamera } from "../drones/drone-models.ts";
 import {
   calculateLegSeconds,
   calculateVerticalSeconds,
@@ -46,7 +46,7 @@ export function createFlightProfile(settings: ProfileSettings): FlightProfile {
     };
   }
   const stopSeconds = KINEMATICS.sampleHoverSeconds + getPlanCamera(settings).minIntervalSeconds;
-  // The aircraft does not yaw between the stops of one line.
+  // The drone does not yaw between the stops of one line.
   const legSeconds = calculateLegSeconds(photoIntervalM, speedMs) - KINEMATICS.turnSeconds;
   return {
     ...common,

@@ -14,7 +14,7 @@ export interface Waypoint extends LatLng {
   heightM: number;
   speedMs: number;
   phase: RoutePhase;
-  /** False if the aircraft passes the waypoint without slowing. */
+  /** False if the drone passes the waypoint without slowing. */
   isStop: boolean;
 }
 

@@ -54,7 +54,7 @@ function listPhotoGroups(wayline: Wayline): ActionGroup[] {
       actions: [hover, takePhoto],
     }));
   }
-  // DJI Fly aircraft ignore interval triggers, so the app or the camera's timer takes the photos.
+  // DJI Fly drones ignore interval triggers, so the app or the camera's timer takes the photos.
   if (wpml.dialect === "dji_fly") return [];
   const trigger = {
     actionTriggerType: "multipleDistance",

@@ -1,6 +1,6 @@
 import type { MissionPlan } from "@cropmap/contracts/mission-plan";
 import { measureDistanceM } from "@cropmap/geo";
-import type { WpmlDialect } from "../aircraft/drone-model.ts";
+import type { WpmlDialect } from "../drones/drone-model.ts";
 import {
   type BatteryRoute,
   createRoutePlanner,
@@ -86,7 +86,7 @@ export function* generateExportRoutes(
 export function formatKmzFileName(fieldName: string, fileIndex: number): string {
   const words = fieldName
     .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
+    .replace(/[\u0300-\u036f'’]/g, "")
     .toLowerCase()
     .match(/[a-z0-9]+/g);
   const fileNumber = String(fileIndex + 1).padStart(2, "0");

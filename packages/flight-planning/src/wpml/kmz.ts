@@ -57,7 +57,7 @@ function createTemplate(wayline: Wayline): Elements {
   };
 }
 
-/** The route that the aircraft executes. */
+/** The route that the drone executes. */
 function createWaylines(wayline: Wayline): Elements {
   const { plan, route } = wayline;
   return {
@@ -74,7 +74,7 @@ function createWaylines(wayline: Wayline): Elements {
   };
 }
 
-/** Writes `route` in the WPML dialect of the plan's aircraft. */
+/** Writes `route` in the WPML dialect of the plan's drone. */
 export function createKmz({ plan, route }: Omit<Wayline, "wpml">): Uint8Array {
   const wpml = getWpmlProfile(plan);
   const wayline = { plan, route, wpml };

@@ -1,6 +1,6 @@
 import type { MissionPlan } from "@cropmap/contracts/mission-plan";
-import type { WpmlProfile } from "../aircraft/drone-model.ts";
-import { getDroneModel } from "../aircraft/drone-models.ts";
+import type { WpmlProfile } from "../drones/drone-model.ts";
+import { getDroneModel } from "../drones/drone-models.ts";
 import type { BatteryRoute } from "../route/battery-route.ts";
 
 /** The content of one KMZ. */

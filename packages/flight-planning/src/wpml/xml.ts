@@ -1,5 +1,5 @@
 import XMLBuilder from "fast-xml-builder";
-import type { WpmlDialect } from "../aircraft/drone-model.ts";
+import type { WpmlDialect } from "../drones/drone-model.ts";
 
 /** Child elements by name, without the `wpml:` prefix. An array repeats its element. */
 export interface Elements {

@@ -1,10 +1,9 @@
 import type { Polygon } from "geojson";
-import { BOUNDARY_ERROR_MESSAGES, findBoundaryError } from "../boundary-validation.ts";
-import { toLatLng } from "../coordinates.ts";
+import { BOUNDARY_ERROR_MESSAGES, findNewBoundaryError } from "../boundary-validation.ts";
 import { calculateAreaHa } from "../measurement.ts";
-import { isInRing } from "../polygon.ts";
 import { readArchive } from "./archive.ts";
-import { createNameAllocator, getFeatureName } from "./field-names.ts";
+import { getFeatureCropName, getFeatureName } from "./feature-attributes.ts";
+import { createNameAllocator } from "./name-allocator.ts";
 import { createReprojection, listPolygonParts, normalizePolygon } from "./polygons.ts";
 import {
   type BoundaryFile,
@@ -20,6 +19,8 @@ const NO_OUTLINE_REASON = "It has no closed outline, or its coordinates aren't n
 
 export interface ImportedField {
   name: string;
+  /** As the file spells it. */
+  cropName: string | null;
   boundary: Polygon;
   areaHa: number;
 }
@@ -56,16 +57,11 @@ async function readLayers(file: BoundaryFile): Promise<SourceLayer[]> {
 }
 
 function findRejectionReason(boundary: Polygon): string | null {
-  const error = findBoundaryError(boundary);
+  const error = findNewBoundaryError(boundary);
   if (error === "invalid_coordinates") {
     return `${BOUNDARY_ERROR_MESSAGES[error]} Export the file as WGS 84, or include its .prj file.`;
   }
-  if (error) return BOUNDARY_ERROR_MESSAGES[error];
-  const [outerRing, ...holes] = boundary.coordinates;
-  const containsHoles = holes.every((hole) =>
-    hole.some((position) => isInRing(toLatLng(position), outerRing)),
-  );
-  return containsHoles ? null : "A hole lies outside the boundary.";
+  return error && BOUNDARY_ERROR_MESSAGES[error];
 }
 
 function collectFields(layers: SourceLayer[], maxNameLength: number): BoundaryImport {
@@ -73,7 +69,7 @@ function collectFields(layers: SourceLayer[], maxNameLength: number): BoundaryIm
   const rejectedFields: RejectedField[] = [];
   const allocateName = createNameAllocator(maxNameLength);
 
-  function addField(featureName: string, boundary: Polygon | null): void {
+  function addField(featureName: string, cropName: string | null, boundary: Polygon | null): void {
     if (fields.length + rejectedFields.length >= MAX_FIELD_COUNT) {
       throw new BoundaryFileError(
         `The file has more than ${MAX_FIELD_COUNT} fields. Export only your own fields.`,
@@ -82,16 +78,17 @@ function collectFields(layers: SourceLayer[], maxNameLength: number): BoundaryIm
     const name = allocateName(featureName);
     const reason = boundary ? findRejectionReason(boundary) : NO_OUTLINE_REASON;
     if (reason) rejectedFields.push({ name, reason });
-    else if (boundary) fields.push({ name, boundary, areaHa: calculateAreaHa(boundary) });
+    else if (boundary) fields.push({ name, cropName, boundary, areaHa: calculateAreaHa(boundary) });
   }
 
   for (const layer of layers) {
     const reproject = createReprojection(layer);
-    layer.features.forEach(({ geometry }, featureIndex) => {
+    layer.features.forEach((feature, featureIndex) => {
       const name = getFeatureName(layer, featureIndex);
-      const parts = listPolygonParts(geometry);
-      if (parts.length === 0) addField(name, null);
-      for (const rings of parts) addField(name, normalizePolygon(rings, reproject));
+      const cropName = getFeatureCropName(feature);
+      const parts = listPolygonParts(feature.geometry);
+      if (parts.length === 0) addField(name, cropName, null);
+      for (const rings of parts) addField(name, cropName, normalizePolygon(rings, reproject));
     });
   }
   return { fields, rejectedFields };

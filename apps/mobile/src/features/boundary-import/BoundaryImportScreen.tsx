@@ -3,8 +3,9 @@ import { useMutation } from "@tanstack/react-query";
 import FileUp from "lucide-react-native/icons/file-up";
 import FileX from "lucide-react-native/icons/file-x";
 import FolderOpen from "lucide-react-native/icons/folder-open";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { useAccount } from "../../account/AccountContext.ts";
+import type { ExternalFile } from "../../services/file-system.ts";
 import { useServices } from "../../services/ServicesContext.ts";
 import { Button } from "../../ui/Button.tsx";
 import { EmptyState, IconIllustration } from "../../ui/EmptyState.tsx";
@@ -41,19 +42,24 @@ export function BoundaryImportScreen(): ReactElement {
   const account = useAccount();
   const { pickers } = useServices();
   const readOnlyReason = useReadOnlyReason();
-  const {
-    data: preview,
-    error,
-    isPending,
-    mutate: chooseFile,
-  } = useMutation({
-    async mutationFn() {
-      const file = await pickers.pickFile();
-      return file && previewBoundaryFile(account, file);
+  const reading = useMutation({
+    mutationFn: (file: ExternalFile) => previewBoundaryFile(account, file),
+  });
+  // Separate from `reading`, so that a cancelled picker keeps the previous file and its selection.
+  const { mutate: chooseFile, ...picking } = useMutation({
+    mutationFn: () => pickers.pickFile(),
+    onSuccess(file) {
+      if (file) reading.mutate(file);
     },
   });
+  const error = picking.error ?? reading.error;
+  const [opensPicker] = useState(readOnlyReason === null);
 
-  if (preview) return <BoundaryPreview preview={preview} onChooseFile={chooseFile} />;
+  useEffect(() => {
+    if (opensPicker) chooseFile();
+  }, [opensPicker, chooseFile]);
+
+  if (reading.data) return <BoundaryPreview preview={reading.data} onChooseFile={chooseFile} />;
   return (
     <Screen
       title="Import boundaries"
@@ -62,13 +68,17 @@ export function BoundaryImportScreen(): ReactElement {
         <Button
           label={error ? "Choose another file" : "Choose a file"}
           icon={FolderOpen}
-          isLoading={isPending}
+          isLoading={picking.isPending || reading.isPending}
           disabledReason={readOnlyReason}
           onPress={chooseFile}
         />
       }
     >
-      {isPending ? <Skeleton blockHeights={[48, 84, 84, 84]} /> : <Introduction error={error} />}
+      {reading.isPending ? (
+        <Skeleton blockHeights={[48, 84, 84, 84]} />
+      ) : (
+        <Introduction error={error} />
+      )}
     </Screen>
   );
 }

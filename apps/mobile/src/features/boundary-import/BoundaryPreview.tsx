@@ -1,21 +1,21 @@
-import { formatArea, formatCount } from "@cropmap/contracts/formatting";
+import { formatCount } from "@cropmap/contracts/formatting";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import { sumBy, xor } from "es-toolkit";
+import { xor } from "es-toolkit";
 import FolderOpen from "lucide-react-native/icons/folder-open";
 import { type ReactElement, useCallback, useState } from "react";
 import { FlatList } from "react-native";
-import { useAccount, useSettings } from "../../account/AccountContext.ts";
-import { AppText } from "../../ui/AppText.tsx";
+import { useAccount } from "../../account/AccountContext.ts";
 import { Banner } from "../../ui/Banner.tsx";
 import { Button } from "../../ui/Button.tsx";
 import { IconButton } from "../../ui/IconButton.tsx";
 import { Screen, SCREEN_CONTENT_STYLE } from "../../ui/Screen.tsx";
-import { Column, Row } from "../../ui/Stack.tsx";
 import { useToast } from "../../ui/Toast.tsx";
+import { useUnsavedChangesGuard } from "../../ui/useUnsavedChangesGuard.ts";
 import { useReadOnlyReason } from "../fields/useReadOnlyReason.ts";
 import { type FieldCandidate, type ImportPreview, saveImportedFields } from "./boundary-file.ts";
 import { CandidateCard } from "./CandidateCard.tsx";
+import { SelectionSummary } from "./SelectionSummary.tsx";
 
 interface BoundaryPreviewProps {
   preview: ImportPreview;
@@ -28,12 +28,10 @@ export function BoundaryPreview({ preview, onChooseFile }: BoundaryPreviewProps)
   const account = useAccount();
   const navigation = useNavigation();
   const showToast = useToast();
-  const { units } = useSettings();
   const readOnlyReason = useReadOnlyReason();
-  const [selected, setSelected] = useState(() =>
-    candidates.filter((candidate) => !candidate.isDuplicate),
-  );
-  const isAllSelected = selected.length === candidates.length;
+  const [initialSelection] = useState(() => candidates.filter(({ isDuplicate }) => !isDuplicate));
+  const [selected, setSelected] = useState(initialSelection);
+  const disableGuard = useUnsavedChangesGuard(selected !== initialSelection && selected.length > 0);
   const toggleCandidate = useCallback(
     (candidate: FieldCandidate) => setSelected((current) => xor(current, [candidate])),
     [],
@@ -41,6 +39,7 @@ export function BoundaryPreview({ preview, onChooseFile }: BoundaryPreviewProps)
   const saving = useMutation({
     mutationFn: () => saveImportedFields(account, selected),
     onSuccess(newFields) {
+      disableGuard();
       showToast({ tone: "success", title: `Imported ${formatCount(newFields.length, "field")}` });
       navigation.dispatch(
         newFields.length === 1
@@ -50,33 +49,6 @@ export function BoundaryPreview({ preview, onChooseFile }: BoundaryPreviewProps)
     },
   });
 
-  const summary = (
-    <Column gap={8}>
-      {rejectedFields.length > 0 && (
-        <Banner
-          tone="warning"
-          title={`${formatCount(rejectedFields.length, "field")} can't be imported`}
-          message="The reasons are at the end of the list."
-        />
-      )}
-      {candidates.length > 1 && (
-        <Row isSpread isWrapping>
-          <AppText variant="bodyStrong">
-            {`${selected.length} of ${candidates.length} · ${formatArea(
-              sumBy(selected, (field) => field.areaHa),
-              units,
-            )}`}
-          </AppText>
-          <Button
-            variant="secondary"
-            isCompact
-            label={isAllSelected ? "Select none" : "Select all"}
-            onPress={() => setSelected(isAllSelected ? [] : candidates)}
-          />
-        </Row>
-      )}
-    </Column>
-  );
   const importButton = (
     <>
       {saving.isError && (
@@ -94,7 +66,7 @@ export function BoundaryPreview({ preview, onChooseFile }: BoundaryPreviewProps)
 
   return (
     <Screen
-      title="Choose fields"
+      title={candidates.length > 0 ? "Choose fields" : "Nothing to import"}
       subtitle={fileName}
       hasBackButton
       isList
@@ -103,8 +75,11 @@ export function BoundaryPreview({ preview, onChooseFile }: BoundaryPreviewProps)
     >
       <FlatList
         data={[...candidates, ...rejectedFields]}
+        windowSize={7}
         contentContainerStyle={SCREEN_CONTENT_STYLE}
-        ListHeaderComponent={summary}
+        ListHeaderComponent={
+          <SelectionSummary preview={preview} selected={selected} onSelect={setSelected} />
+        }
         renderItem={({ item }) =>
           "reason" in item ? (
             <Banner tone="danger" title={item.name} message={item.reason} />

@@ -1,9 +1,10 @@
-import { formatCoordinates, formatFieldArea } from "@cropmap/contracts/formatting";
+import { formatCoordinates } from "@cropmap/contracts/formatting";
 import { getBoundsCenter, getPolygonBounds } from "@cropmap/geo";
 import { memo, type ReactElement } from "react";
 import { ListCard } from "../../ui/Card.tsx";
 import { CheckMark } from "../../ui/CheckMark.tsx";
 import { ListRow } from "../../ui/ListRow.tsx";
+import { describeCropAndArea } from "../fields/field-description.ts";
 import { FieldThumbnail } from "../fields/FieldThumbnail.tsx";
 import type { FieldCandidate } from "./boundary-file.ts";
 
@@ -18,7 +19,7 @@ export const CandidateCard = memo(function CandidateCard({
   isSelected,
   onToggle,
 }: CandidateCardProps): ReactElement {
-  const { name, boundary, areaHa, isDuplicate } = candidate;
+  const { name, boundary, isDuplicate } = candidate;
   const detail = isDuplicate
     ? "Already in your fields"
     : formatCoordinates(getBoundsCenter(getPolygonBounds(boundary)));
@@ -29,7 +30,7 @@ export const CandidateCard = memo(function CandidateCard({
         aria-checked={isSelected}
         leading={<FieldThumbnail boundary={boundary} size={64} />}
         title={name}
-        subtitle={`${formatFieldArea(areaHa)}\n${detail}`}
+        subtitle={`${describeCropAndArea(candidate)}\n${detail}`}
         trailing={<CheckMark isChecked={isSelected} />}
         onPress={() => onToggle(candidate)}
       />

@@ -3,7 +3,6 @@ import { getPolygonBounds } from "@cropmap/geo";
 import {
   assertBoundaryFileSize,
   importBoundaries,
-  type ImportedField,
   type RejectedField,
 } from "@cropmap/geo/boundary-import";
 import type { Account } from "../../account/account.ts";
@@ -11,8 +10,9 @@ import { saveField } from "../../database/records.ts";
 import { fields } from "../../database/schema/fields.ts";
 import type { ExternalFile } from "../../services/file-system.ts";
 import { createField } from "../fields/create-field.ts";
+import { findCropId } from "./crop-matching.ts";
 
-export interface FieldCandidate extends ImportedField {
+export interface FieldCandidate extends Pick<Field, "name" | "crop" | "boundary" | "areaHa"> {
   /** True if the account already has a field with this outline. */
   isDuplicate: boolean;
 }
@@ -24,7 +24,7 @@ export interface ImportPreview {
 }
 
 /** Equal for outlines whose bounds agree to about a meter and whose areas agree to 0.01 ha. */
-function getOutlineKey({ boundary, areaHa }: Pick<ImportedField, "boundary" | "areaHa">): string {
+function getOutlineKey({ boundary, areaHa }: Pick<Field, "boundary" | "areaHa">): string {
   return [
     ...getPolygonBounds(boundary).map((degrees) => degrees.toFixed(5)),
     areaHa.toFixed(2),
@@ -47,8 +47,9 @@ export async function previewBoundaryFile(
   const existingKeys = new Set(existing.map(getOutlineKey));
   return {
     fileName: file.name,
-    candidates: imported.fields.map((field) => ({
+    candidates: imported.fields.map(({ cropName, ...field }) => ({
       ...field,
+      crop: findCropId(cropName),
       isDuplicate: existingKeys.has(getOutlineKey(field)),
     })),
     rejectedFields: imported.rejectedFields,
@@ -60,8 +61,8 @@ export async function saveImportedFields(
   { database, user }: Account,
   candidates: FieldCandidate[],
 ): Promise<Field[]> {
-  const newFields = candidates.map(({ name, boundary }) =>
-    createField({ userId: user.id, name, boundary }),
+  const newFields = candidates.map(({ name, crop, boundary }) =>
+    createField({ userId: user.id, name, crop, boundary }),
   );
   await database.transaction(async (transaction) => {
     for (const field of newFields) await saveField(transaction, field);

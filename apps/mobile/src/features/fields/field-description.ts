@@ -3,7 +3,7 @@ import type { Field } from "@cropmap/contracts/field";
 import { formatFieldArea } from "@cropmap/contracts/formatting";
 import { formatShortDate } from "../../ui/dates.ts";
 
-export function describeCropAndArea({ crop, areaHa }: Field): string {
+export function describeCropAndArea({ crop, areaHa }: Pick<Field, "crop" | "areaHa">): string {
   return crop ? `${getCropName(crop)} · ${formatFieldArea(areaHa)}` : formatFieldArea(areaHa);
 }
 

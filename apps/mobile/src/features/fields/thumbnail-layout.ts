@@ -1,7 +1,8 @@
 import {
   type Bounds,
-  getPolygonBounds,
+  getBounds,
   getTileBounds,
+  type LatLng,
   listTilesInBounds,
   type TileCoordinate,
   toLatLng,
@@ -47,8 +48,10 @@ function createRingPath(ring: Position[], viewport: Viewport): string {
   return `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join("L")}Z`;
 }
 
-export function calculateThumbnailLayout(boundary: Polygon): ThumbnailLayout {
-  const camera = calculateFittedCamera(getPolygonBounds(boundary), LAYOUT);
+/** The view includes `homePoint`, which may lie outside `boundary`. */
+export function calculateThumbnailLayout(boundary: Polygon, homePoint?: LatLng): ThumbnailLayout {
+  const bounds = getBounds(boundary.coordinates[0].map(toLatLng).concat(homePoint ?? []));
+  const camera = calculateFittedCamera(bounds, LAYOUT);
   const viewport = { ...LAYOUT, camera };
   const halfSize = THUMBNAIL_SIZE / 2;
   const northWest = offsetByPixels(camera.center, { x: -halfSize, y: -halfSize }, camera.zoom);

@@ -2,7 +2,7 @@ import type { MissionSettings } from "@cropmap/contracts/mission-plan";
 import { findDroneModel, getFlightMethod, type WpmlDialect } from "@cropmap/flight-planning";
 import type { Services } from "../../services/services.ts";
 
-export type Aircraft = Pick<MissionSettings, "droneModelId" | "controllerId">;
+export type DroneSelection = Pick<MissionSettings, "droneModelId" | "controllerId">;
 
 const DJI_APP_NAMES: Record<WpmlDialect, string> = {
   pilot_2: "DJI Pilot 2",
@@ -15,9 +15,9 @@ export interface FlightOptions {
   exportAppName: string | null;
 }
 
-/** What this device can do with the aircraft and its controller. */
+/** What this device can do with the drone and its controller. */
 export function getFlightOptions(
-  { droneModelId, controllerId }: Aircraft,
+  { droneModelId, controllerId }: DroneSelection,
   { djiSdk }: Pick<Services, "djiSdk">,
 ): FlightOptions {
   const model = findDroneModel(droneModelId);

@@ -19,18 +19,16 @@ import { BackButton } from "../../../ui/BackButton.tsx";
 import { Button, ButtonRow } from "../../../ui/Button.tsx";
 import { ListCard } from "../../../ui/Card.tsx";
 import { ListRow } from "../../../ui/ListRow.tsx";
-import { QueryView } from "../../../ui/QueryView.tsx";
 import { RecordScreen } from "../../../ui/RecordScreen.tsx";
 import { Column, Row } from "../../../ui/Stack.tsx";
 import { hasMap } from "../../offline-maps/offline-store.ts";
 import { useTileSources } from "../../offline-maps/useTileSources.ts";
-import { MissionList } from "../../planner/missions/MissionList.tsx";
 import { describeCropAndArea, describeRefreshDate } from "../field-description.ts";
 import { useDeleteFieldAction } from "../useDeleteFieldAction.ts";
 import { useField } from "../useField.ts";
-import { type Flight, useFlights } from "../useFlights.ts";
+import { useFlights } from "../useFlights.ts";
 import { useReadOnlyReason } from "../useReadOnlyReason.ts";
-import { FlightHistory } from "./FlightHistory.tsx";
+import { FieldActivity } from "./FieldActivity.tsx";
 
 /** A longer name does not fit one line in the display style. */
 const MAX_DISPLAY_NAME_LENGTH = 20;
@@ -44,7 +42,8 @@ export function FieldDetailScreen({ route }: ScreenProps<"FieldDetail">): ReactE
 }
 
 /** The boundary over the newest orthomosaic. */
-function useStripSources({ id, boundary }: Field, flights: Flight[]): MapSource[] {
+function useMapSources({ id, boundary }: Field): MapSource[] {
+  const { data: flights = [] } = useFlights(id);
   const tileSources = useTileSources(id, {
     product: flights
       .flatMap(({ products }) => products)
@@ -60,8 +59,7 @@ function FieldDetail({ field }: { field: Field }): ReactElement {
   const controller = useMapController();
   const readOnlyReason = useReadOnlyReason();
   const deleteAction = useDeleteFieldAction(field);
-  const flightsQuery = useFlights(field.id);
-  const sources = useStripSources(field, flightsQuery.data ?? []);
+  const sources = useMapSources(field);
   const fieldParams = { fieldId: field.id };
   const openMap = (): void => navigation.navigate("MapViewer", fieldParams);
 
@@ -113,10 +111,7 @@ function FieldDetail({ field }: { field: Field }): ReactElement {
           {readOnlyReason}
         </AppText>
       )}
-      <QueryView query={flightsQuery} subject="the maps" skeletonHeights={[24, 150]}>
-        {(flights) => <FlightHistory flights={flights} />}
-      </QueryView>
-      <MissionList field={field} />
+      <FieldActivity fieldId={field.id} />
       <ListCard>
         <ListRow
           icon={HardDriveDownload}

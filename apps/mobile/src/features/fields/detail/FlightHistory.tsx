@@ -1,69 +1,113 @@
 import { formatCount } from "@cropmap/contracts/formatting";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
-import Layers from "lucide-react-native/icons/layers";
-import { type ReactElement, type ReactNode, useState } from "react";
+import { isSameDay } from "date-fns/isSameDay";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "../../../ui/AppText.tsx";
-import { Card } from "../../../ui/Card.tsx";
-import { formatLongDate } from "../../../ui/dates.ts";
-import { IconIllustration } from "../../../ui/EmptyState.tsx";
-import { Row } from "../../../ui/Stack.tsx";
+import { Badge } from "../../../ui/Badge.tsx";
+import { formatLongDate, formatTime } from "../../../ui/dates.ts";
+import { Column, Row } from "../../../ui/Stack.tsx";
 import { TOUCH_TARGET, useColors } from "../../../ui/theme.ts";
 import { Touchable } from "../../../ui/Touchable.tsx";
-import { listLatestProducts } from "../latest-products.ts";
+import { hasMap } from "../../offline-maps/offline-store.ts";
+import { OfflineBadge } from "../../offline-maps/OfflineBadge.tsx";
+import { STATUS_BADGES } from "../../planner/missions/status-badges.ts";
 import type { Flight } from "../useFlights.ts";
 import { FlightProducts } from "./FlightProducts.tsx";
+import { PagedList } from "./PagedList.tsx";
+import { isPending } from "./product-description.ts";
+
+interface FlightSectionProps {
+  flight: Flight;
+  title: string;
+}
+
+/** The date, and also the time if another of `flights` has that date. */
+function formatFlightTitle(flight: Flight, flights: Flight[]): string {
+  const date = formatLongDate(flight.flownAt);
+  const isDateShared = flights.some(
+    (other) => other !== flight && isSameDay(other.flownAt, flight.flownAt),
+  );
+  return isDateShared ? `${date}, ${formatTime(flight.flownAt)}` : date;
+}
 
 /** Products by flight date. The newest flight is expanded, and the others expand on a tap. */
-export function FlightHistory({ flights }: { flights: Flight[] }): ReactNode {
-  const [expandedMissionIds, setExpandedMissionIds] = useState<string[]>([]);
-  if (flights.length === 0) {
+export function FlightHistory({ flights }: { flights: Flight[] }): ReactElement {
+  function renderFlight(flight: Flight, index: number): ReactElement {
+    const Section = index === 0 ? NewestFlight : OlderFlight;
     return (
-      <Card style={styles.empty}>
-        <IconIllustration icon={Layers} />
-        <AppText variant="subtitle" color="textSecondary" isCentered>
-          Maps appear here after a flight. Plan a mission, or import photos you already took.
-        </AppText>
-      </Card>
+      <Section key={flight.missionId} flight={flight} title={formatFlightTitle(flight, flights)} />
     );
   }
-  return flights.map((flight, index) =>
-    index === 0 || expandedMissionIds.includes(flight.missionId) ? (
-      <FlightProducts key={flight.missionId} flight={flight} />
-    ) : (
-      <CollapsedFlight
-        key={flight.missionId}
-        flight={flight}
-        onPress={() => setExpandedMissionIds([...expandedMissionIds, flight.missionId])}
-      />
-    ),
+
+  return (
+    <PagedList items={flights} itemName="flight">
+      {(shownFlights) => shownFlights.map(renderFlight)}
+    </PagedList>
   );
 }
 
-function CollapsedFlight({
-  flight,
-  onPress,
-}: {
-  flight: Flight;
-  onPress: () => void;
-}): ReactElement {
-  const colors = useColors();
+function NewestFlight({ flight, title }: FlightSectionProps): ReactElement {
   return (
-    <Touchable aria-expanded={false} onPress={onPress}>
-      <Row isSpread style={styles.collapsed}>
-        <AppText variant="heading">{formatLongDate(flight.flownAt)}</AppText>
-        <Row gap={2}>
-          <AppText variant="subtitle" color="textSecondary">
-            {formatCount(listLatestProducts(flight.products).length, "map")}
-          </AppText>
-          <ChevronRight size={18} color={colors.textSecondary} />
-        </Row>
+    <Column gap={10}>
+      <Row isSpread isWrapping>
+        <AppText role="heading" variant="heading">
+          {title}
+        </AppText>
+        <OfflineBadge flight={flight} />
       </Row>
-    </Touchable>
+      <FlightProducts flight={flight} />
+    </Column>
+  );
+}
+
+function OlderFlight({ flight, title }: FlightSectionProps): ReactElement {
+  const colors = useColors();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const Chevron = isExpanded ? ChevronUp : ChevronDown;
+  return (
+    <Column gap={10}>
+      <Touchable
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.toggle}
+      >
+        <Row isFlexible isSpread isWrapping>
+          <AppText variant="heading">{title}</AppText>
+          <FlightOutcome flight={flight} />
+        </Row>
+        <Chevron size={18} color={colors.textSecondary} />
+      </Touchable>
+      {isExpanded && (
+        <>
+          <FlightProducts flight={flight} />
+          <Row>
+            <OfflineBadge flight={flight} />
+          </Row>
+        </>
+      )}
+    </Column>
+  );
+}
+
+function FlightOutcome({ flight: { products } }: { flight: Flight }): ReactElement {
+  if (products.some(({ status }) => status === "failed"))
+    return <Badge {...STATUS_BADGES.failed} />;
+  if (products.some(isPending)) return <Badge {...STATUS_BADGES.processing} />;
+  return (
+    <AppText variant="subtitle" color="textSecondary">
+      {formatCount(products.filter(hasMap).length, "map")}
+    </AppText>
   );
 }
 
 const styles = StyleSheet.create({
-  empty: { alignItems: "center", padding: 20 },
-  collapsed: { minHeight: TOUCH_TARGET.minimum },
+  toggle: {
+    minHeight: TOUCH_TARGET.minimum,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+    marginVertical: -6,
+  },
 });

@@ -3,6 +3,7 @@ import { formatCount, formatHeight, formatNumber } from "@cropmap/contracts/form
 import type { ProductQuality, ProductStats, RejectedPhotoGroup } from "@cropmap/contracts/product";
 import { PRODUCT_NAMES } from "@cropmap/contracts/product-name";
 import type { Units } from "@cropmap/contracts/settings";
+import { sumBy } from "es-toolkit";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
 import ImageOff from "lucide-react-native/icons/image-off";
 import Lightbulb from "lucide-react-native/icons/lightbulb";
@@ -13,7 +14,7 @@ import { ListCard } from "../../../ui/Card.tsx";
 import { ListRow } from "../../../ui/ListRow.tsx";
 import { ModalSheet } from "../../../ui/ModalSheet.tsx";
 
-/** How far a flight's maps can be trusted, and what another flight would add. */
+/** The coverage and accuracy of a flight's maps, and what another flight would add. */
 export function FlightQuality({ stats }: { stats: ProductStats }): ReactElement | null {
   const { units } = useSettings();
   const { quality, rejectedPhotos = [], missingProducts = [] } = stats;
@@ -58,7 +59,7 @@ function listFileNames({ fileNames, photoCount }: RejectedPhotoGroup): string {
 
 function RejectedPhotosRow({ groups }: { groups: RejectedPhotoGroup[] }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const rejectedCount = groups.reduce((total, { photoCount }) => total + photoCount, 0);
+  const rejectedCount = sumBy(groups, ({ photoCount }) => photoCount);
   const title = `${formatCount(rejectedCount, "photo")} left out`;
   return (
     <>

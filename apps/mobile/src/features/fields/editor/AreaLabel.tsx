@@ -1,25 +1,45 @@
 import { formatFieldArea } from "@cropmap/contracts/formatting";
 import { calculateAreaHa, getBoundsCenter, getPolygonBounds } from "@cropmap/geo";
 import type { Polygon } from "geojson";
-import type { ReactElement } from "react";
+import { type ReactElement, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import type { MapController } from "../../../map/map-controller.ts";
+import { type MapController, useViewport } from "../../../map/map-controller.ts";
 import { MapAnchor } from "../../../map/MapAnchor.tsx";
+import { projectToScreen } from "../../../map/viewport.ts";
 import { AppText } from "../../../ui/AppText.tsx";
 import { MAP_COLORS, RADIUS } from "../../../ui/theme.ts";
 
+/** On screen, a smaller boundary would have its handles covered by the label. */
+const MIN_LABELED_SIZE = { width: 120, height: 70 };
+
+/** In the middle of the boundary, or above one that is small on screen. */
 export function AreaLabel({
   controller,
   boundary,
 }: {
   controller: MapController;
   boundary: Polygon;
-}): ReactElement {
+}): ReactElement | null {
+  const viewport = useViewport(controller);
+  const bounds = useMemo(() => getPolygonBounds(boundary), [boundary]);
+  const areaText = useMemo(() => formatFieldArea(calculateAreaHa(boundary)), [boundary]);
+  if (!viewport) return null;
+  const [west, south, east, north] = bounds;
+  const topLeft = projectToScreen({ lat: north, lng: west }, viewport);
+  const bottomRight = projectToScreen({ lat: south, lng: east }, viewport);
+  const isAbove =
+    bottomRight.x - topLeft.x < MIN_LABELED_SIZE.width ||
+    bottomRight.y - topLeft.y < MIN_LABELED_SIZE.height;
+  const center = getBoundsCenter(bounds);
   return (
-    <MapAnchor controller={controller} position={getBoundsCenter(getPolygonBounds(boundary))}>
-      <View style={styles.label}>
+    <MapAnchor
+      controller={controller}
+      position={isAbove ? { ...center, lat: north } : center}
+      anchor={isAbove ? "bottom" : "center"}
+    >
+      <View style={[styles.label, isAbove && styles.above]}>
         <AppText variant="bodyStrong" maxFontSizeMultiplier={1.3} isTabular style={styles.text}>
-          {formatFieldArea(calculateAreaHa(boundary))}
+          {areaText}
         </AppText>
       </View>
     </MapAnchor>
@@ -34,5 +54,6 @@ const styles = StyleSheet.create({
     backgroundColor: MAP_COLORS.casing,
     pointerEvents: "none",
   },
+  above: { marginBottom: 20 },
   text: { color: MAP_COLORS.label },
 });

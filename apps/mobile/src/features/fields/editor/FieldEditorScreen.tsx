@@ -15,11 +15,13 @@ import { FormTextField } from "../../../ui/FormTextField.tsx";
 import { IconButton } from "../../../ui/IconButton.tsx";
 import { RecordScreen } from "../../../ui/RecordScreen.tsx";
 import { Row } from "../../../ui/Stack.tsx";
+import { useIsLandscape } from "../../../ui/useIsLandscape.ts";
 import { useDeleteFieldAction } from "../useDeleteFieldAction.ts";
 import { useField } from "../useField.ts";
 import { useReadOnlyReason } from "../useReadOnlyReason.ts";
 import { AreaLabel } from "./AreaLabel.tsx";
 import { listHandles } from "./boundary-handles.ts";
+import { BoundaryErrorBanner } from "./BoundaryErrorBanner.tsx";
 import { BoundaryHandles } from "./BoundaryHandles.tsx";
 import { CoordinatesButton } from "./CoordinatesButton.tsx";
 import { CropPicker } from "./CropPicker.tsx";
@@ -48,9 +50,16 @@ function FieldEditor({ field, bounds }: { field?: Field; bounds: Bounds }): Reac
   const controller = useMapController();
   const readOnlyReason = useReadOnlyReason();
   const editor = useFieldEditor(field);
-  const { draft, dispatch, boundaryError, form } = editor;
+  const { draft, dispatch, boundaryError, shownBoundaryError, form } = editor;
+  const isInvalid = shownBoundaryError !== null;
+  const instruction = useIsLandscape()
+    ? "Tap or drag corners"
+    : "Tap to add a corner, drag to move";
   const handles = useMemo(() => listHandles(draft), [draft]);
-  const sources = useMemo(() => createEditorSources(draft.rings, handles), [draft.rings, handles]);
+  const sources = useMemo(
+    () => createEditorSources(draft.rings, handles, { isInvalid }),
+    [draft.rings, handles, isInvalid],
+  );
   const hasArea = boundaryError === null || boundaryError === "area_too_small";
 
   function addCorner(position: LatLng): void {
@@ -73,7 +82,7 @@ function FieldEditor({ field, bounds }: { field?: Field; bounds: Bounds }): Reac
         <>
           <MapHeader
             title={field ? "Edit boundary" : "New field"}
-            subtitle={hasArea ? "Drag a corner to move it" : "Tap each corner of the field"}
+            subtitle={instruction}
             action={
               <IconButton
                 icon={Undo}
@@ -83,7 +92,14 @@ function FieldEditor({ field, bounds }: { field?: Field; bounds: Bounds }): Reac
               />
             }
           />
-          {editor.errorMessage && <Banner tone="danger" title={editor.errorMessage} />}
+          {shownBoundaryError && <BoundaryErrorBanner error={shownBoundaryError} />}
+          {editor.hasSaveFailed && (
+            <Banner
+              tone="danger"
+              title="Couldn't save the field"
+              message="Free some space on this phone and try again."
+            />
+          )}
         </>
       }
       overlays={

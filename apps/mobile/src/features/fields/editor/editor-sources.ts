@@ -13,6 +13,9 @@ const HANDLE_STYLES = {
   midpoint: { color: MAP_COLORS.boundary, radius: 5, strokeWidth: 0 },
 };
 
+const VALID_FILL = { fillColor: MAP_COLORS.selection, fillOpacity: 0.18 };
+const INVALID_FILL = { fillColor: MAP_COLORS.alert, fillOpacity: 0.5 };
+
 /** Above this count, full-size handles would hide the boundary. */
 const DENSE_HANDLE_COUNT = 80;
 const DENSE_HANDLE_SCALE = 0.4;
@@ -40,13 +43,17 @@ function listHandleFeatures(handles: BoundaryHandle[]): Feature[] {
   });
 }
 
-export function createEditorSources(rings: LatLng[][], handles: BoundaryHandle[]): MapSource[] {
+export function createEditorSources(
+  rings: LatLng[][],
+  handles: BoundaryHandle[],
+  { isInvalid }: { isInvalid: boolean },
+): MapSource[] {
   return [
     createFeatureSource("draft", listOutlineFeatures(rings), [
       {
         id: "draft-fill",
         type: "fill",
-        style: { fillColor: MAP_COLORS.selection, fillOpacity: 0.18 },
+        style: isInvalid ? INVALID_FILL : VALID_FILL,
       },
       ...createCasedLineLayers("draft", MAP_COLORS.boundary, 2.5),
     ]),

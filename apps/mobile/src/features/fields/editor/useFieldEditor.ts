@@ -1,10 +1,5 @@
 import type { Field } from "@cropmap/contracts/field";
-import {
-  BOUNDARY_ERROR_MESSAGES,
-  type BoundaryError,
-  calculateAreaHa,
-  findBoundaryError,
-} from "@cropmap/geo";
+import { type BoundaryError, calculateAreaHa, findNewBoundaryError } from "@cropmap/geo";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
@@ -29,9 +24,11 @@ interface FieldEditorState {
   dispatch: Dispatch<BoundaryAction>;
   boundary: Polygon;
   boundaryError: BoundaryError | null;
+  /** Null for an unfinished boundary, until the user tries to save it. */
+  shownBoundaryError: BoundaryError | null;
   form: FieldForm;
-  errorMessage: string | null;
   isSaving: boolean;
+  hasSaveFailed: boolean;
   submitField: () => void;
   disableGuard: () => void;
 }
@@ -56,7 +53,7 @@ export function useFieldEditor(field: Field | undefined): FieldEditorState {
     createBoundaryDraft,
   );
   const boundary = useMemo(() => getDraftPolygon(draft.rings), [draft.rings]);
-  const boundaryError = useMemo(() => findBoundaryError(boundary), [boundary]);
+  const boundaryError = useMemo(() => findNewBoundaryError(boundary), [boundary]);
   const form = useForm({
     resolver: zodResolver(createFormSchema(original, units)),
     defaultValues: getFormValues(original, units),
@@ -88,14 +85,7 @@ export function useFieldEditor(field: Field | undefined): FieldEditorState {
     },
   });
 
-  function getErrorMessage(): string | null {
-    // An unfinished boundary is not an error until the user tries to save it.
-    if (boundaryError && (isSubmitted || boundaryError === "self_intersection"))
-      return BOUNDARY_ERROR_MESSAGES[boundaryError];
-    return saving.isError
-      ? "Couldn't save the field. Free some space on this phone and try again."
-      : null;
-  }
+  const isUnfinished = boundaryError === "too_few_vertices" || boundaryError === "area_too_small";
 
   return {
     draft,
@@ -104,7 +94,8 @@ export function useFieldEditor(field: Field | undefined): FieldEditorState {
     boundaryError,
     form,
     disableGuard,
-    errorMessage: getErrorMessage(),
+    shownBoundaryError: isUnfinished && !isSubmitted ? null : boundaryError,
+    hasSaveFailed: saving.isError,
     isSaving: saving.isPending || saving.isSuccess,
     submitField: form.handleSubmit((details) => {
       if (!boundaryError) saving.mutate(details);

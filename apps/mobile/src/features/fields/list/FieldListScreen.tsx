@@ -1,10 +1,11 @@
 import { getCropName } from "@cropmap/contracts/crops";
 import { formatArea, formatCount } from "@cropmap/contracts/formatting";
 import { useNavigation } from "@react-navigation/native";
+import { sumBy } from "es-toolkit";
 import FileUp from "lucide-react-native/icons/file-up";
 import Plus from "lucide-react-native/icons/plus";
 import WifiOff from "lucide-react-native/icons/wifi-off";
-import { type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useSettings } from "../../../account/AccountContext.ts";
 import { fields } from "../../../database/schema/fields.ts";
 import { missions } from "../../../database/schema/missions.ts";
@@ -21,6 +22,9 @@ import { useReadOnlyReason } from "../useReadOnlyReason.ts";
 import { BoundaryIllustration } from "./BoundaryIllustration.tsx";
 import { type FieldSummary, readFieldSummaries } from "./field-summaries.ts";
 import { FieldCard } from "./FieldCard.tsx";
+
+/** In a longer list, the import button precedes the fields, where it needs no scrolling. */
+const MAX_SHORT_LIST_LENGTH = 12;
 
 export function FieldListScreen(): ReactElement {
   const query = useDatabaseQuery({
@@ -54,7 +58,8 @@ export function FieldListScreen(): ReactElement {
 
 function FieldList({ summaries }: { summaries: FieldSummary[] }): ReactElement {
   const { units } = useSettings();
-  const totalAreaHa = summaries.reduce((total, { field }) => total + field.areaHa, 0);
+  const totalAreaHa = sumBy(summaries, ({ field }) => field.areaHa);
+  const isLongList = summaries.length > MAX_SHORT_LIST_LENGTH;
   return (
     <Screen
       title="Fields"
@@ -74,9 +79,10 @@ function FieldList({ summaries }: { summaries: FieldSummary[] }): ReactElement {
           <>
             <OfflineBanner />
             <SyncProblemBanner />
+            {isLongList && <ImportBoundariesButton isCompact />}
           </>
         }
-        footer={<ImportBoundariesButton />}
+        footer={isLongList ? undefined : <ImportBoundariesButton />}
       />
     </Screen>
   );
@@ -90,7 +96,7 @@ function OfflineBanner(): ReactElement | null {
       tone="neutral"
       icon={WifiOff}
       title={readOnlyReason}
-      message="You can still plan, fly, open saved maps and write notes."
+      message="You can still plan, fly and scout saved maps."
     />
   );
 }
@@ -109,7 +115,7 @@ function NewFieldButton({ isCompact }: { isCompact?: boolean }): ReactElement {
   );
 }
 
-function ImportBoundariesButton(): ReactElement {
+function ImportBoundariesButton({ isCompact }: { isCompact?: boolean }): ReactElement {
   const navigation = useNavigation();
   const isReadOnly = useReadOnlyReason() !== null;
   return (
@@ -117,6 +123,7 @@ function ImportBoundariesButton(): ReactElement {
       variant="secondary"
       label="Import boundaries"
       icon={FileUp}
+      isCompact={isCompact}
       isDisabled={isReadOnly}
       onPress={() => navigation.navigate("BoundaryImport")}
     />

@@ -5,6 +5,7 @@ import {
   type Quantity,
 } from "@cropmap/contracts/formatting";
 import type { MissionPlan } from "@cropmap/contracts/mission-plan";
+import { sumBy } from "es-toolkit";
 import type { ReactElement } from "react";
 import { useWindowDimensions } from "react-native";
 import { useSettings } from "../../../account/AccountContext.ts";
@@ -13,6 +14,8 @@ import { Stat } from "../../../ui/Stat.tsx";
 import { useIsLandscape } from "../../../ui/useIsLandscape.ts";
 
 const MAX_SHOWN_MINUTES = 180;
+/** Values with more characters in total do not fit one row at full size. */
+const MAX_FULL_SIZE_CHARACTER_COUNT = 14;
 /** In a narrower window, the side panel fits only the four estimates that the settings change. */
 const MIN_LANDSCAPE_WIDTH_FOR_AREA = 720;
 
@@ -24,24 +27,32 @@ function getFlightTimeQuantity(minutes: number): Quantity {
 
 const UNKNOWN = { value: "–" };
 
-/** `plan` is undefined while the settings cannot be flown. */
-export function EstimatesPanel({
-  plan,
-  areaHa,
-}: {
+interface EstimatesPanelProps {
+  /** Undefined while the settings cannot be flown. */
   plan?: MissionPlan;
   areaHa: number;
-}): ReactElement {
+}
+
+export function EstimatesPanel({ plan, areaHa }: EstimatesPanelProps): ReactElement {
   const { units } = useSettings();
   const { width } = useWindowDimensions();
   const hasRoomForArea = !useIsLandscape() || width >= MIN_LANDSCAPE_WIDTH_FOR_AREA;
+  const estimates = [
+    { label: "Flight time", ...(plan ? getFlightTimeQuantity(plan.estFlightMin) : UNKNOWN) },
+    { label: "Photos", value: plan ? formatNumber(plan.estPhotos) : UNKNOWN.value },
+    {
+      label: plan?.estBatteries === 1 ? "Battery" : "Batteries",
+      value: plan ? formatNumber(plan.estBatteries) : UNKNOWN.value,
+    },
+    { label: "Detail", ...(plan ? getGsdQuantity(plan.gsdCm) : UNKNOWN) },
+    ...(hasRoomForArea ? [{ label: "Area", ...getAreaQuantity(areaHa, units) }] : []),
+  ];
+  const isCompact = sumBy(estimates, ({ value }) => value.length) > MAX_FULL_SIZE_CHARACTER_COUNT;
   return (
-    <Row isSpread isWrapping gap={6}>
-      <Stat label="Flight time" {...(plan ? getFlightTimeQuantity(plan.estFlightMin) : UNKNOWN)} />
-      <Stat label="Photos" value={plan ? formatNumber(plan.estPhotos) : UNKNOWN.value} />
-      <Stat label="Batteries" value={plan ? formatNumber(plan.estBatteries) : UNKNOWN.value} />
-      <Stat label="Detail" {...(plan ? getGsdQuantity(plan.gsdCm) : UNKNOWN)} />
-      {hasRoomForArea && <Stat label="Area" {...getAreaQuantity(areaHa, units)} />}
+    <Row isSpread isWrapping gap={4}>
+      {estimates.map((estimate) => (
+        <Stat key={estimate.label} {...estimate} isCompact={isCompact} />
+      ))}
     </Row>
   );
 }

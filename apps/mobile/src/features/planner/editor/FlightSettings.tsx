@@ -16,7 +16,7 @@ import { formatDualHeight } from "./altitude-text.ts";
 import type { PlanDraft } from "./usePlanDraft.ts";
 
 const SPEED_LIMIT_REASONS: Record<SpeedLimit["cause"], string> = {
-  aircraft: "for this aircraft",
+  drone: "for this drone",
   photo_interval: "so the camera keeps up",
   motion_blur: "so the photos stay sharp",
 };

@@ -5,39 +5,29 @@ import {
   planMission,
 } from "@cropmap/flight-planning";
 import { getBoundsCenter, getPolygonBounds } from "@cropmap/geo";
-import ListChecks from "lucide-react-native/icons/list-checks";
-import LocateFixed from "lucide-react-native/icons/locate-fixed";
-import Save from "lucide-react-native/icons/save";
-import Share from "lucide-react-native/icons/share";
 import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
 import { MapHeader } from "../../../map/MapHeader.tsx";
 import { useServices } from "../../../services/ServicesContext.ts";
-import { ActionMenu, type MenuAction } from "../../../ui/ActionMenu.tsx";
-import { Button } from "../../../ui/Button.tsx";
+import { ActionMenu } from "../../../ui/ActionMenu.tsx";
 import { getFlightOptions } from "../flight-options.ts";
 import { type FieldSite, needsObstacleHeight } from "../missions/mission-store.ts";
-import { AircraftPicker } from "./AircraftPicker.tsx";
 import { CAPTURE_TYPE_NAMES } from "./CaptureSettings.tsx";
-import { HomeNotice } from "./HomeNotice.tsx";
+import { DronePicker } from "./DronePicker.tsx";
+import { EstimatesPanel } from "./EstimatesPanel.tsx";
 import { ObstacleQuestion } from "./ObstacleQuestion.tsx";
+import { listPlannerActions } from "./planner-actions.ts";
+import { PlannerFooter } from "./PlannerFooter.tsx";
 import { PlannerMap } from "./PlannerMap.tsx";
 import { PlannerPanel } from "./PlannerPanel.tsx";
-import { UnflyableNotice } from "./UnflyableNotice.tsx";
-import { type HomePoint, useHomePoint } from "./useHomePoint.ts";
-import { type PlanDraft, type PlanSources, usePlanDraft } from "./usePlanDraft.ts";
+import { useHomePoint } from "./useHomePoint.ts";
+import { type PlanSources, usePlanDraft } from "./usePlanDraft.ts";
 import { type FlightScreenName, usePlanSaving } from "./usePlanSaving.ts";
 
 interface MissionPlannerProps extends FieldSite, PlanSources {
   missionId: string | undefined;
 }
 
-type Sheet = { name: "aircraft" } | { name: "obstacle"; nextScreen?: FlightScreenName };
-
-function findSaveBlocker({ settings }: PlanDraft, home: HomePoint): string | null {
-  if (!isFlyable(settings)) return "The camera can't keep up with these settings.";
-  if (home.status === "locating") return "Finding your location. Or tap the map to place home.";
-  return home.position ? null : "Place the home point first.";
-}
+type Sheet = { name: "drone" } | { name: "obstacle"; nextScreen?: FlightScreenName };
 
 export function MissionPlanner({
   missionId,
@@ -69,45 +59,21 @@ export function MissionPlanner({
     isHomeManual: home.status === "manual",
   });
 
-  function continueTo(nextScreen: FlightScreenName): void {
+  function continueToScreen(nextScreen: FlightScreenName): void {
     if (needsObstacleHeight(field, settings.altitudeM)) setSheet({ name: "obstacle", nextScreen });
     else saveAndOpen(nextScreen);
   }
 
-  const saveBlocker = findSaveBlocker(draft, home);
-  const preflightAction: MenuAction = {
-    label: "Preflight",
-    icon: ListChecks,
-    disabledReason: canFlyLive
-      ? saveBlocker
-      : "This aircraft and controller can't fly a plan from this phone.",
-    onPress: () => continueTo("Preflight"),
-  };
-  const exportAction: MenuAction = {
-    label: `Export for ${exportAppName}`,
-    icon: Share,
-    disabledReason: saveBlocker,
-    onPress: () => continueTo("MissionExport"),
-  };
-  const primaryAction = !canFlyLive && exportAppName ? exportAction : preflightAction;
-  const menuActions: MenuAction[] = [
-    {
-      label: "Save for later",
-      icon: Save,
-      disabledReason: saveBlocker,
-      onPress: () => saveAndOpen(null),
-    },
-    ...(canFlyLive && exportAppName ? [exportAction] : []),
-    {
-      label: "Move home to my location",
-      icon: LocateFixed,
-      disabledReason: home.isLocationDenied ? "Location is off in your phone's settings." : null,
-      onPress: home.moveToPhone,
-    },
-  ];
-  // `HomeNotice` then says why the primary action is disabled.
-  const isAskingForHome = home.status === "denied" || home.status === "no_fix";
-  const openAircraftPicker = (): void => setSheet({ name: "aircraft" });
+  const [primaryAction, ...menuActions] = listPlannerActions({
+    settings,
+    home,
+    canFlyLive,
+    exportAppName,
+    onPreflight: () => continueToScreen("Preflight"),
+    onExport: () => continueToScreen("MissionExport"),
+    onSave: () => saveAndOpen(null),
+  });
+  const openDronePicker = (): void => setSheet({ name: "drone" });
   const closeSheet = (): void => setSheet(null);
   const pendingScreen = sheet?.name === "obstacle" ? sheet.nextScreen : undefined;
 
@@ -121,24 +87,21 @@ export function MissionPlanner({
           <MapHeader
             title={field.name}
             subtitle={`${getDroneModel(settings.droneModelId).name} · ${CAPTURE_TYPE_NAMES[settings.captureType]}`}
-            onTitlePress={openAircraftPicker}
+            onTitlePress={openDronePicker}
             action={<ActionMenu title="Mission" actions={menuActions} />}
           />
         }
+        estimates={<EstimatesPanel plan={mission?.plan} areaHa={field.areaHa} />}
         footer={
-          isFlyable(settings) ? (
-            <>
-              <HomeNotice home={home} mission={mission} />
-              <Button
-                {...primaryAction}
-                isLoading={isSaving}
-                isDisabled={Boolean(primaryAction.disabledReason)}
-                disabledReason={isAskingForHome ? null : primaryAction.disabledReason}
-              />
-            </>
-          ) : (
-            <UnflyableNotice draft={draft} />
-          )
+          <PlannerFooter
+            draft={draft}
+            home={home}
+            mission={mission}
+            primaryAction={primaryAction}
+            isSaving={isSaving}
+            isDroneSupported={canFlyLive || exportAppName !== null}
+            onDronePress={openDronePicker}
+          />
         }
       >
         <PlannerPanel
@@ -147,12 +110,12 @@ export function MissionPlanner({
           draft={draft}
           mission={mission}
           homePoint={home.position}
-          onAircraftPress={openAircraftPicker}
+          onDronePress={openDronePicker}
           onObstaclePress={() => setSheet({ name: "obstacle" })}
         />
       </PlannerMap>
-      {sheet?.name === "aircraft" && (
-        <AircraftPicker selected={settings} onSelect={draft.selectAircraft} onClose={closeSheet} />
+      {sheet?.name === "drone" && (
+        <DronePicker selected={settings} onSelect={draft.selectDrone} onClose={closeSheet} />
       )}
       {sheet?.name === "obstacle" && (
         <ObstacleQuestion

@@ -15,7 +15,7 @@ import { SliderField } from "../../../ui/Slider.tsx";
 import { Row } from "../../../ui/Stack.tsx";
 import { formatDualHeight } from "./altitude-text.ts";
 
-const TYPICAL_HEIGHTS_M = { None: 0, Pivot: 6, "Power poles": 15, Trees: 25, Pylons: 55 };
+const TYPICAL_HEIGHTS_M = { None: 0, Pivot: 6, Poles: 15, Trees: 25, Pylons: 55 };
 
 interface ObstacleQuestionProps {
   field: Field;

@@ -10,6 +10,7 @@ import {
   useState,
 } from "react";
 import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { DragHandle } from "../../../map/DragHandle.tsx";
 import { createBoundarySource, createHomeSource } from "../../../map/layers.ts";
 import { useMapController } from "../../../map/map-controller.ts";
@@ -19,7 +20,10 @@ import type { HomePoint } from "./useHomePoint.ts";
 
 const COLLAPSED_PANEL_HEIGHT = { min: 196, max: 400 };
 /** For the header, the visible map and the footer. */
-const RESERVED_HEIGHT = 444;
+const RESERVED_HEIGHT = { collapsed: 444, expandedWithinSafeArea: 264 };
+const MIN_PANEL_EXPANSION = 48;
+/** Larger text wraps the estimates, which would leave no space for the settings. */
+const MAX_PINNED_FONT_SCALE = 1.3;
 
 interface PlannerMapProps extends PropsWithChildren {
   boundary: Field["boundary"];
@@ -27,7 +31,21 @@ interface PlannerMapProps extends PropsWithChildren {
   mission: PlannedMission | null;
   home: HomePoint;
   header: ReactNode;
+  estimates: ReactNode;
   footer: ReactNode;
+}
+
+/** The expanded sheet leaves enough of the map to show the effect of each setting on the lines. */
+function usePanelHeights(): { collapsedPanelHeight: number; expandedPanelHeight: number } {
+  const { height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const { min, max } = COLLAPSED_PANEL_HEIGHT;
+  const collapsedPanelHeight = clamp(height - RESERVED_HEIGHT.collapsed, min, max);
+  const expandedPanelHeight = Math.max(
+    height - top - bottom - RESERVED_HEIGHT.expandedWithinSafeArea,
+    collapsedPanelHeight + MIN_PANEL_EXPANSION,
+  );
+  return { collapsedPanelHeight, expandedPanelHeight };
 }
 
 /** Holds the drag state of the home marker, so that a drag neither replans nor renders the panel. */
@@ -35,10 +53,13 @@ export function PlannerMap({
   boundary,
   mission,
   home,
+  estimates,
+  children,
   ...screenProps
 }: PlannerMapProps): ReactElement {
   const controller = useMapController();
-  const { height } = useWindowDimensions();
+  const panelHeights = usePanelHeights();
+  const areEstimatesPinned = useWindowDimensions().fontScale <= MAX_PINNED_FONT_SCALE;
   const [draggedPosition, setDraggedPosition] = useState<LatLng | null>(null);
   const markerPosition = draggedPosition ?? home.position;
   const hasHomePoint = mission?.plan.homePoint === home.position;
@@ -68,23 +89,22 @@ export function PlannerMap({
       bounds={bounds}
       sources={sources}
       onMapPress={home.position ? undefined : home.moveTo}
-      collapsedPanelHeight={clamp(
-        height - RESERVED_HEIGHT,
-        COLLAPSED_PANEL_HEIGHT.min,
-        COLLAPSED_PANEL_HEIGHT.max,
-      )}
+      {...panelHeights}
+      panelHeader={areEstimatesPinned && estimates}
       overlays={
         markerPosition && (
           <DragHandle
             controller={controller}
             position={markerPosition}
             label="Home point"
-            onDragStart={controller.stopAutoFit}
             onDrag={setDraggedPosition}
             onDragEnd={finishDrag}
           />
         )
       }
-    />
+    >
+      {!areEstimatesPinned && estimates}
+      {children}
+    </MapScreen>
   );
 }

@@ -5,6 +5,7 @@ import {
   applyPurpose,
   createDefaultSettings,
   DRONE_MODELS,
+  type DroneModel,
   findDroneModel,
   getDroneModel,
   getMinAltitudeM,
@@ -13,14 +14,15 @@ import {
 } from "@cropmap/flight-planning";
 import { useMemo, useState } from "react";
 import { useSettings } from "../../../account/AccountContext.ts";
-import type { Aircraft } from "../flight-options.ts";
+import type { DroneSelection } from "../flight-options.ts";
 import type { PlanSummary } from "../missions/mission-store.ts";
+import { useConnectedModel } from "./useConnectedModel.ts";
 
 export interface PlanSources {
   field: Field;
   /** The plan that is reopened or flown again. */
   savedPlan: PlanSummary | null;
-  /** Supplies the aircraft of a new plan. */
+  /** Supplies the drone of a new plan, unless another one is connected. */
   newestPlan: PlanSummary | null;
 }
 
@@ -33,25 +35,28 @@ export interface PlanDraft extends DraftState {
   minAltitudeM: number;
   changeSettings: (changes: Partial<MissionSettings>) => void;
   selectPurpose: (purpose: MissionPurpose) => void;
-  selectAircraft: (aircraft: Aircraft) => void;
+  selectDrone: (drone: DroneSelection) => void;
 }
 
-/** A newer release on another device may have saved a plan for an aircraft that this one lacks. */
-function hasKnownAircraft(plan: PlanSummary | null): plan is PlanSummary {
+/** A newer release on another device may have saved a plan for a drone that this one lacks. */
+function hasKnownDrone(plan: PlanSummary | null): plan is PlanSummary {
   return plan !== null && findDroneModel(plan.droneModelId) !== undefined;
 }
 
 function createInitialState(
   { field, savedPlan, newestPlan }: PlanSources,
   preferences: Settings,
+  connectedModel: DroneModel | undefined,
 ): DraftState {
-  if (hasKnownAircraft(savedPlan)) {
+  if (hasKnownDrone(savedPlan)) {
     const headingDeg = savedPlan.isHeadingAutomatic ? null : savedPlan.headingDeg;
     const settings = missionSettingsSchema.parse({ ...savedPlan, headingDeg });
     return { settings, purpose: inferPurpose(settings, field.crop) };
   }
-  const defaults = createDefaultSettings(DRONE_MODELS[0]);
-  const { droneModelId, controllerId } = hasKnownAircraft(newestPlan) ? newestPlan : defaults;
+  const defaults = createDefaultSettings(connectedModel ?? DRONE_MODELS[0]);
+  const usesLastDrone =
+    hasKnownDrone(newestPlan) && (!connectedModel || connectedModel.id === newestPlan.droneModelId);
+  const { droneModelId, controllerId } = usesLastDrone ? newestPlan : defaults;
   const purpose = getDroneModel(droneModelId).cameras.multispectral ? "crop_health" : "field_map";
   const settings = {
     ...defaults,
@@ -67,7 +72,10 @@ function createInitialState(
 export function usePlanDraft(sources: PlanSources): PlanDraft {
   const { field } = sources;
   const preferences = useSettings();
-  const [state, setState] = useState(() => createInitialState(sources, preferences));
+  const connectedModel = useConnectedModel();
+  const [state, setState] = useState(() =>
+    createInitialState(sources, preferences, connectedModel),
+  );
   const minAltitudeM = getMinAltitudeM(field.obstacleHeightM);
   const settings = useMemo(
     () => ({
@@ -89,10 +97,10 @@ export function usePlanDraft(sources: PlanSources): PlanDraft {
     });
   }
 
-  function selectAircraft(aircraft: Aircraft): void {
-    const isSameCamera = aircraft.droneModelId === settings.droneModelId;
+  function selectDrone(drone: DroneSelection): void {
+    const isSameCamera = drone.droneModelId === settings.droneModelId;
     changeSettings(
-      isSameCamera ? aircraft : applyPurpose({ ...settings, ...aircraft }, state.purpose, field),
+      isSameCamera ? drone : applyPurpose({ ...settings, ...drone }, state.purpose, field),
     );
   }
 
@@ -101,7 +109,7 @@ export function usePlanDraft(sources: PlanSources): PlanDraft {
     settings,
     minAltitudeM,
     changeSettings,
-    selectAircraft,
+    selectDrone,
     selectPurpose: (purpose) =>
       setState({ purpose, settings: applyPurpose(settings, purpose, field) }),
   };

@@ -55,6 +55,7 @@ export function usePlanSaving({
         navigation.navigate(nextScreen, { missionId: savedMissionId });
       } else {
         disableGuard();
+        showToast({ tone: "success", title: "Saved under Missions" });
         navigation.goBack();
       }
     },

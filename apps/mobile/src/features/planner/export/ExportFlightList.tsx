@@ -1,7 +1,6 @@
 import { formatCoordinates, formatCount, formatDuration } from "@cropmap/contracts/formatting";
 import type { LatLng } from "@cropmap/geo";
 import { isEqual } from "es-toolkit";
-import MapPin from "lucide-react-native/icons/map-pin";
 import Route from "lucide-react-native/icons/route";
 import Share from "lucide-react-native/icons/share";
 import { type ReactElement, useState } from "react";
@@ -49,17 +48,11 @@ export function ExportFlightList({
 
   return (
     <>
-      <Banner
-        tone="info"
-        icon={MapPin}
-        title={`Take off at ${formatCoordinates(homePoint)}`}
-        message="Heights are measured from this spot. To take off somewhere else, move the home point and export again."
-      />
       {distantCount > 0 && (
         <Banner
           tone="warning"
-          title={`${formatCount(distantCount, "flight")} can't reach that spot`}
-          message="They are too far away for one battery, so each lists its own take-off point."
+          title={`Take off somewhere else for ${formatCount(distantCount, "flight")}`}
+          message="This spot is too far for one battery. The list gives the take-off points."
         />
       )}
       <ListCard>

@@ -1,47 +1,32 @@
 import { formatCount } from "@cropmap/contracts/formatting";
 import { findDroneModel, getMinAltitudeM } from "@cropmap/flight-planning";
-import { useNavigation } from "@react-navigation/native";
-import { eq } from "drizzle-orm";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import HardDriveDownload from "lucide-react-native/icons/hard-drive-download";
+import Route from "lucide-react-native/icons/route";
 import Share from "lucide-react-native/icons/share";
+import TreePine from "lucide-react-native/icons/tree-pine";
 import type { ReactElement } from "react";
 import { useSettings } from "../../../account/AccountContext.ts";
 import type { ScreenProps } from "../../../app/routes.ts";
-import type { Executor } from "../../../database/database.ts";
 import { missions } from "../../../database/schema/missions.ts";
 import { useDatabaseQuery } from "../../../database/useDatabaseQuery.ts";
 import { useServices } from "../../../services/ServicesContext.ts";
 import { AppText } from "../../../ui/AppText.tsx";
 import { Banner } from "../../../ui/Banner.tsx";
 import { Button, ButtonRow } from "../../../ui/Button.tsx";
+import { EmptyState, IconIllustration } from "../../../ui/EmptyState.tsx";
 import { QueryFallback } from "../../../ui/QueryView.tsx";
 import { RecordScreen } from "../../../ui/RecordScreen.tsx";
 import { Screen } from "../../../ui/Screen.tsx";
 import { TerrainWarning } from "../elevation/TerrainWarning.tsx";
 import { getFlightOptions } from "../flight-options.ts";
-import { FIELD_SITE_TABLES, readFieldSite } from "../missions/mission-store.ts";
+import { FIELD_SITE_TABLES } from "../missions/mission-store.ts";
 import { listGuideSteps } from "./export-guide.ts";
 import { ExportFlightList } from "./ExportFlightList.tsx";
 import { ExportGuide } from "./ExportGuide.tsx";
-import { type MissionExport, useExportFlights, useFlightSharing } from "./useExportFlights.ts";
-
-async function readMissionExport(
-  executor: Executor,
-  missionId: string,
-): Promise<MissionExport | null> {
-  const mission = await executor.select().from(missions).where(eq(missions.id, missionId)).get();
-  const site = mission && (await readFieldSite(executor, mission.fieldId));
-  if (!site || !mission.plan) return null;
-  return {
-    missionId,
-    fieldId: mission.fieldId,
-    fieldName: site.field.name,
-    plan: mission.plan,
-    homePoint: mission.plan.homePoint,
-    obstacleHeightM: site.field.obstacleHeightM,
-    elevationGrid: site.elevationGrid,
-  };
-}
+import { type MissionExport, readMissionExport } from "./mission-export.ts";
+import { TakeoffCard } from "./TakeoffCard.tsx";
+import { useExportFlights, useFlightSharing } from "./useExportFlights.ts";
 
 export function MissionExportScreen({ route }: ScreenProps<"MissionExport">): ReactElement {
   const { missionId } = route.params;
@@ -94,23 +79,31 @@ function MissionExportView({ missionExport }: { missionExport: MissionExport }):
       footer={footer}
     >
       {isTooLow && (
-        <Banner
-          tone="danger"
-          title="This plan doesn't clear the field's tallest obstacle"
-          message="Open the plan to raise it, then export it again."
-          onPress={() => navigation.navigate("MissionPlanner", { fieldId, missionId })}
-        />
+        <EmptyState
+          illustration={<IconIllustration icon={TreePine} tone="warning" />}
+          title="This plan is too low"
+          message="It doesn't clear the field's tallest obstacle. Open the plan to raise it, then export it again."
+        >
+          <Button
+            label="Open plan"
+            icon={Route}
+            onPress={() =>
+              navigation.dispatch(StackActions.popTo("MissionPlanner", { fieldId, missionId }))
+            }
+          />
+        </EmptyState>
       )}
-      {!flightsQuery.data && (
+      {!isTooLow && !flights && (
         <QueryFallback
           query={flightsQuery}
           subject="the flights"
-          skeletonHeights={[76, 120, 320]}
+          skeletonHeights={[134, 60, 320]}
         />
       )}
       {flights && (
         <>
           <TerrainWarning elevationGrid={elevationGrid} homePoint={homePoint} />
+          <TakeoffCard boundary={missionExport.boundary} homePoint={homePoint} />
           <ExportFlightList
             flights={flights}
             homePoint={homePoint}

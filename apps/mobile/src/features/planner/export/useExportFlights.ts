@@ -16,16 +16,11 @@ import { useAccount } from "../../../account/AccountContext.ts";
 import { getRecordDirectory } from "../../../database/account-storage.ts";
 import { useServices } from "../../../services/ServicesContext.ts";
 import { useToast } from "../../../ui/Toast.tsx";
+import type { MissionExport } from "./mission-export.ts";
 
 /** A mission can have thousands of flights, so they are prepared on demand. */
 const FLIGHTS_PER_PAGE = 30;
 const KMZ_MIME_TYPE = "application/vnd.google-earth.kmz";
-
-export interface MissionExport extends ExportRequest {
-  missionId: string;
-  fieldId: string;
-  fieldName: string;
-}
 
 export interface ExportFlight {
   fileName: string;

@@ -13,6 +13,7 @@ import { missions } from "../../../database/schema/missions.ts";
 import { readField } from "../../fields/read-field.ts";
 import { readElevationGrid } from "../elevation/elevation-store.ts";
 import { COPIED_FIELD_KEYS, createMission } from "./create-mission.ts";
+import { isPlanEditable } from "./mission-state.ts";
 
 export type PlanSummary = Omit<MissionPlan, "lines">;
 
@@ -71,11 +72,6 @@ export async function readNewestPlan(executor: Executor): Promise<PlanSummary | 
     .orderBy(desc(missions.createdAt))
     .limit(1);
   return newest?.plan ?? null;
-}
-
-/** Photo indices refer to a plan's lines, so a plan is frozen from its first take-off. */
-export function isPlanEditable({ status, flyingDeviceId, resumeIndex }: MissionSummary): boolean {
-  return (status === "draft" || status === "ready") && flyingDeviceId === null && resumeIndex === 0;
 }
 
 export function needsObstacleHeight({ obstacleHeightM }: Field, altitudeM: number): boolean {

@@ -8,7 +8,8 @@ import { countUnsentWork } from "../../../sync/unsent-work.ts";
 import type { MenuAction } from "../../../ui/ActionMenu.tsx";
 import { useConfirmation } from "../../../ui/Confirmation.tsx";
 import { useToast } from "../../../ui/Toast.tsx";
-import { isPlanEditable, type MissionSummary } from "./mission-store.ts";
+import { isPlanEditable } from "./mission-state.ts";
+import type { MissionSummary } from "./mission-store.ts";
 
 function describeLoss(mission: MissionSummary, unsentPhotoCount: number): string {
   if (isPlanEditable(mission)) return "The plan will be removed from all your devices.";

@@ -13,7 +13,8 @@ import { useHasActiveFlight } from "../../../database/useHasActiveFlight.ts";
 import { useServices } from "../../../services/ServicesContext.ts";
 import type { MenuAction } from "../../../ui/ActionMenu.tsx";
 import { getFlightOptions } from "../flight-options.ts";
-import { isPlanEditable, type MissionSummary } from "./mission-store.ts";
+import { isInterrupted, isPlanEditable } from "./mission-state.ts";
+import type { MissionSummary } from "./mission-store.ts";
 import { useDeleteMissionAction } from "./useDeleteMissionAction.ts";
 
 /** The actions that suit the mission's status. The first is the primary action. */
@@ -26,9 +27,6 @@ export function useMissionActions(mission: MissionSummary): MenuAction[] {
   const isAirborne = useHasActiveFlight({ entityType: "mission", entityId: missionId });
   const options = plan && getFlightOptions(plan, services);
   const isFlownHere = mission.flyingDeviceId === deviceId;
-  // Any device can end such a mission from its summary, so that its photos are processed.
-  const isInterrupted =
-    status === "paused_battery" || (status === "ready" && !isPlanEditable(mission));
   const openPlanner = (): void => navigate("MissionPlanner", { fieldId, missionId });
   const summaryAction = {
     label: "Flight summary",
@@ -36,7 +34,7 @@ export function useMissionActions(mission: MissionSummary): MenuAction[] {
     onPress: () => navigate("FlightSummary", { missionId }),
   };
 
-  function getNextStep(): MenuAction {
+  function getPrimaryAction(): MenuAction {
     const resume = { label: "Resume mission", icon: Play };
     if (isPlanEditable(mission)) return { label: "Open plan", icon: Route, onPress: openPlanner };
     if (isAirborne) {
@@ -46,16 +44,20 @@ export function useMissionActions(mission: MissionSummary): MenuAction[] {
         onPress: () => navigate("FlightMonitor", { missionId }),
       };
     }
+    // On this device, the status remains `flying` if a sign-out discarded the unsent landing.
+    if (status === "flying") {
+      return isFlownHere ? summaryAction : { ...summaryAction, label: "Follow or take over" };
+    }
     if (status === "paused_battery" && options?.canFlyLive) {
       return { ...resume, onPress: () => navigate("BatterySwap", { missionId }) };
     }
     const hasLanded = status === "completed" || status === "aborted";
-    // The status remains `flying` if a sign-out discarded the unsent landing.
-    if (isFlownHere && (hasLanded || isInterrupted || status === "flying")) return summaryAction;
+    if (isFlownHere && (hasLanded || isInterrupted(mission))) return summaryAction;
     if (status === "ready" && options?.canFlyLive) {
       return { ...resume, onPress: () => navigate("Preflight", { missionId }) };
     }
-    if (isInterrupted) return summaryAction;
+    // Any device can end such a mission from its summary, so that its photos are processed.
+    if (isInterrupted(mission)) return summaryAction;
     if (hasLanded || status === "uploading" || status === "processing") {
       return {
         label: "Show uploads",
@@ -70,8 +72,8 @@ export function useMissionActions(mission: MissionSummary): MenuAction[] {
     };
   }
 
-  const actions = [getNextStep()];
-  if ((isFlownHere || isInterrupted) && !isAirborne && actions[0] !== summaryAction)
+  const actions = [getPrimaryAction()];
+  if ((isFlownHere || isInterrupted(mission)) && !isAirborne && actions[0] !== summaryAction)
     actions.push(summaryAction);
   if (plan && !isPlanEditable(mission))
     actions.push({ label: "Fly again", icon: Repeat, onPress: openPlanner });

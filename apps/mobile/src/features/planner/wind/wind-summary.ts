@@ -6,7 +6,7 @@ import { format } from "date-fns/format";
 const SHOWN_HOUR_COUNT = 12;
 
 export interface WindHour {
-  /** "5 PM". */
+  /** "5 PM", with a no-break space. */
   label: string;
   /** At flight height. */
   speedMs: number;
@@ -18,7 +18,7 @@ export function listWindHours(records: WindRecord[], altitudeM: number): WindHou
   return records.slice(0, SHOWN_HOUR_COUNT).map((record) => {
     const speedMs = getWindSpeedAtHeightMs(record, altitudeM);
     return {
-      label: format(record.time, "h a"),
+      label: format(record.time, "h\u00a0a"),
       speedMs,
       isStrong: speedMs > WIND_WARNING_MS,
       record,

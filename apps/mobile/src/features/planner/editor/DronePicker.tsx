@@ -3,9 +3,8 @@ import {
   CONTROLLERS,
   DRONE_MODELS,
   type DroneModel,
-  getFlightMethod,
 } from "@cropmap/flight-planning";
-import { uniq } from "es-toolkit";
+import { partition } from "es-toolkit";
 import Check from "lucide-react-native/icons/check";
 import { type ReactElement, useState } from "react";
 import { useServices } from "../../../services/ServicesContext.ts";
@@ -15,42 +14,21 @@ import { ListCard } from "../../../ui/Card.tsx";
 import { ListRow } from "../../../ui/ListRow.tsx";
 import { ModalSheet } from "../../../ui/ModalSheet.tsx";
 import { useColors } from "../../../ui/theme.ts";
-import { type Aircraft, getFlightOptions } from "../flight-options.ts";
+import type { DroneSelection } from "../flight-options.ts";
+import { describeFlightMethod, listFlightMethodDescriptions } from "./drone-description.ts";
 
-interface AircraftPickerProps {
-  selected: Aircraft;
-  onSelect: (aircraft: Aircraft) => void;
+interface DronePickerProps {
+  selected: DroneSelection;
+  onSelect: (drone: DroneSelection) => void;
   onClose: () => void;
 }
 
-/** Asks for the model, then for its controller if it has several, and says what each can do. */
-export function AircraftPicker({ selected, onSelect, onClose }: AircraftPickerProps): ReactElement {
+/** Asks for the model, then for its controller where that matters, and says what each can do. */
+export function DronePicker({ selected, onSelect, onClose }: DronePickerProps): ReactElement {
   const services = useServices();
   const colors = useColors();
   const [pendingModel, setPendingModel] = useState<DroneModel | null>(null);
   const checkMark = <Check size={22} color={colors.primary} />;
-
-  function describeCombination(model: DroneModel, controllerId: ControllerId): string {
-    const { canFlyLive, exportAppName } = getFlightOptions(
-      { droneModelId: model.id, controllerId },
-      services,
-    );
-    const method = getFlightMethod(model, controllerId);
-    if (canFlyLive)
-      return method === "virtual_stick"
-        ? "Steered by this app, which must stay open"
-        : "Flies from this app";
-    if (exportAppName) return `Flies an exported plan in ${exportAppName}`;
-    return method
-      ? "Needs this app on Android"
-      : "Can't fly a plan. Fly by hand and import the photos";
-  }
-
-  function describeModel(model: DroneModel): string {
-    const descriptions = uniq(model.controllerIds.map((id) => describeCombination(model, id)));
-    const description = descriptions.length === 1 ? descriptions[0] : "Depends on the controller";
-    return model.cameras.multispectral ? `${description} · NDVI` : description;
-  }
 
   function selectCombination(model: DroneModel, controllerId: ControllerId): void {
     onSelect({ droneModelId: model.id, controllerId });
@@ -59,18 +37,20 @@ export function AircraftPicker({ selected, onSelect, onClose }: AircraftPickerPr
 
   function renderModel(model: DroneModel): ReactElement {
     const isSelected = model.id === selected.droneModelId;
-    const hasOneController = model.controllerIds.length === 1;
+    const descriptions = listFlightMethodDescriptions(model, services);
+    const needsController = descriptions.length > 1;
+    const description = needsController ? "Depends on the controller" : descriptions[0];
     return (
       <ListRow
         key={model.id}
         aria-selected={isSelected}
         title={model.name}
-        subtitle={describeModel(model)}
-        trailing={isSelected ? checkMark : undefined}
+        subtitle={model.cameras.multispectral ? `${description} · NDVI` : description}
+        trailing={needsController && !isSelected ? undefined : isSelected && checkMark}
         onPress={() =>
-          hasOneController
-            ? selectCombination(model, model.controllerIds[0])
-            : setPendingModel(model)
+          needsController
+            ? setPendingModel(model)
+            : selectCombination(model, model.controllerIds[0])
         }
       />
     );
@@ -83,7 +63,7 @@ export function AircraftPicker({ selected, onSelect, onClose }: AircraftPickerPr
         key={controllerId}
         aria-selected={isSelected}
         title={CONTROLLERS[controllerId].name}
-        subtitle={describeCombination(model, controllerId)}
+        subtitle={describeFlightMethod(model, controllerId, services)}
         trailing={isSelected && checkMark}
         onPress={() => selectCombination(model, controllerId)}
       />
@@ -96,17 +76,18 @@ export function AircraftPicker({ selected, onSelect, onClose }: AircraftPickerPr
         <ListCard>
           {pendingModel.controllerIds.map((id) => renderController(pendingModel, id))}
         </ListCard>
-        <Button
-          variant="text"
-          label="Choose another aircraft"
-          onPress={() => setPendingModel(null)}
-        />
+        <Button variant="text" label="Choose another drone" onPress={() => setPendingModel(null)} />
       </ModalSheet>
     );
   }
+  const [selectedModels, otherModels] = partition(
+    DRONE_MODELS,
+    ({ id }) => id === selected.droneModelId,
+  );
   return (
-    <ModalSheet title="Aircraft" onClose={onClose}>
-      <ListCard>{DRONE_MODELS.map(renderModel)}</ListCard>
+    <ModalSheet title="Your drone" onClose={onClose}>
+      <ListCard>{selectedModels.map(renderModel)}</ListCard>
+      <ListCard>{otherModels.map(renderModel)}</ListCard>
       <AppText variant="caption" color="textSecondary" isCentered>
         Not listed? Fly it with any app, then import the photos.
       </AppText>

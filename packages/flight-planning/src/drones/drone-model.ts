@@ -32,7 +32,7 @@ export type WpmlDialect = WpmlProfile["dialect"];
 export interface DroneModel {
   id: string;
   name: string;
-  /** Null if the Mobile SDK does not support the aircraft. */
+  /** Null if the Mobile SDK does not support the drone. */
   sdk: (SdkTypes & { flightMethod: LiveFlightMethod }) | null;
   /** The first is the default. */
   controllerIds: ControllerId[];
@@ -61,7 +61,7 @@ export function getFlightMethod(model: DroneModel, controllerId: string): Flight
   return model.wpml ? "kmz_export" : null;
 }
 
-/** True if the aircraft has no distance trigger, so that a live flight shoots through the SDK. */
+/** True if the drone has no distance trigger, so that a live flight shoots through the SDK. */
 export function isPhotoTriggeredByApp(model: DroneModel): boolean {
   return model.sdk !== null && model.wpml?.dialect !== "pilot_2";
 }
