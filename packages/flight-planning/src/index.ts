@@ -10,7 +10,6 @@ export * from "./purposes.ts";
 export * from "./route/battery-route.ts";
 export { BATTERY_RESERVE_PCT } from "./route/flight-profile.ts";
 export * from "./route/photo-sequence.ts";
-export type { PhotoRun, RoutePhase, Waypoint } from "./route/waypoints.ts";
 export * from "./terrain/clearance.ts";
 export * from "./terrain/elevation-grid.ts";
 export * from "./wpml/export-routes.ts";

@@ -47,7 +47,7 @@ export interface MissionRequest extends FlightSite {
 }
 
 /** The flown part of a line. On a sampling mission, its ends are its first and last stops. */
-export interface SegmentRun {
+interface SegmentRun {
   entry: Position;
   exit: Position;
   photoCount: number;

@@ -10,7 +10,7 @@ const FARM = JSON.stringify({
   type: "FeatureCollection",
   features: Object.entries({ North: 40, Creek: 12, Garden: 0.05 }).map(([name, areaHa]) => ({
     type: "Feature",
-    properties: { name },
+    properties: { name, crop: name === "North" ? "MAIZE" : "115" },
     geometry: createSquare(areaHa),
   })),
 });
@@ -25,7 +25,6 @@ async function chooseFile(name: string, content: string) {
   await fileSystem.writeBytes(name, Buffer.from(content));
   pickers.pickFile = () => getExternalFile(fileSystem.getAbsolutePath(name));
   await app.openScreen("BoundaryImport");
-  await pressButton("Choose a file");
 }
 
 test("only the chosen fields are imported", async () => {
@@ -52,6 +51,49 @@ test("a field that the account already has is not selected", async () => {
   await chooseFile("farm.geojson", FARM);
 
   expect(await screen.findByRole("checkbox", { name: /Already in your fields/ })).not.toBeChecked();
+});
+
+test.each([
+  ["North", "corn"],
+  ["Creek", null],
+])("the crop attribute of %s is imported as %s", async (name, crop) => {
+  await chooseFile("farm.geojson", FARM);
+
+  await pressButton("Import 2 fields");
+
+  await screen.findByText(/^2 fields/);
+  expect(await app.database.select().from(fields)).toContainEqual(
+    expect.objectContaining({ name, crop }),
+  );
+});
+
+test("a cancelled picker keeps the selection", async () => {
+  await chooseFile("farm.geojson", FARM);
+  await fireEvent.press(await screen.findByRole("checkbox", { name: /Creek/ }));
+  app.services.pickers.pickFile = async () => null;
+
+  await pressButton("Choose another file");
+  await pressButton("Import 1 field");
+
+  expect(await screen.findByText("Plan mission")).toBeVisible();
+});
+
+test("leaving with a changed selection asks first", async () => {
+  await chooseFile("farm.geojson", FARM);
+  await fireEvent.press(await screen.findByRole("checkbox", { name: /Creek/ }));
+
+  await pressButton("Back");
+
+  expect(await screen.findByText("Discard your changes?")).toBeVisible();
+});
+
+test("only the first cards of a 500-field file are mounted", async () => {
+  const features = Array(500).fill({ type: "Feature", geometry: createSquare(1) });
+
+  await chooseFile("farm.geojson", JSON.stringify({ type: "FeatureCollection", features }));
+
+  await screen.findByText("Import 500 fields");
+  expect(screen.getAllByRole("checkbox").length).toBeLessThan(50);
 });
 
 test("an unreadable file says what is wrong", async () => {

@@ -1,7 +1,8 @@
 import type { Product } from "@cropmap/contracts/product";
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createField, createMission, createProduct } from "../../../server/test/support/records.ts";
 import { saveField, saveMission } from "../../src/database/records.ts";
+import { missions } from "../../src/database/schema/missions.ts";
 import { products } from "../../src/database/schema/products.ts";
 import { missionUploads } from "../../src/database/schema/uploads.ts";
 import { createTestApp, pressButton } from "../support/test-app.tsx";
@@ -84,4 +85,50 @@ test("a field that no longer exists says so", async () => {
   await app.openScreen("FieldDetail", { fieldId: createField().id });
 
   expect(await screen.findByText("This field was deleted")).toBeVisible();
+});
+
+describe("flight history", () => {
+  async function openFieldWithFlights(flightTimes: string[], status: Product["status"] = "ready") {
+    const app = await createTestApp();
+    const field = createField();
+    const flights = flightTimes.map((flownAt) => createMission(field, { status: "done", flownAt }));
+    await saveField(app.database, field);
+    await app.database.insert(missions).values(flights);
+    await app.database
+      .insert(products)
+      .values(flights.map((flight) => createProduct(flight, { status })));
+    app.device.setConditions({ networkStatus: "offline" });
+    await app.openScreen("FieldDetail", { fieldId: field.id });
+    await screen.findByText("Missions");
+  }
+
+  const TWO_DATES = ["2024-06-04T09:00:00", "2024-05-21T09:00:00"];
+
+  test("an older flight expands on a tap", async () => {
+    await openFieldWithFlights(TWO_DATES);
+
+    await fireEvent.press(screen.getByText("May 21, 2024"));
+
+    expect(await screen.findAllByText("Orthomosaic")).toHaveLength(2);
+  });
+
+  test("an older flight that failed says so while it is collapsed", async () => {
+    await openFieldWithFlights(TWO_DATES, "failed");
+
+    expect(screen.getByRole("button", { expanded: false })).toHaveTextContent(/A map failed/);
+  });
+
+  test("flights of one day are titled with their times", async () => {
+    await openFieldWithFlights(["2024-06-04T09:00:00", "2024-06-04T15:30:00"]);
+
+    expect(screen.getByText("June 4, 2024, 3:30 PM")).toBeVisible();
+  });
+
+  test("200 missions are mounted one page at a time", async () => {
+    await openFieldWithFlights(Array(200).fill(TWO_DATES[0]));
+
+    await fireEvent.press(screen.getByText("Show 20 older missions"));
+
+    expect(await screen.findAllByText("Maps ready")).toHaveLength(25);
+  });
 });

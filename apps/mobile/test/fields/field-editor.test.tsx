@@ -1,6 +1,6 @@
 import { calculateDistanceM, createPolygon, type LatLng } from "@cropmap/geo";
 import { fireEvent, screen } from "@testing-library/react-native";
-import { createSquareRing } from "../../../../packages/geo/test/shapes.ts";
+import { createRing, createSquareRing } from "../../../../packages/geo/test/shapes.ts";
 import { createField } from "../../../server/test/support/records.ts";
 import { saveField } from "../../src/database/records.ts";
 import { fields } from "../../src/database/schema/fields.ts";
@@ -26,8 +26,8 @@ async function drawNewField(corners: LatLng[]) {
   await enterText("Name", "North 40");
 }
 
-async function editStoredField() {
-  const field = createField({ boundary: createPolygon(CORNERS), rowSpacingCm: 76 });
+async function editStoredField(holes: LatLng[][] = []) {
+  const field = createField({ boundary: createPolygon(CORNERS, holes), rowSpacingCm: 76 });
   await saveField(app.database, field);
   await app.openScreen("FieldEditor", { fieldId: field.id });
   await getMapProps();
@@ -88,6 +88,38 @@ test("a selected corner can be removed", async () => {
   expect((await saveAndReadField())?.boundary).toEqual(
     createPolygon([CORNERS[0], CORNERS[2], CORNERS[3]]),
   );
+});
+
+test("a hole that is left outside the boundary is reported", async () => {
+  const [northWestCenter] = createRing([[-200, 200]]);
+  await editStoredField([createSquareRing(1, northWestCenter).slice(0, 3)]);
+
+  await fireEvent(await screen.findByLabelText("Corner 4"), "accessibilityTap");
+  await pressButton("Remove corner");
+
+  expect(await screen.findByText("A hole lies outside the boundary.")).toBeVisible();
+});
+
+test.each([
+  ["A field needs at least 3 corners.", CORNERS.slice(0, 2)],
+  ["A field must be larger than 0.1 ha (0.25 ac).", createSquareRing(0.05)],
+])("Save is refused with '%s'", async (expectedMessage, corners) => {
+  await drawNewField(corners);
+
+  await pressButton("Save");
+
+  expect(await screen.findByText(expectedMessage)).toBeVisible();
+});
+
+test("a failed save is shown", async () => {
+  await drawNewField(CORNERS);
+  await app.database.run(
+    "create trigger full before insert on fields begin select raise(fail, 'disk full'); end",
+  );
+
+  await pressButton("Save");
+
+  expect(await screen.findByText("Couldn't save the field")).toBeVisible();
 });
 
 test("a midpoint handle inserts a corner", async () => {

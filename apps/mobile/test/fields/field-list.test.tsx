@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { createField, createMission, createProduct } from "../../../server/test/support/records.ts";
 import { saveField, saveMission } from "../../src/database/records.ts";
+import { fields } from "../../src/database/schema/fields.ts";
 import { products } from "../../src/database/schema/products.ts";
 import { createTestApp, enterText, type TestApp } from "../support/test-app.tsx";
 
@@ -56,6 +57,57 @@ test("a field in processing shows the mean progress of its products", async () =
   await app.openScreen("Tabs");
 
   expect(await screen.findByText("Processing 62%")).toBeVisible();
+});
+
+test("a product without a result is not counted as a map", async () => {
+  const field = createField();
+  const mission = createMission(field, { status: "done" });
+  await saveField(app.database, field);
+  await saveMission(app.database, mission);
+  await app.database
+    .insert(products)
+    .values([
+      createProduct(mission, { status: "ready" }),
+      createProduct(mission, {
+        type: "weeds",
+        status: "ready",
+        stats: { noResultReason: "blurred" },
+      }),
+    ]);
+
+  await app.openScreen("Tabs");
+
+  expect(await screen.findByText("1 map ready")).toBeVisible();
+});
+
+test("an interrupted mission is shown as partly flown", async () => {
+  const field = createField();
+  await saveField(app.database, field);
+  await saveMission(app.database, createMission(field, { status: "ready", resumeIndex: 40 }));
+
+  await app.openScreen("Tabs");
+
+  expect(await screen.findByText("Partly flown")).toBeVisible();
+});
+
+test("numbers in names are sorted by value", async () => {
+  for (const name of ["Lot 10", "lot 2", "Lot 1"])
+    await saveField(app.database, createField({ name }));
+
+  await app.openScreen("Tabs");
+
+  const names = (await screen.findAllByText(/^lot/i)).map(({ props }) => props.children);
+  expect(names).toEqual(["Lot 1", "lot 2", "Lot 10"]);
+});
+
+test("only the first cards of 1,000 fields are mounted", async () => {
+  await app.database.insert(fields).values(Array.from({ length: 1000 }, () => createField()));
+  app.device.setConditions({ networkStatus: "offline" });
+
+  await app.openScreen("Tabs");
+
+  await screen.findByText(/^1,000 fields/);
+  expect(screen.getAllByText("North 40").length).toBeLessThan(50);
 });
 
 test("search ignores case and accents", async () => {

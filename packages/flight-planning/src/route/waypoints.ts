@@ -6,7 +6,7 @@ import { getRunEntry, getRunExit, type LineRun, type Sortie } from "./battery-sp
 import type { FlightProfile } from "./flight-profile.ts";
 import type { PhotoRange, PhotoSequence } from "./photo-sequence.ts";
 
-export type RoutePhase = "outbound" | "survey" | "inbound";
+type RoutePhase = "outbound" | "survey" | "inbound";
 
 /** `speedMs` and `phase` describe the leg that starts at the waypoint. */
 export interface Waypoint extends LatLng {

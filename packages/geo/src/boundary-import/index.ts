@@ -1,4 +1,4 @@
 // eslint-disable-next-line @typescript-eslint/triple-slash-reference -- Ambient declarations cannot be imported.
 /// <reference path="./untyped-modules.d.ts" />
 export * from "./import-boundaries.ts";
-export { type BoundaryFile, BoundaryFileError } from "./source-layer.ts";
+export { BoundaryFileError } from "./source-layer.ts";

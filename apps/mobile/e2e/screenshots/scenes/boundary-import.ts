@@ -1,32 +1,80 @@
 import { DEFAULT_FIELD } from "@cropmap/farm-simulator/landscape";
+import { range } from "es-toolkit";
+import type { Geometry } from "geojson";
 import { createSquare } from "../../../../../packages/geo/test/shapes.ts";
 import { pickTextFile } from "../support/actions.ts";
-import { LONG_FIELD_NAME } from "../support/farm-records.ts";
+import { LONG_FIELD_NAME, saveField } from "../support/farm-records.ts";
+import { injectQueryFault } from "../support/faults.ts";
+import { FIELD_SHAPES } from "../support/field-shapes.ts";
 import type { SceneContext } from "../support/scene.ts";
 
-const BOUNDARY_FILE = JSON.stringify({
-  type: "FeatureCollection",
-  features: [
-    { name: LONG_FIELD_NAME, geometry: DEFAULT_FIELD.boundary },
-    { name: "Creek Bottom", geometry: createSquare(25, { lat: 41.583, lng: -93.62 }) },
-    { name: "Garden", geometry: createSquare(0.01) },
-  ].map(({ name, geometry }) => ({ type: "Feature", properties: { name }, geometry })),
-});
+function createGeoJson(entries: { name: string; crop?: string; geometry: Geometry }[]) {
+  const features = entries.map(({ geometry, ...properties }) => ({
+    type: "Feature",
+    properties,
+    geometry,
+  }));
+  return JSON.stringify({ type: "FeatureCollection", features });
+}
+
+const GARDEN = { name: "Garden", geometry: createSquare(0.01) };
+const FARM_FILE = createGeoJson([
+  { name: LONG_FIELD_NAME, crop: "Corn", geometry: FIELD_SHAPES.ell },
+  { name: "Home Pivot", crop: "Soybeans", geometry: FIELD_SHAPES.pivot },
+  { name: "North 40", geometry: DEFAULT_FIELD.boundary },
+  GARDEN,
+]);
+const UNUSABLE_FILE = createGeoJson([
+  GARDEN,
+  { name: "Well", geometry: { type: "Point", coordinates: [-93.62, 41.59] } },
+]);
+const LARGE_FILE = createGeoJson(
+  range(500).map((index) => ({
+    name: `Lot ${index + 1}`,
+    geometry: Object.values(FIELD_SHAPES)[index % 5],
+  })),
+);
 
 export async function captureBoundaryImport({ system, openPhone }: SceneContext) {
-  const phone = await openPhone(await system.createClient());
-  await phone.pressButton("Import boundaries");
-  await phone.captureState("empty");
+  const client = await system.createClient();
+  await saveField(client);
+  const phone = await openPhone(client);
+  const [chooser] = await Promise.all([
+    phone.page.waitForEvent("filechooser"),
+    phone.pressButton("Import boundaries"),
+  ]);
+  await chooser.element().dispatchEvent("cancel");
+  await phone.getButton("Choose a file").click({ trial: true });
+  await phone.captureAllSizes("empty");
+
+  await phone.setConditions({ networkStatus: "offline" });
+  await phone.readText("read-only");
+  await phone.captureState("offline");
+  await phone.setConditions({ networkStatus: "wifi" });
 
   await pickTextFile(phone, "Choose a file", "fields.geojson", "Not a boundary");
-  await phone.getButton("Choose another file").waitFor();
+  await phone.readText("Couldn't read that file");
   await phone.captureState("unreadable");
 
-  await pickTextFile(phone, "Choose another file", "fields.geojson", BOUNDARY_FILE);
-  await phone.readText("Choose fields");
+  await pickTextFile(phone, "Choose another file", "yard.geojson", UNUSABLE_FILE);
+  await phone.readText("Nothing to import");
+  await phone.captureState("all-rejected");
+
+  await pickTextFile(phone, "Choose another file", "cooperative.geojson", LARGE_FILE);
+  await phone.pressButton("Select none");
+  await phone.readText("0 of 500");
+  await phone.captureState("none-selected");
+
+  await pickTextFile(phone, "Choose another file", "fields.geojson", FARM_FILE);
+  await phone.readText("Already in your fields");
   await phone.captureAllSizes("preview");
 
   await phone.pressButton("Import 2 fields");
-  await phone.readText("Not flown yet");
+  await phone.readText("3 fields");
   await phone.captureState("imported");
+
+  await injectQueryFault(phone, "fields", "stall");
+  await pickTextFile(phone, "Import boundaries", "fields.geojson", FARM_FILE);
+  await phone.page.getByLabel("Loading").waitFor();
+  await phone.captureState("loading");
 }

@@ -2,7 +2,13 @@ import type { Scene } from "../support/scene.ts";
 import { captureSignIn } from "./auth.ts";
 import { captureBoundaryImport } from "./boundary-import.ts";
 import { captureExports } from "./exports.ts";
-import { captureFieldEditor, captureFieldStatuses } from "./fields.ts";
+import {
+  captureFieldDetail,
+  captureFlightHistory,
+  captureMissionStatuses,
+} from "./field-detail.ts";
+import { captureFieldEditor, captureNewField } from "./field-editor.ts";
+import { captureEmptyFieldList, captureFieldList } from "./field-list.ts";
 import { captureAbortedFlight, captureSteeredFlight, captureWaypointFlight } from "./flight.ts";
 import {
   captureCropHealth,
@@ -11,17 +17,28 @@ import {
   captureUnfinishedMaps,
 } from "./map-viewer.ts";
 import { captureNotes } from "./notes.ts";
-import { captureMissionExport, capturePlanner } from "./planner.ts";
+import { captureMissionExport } from "./mission-export.ts";
+import { captureHomePoint, capturePlannerWarnings } from "./planner-notices.ts";
+import { captureLargePlan, capturePlanner, captureSamplingPlan } from "./planner.ts";
 import { captureQueryStates } from "./query-states.ts";
 import { captureSettings, captureSyncProblems } from "./settings.ts";
 import { captureUploads } from "./uploads.ts";
 
 export const SCENES: Record<string, Scene> = {
   "sign-in": captureSignIn,
+  "empty-field-list": captureEmptyFieldList,
+  "field-list": captureFieldList,
+  "new-field": captureNewField,
   "field-editor": captureFieldEditor,
-  "field-statuses": captureFieldStatuses,
+  "field-detail": captureFieldDetail,
+  "flight-history": captureFlightHistory,
+  "mission-statuses": captureMissionStatuses,
   "boundary-import": captureBoundaryImport,
   planner: capturePlanner,
+  "sampling-plan": captureSamplingPlan,
+  "large-plan": captureLargePlan,
+  "home-point": captureHomePoint,
+  "planner-warnings": capturePlannerWarnings,
   "mission-export": captureMissionExport,
   "waypoint-flight": captureWaypointFlight,
   "aborted-flight": captureAbortedFlight,

@@ -1,58 +1,101 @@
-import { getFarmPosition } from "../../../../../test/uploads/memory-card.ts";
-import { denyPermission, expandPanel, scrollToElement, selectOption } from "../support/actions.ts";
+import { toLatLng } from "@cropmap/geo";
+import { createSquare } from "../../../../../packages/geo/test/shapes.ts";
+import { expandPanel, scrollToElement, selectOption } from "../support/actions.ts";
 import { LONG_FIELD_NAME, saveField } from "../support/farm-records.ts";
+import { FIELD_SHAPES } from "../support/field-shapes.ts";
+import { openDronePicker, openPlanner } from "../support/planner-actions.ts";
+import { captureRecordStates } from "../support/record-states.ts";
 import type { SceneContext } from "../support/scene.ts";
-
-const FIELD_ENTRANCE = getFarmPosition(-60, -300);
 
 export async function capturePlanner({ system, openPhone }: SceneContext) {
   const client = await system.createClient();
   await saveField(client);
   const phone = await openPhone(client);
-  await phone.pressButton(/North 40/);
-  await phone.setConditions({ locationFix: { ...FIELD_ENTRANCE, accuracyM: 3 } });
-  await phone.pressButton("Plan mission");
-  await selectOption(phone, "Health");
+  await openPlanner(phone, "North 40");
   await phone.getButton(/^Wind/).waitFor();
+  await phone.readText("Follows the terrain");
   await phone.captureAllSizes("crop-health");
 
   await phone.pressButton(/^Wind/);
+  await phone.readText("Wind at");
   await phone.captureState("wind");
   await phone.pressButton("Close");
 
-  await selectOption(phone, "Stand");
-  await phone.captureState("sample-points");
-
-  await phone.pressButton("Preflight");
-  await phone.captureState("obstacle-question");
-  await phone.pressButton("Close");
-
-  await phone.pressButton(/North 40.*Mavic/);
-  await phone.captureState("aircraft");
+  await phone.pressButton("More actions");
+  await phone.readText("Save for later");
+  await phone.captureState("actions");
   await phone.pressButton("Close");
 
   await expandPanel(phone);
-  await phone.captureState("settings");
-  await scrollToElement(phone.getText("Tallest obstacle"));
-  await phone.captureState("settings-end");
+  await phone.captureAllSizes("settings");
+  await scrollToElement(phone.page.getByRole("radio", { name: "RGB" }));
+  await phone.captureState("settings-middle");
+  await scrollToElement(phone.getText("Maps from this flight"));
+  await phone.captureState("details");
+  await scrollToElement(phone.getText("to add a weed map"));
+  await phone.captureState("products");
+
+  await phone.pressButton("More actions");
+  await phone.pressButton("Save for later");
+  await phone.readText("Plan saved");
+  await phone.captureState("saved");
+
+  await phone.page.reload();
+  await captureRecordStates(phone, {
+    tableName: "elevation_grids",
+    async openParent() {
+      await phone.pressButton(/North 40/);
+      await phone.readText("Maps appear here");
+    },
+    openScreen: () => phone.pressButton("Plan mission"),
+  });
 }
 
-export async function captureMissionExport({ system, openPhone }: SceneContext) {
+export async function captureSamplingPlan({ system, openPhone }: SceneContext) {
   const client = await system.createClient();
-  await saveField(client, { name: LONG_FIELD_NAME, obstacleHeightM: 0 });
+  await saveField(client, { name: "Pond Field", crop: null, boundary: FIELD_SHAPES.withHoles });
   const phone = await openPhone(client);
-  await phone.getText(LONG_FIELD_NAME).click();
-  await denyPermission(phone, "location");
-  await phone.pressButton("Plan mission");
-  await phone.readText("The planner uses your location");
-  await phone.captureState("location-denied");
+  await openPlanner(phone, "Pond Field");
+  await phone.readText("Follows the terrain");
+  await selectOption(phone, "Stand");
+  await phone.readText("Sample spacing");
+  await phone.captureState("sample-points");
 
-  await phone.pressButton("Place home by hand");
-  await phone.captureState("no-home-point");
+  await phone.pressButton("What's growing here?");
+  await phone.getButton("Corn").waitFor();
+  await phone.captureState("crop-question");
+  await phone.pressButton("Corn");
 
-  await phone.tapMap(FIELD_ENTRANCE);
-  await phone.pressButton("More actions");
-  await phone.pressButton(/^Export/);
-  await phone.readText("How to fly");
-  await phone.captureAllSizes("guide");
+  await phone.pressButton("Preflight");
+  await phone.readText("will be raised");
+  await phone.captureAllSizes("obstacle-question");
+  await phone.pressButton("Pivot");
+  await phone.readText("clears it");
+  await phone.captureState("obstacle-cleared");
+  await phone.pressButton("Close");
+
+  await phone.pressButton("Back");
+  await phone.readText("Discard your changes?");
+  await phone.captureState("discard-confirmation");
+}
+
+export async function captureLargePlan({ system, openPhone }: SceneContext) {
+  const client = await system.createClient();
+  const boundary = createSquare(2000);
+  await saveField(client, { name: LONG_FIELD_NAME, boundary });
+  const phone = await openPhone(client);
+  await openPlanner(phone, LONG_FIELD_NAME, toLatLng(boundary.coordinates[0][0]));
+  await phone.readText("Follows the terrain");
+  await phone.captureAllSizes("2000-ha");
+
+  await openDronePicker(phone);
+  await phone.readText("Your drone");
+  await phone.captureState("drones");
+  await phone.pressButton(/Mini 4 Pro/);
+  await phone.readText("Mini 4 Pro controller");
+  await phone.captureState("controllers");
+  await phone.pressButton(/RC-N2/);
+
+  await phone.readText("too far from home");
+  await phone.captureAllSizes("out-of-range");
 }

@@ -38,17 +38,21 @@ export function FieldActivity({ fieldId }: { fieldId: string }): ReactElement {
       <MissionList title="In progress" missions={activeMissions} />
       <FlightHistory flights={flightsQuery.data} />
       <MissionList title="Missions" missions={otherMissions} />
-      {flightsQuery.data.length === 0 && <NoMapsCard />}
+      {flightsQuery.data.length === 0 && (
+        <NoMapsCard hasActiveMission={activeMissions.length > 0} />
+      )}
     </>
   );
 }
 
-function NoMapsCard(): ReactElement {
+function NoMapsCard({ hasActiveMission }: { hasActiveMission: boolean }): ReactElement {
   return (
     <Card style={styles.noMaps}>
       <IconIllustration icon={Layers} />
       <AppText variant="subtitle" color="textSecondary" isCentered>
-        Maps appear here after you fly a mission, or import photos you already took.
+        {hasActiveMission
+          ? "Maps appear here once all of the flight's photos are uploaded."
+          : "Maps appear here after you fly a mission, or import photos you already took."}
       </AppText>
     </Card>
   );

@@ -25,5 +25,5 @@ export function FlightProducts({ flight }: { flight: Flight }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", gap: 10 },
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
 });

@@ -62,5 +62,5 @@ export function ProductCard({ product }: { product: Product }): ReactElement {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 0, padding: 0 },
   preview: { height: 86, alignItems: "center", justifyContent: "center" },
-  details: { padding: 10, paddingTop: 8 },
+  details: { padding: 8, paddingBottom: 10 },
 });

@@ -1,10 +1,9 @@
 import { type DroneModel, findDroneModelBySdkTypes } from "@cropmap/flight-planning";
+import { getCurrentStatus } from "../../../drone/live-state.ts";
 import { useLiveState } from "../../flight/FlightContext.ts";
 
 /** Undefined unless a supported drone is connected. */
 export function useConnectedModel(): DroneModel | undefined {
-  const sdkTypes = useLiveState(({ link, status }) =>
-    link === "connected" ? status?.model : null,
-  );
+  const sdkTypes = useLiveState((live) => getCurrentStatus(live)?.model);
   return sdkTypes ? findDroneModelBySdkTypes(sdkTypes) : undefined;
 }

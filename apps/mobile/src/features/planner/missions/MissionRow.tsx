@@ -1,3 +1,4 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useSettings } from "../../../account/AccountContext.ts";
@@ -6,20 +7,24 @@ import { AppText } from "../../../ui/AppText.tsx";
 import { Badge } from "../../../ui/Badge.tsx";
 import { formatDateTime } from "../../../ui/dates.ts";
 import { Row } from "../../../ui/Stack.tsx";
+import { useColors } from "../../../ui/theme.ts";
 import { Touchable } from "../../../ui/Touchable.tsx";
 import { describePlan, getMissionBadge } from "./mission-description.ts";
+import { isInProgress } from "./mission-state.ts";
 import type { MissionSummary } from "./mission-store.ts";
 import { useMissionActions } from "./useMissionActions.ts";
 
 export function MissionRow({ mission }: { mission: MissionSummary }): ReactElement {
+  const colors = useColors();
   const { units } = useSettings();
   const actions = useMissionActions(mission);
+  const [primaryAction] = actions;
   const title = formatDateTime(mission.flownAt ?? mission.createdAt);
   return (
     <Row gap={0} style={styles.row}>
       <Touchable
-        accessibilityHint={actions[0].label}
-        onPress={actions[0].onPress}
+        accessibilityHint={primaryAction.label}
+        onPress={primaryAction.onPress}
         style={styles.summary}
       >
         <Row isSpread isWrapping gap={4}>
@@ -29,6 +34,14 @@ export function MissionRow({ mission }: { mission: MissionSummary }): ReactEleme
         <AppText variant="caption" color="textSecondary">
           {describePlan(mission, units)}
         </AppText>
+        {isInProgress(mission) && (
+          <Row gap={2}>
+            <AppText variant="captionStrong" color="primary">
+              {primaryAction.label}
+            </AppText>
+            <ChevronRight size={14} color={colors.primary} />
+          </Row>
+        )}
       </Touchable>
       <ActionMenu
         title={title}
