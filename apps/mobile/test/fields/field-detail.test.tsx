@@ -38,6 +38,14 @@ test("a ready product without a number shows the reason", async () => {
   expect(await screen.findByText("Photos too blurred")).toBeVisible();
 });
 
+test("a flight in processing shows its stage", async () => {
+  const progress = { stage: "matching" as const, progressPct: 30, remainingSeconds: 200 };
+
+  await openFieldWithProduct({ status: "processing", progress });
+
+  expect(await screen.findByText("Matching the photos · 30%")).toBeVisible();
+});
+
 test("a failed product shows its reason", async () => {
   await openFieldWithProduct({ status: "failed", failureReason: "The photos don't overlap." });
 

@@ -1,24 +1,15 @@
-import { screen, waitFor } from "@testing-library/react-native";
-import { createSquare, IOWA } from "../../../../packages/geo/test/shapes.ts";
-import { updateField, updateSettings } from "../../src/database/records.ts";
-import { readElevationGrid } from "../../src/features/planner/elevation/elevation-store.ts";
-import { getMapProps, pressButton, pressMap } from "../support/test-app.tsx";
+import { screen } from "@testing-library/react-native";
+import { IOWA } from "../../../../packages/geo/test/shapes.ts";
+import { updateSettings } from "../../src/database/records.ts";
+import { createFlightApp } from "../flight/flight-app.ts";
+import { pressButton } from "../support/test-app.tsx";
 import {
-  createFakeServer,
-  createFakeWindForecast,
   createIdleDjiSdk,
   createPlannerApp,
   moveSlider,
-  saveForLater,
+  openNewPlan,
   selectOption,
 } from "./planner-app.ts";
-
-async function openNewPlan(options?: Parameters<typeof createPlannerApp>[0]) {
-  const app = await createPlannerApp(options);
-  await app.openPlanner();
-  await screen.findByText("Flight time");
-  return app;
-}
 
 describe("settings", () => {
   test("a new plan has the default overlaps", async () => {
@@ -37,6 +28,17 @@ describe("settings", () => {
     await app.openPlanner();
 
     expect(await screen.findByText("Air 3 · RGB")).toBeVisible();
+  });
+
+  test("a connected drone replaces the drone of the last plan", async () => {
+    const app = await createFlightApp({ conditions: { modelId: "mini-3" } });
+    await app.openScreen("FieldDetail", { fieldId: app.mission.fieldId });
+    await screen.findByText(/^Mavic 3M/);
+    await app.runSeconds(3);
+
+    await pressButton("Plan mission");
+
+    expect(await screen.findByText("Mini 3 · RGB")).toBeVisible();
   });
 
   test("a stand count asks for a missing crop, and applies the answer", async () => {
@@ -173,114 +175,5 @@ describe("obstacles", () => {
 
     expect(await screen.findByText("35 m · 115 ft")).toBeOnTheScreen();
     expect(await app.readMissions()).toEqual([]);
-  });
-});
-
-describe("home point", () => {
-  test("the trips from and to the phone's location are drawn", async () => {
-    await openNewPlan();
-    await screen.findByRole("button", { name: /^Export/, disabled: false });
-
-    const transits = (await getMapProps()).sources.find((source) => source.id === "plan-transits");
-
-    const origins = transits.shape.features[0].geometry.coordinates.map(([origin]) => origin);
-    expect(origins).toEqual(Array(2).fill([IOWA.lng, IOWA.lat]));
-  });
-
-  test("without a GPS fix, a tap on the map places home", async () => {
-    const app = await createPlannerApp();
-    app.device.setConditions({ locationFix: null });
-    await app.openPlanner();
-    const homePoint = { lat: 41.588, lng: -93.621 };
-
-    await pressMap(homePoint);
-
-    await saveForLater();
-    expect(await app.readMissions()).toMatchObject([{ status: "draft", plan: { homePoint } }]);
-  });
-
-  test("far from the field, home is its nearest corner", async () => {
-    const app = await createPlannerApp();
-    app.device.setConditions({ locationFix: { lat: 41, lng: -94, accuracyM: 5 } });
-
-    await app.openPlanner();
-
-    await screen.findByText(/You're not at the field/);
-    const home = (await getMapProps()).sources.find((source) => source.id === "home");
-    expect(home.shape.features[0].geometry.coordinates).toEqual(
-      app.field.boundary.coordinates[0][0],
-    );
-  });
-
-  test("lines that are out of range suggest moving home and block nothing", async () => {
-    await openNewPlan({ fieldValues: { boundary: createSquare(15_000) } });
-
-    expect(await screen.findByText("The red lines are too far from home")).toBeVisible();
-    expect(screen.getByRole("button", { name: /^Export/ })).toBeEnabled();
-  });
-});
-
-describe("wind", () => {
-  function openInWind(...speedsMs: number[]) {
-    return openNewPlan({
-      services: { fetch: createFakeServer(createFakeWindForecast(...speedsMs)) },
-    });
-  }
-
-  test("more than 10 m/s at flight height warns but does not block", async () => {
-    await openInWind(10.7, 11, 6);
-
-    expect(await screen.findByText(/^Strong wind, 24 mph NW\. Calmer after/)).toBeOnTheScreen();
-    expect(await screen.findByRole("button", { name: /^Export/, disabled: false })).toBeVisible();
-  });
-
-  test("flying lower ends the warning", async () => {
-    await openInWind(10.7);
-
-    await moveSlider("Altitude", 40);
-
-    expect(await screen.findByText("Wind 19 mph NW.")).toBeOnTheScreen();
-  });
-
-  test("the panel opens the next hours", async () => {
-    await openInWind(5, 12);
-
-    await pressButton(/^Wind/);
-
-    expect(await screen.findByText("Strong, 27 mph")).toBeVisible();
-  });
-
-  test("the panel is hidden when the request fails", async () => {
-    await openNewPlan();
-
-    await screen.findByRole("button", { name: /^Export/, disabled: false });
-    expect(screen.queryByText(/wind/i)).toBeNull();
-  });
-});
-
-describe("terrain", () => {
-  test("without elevation the plan says that it assumes level ground", async () => {
-    await openNewPlan();
-
-    expect(screen.getByText("This plan assumes level ground")).toBeOnTheScreen();
-  });
-
-  test("downloaded elevation raises the return altitude over high ground", async () => {
-    await openNewPlan({ services: { fetch: createFakeServer() } });
-
-    expect(await screen.findByText(/^Raised to 29\d ft/)).toBeOnTheScreen();
-  });
-
-  test("a boundary that moves off its grid gets a new one", async () => {
-    const app = await openNewPlan({ services: { fetch: createFakeServer() } });
-    await screen.findByText("Follows the terrain");
-
-    await updateField(app.database, app.field.id, {
-      boundary: createSquare(40, { lat: 42, lng: -93 }),
-    });
-
-    await waitFor(async () =>
-      expect((await readElevationGrid(app.database, app.field.id))?.bounds[1]).toBeCloseTo(42, 1),
-    );
   });
 });

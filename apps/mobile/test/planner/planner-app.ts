@@ -5,7 +5,7 @@ import { createField, createMission } from "../../../server/test/support/records
 import { DEFAULT_CONDITIONS } from "../../dev/drone-simulator/conditions.ts";
 import { startDroneSimulator } from "../../dev/drone-simulator/drone-simulator.ts";
 import { createManualClock } from "../../dev/drone-simulator/manual-clock.ts";
-import { createAircraft } from "../../dev/drone-simulator/world.ts";
+import { createDrone } from "../../dev/drone-simulator/world.ts";
 import { saveField, saveMission } from "../../src/database/records.ts";
 import { missions } from "../../src/database/schema/missions.ts";
 import type { WindForecast } from "../../src/features/planner/wind/wind-forecast.ts";
@@ -46,7 +46,7 @@ export function createFakeServer(windForecast = createFakeWindForecast(5)) {
 /** The SDK of a simulator whose clock never advances. */
 export function createIdleDjiSdk() {
   const options = {
-    aircraft: createAircraft(IOWA),
+    drone: createDrone(IOWA),
     conditions: { ...DEFAULT_CONDITIONS },
     clock: createManualClock(0),
     getRandom: () => 0.5,
@@ -102,4 +102,11 @@ export async function saveForLater() {
   await pressButton("More actions");
   await pressButton("Save for later");
   await waitFor(() => expect(screen.queryByText("Flight time")).toBeNull());
+}
+
+export async function openNewPlan(options?: Parameters<typeof createPlannerApp>[0]) {
+  const app = await createPlannerApp(options);
+  await app.openPlanner();
+  await screen.findByText("Flight time");
+  return app;
 }
