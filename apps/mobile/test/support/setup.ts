@@ -13,3 +13,9 @@ const { warn } = console;
 console.warn = (message, ...details) => {
   if (message !== "Couldn't find the scrollable node handle id!") warn(message, ...details);
 };
+
+// The app's queries, queues and timers really run, so state also changes between a test's steps.
+// React must schedule those updates as on a phone; Testing Library still wraps each event in act().
+beforeAll(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
