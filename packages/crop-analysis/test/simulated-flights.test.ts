@@ -110,7 +110,7 @@ describe("a mapping flight over a weed patch", () => {
   test("reports weeds only where weeds grow", () => {
     const trueWeeds = landscape.listWeeds(area);
     const distancesM = listWeedLocations(weeds).map((weed) =>
-      min(trueWeeds, ({ position }) => calculateDistanceM(weed, position)),
+      min(trueWeeds, (position) => calculateDistanceM(weed, position)),
     );
 
     expect(distancesM.length).toBeGreaterThan(0);

@@ -63,9 +63,7 @@ test("every green pixel projects onto a true plant", async () => {
       y: Math.floor(index / camera.widthPx) + 0.5,
     };
     const ground = projectToGround(landscape, camera, capture.pose, pixel);
-    distancesM.push(
-      Math.min(...plants.map(({ position }) => calculateDistanceM(position, ground))),
-    );
+    distancesM.push(Math.min(...plants.map((position) => calculateDistanceM(position, ground))));
   }
   expect(distancesM.length).toBeGreaterThan(500);
   expect(Math.max(...distancesM)).toBeLessThan(0.08);

@@ -1,4 +1,5 @@
 /** The job that runs one task of a step. */
+import type { ProgressListener } from "@cropmap/photogrammetry/alignment";
 import { eq } from "drizzle-orm";
 import type { ServerContext } from "../context.ts";
 import { processingRuns, processingTasks } from "../database/schema/processing.ts";
@@ -13,7 +14,6 @@ import { applyStepOutcome } from "./step-outcome.ts";
 import { completeTask, deleteStep } from "./steps.ts";
 import { loadTask } from "./task-input.ts";
 import type { RunTaskProcess } from "./task-process-pool.ts";
-import type { ProgressListener } from "./task.ts";
 
 const MONITOR_INTERVAL_MILLIS = 600;
 
@@ -49,7 +49,9 @@ function startTaskMonitor(context: ServerContext, run: Run, taskId: string): Tas
 
   return {
     cancelSignal: cancellation.signal,
-    onProgress: (fraction) => void (completedFraction = fraction),
+    onProgress(fraction) {
+      completedFraction = fraction;
+    },
     stop: () => clearTimeout(timer),
   };
 }

@@ -2,8 +2,9 @@ import { type ChildProcess, fork } from "node:child_process";
 import { on } from "node:events";
 import { enableCompileCache } from "node:module";
 import { join } from "node:path";
+import type { ProgressListener } from "@cropmap/photogrammetry/alignment";
 import type { Config } from "../config.ts";
-import type { ProgressListener, Task, TaskMessage, TaskResult } from "./task.ts";
+import type { Task, TaskMessage, TaskResult } from "./task.ts";
 
 const ENTRY_PATH = join(import.meta.dirname, "stages/task-process.ts");
 /** An idle process ends after this time, which returns its memory to the system. */
@@ -82,9 +83,9 @@ export function createTaskProcessPool(storage: Config["storage"]): TaskProcessPo
       const abortTask = (): void => killProcess(child);
       signal.addEventListener("abort", abortTask);
       try {
-        const outcome = await sendTask(child, task, onProgress);
+        const result = await sendTask(child, task, onProgress);
         releaseProcess(child);
-        return outcome;
+        return result;
       } catch (error) {
         // A failed task may have left work running, or a kernel's memory inconsistent.
         killProcess(child);

@@ -91,9 +91,6 @@ export interface StepOutcome {
   failure?: { productTypes: ProductType[]; reason: string };
 }
 
-/** Receives the completed fraction of a task, from 0 to 1. */
-export type ProgressListener = (fraction: number) => void;
-
 export interface TaskResult {
   outcome: StepOutcome;
   cpuMillis: number;

@@ -5,8 +5,9 @@ import {
   getMaxPlantCountGsdCm,
   getMaxWeedGsdCm,
 } from "@cropmap/contracts/product-availability";
+import { calculateWeightedMedian } from "@cropmap/photogrammetry/numeric";
 import { max, mean, median, sum } from "d3-array";
-import { calculateWeightedMedian, selectEvenly } from "../numeric/statistics.ts";
+import { selectEvenly } from "../numeric/statistics.ts";
 import { getGrowthHabit } from "../plants/growth-habit.ts";
 import type { Stand } from "../plants/plant-detection.ts";
 import { areRowsContinuous, estimateSeedSpacingRatio } from "../plants/seed-spacing.ts";
@@ -16,7 +17,7 @@ import { findRows, getRowLines } from "../rows/row-field.ts";
 import { createRowSamples } from "../rows/row-samples.ts";
 import { createRowScene, type RowScene } from "../rows/row-scene.ts";
 import { estimateRowSpacingCm } from "../rows/row-spacing.ts";
-import { isCompound, touchesBorder } from "../vegetation/blobs.ts";
+import { isCompound, isOnBorder } from "../vegetation/blobs.ts";
 import { isBlurred } from "../vegetation/blur.ts";
 import { createPipeline, getRegionAround, type RgbImage } from "../vegetation/rgb-image.ts";
 import { calculateCover, findVegetation, type Vegetation } from "../vegetation/vegetation.ts";
@@ -55,7 +56,7 @@ export interface RowCalibration extends Stand {
   noCountReason: NoResultReason | null;
 }
 
-/** What a sample of a flight's photos says about its crop. Survives `JSON.stringify`. */
+/** The crop's parameters, estimated from a sample of a flight's photos. JSON-serializable. */
 export type Calibration =
   RowCalibration | { type: "fallow" } | { type: "unusable"; reason: NoResultReason };
 
@@ -82,10 +83,10 @@ function hasRows(scenes: RowScene[]): boolean {
   return bestConfidence === undefined || bestConfidence >= MIN_MEAN_ROW_CONFIDENCE;
 }
 
-function learnAppearance(scenes: RowScene[]): AppearanceModel {
+function fitAppearanceModel(scenes: RowScene[]): AppearanceModel {
   const candidates = scenes.flatMap((scene) =>
     scene.vegetation.blobs
-      .filter((blob) => !isCompound(blob) && !touchesBorder(blob, scene.vegetation))
+      .filter((blob) => !isCompound(blob) && !isOnBorder(blob, scene.vegetation))
       .map((blob) => ({ scene, blob })),
   );
   const examples = selectEvenly(candidates, MAX_APPEARANCE_EXAMPLE_COUNT).map(
@@ -98,7 +99,7 @@ function learnAppearance(scenes: RowScene[]): AppearanceModel {
 }
 
 function calibrateRows(samples: Vegetation[], settings: CropSettings): Calibration {
-  // The photos outrank the stated spacing: a wrong one would turn whole rows into weeds.
+  // The measured spacing takes precedence: a wrong stated one would classify whole rows as weeds.
   const windows = samples.flatMap((vegetation) =>
     findRowWindows(vegetation, createRowSamples(vegetation)),
   );
@@ -118,7 +119,7 @@ function calibrateRows(samples: Vegetation[], settings: CropSettings): Calibrati
   );
   if (!hasRows(scenes)) return { type: "unusable", reason: "no_rows" };
 
-  const appearance = learnAppearance(scenes);
+  const appearance = fitAppearanceModel(scenes);
   const crops = scenes.map((scene) => ({
     scene,
     blobs: classifyBlobs(scene, appearance).cropBlobs,

@@ -1,7 +1,7 @@
 import type { Coverage, NoResultReason } from "@cropmap/contracts/analysis-result";
 import { createLocalProjection, SQUARE_METERS_PER_HECTARE } from "@cropmap/geo";
 import { greatest } from "d3-array";
-import { roundTo } from "../numeric/statistics.ts";
+import { round } from "es-toolkit/math";
 import type { CropAnalysisPlan, SkippedPhoto } from "./crop-flight.ts";
 import {
   calculateAreaM2,
@@ -63,7 +63,7 @@ export function getNoResultReason(
 }
 
 export function toHectares(areaM2: number): number {
-  return roundTo(areaM2 / SQUARE_METERS_PER_HECTARE, 5);
+  return round(areaM2 / SQUARE_METERS_PER_HECTARE, 5);
 }
 
 export function summarizeCoverage(
@@ -74,7 +74,7 @@ export function summarizeCoverage(
   const examinedGround = simplifyRegion(uniteRegions(accumulator.unions), OUTLINE_TOLERANCE_M);
   return {
     examinedAreaHa: toHectares(accumulator.areaM2),
-    examinedPct: roundTo((100 * accumulator.areaM2) / calculateAreaM2(field), 3),
+    examinedPct: round((100 * accumulator.areaM2) / calculateAreaM2(field), 3),
     examinedGround: toMultiPolygon(examinedGround, projection),
     unexaminedGround: toMultiPolygon(subtractRegions(field, [examinedGround]), projection),
     photoCount: accumulator.photoCount,

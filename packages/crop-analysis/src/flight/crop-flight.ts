@@ -4,13 +4,14 @@ import type { FlightPattern } from "@cropmap/contracts/mission-plan";
 import type { PlantEvidence } from "@cropmap/contracts/plant-count";
 import type { LatLng, LocalPoint } from "@cropmap/geo";
 import type { AlignedPhoto, Alignment } from "@cropmap/photogrammetry/alignment";
+import type { ReadPhoto } from "@cropmap/photogrammetry/store";
 import type { Terrain } from "@cropmap/photogrammetry/terrain";
 import type { Polygon } from "geojson";
 import type { Calibration } from "../detection/calibration.ts";
 import type { PopulationGrid } from "./population-grid.ts";
 import type { Region } from "./region.ts";
 
-// The data that the stages exchange. All of it survives `JSON.stringify`.
+// The data that the stages exchange. All of it is JSON-serializable.
 
 export interface CropFlight {
   pattern: FlightPattern;
@@ -19,8 +20,6 @@ export interface CropFlight {
   /** Of the RGB photos. */
   alignment: Pick<Alignment, "origin" | "photos" | "terrain">;
 }
-
-export type ReadPhoto = (photoId: string) => Promise<Uint8Array>;
 
 export interface BatchStorage {
   readPhoto: ReadPhoto;

@@ -1,6 +1,6 @@
 import { PLANT_EVIDENCE_VERSION, type PlantEvidence } from "@cropmap/contracts/plant-count";
 import type { ImagePoint } from "@cropmap/photogrammetry/camera";
-import { roundTo } from "../numeric/statistics.ts";
+import { round } from "es-toolkit/math";
 import { createPipeline, getRegionAround } from "../vegetation/rgb-image.ts";
 import type { CellCount } from "./crop-flight.ts";
 import type { AnalyzedPhoto } from "./photo-results.ts";
@@ -35,7 +35,7 @@ export async function createEvidence(
       photoId: task.photoId,
       widthPx: region.width,
       heightPx: region.height,
-      gsdCm: roundTo(window.gsdCm, 3),
+      gsdCm: round(window.gsdCm, 3),
       plants,
     },
     jpeg: await createPipeline(window.image)

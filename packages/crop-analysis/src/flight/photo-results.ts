@@ -1,7 +1,7 @@
 import { type LocalPoint, measureDistanceM } from "@cropmap/geo";
 import { median } from "d3-array";
+import { round } from "es-toolkit/math";
 import type { ImageAnalysis } from "../detection/image-analysis.ts";
-import { roundTo } from "../numeric/statistics.ts";
 import type { CellCount, CropAnalysisPlan, PhotoResult, PhotoTask } from "./crop-flight.ts";
 import type { PhotoWindow } from "./photo-window.ts";
 import { listStripPoints, POINTS_PER_STRIP } from "./plant-strips.ts";
@@ -88,9 +88,9 @@ export function locatePhotoWeeds({ task, window, analysis }: AnalyzedPhoto): Pho
   const weeds = analysis.weeds.map((weed) => {
     const { eastM, northM } = window.toGround(weed);
     return {
-      eastM: roundTo(eastM, 3),
-      northM: roundTo(northM, 3),
-      areaM2: roundTo(weed.areaM2, 5),
+      eastM: round(eastM, 3),
+      northM: round(northM, 3),
+      areaM2: round(weed.areaM2, 5),
       weedCount: 1,
     };
   });

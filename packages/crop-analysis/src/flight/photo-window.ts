@@ -3,13 +3,14 @@ import {
   backProjectPixel,
   calculateGsdM,
   type ImagePoint,
-  projectPoint,
+  projectGroundPoint,
 } from "@cropmap/photogrammetry/camera";
-import { getTerrainHeightM, type Terrain } from "@cropmap/photogrammetry/terrain";
+import type { ReadPhoto } from "@cropmap/photogrammetry/store";
+import type { Terrain } from "@cropmap/photogrammetry/terrain";
+import { clamp } from "es-toolkit/math";
 import type { ScaledImage } from "../detection/calibration.ts";
-import { clampValue } from "../numeric/statistics.ts";
 import { decodeRgbImage } from "../vegetation/rgb-image.ts";
-import type { PhotoTask, ReadPhoto } from "./crop-flight.ts";
+import type { PhotoTask } from "./crop-flight.ts";
 import { listVertices } from "./region.ts";
 
 /** Rows and plants at the edge of a photo's ground are found with this much around them. */
@@ -25,16 +26,12 @@ export function calculateGsdCm({ camera }: PhotoTask, terrain: Terrain): number 
   return 100 * calculateGsdM(camera, terrain);
 }
 
-function projectGroundPoint(
+function requirePixel(
   { photoId, camera }: PhotoTask,
   terrain: Terrain,
   { eastM, northM }: LocalPoint,
 ): ImagePoint {
-  const pixel = projectPoint(camera, {
-    eastM,
-    northM,
-    upM: getTerrainHeightM(terrain, { eastM, northM }),
-  });
+  const pixel = projectGroundPoint(camera, terrain, { eastM, northM });
   if (!pixel) throw new Error(`eastM=${eastM}, northM=${northM} is outside photoId=${photoId}`);
   return pixel;
 }
@@ -44,8 +41,8 @@ function getPixelRange(
   marginPx: number,
   sizePx: number,
 ): [start: number, end: number] {
-  const start = clampValue(Math.floor(Math.min(...coordinates) - marginPx), 0, sizePx - 1);
-  return [start, clampValue(Math.ceil(Math.max(...coordinates) + marginPx), start + 1, sizePx)];
+  const start = clamp(Math.floor(Math.min(...coordinates) - marginPx), 0, sizePx - 1);
+  return [start, clamp(Math.ceil(Math.max(...coordinates) + marginPx), start + 1, sizePx)];
 }
 
 export async function readPhotoWindow(
@@ -56,9 +53,7 @@ export async function readPhotoWindow(
   const { camera } = task;
   const gsdCm = calculateGsdCm(task, terrain);
   const marginPx = CONTEXT_MARGIN_CM / gsdCm;
-  const outline = listVertices(task.ground).map((point) =>
-    projectGroundPoint(task, terrain, point),
-  );
+  const outline = listVertices(task.ground).map((point) => requirePixel(task, terrain, point));
   const [left, right] = getPixelRange(
     outline.map(({ x }) => x),
     marginPx,
@@ -75,7 +70,7 @@ export async function readPhotoWindow(
     gsdCm,
     toGround: ({ x, y }) => backProjectPixel(camera, terrain, { x: x + left, y: y + top }),
     toPixel: (point) => {
-      const { x, y } = projectGroundPoint(task, terrain, point);
+      const { x, y } = requirePixel(task, terrain, point);
       return { x: x - left, y: y - top };
     },
   };

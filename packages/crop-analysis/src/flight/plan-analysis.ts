@@ -1,5 +1,7 @@
 import { createLocalProjection, getOpenRings } from "@cropmap/geo";
-import { median, range } from "d3-array";
+import type { ReadPhoto } from "@cropmap/photogrammetry/store";
+import { median } from "d3-array";
+import { chunk } from "es-toolkit/array";
 import {
   calibrateDetection,
   type Calibration,
@@ -8,13 +10,7 @@ import {
   type ScaledImage,
 } from "../detection/calibration.ts";
 import { selectEvenly } from "../numeric/statistics.ts";
-import type {
-  CropAnalysisPlan,
-  CropFlight,
-  PhotoBatch,
-  PhotoTask,
-  ReadPhoto,
-} from "./crop-flight.ts";
+import type { CropAnalysisPlan, CropFlight, PhotoBatch, PhotoTask } from "./crop-flight.ts";
 import { assignGround } from "./ground-assignment.ts";
 import { calculateGsdCm, readPhotoWindow } from "./photo-window.ts";
 import { createPopulationGrid } from "./population-grid.ts";
@@ -62,10 +58,7 @@ async function calibrateFlight(
 }
 
 function createBatches(tasks: PhotoTask[]): PhotoBatch[] {
-  return range(0, tasks.length, BATCH_PHOTO_COUNT).map((start, index) => ({
-    index,
-    photos: tasks.slice(start, start + BATCH_PHOTO_COUNT),
-  }));
+  return chunk(tasks, BATCH_PHOTO_COUNT).map((photos, index) => ({ index, photos }));
 }
 
 /** Divides the field among the photos, and calibrates the detection on a few of them. */

@@ -1,6 +1,6 @@
 import type { LocalPoint } from "@cropmap/geo";
 import { cross, range } from "d3-array";
-import { clampValue } from "../numeric/statistics.ts";
+import { clamp } from "es-toolkit/math";
 import { calculateAreaM2, createBoxRegion, getBox, type Region } from "./region.ts";
 
 const TARGET_CELL_COUNT = 600;
@@ -21,7 +21,7 @@ export interface GridCell {
 
 export function createPopulationGrid(field: Region, rowSpacingCm: number): PopulationGrid {
   const { westM, southM } = getBox(field);
-  const targetSizeM = clampValue(
+  const targetSizeM = clamp(
     Math.sqrt(calculateAreaM2(field) / TARGET_CELL_COUNT),
     MIN_CELL_SIZE_M,
     MAX_CELL_SIZE_M,

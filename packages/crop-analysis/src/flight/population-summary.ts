@@ -6,7 +6,7 @@ import {
 } from "@cropmap/contracts/plant-count";
 import { createLocalProjection, getBounds, SQUARE_METERS_PER_ACRE, toLatLng } from "@cropmap/geo";
 import { bisectRight, sort, sum } from "d3-array";
-import { roundTo } from "../numeric/statistics.ts";
+import { round } from "es-toolkit/math";
 import { type CellAccumulator, mergeSlivers } from "./cell-accumulator.ts";
 import {
   addCoverage,
@@ -112,7 +112,7 @@ function describeCells(
       ...toRoundedLatLng(getCenter(cell.outline), projection),
       plantsPerAcre: populations[index],
       plantCount: cell.plantCount,
-      examinedAreaM2: roundTo(calculateScaledAreaM2(cell.area, scale), 1),
+      examinedAreaM2: round(calculateScaledAreaM2(cell.area, scale), 1),
       classIndex: bisectRight(breaks, populations[index]),
       bounds: getBounds(outline.coordinates.flat(2).map(toLatLng)),
       outline,
@@ -149,8 +149,8 @@ export function summarizePopulation(
     marginPlantsPerAcre: plan.grid ? null : calculateSamplingMargin(cells, plantsPerAcre),
     plantCount,
     emergencePct:
-      seedingRatePerAcre === null ? null : roundTo((100 * plantsPerAcre) / seedingRatePerAcre, 1),
-    measuredRowSpacingCm: roundTo(scale.measuredRowSpacingCm, 1),
+      seedingRatePerAcre === null ? null : round((100 * plantsPerAcre) / seedingRatePerAcre, 1),
+    measuredRowSpacingCm: round(scale.measuredRowSpacingCm, 1),
     scaleSource: scale.scaleSource,
     coverage: summarizeCoverage(accumulator.coverage, plan),
     classes,

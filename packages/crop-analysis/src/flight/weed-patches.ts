@@ -2,7 +2,7 @@ import type { WeedPatch } from "@cropmap/contracts/weeds";
 import { type LocalProjection, measureDistanceM } from "@cropmap/geo";
 import { least, min, range, sum } from "d3-array";
 import { Delaunay } from "d3-delaunay";
-import { clampValue, roundTo } from "../numeric/statistics.ts";
+import { clamp, round } from "es-toolkit/math";
 import type { WeedGroup } from "./crop-flight.ts";
 import {
   calculateAreaM2,
@@ -50,7 +50,7 @@ function createDisks({ groups, groupSizeM, examinedAreaM2 }: WeedSurvey): Disk[]
   const maxRadiusM = MAX_DISK_RADIUS_M + groupSizeM / Math.SQRT2;
   return groups.map((group) => ({
     ...group,
-    radiusM: clampValue(weedRadiusM * Math.sqrt(group.weedCount), MIN_DISK_RADIUS_M, maxRadiusM),
+    radiusM: clamp(weedRadiusM * Math.sqrt(group.weedCount), MIN_DISK_RADIUS_M, maxRadiusM),
   }));
 }
 
@@ -105,7 +105,7 @@ function createPatch(disks: Disk[], field: Region): Patch {
   return {
     groups: disks,
     ground,
-    areaM2: roundTo(calculateAreaM2(ground), 1),
+    areaM2: round(calculateAreaM2(ground), 1),
     leafAreaM2: sum(disks, ({ areaM2 }) => areaM2),
   };
 }
@@ -128,7 +128,7 @@ export function describePatch(
     rank,
     ...toRoundedLatLng(centralWeed, projection),
     areaM2,
-    leafAreaM2: roundTo(leafAreaM2, 4),
+    leafAreaM2: round(leafAreaM2, 4),
     weedCount: sum(groups, ({ weedCount }) => weedCount),
     outline: toMultiPolygon(ground, projection),
   };

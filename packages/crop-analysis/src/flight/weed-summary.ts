@@ -6,7 +6,7 @@ import {
 } from "@cropmap/contracts/weeds";
 import { createLocalProjection } from "@cropmap/geo";
 import { sort, sum } from "d3-array";
-import { roundTo } from "../numeric/statistics.ts";
+import { round } from "es-toolkit/math";
 import { calculateSmallestWeedDiameterCm } from "../weeds/weed-detection.ts";
 import {
   addCoverage,
@@ -89,7 +89,7 @@ export function summarizeWeeds(
     version,
     status: "mapped",
     weedCount: sum(groups, ({ weedCount }) => weedCount),
-    leafAreaM2: roundTo(
+    leafAreaM2: round(
       sum(groups, ({ areaM2 }) => areaM2),
       4,
     ),
@@ -97,7 +97,7 @@ export function summarizeWeeds(
     coverage: summarizeCoverage(coverage, plan),
     points: groups.map((group) => {
       const { lat, lng } = toRoundedLatLng(group, projection);
-      return [lng, lat, roundTo(group.areaM2, 4)];
+      return [lng, lat, round(group.areaM2, 4)];
     }),
     patches: patches
       .slice(0, MAX_WEED_PATCH_COUNT)

@@ -1,11 +1,9 @@
 import type { VegetationIndex } from "@cropmap/contracts/index-raster";
 import { createRejection } from "@cropmap/photo-metadata";
 import type { RejectedPhoto } from "@cropmap/photogrammetry/alignment";
-import type { ArtifactStore } from "@cropmap/photogrammetry/store";
+import { type ArtifactStore, READ_CONCURRENCY } from "@cropmap/photogrammetry/store";
 import pMap from "p-map";
 import { type PhotoSource, type PreparedBand, preparedPhotoArtifact } from "./prepare-photo.ts";
-
-const READ_CONCURRENCY = 16;
 
 export interface Capture {
   nir: PreparedBand;

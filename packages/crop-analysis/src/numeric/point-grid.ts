@@ -1,4 +1,4 @@
-import { clampValue } from "./statistics.ts";
+import { clamp } from "es-toolkit/math";
 
 /** Ground position from the top left corner of an image, along its axes. */
 export interface GroundPoint {
@@ -35,11 +35,11 @@ export function createTileGrid({ widthCm, heightCm }: GroundSize, targetSizeCm: 
 }
 
 function getTileColumn(grid: TileGrid, xCm: number): number {
-  return clampValue(Math.floor(xCm / grid.tileWidthCm), 0, grid.columnCount - 1);
+  return clamp(Math.floor(xCm / grid.tileWidthCm), 0, grid.columnCount - 1);
 }
 
 function getTileRow(grid: TileGrid, yCm: number): number {
-  return clampValue(Math.floor(yCm / grid.tileHeightCm), 0, grid.rowCount - 1);
+  return clamp(Math.floor(yCm / grid.tileHeightCm), 0, grid.rowCount - 1);
 }
 
 export function getTileIndex(grid: TileGrid, { xCm, yCm }: GroundPoint): number {

@@ -1,3 +1,5 @@
+import { range } from "d3-array";
+
 /** Gaussian filter with zero padding; `sigma` is in bins. */
 export function smoothProfile(profile: Float64Array, sigma: number): Float64Array {
   const radius = Math.ceil(3 * sigma);
@@ -29,24 +31,14 @@ export function addToProfile(profile: Float64Array, position: number, value: num
 }
 
 export function findLocalMaxima(profile: Float64Array): number[] {
-  const bins: number[] = [];
-  for (let bin = 1; bin < profile.length - 1; bin++) {
-    if (profile[bin] > profile[bin - 1] && profile[bin] >= profile[bin + 1]) bins.push(bin);
-  }
-  return bins;
+  return range(1, profile.length - 1).filter(
+    (bin) => profile[bin] > profile[bin - 1] && profile[bin] >= profile[bin + 1],
+  );
 }
 
 /** 1 at `distance` 0. */
 export function calculateGaussianWeight(distance: number, sigma: number): number {
   return Math.exp((-distance * distance) / (2 * sigma * sigma));
-}
-
-/** Parabolic interpolation where `bin` is a local maximum; otherwise `bin` itself. */
-export function refinePeakBin(profile: Float64Array, bin: number): number {
-  if (bin === 0 || bin === profile.length - 1) return bin;
-  const rise = profile[bin] - profile[bin - 1];
-  const fall = profile[bin] - profile[bin + 1];
-  return rise > 0 && fall >= 0 ? bin + (rise - fall) / (2 * (rise + fall)) : bin;
 }
 
 /** Adds the autocorrelation of `profile` to `correlation`, which is indexed by lag. */

@@ -1,22 +1,4 @@
-import { range, sum } from "d3-array";
-
-export interface WeightedValue {
-  value: number;
-  weight: number;
-}
-
-export function clampValue(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
-
-export function calculateWeightedMedian(values: WeightedValue[]): number | undefined {
-  let remainingWeight = sum(values, ({ weight }) => weight) / 2;
-  for (const { value, weight } of values.toSorted((a, b) => a.value - b.value)) {
-    remainingWeight -= weight;
-    if (remainingWeight <= 0) return value;
-  }
-  return undefined;
-}
+import { range } from "d3-array";
 
 export function calculateSigmoid(logit: number): number {
   return 1 / (1 + Math.exp(-logit));
@@ -28,10 +10,6 @@ export function selectEvenly<Item>(items: Item[], maxCount: number): Item[] {
   return range(maxCount).map(
     (index) => items[Math.floor(((index + 0.5) * items.length) / maxCount)],
   );
-}
-
-export function roundTo(value: number, decimalCount: number): number {
-  return Number(value.toFixed(decimalCount));
 }
 
 export function isWithinRatio(first: number, second: number, maxRatio: number): boolean {

@@ -1,6 +1,7 @@
+import { calculateWeightedMedian } from "@cropmap/photogrammetry/numeric";
 import { median } from "d3-array";
 import { indexPoints } from "../numeric/point-grid.ts";
-import { calculateWeightedMedian, selectEvenly } from "../numeric/statistics.ts";
+import { selectEvenly } from "../numeric/statistics.ts";
 import type { RowField } from "../rows/row-field.ts";
 import { getCellOffsetCm, type RowScene } from "../rows/row-scene.ts";
 import { type Blob, sampleCells } from "../vegetation/blobs.ts";

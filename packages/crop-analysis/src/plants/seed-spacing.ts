@@ -1,10 +1,6 @@
+import { interpolatePeak } from "@cropmap/photogrammetry/numeric";
 import { max, median, sum } from "d3-array";
-import {
-  addAutocorrelation,
-  findLocalMaxima,
-  refinePeakBin,
-  smoothProfile,
-} from "../numeric/profile.ts";
+import { addAutocorrelation, findLocalMaxima, smoothProfile } from "../numeric/profile.ts";
 import type { RowScene } from "../rows/row-scene.ts";
 import type { Blob } from "../vegetation/blobs.ts";
 import { measureAcrossSigmaCm } from "./plant-detection.ts";
@@ -54,7 +50,7 @@ export function estimateSeedSpacingRatio(samples: CropSample[]): number | null {
   const correlation = calculateAlongRowCorrelation(samples);
   // The filter alone gives any row one peak; only even spacing repeats it at twice the lag.
   const peaks = findLocalMaxima(correlation.subarray(0, LAG_COUNT / 2)).map((bin) => {
-    const lag = refinePeakBin(correlation, bin);
+    const lag = bin + interpolatePeak(correlation, bin, 1);
     const rise = correlation[Math.round(2 * lag)] - correlation[Math.round(1.5 * lag)];
     return { lag, contrast: rise / correlation[0] };
   });

@@ -1,3 +1,4 @@
+import { SIGMA_PER_MEDIAN_DEVIATION } from "@cropmap/photogrammetry/numeric";
 import { mean, sum } from "d3-array";
 import { selectEvenly } from "../numeric/statistics.ts";
 import { getCellCenter } from "../vegetation/greenness-map.ts";
@@ -8,8 +9,6 @@ import { getRowLines, getRowOffsetCm, type RowField } from "./row-field.ts";
 const MAX_BLOB_COUNT = 2000;
 const BIN_COUNT = 40;
 const BACKGROUND_BIN_COUNT = 8;
-/** Standard deviation over median absolute deviation, in a normal distribution. */
-const SIGMA_PER_MEDIAN = 1.48;
 
 /** Vegetation by distance from the row, up to half the spacing. */
 function createOffsetHistogram(vegetation: Vegetation, rows: RowField): Float64Array {
@@ -39,7 +38,7 @@ export function measureCanopyRatio(vegetation: Vegetation, rows: RowField): numb
   let remainingMass = sum(cropMasses) / 2;
   for (const [bin, mass] of cropMasses.entries()) {
     if (mass > remainingMass)
-      return (SIGMA_PER_MEDIAN * (bin + remainingMass / mass)) / (2 * BIN_COUNT);
+      return (SIGMA_PER_MEDIAN_DEVIATION * (bin + remainingMass / mass)) / (2 * BIN_COUNT);
     remainingMass -= mass;
   }
   return undefined;

@@ -39,7 +39,7 @@ function projectSamples(
   return projection;
 }
 
-/** Band-pass energy: high for narrow ridges, and blind to the outline of the window. */
+/** Band-pass energy: high for narrow ridges, and insensitive to the outline of the window. */
 function calculateRidgeEnergy(projection: Float64Array): number {
   let energy = 0;
   for (let bin = RIDGE_HALF_WIDTH_BINS + 1; bin < projection.length; bin++) {

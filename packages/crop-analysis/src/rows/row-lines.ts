@@ -48,12 +48,8 @@ function findLineBins(profile: Float64Array): number[] {
 
   const tailStart = profile.length - BINS_PER_SPACING;
   const bins: number[] = [];
-  for (
-    let bin = tailStart + maxIndex(scores.subarray(tailStart));
-    bin >= 0;
-    bin = previousBins[bin]
-  )
-    bins.push(bin);
+  const lastBin = tailStart + maxIndex(scores.subarray(tailStart));
+  for (let bin = lastBin; bin >= 0; bin = previousBins[bin]) bins.push(bin);
   return bins.reverse();
 }
 

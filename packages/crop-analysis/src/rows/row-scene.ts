@@ -2,9 +2,9 @@ import { getCellCenter } from "../vegetation/greenness-map.ts";
 import type { Vegetation } from "../vegetation/vegetation.ts";
 import { getRowOffsetCm, type RowField } from "./row-field.ts";
 
-const CANOPY_REACH_SIGMAS = 2.5;
+const CANOPY_HALF_WIDTH_SIGMAS = 2.5;
 const MIN_CANOPY_SIGMA_CM = 2;
-const MAX_CANOPY_REACH_SPACINGS = 0.47;
+const MAX_CANOPY_HALF_WIDTH_SPACINGS = 0.47;
 
 /** An image with its rows found. */
 export interface RowScene {
@@ -13,7 +13,7 @@ export interface RowScene {
   /** Standard deviation of the crop's leaves about the row. */
   canopySigmaCm: number;
   /** No crop leaf lies farther from its row. */
-  canopyReachCm: number;
+  canopyHalfWidthCm: number;
 }
 
 export function createRowScene(
@@ -22,11 +22,11 @@ export function createRowScene(
   canopyRatio: number,
 ): RowScene {
   const canopySigmaCm = Math.max(MIN_CANOPY_SIGMA_CM, canopyRatio * rows.spacingCm);
-  const canopyReachCm = Math.min(
-    CANOPY_REACH_SIGMAS * canopySigmaCm,
-    MAX_CANOPY_REACH_SPACINGS * rows.spacingCm,
+  const canopyHalfWidthCm = Math.min(
+    CANOPY_HALF_WIDTH_SIGMAS * canopySigmaCm,
+    MAX_CANOPY_HALF_WIDTH_SPACINGS * rows.spacingCm,
   );
-  return { vegetation, rows, canopySigmaCm, canopyReachCm };
+  return { vegetation, rows, canopySigmaCm, canopyHalfWidthCm };
 }
 
 /** Signed distance from the nearest row. */

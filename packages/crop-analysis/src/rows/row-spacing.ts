@@ -1,10 +1,6 @@
+import { interpolatePeak } from "@cropmap/photogrammetry/numeric";
 import { greatest, max, mean } from "d3-array";
-import {
-  addAutocorrelation,
-  findLocalMaxima,
-  refinePeakBin,
-  smoothProfile,
-} from "../numeric/profile.ts";
+import { addAutocorrelation, findLocalMaxima, smoothProfile } from "../numeric/profile.ts";
 import { isWithinRatio } from "../numeric/statistics.ts";
 import { PROJECTION_BIN_CM, type RowWindow } from "./row-direction.ts";
 
@@ -32,7 +28,7 @@ function findSpacingPeaks(windows: RowWindow[]): SpacingPeak[] {
     .map((lag) => {
       const trough = mean(correlation.subarray(Math.floor(0.35 * lag), Math.ceil(0.65 * lag))) ?? 0;
       return {
-        spacingCm: refinePeakBin(correlation, lag) * PROJECTION_BIN_CM,
+        spacingCm: (lag + interpolatePeak(correlation, lag, 1)) * PROJECTION_BIN_CM,
         contrast: (correlation[lag] - trough) / (correlation[0] - trough),
       };
     })

@@ -23,20 +23,20 @@ function createPalette({ ramp }: IndexStyle): number[][] {
   return [[0, 0, 0, 0], ...colors.map((color) => [...color, 255])];
 }
 
-function findPaletteIndexes(tileBytes: Uint8Array, { range }: IndexStyle): Uint8Array {
+function findPaletteIndices(tileBytes: Uint8Array, { range }: IndexStyle): Uint8Array {
   const samples = decodeIndexTile(tileBytes);
-  const paletteIndexes = new Uint8Array(samples.length);
+  const paletteIndices = new Uint8Array(samples.length);
   for (let index = 0; index < samples.length; index++) {
     if (samples[index] === INDEX_NO_DATA_SAMPLE) continue;
-    paletteIndexes[index] = 1 + findColorStep(samples[index] / INDEX_SAMPLES_PER_UNIT, range);
+    paletteIndices[index] = 1 + findColorStep(samples[index] / INDEX_SAMPLES_PER_UNIT, range);
   }
-  return paletteIndexes;
+  return paletteIndices;
 }
 
 function convertToRgba(tileBytes: Uint8Array, style: IndexStyle): Uint8Array {
   const packedColors = new Int32Array(Uint8Array.from(createPalette(style).flat()).buffer);
-  const paletteIndexes = new Int32Array(findPaletteIndexes(tileBytes, style));
-  return new Uint8Array(paletteIndexes.map((paletteIndex) => packedColors[paletteIndex]).buffer);
+  const paletteIndices = new Int32Array(findPaletteIndices(tileBytes, style));
+  return new Uint8Array(paletteIndices.map((paletteIndex) => packedColors[paletteIndex]).buffer);
 }
 
 /** Colors a numeric tile as a PNG, transparent outside the boundary and wherever data is missing. */
@@ -45,7 +45,7 @@ export function colorIndexTile(tileBytes: Uint8Array, style: IndexStyle): Uint8A
     width: TILE_SIZE_PX,
     height: TILE_SIZE_PX,
     channels: 1,
-    data: findPaletteIndexes(tileBytes, style),
+    data: findPaletteIndices(tileBytes, style),
     palette: createPalette(style),
   };
   return encodePng(image, { zlib: { level: 1 } });

@@ -12,9 +12,8 @@ import {
   getTileKey,
   getTileRegion,
   MANIFEST_KEY,
-  writeJson,
 } from "@cropmap/photogrammetry/pyramid";
-import type { ArtifactStore } from "@cropmap/photogrammetry/store";
+import { type ArtifactStore, writeJson } from "@cropmap/photogrammetry/store";
 import type { Polygon } from "geojson";
 import type { IndexPlan } from "./index-plan.ts";
 import {

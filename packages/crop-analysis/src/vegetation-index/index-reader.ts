@@ -4,11 +4,10 @@ import { RESULT_PATH } from "@cropmap/contracts/product-files";
 import {
   mapTileReader,
   type PixelRegion,
-  readJson,
   readRegionPixels,
   type TileReader,
 } from "@cropmap/photogrammetry/pyramid";
-import type { ArtifactStore } from "@cropmap/photogrammetry/store";
+import { type ArtifactStore, readJson } from "@cropmap/photogrammetry/store";
 import { decodeIndexTile } from "./index-tile.ts";
 
 export async function readIndexSummary(indexStore: ArtifactStore): Promise<IndexSummary> {

@@ -9,6 +9,7 @@ import {
   SQUARE_METERS_PER_HECTARE,
   unprojectWorldPixel,
 } from "@cropmap/geo";
+import { SIGMA_PER_MEDIAN_DEVIATION } from "@cropmap/photogrammetry/numeric";
 import {
   createPolygonMask,
   findFittingZoom,
@@ -31,8 +32,6 @@ const PADDING_PX = 3 * BLUR_RADIUS_PX;
 const THRESHOLD_DEVIATION_COUNT = 1.5;
 /** …and at least this far, so that a uniform field has none. */
 const MIN_DEFICITS: Record<VegetationIndex, number> = { ndvi: 0.05, vari: 0.03 };
-/** Converts a median absolute deviation to the standard deviation of a normal distribution. */
-const MAD_SCALE = 1.4826;
 const MIN_ZONE_AREA_M2 = 50;
 const MAX_ZONE_COUNT = 100;
 
@@ -65,22 +64,23 @@ function smoothValues({ region: { width }, valueSums, valueCounts }: ValueGrid):
 
 function calculateThreshold(values: Float32Array, vegetationIndex: VegetationIndex): number {
   const typicalValue = median(values)!;
-  const deviation = MAD_SCALE * median(values.map((value) => Math.abs(value - typicalValue)))!;
+  const deviation =
+    SIGMA_PER_MEDIAN_DEVIATION * median(values.map((value) => Math.abs(value - typicalValue)))!;
   return (
     typicalValue - Math.max(THRESHOLD_DEVIATION_COUNT * deviation, MIN_DEFICITS[vegetationIndex])
   );
 }
 
-/** The indexes, in `region`, of the cells whose centers are inside `polygon`. */
-function listCellIndexes(polygon: Polygon, region: PixelRegion): number[] {
+/** The indices, in `region`, of the cells whose centers are inside `polygon`. */
+function listCellIndices(polygon: Polygon, region: PixelRegion): number[] {
   const window = getBoundsRegion(getPolygonBounds(polygon), region.z);
-  const indexes: number[] = [];
+  const indices: number[] = [];
   createPolygonMask(polygon, window).forEach((isInside, index) => {
     const row = window.top - region.top + Math.floor(index / window.width);
     if (isInside)
-      indexes.push(row * region.width + window.left - region.left + (index % window.width));
+      indices.push(row * region.width + window.left - region.left + (index % window.width));
   });
-  return indexes;
+  return indices;
 }
 
 /** Outlines the areas where the smoothed index is clearly below the rest of the field. */
@@ -102,12 +102,12 @@ export function findLowZones(
     polygon,
     areaM2,
   }: Pick<LowIndexZone, "polygon" | "areaM2">): LowIndexZone {
-    const indexes = listCellIndexes(polygon, grid.region);
-    const lowestIndex = least(indexes, (index) => smoothed[index])!;
+    const indices = listCellIndices(polygon, grid.region);
+    const lowestIndex = least(indices, (index) => smoothed[index])!;
     const position = toLatLng((lowestIndex % width) + 0.5, Math.floor(lowestIndex / width) + 0.5);
     const meanValue =
-      sum(indexes, (index) => grid.valueSums[index]) /
-      sum(indexes, (index) => grid.valueCounts[index]);
+      sum(indices, (index) => grid.valueSums[index]) /
+      sum(indices, (index) => grid.valueCounts[index]);
     return { polygon, position, areaM2, meanValue };
   }
 

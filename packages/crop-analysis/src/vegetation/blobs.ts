@@ -82,7 +82,7 @@ export function sampleCells({ cells }: Blob, maxCount = DEFAULT_SAMPLE_COUNT): n
   return samples;
 }
 
-export function touchesBorder({ cells }: Blob, { width, height }: GreennessMap): boolean {
+export function isOnBorder({ cells }: Blob, { width, height }: GreennessMap): boolean {
   return cells.some((cell) => {
     const column = cell % width;
     return cell < width || cell >= (height - 1) * width || column === 0 || column === width - 1;

@@ -1,5 +1,5 @@
+import { clamp } from "es-toolkit/math";
 import type { GroundPoint, GroundSize } from "../numeric/point-grid.ts";
-import { clampValue } from "../numeric/statistics.ts";
 import type { RgbImage } from "./rgb-image.ts";
 
 /** JPEG stores color at half resolution, so finer cells add only noise and time. */
@@ -107,7 +107,7 @@ export interface CellBox {
 /** The cells of a rectangle around `center`, clipped to the map. */
 export function getCellBox(map: GreennessMap, center: GroundPoint, size: GroundSize): CellBox {
   const toCell = (positionCm: number, cellCount: number): number =>
-    clampValue(Math.round(positionCm / map.cellSizeCm), 0, cellCount);
+    clamp(Math.round(positionCm / map.cellSizeCm), 0, cellCount);
   return {
     left: toCell(center.xCm - size.widthCm / 2, map.width),
     right: toCell(center.xCm + size.widthCm / 2, map.width),

@@ -1,6 +1,6 @@
 import type { ImagePoint } from "@cropmap/photogrammetry/camera";
+import { clamp } from "es-toolkit/math";
 import sharp, { type Region, type Sharp } from "sharp";
-import { clampValue } from "../numeric/statistics.ts";
 
 /** Interleaved 8-bit sRGB. */
 export interface RgbImage {
@@ -31,7 +31,7 @@ export function createPipeline({ width, height, data }: RgbImage): Sharp {
 export function getRegionAround(image: RgbImage, center: ImagePoint, sizePx: number): Region {
   const width = Math.min(image.width, Math.round(sizePx));
   const height = Math.min(image.height, Math.round(sizePx));
-  const left = clampValue(Math.round(center.x - width / 2), 0, image.width - width);
-  const top = clampValue(Math.round(center.y - height / 2), 0, image.height - height);
+  const left = clamp(Math.round(center.x - width / 2), 0, image.width - width);
+  const top = clamp(Math.round(center.y - height / 2), 0, image.height - height);
   return { left, top, width, height };
 }

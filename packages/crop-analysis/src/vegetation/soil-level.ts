@@ -1,11 +1,11 @@
 import { median, range } from "d3-array";
+import { clamp } from "es-toolkit/math";
 import {
   createTileGrid,
   type GroundPoint,
   listTileCenters,
   type TileGrid,
 } from "../numeric/point-grid.ts";
-import { clampValue } from "../numeric/statistics.ts";
 import type { GreennessMap } from "./greenness-map.ts";
 
 const SOIL_TILE_SIZE_CM = 30;
@@ -50,7 +50,7 @@ interface Interpolation {
 
 /** The two tile centers around a cell, along one axis. */
 function locateBetweenTiles(cell: number, cellCount: number, tileCount: number): Interpolation {
-  const position = clampValue(((cell + 0.5) / cellCount) * tileCount - 0.5, 0, tileCount - 1);
+  const position = clamp(((cell + 0.5) / cellCount) * tileCount - 0.5, 0, tileCount - 1);
   const first = Math.floor(position);
   return { first, second: Math.ceil(position), fraction: position - first };
 }

@@ -1,15 +1,14 @@
+import { DisjointSets } from "@cropmap/photogrammetry/numeric";
 import { GREENNESS_LEVEL_COUNT, type GreennessMap } from "./greenness-map.ts";
 
 /** Two basins merge where their saddle reaches this fraction of the lower peak. */
 const MIN_SADDLE_RATIO = 0.45;
 const SOIL_LABEL = 0;
 
-/** The cells that lead uphill to one peak share a label, which indexes `peaks` and `parents`. */
+/** The cells whose steepest ascent ends at one peak share a label, which indexes `peaks`. */
 interface Basins {
   labels: Int32Array;
   peaks: number[];
-  /** Union-find forest. A root has the highest peak of its tree. */
-  parents: number[];
 }
 
 function listCellsAbove({ greenness }: GreennessMap, threshold: number): Int32Array {
@@ -22,7 +21,7 @@ function listCellsAbove({ greenness }: GreennessMap, threshold: number): Int32Ar
 }
 
 /** The greenest of `cell` and its four neighbors. */
-function findUphillCell({ width, greenness }: GreennessMap, cell: number): number {
+function findAscentCell({ width, greenness }: GreennessMap, cell: number): number {
   const column = cell % width;
   let best = cell;
   if (column > 0 && greenness[cell - 1] > greenness[best]) best = cell - 1;
@@ -35,15 +34,14 @@ function findUphillCell({ width, greenness }: GreennessMap, cell: number): numbe
 
 /** The recursion ends because greenness rises strictly with each step. */
 function labelCell(map: GreennessMap, basins: Basins, cell: number): number {
-  const { labels, peaks, parents } = basins;
+  const { labels, peaks } = basins;
   if (labels[cell] !== SOIL_LABEL) return labels[cell];
-  const uphillCell = findUphillCell(map, cell);
-  if (uphillCell === cell) {
+  const ascentCell = findAscentCell(map, cell);
+  if (ascentCell === cell) {
     labels[cell] = peaks.length;
     peaks.push(map.greenness[cell]);
-    parents.push(labels[cell]);
   } else {
-    labels[cell] = labelCell(map, basins, uphillCell);
+    labels[cell] = labelCell(map, basins, ascentCell);
   }
   return labels[cell];
 }
@@ -70,34 +68,30 @@ function listSaddles(
   return pairsByLevel;
 }
 
-function findRoot({ parents }: Basins, label: number): number {
-  let current = label;
-  while (parents[current] !== current) {
-    parents[current] = parents[parents[current]];
-    current = parents[current];
-  }
-  return current;
-}
-
-function mergeShallowBasins(basins: Basins, pairsByLevel: number[][]): void {
-  const { peaks, parents } = basins;
+/** The root of each set has its highest peak. */
+function mergeShallowBasins({ peaks }: Basins, pairsByLevel: number[][]): DisjointSets {
+  const sets = new DisjointSets(peaks.length);
   for (let level = GREENNESS_LEVEL_COUNT - 1; level >= 0; level--) {
     const pairs = pairsByLevel[level];
     for (let index = 0; index < pairs.length; index += 2) {
-      const first = findRoot(basins, pairs[index]);
-      const second = findRoot(basins, pairs[index + 1]);
+      const first = sets.findRoot(pairs[index]);
+      const second = sets.findRoot(pairs[index + 1]);
       if (first === second || level < MIN_SADDLE_RATIO * Math.min(peaks[first], peaks[second]))
         continue;
-      if (peaks[first] < peaks[second]) parents[first] = second;
-      else parents[second] = first;
+      if (peaks[first] < peaks[second]) sets.joinSets(second, first);
+      else sets.joinSets(first, second);
     }
   }
+  return sets;
 }
 
 /** Counting sort of `cells` by the root of their label. */
-function groupCellsByBasin(basins: Basins, cells: Int32Array): Int32Array[] {
-  const { labels } = basins;
-  const roots = new Int32Array(basins.parents.map((label) => findRoot(basins, label)));
+function groupCellsByBasin(
+  { labels, peaks }: Basins,
+  sets: DisjointSets,
+  cells: Int32Array,
+): Int32Array[] {
+  const roots = new Int32Array(peaks.length).map((_, label) => sets.findRoot(label));
   const counts = new Int32Array(roots.length);
   for (let index = 0; index < cells.length; index++) counts[roots[labels[cells[index]]]]++;
 
@@ -120,12 +114,8 @@ function groupCellsByBasin(basins: Basins, cells: Int32Array): Int32Array[] {
  */
 export function findBasins(map: GreennessMap, threshold: number): Int32Array[] {
   const cells = listCellsAbove(map, threshold);
-  const basins: Basins = {
-    labels: new Int32Array(map.greenness.length),
-    peaks: [0],
-    parents: [SOIL_LABEL],
-  };
+  const basins: Basins = { labels: new Int32Array(map.greenness.length), peaks: [0] };
   for (let index = 0; index < cells.length; index++) labelCell(map, basins, cells[index]);
-  mergeShallowBasins(basins, listSaddles(map, basins, cells));
-  return groupCellsByBasin(basins, cells);
+  const sets = mergeShallowBasins(basins, listSaddles(map, basins, cells));
+  return groupCellsByBasin(basins, sets, cells);
 }

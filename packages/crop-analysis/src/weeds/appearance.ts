@@ -1,6 +1,7 @@
 import { deviation, mean, range } from "d3-array";
+import { clamp } from "es-toolkit/math";
 import { Matrix, solve } from "ml-matrix";
-import { calculateSigmoid, clampValue } from "../numeric/statistics.ts";
+import { calculateSigmoid } from "../numeric/statistics.ts";
 import type { Blob } from "../vegetation/blobs.ts";
 import { measureLeafColor, type Vegetation } from "../vegetation/vegetation.ts";
 
@@ -41,11 +42,7 @@ function expandFeatures(
   features: number[],
 ): number[] {
   const scores = features.map((feature, index) =>
-    clampValue(
-      (feature - means[index]) / deviations[index],
-      -MAX_STANDARD_SCORE,
-      MAX_STANDARD_SCORE,
-    ),
+    clamp((feature - means[index]) / deviations[index], -MAX_STANDARD_SCORE, MAX_STANDARD_SCORE),
   );
   return [1, ...scores, ...scores.map((score) => (score * score - 1) / 2)];
 }
@@ -59,7 +56,7 @@ export function calculateAppearanceLogit(model: AppearanceModel, features: numbe
 }
 
 /** One Newton step of ridge logistic regression towards the soft `labels`. */
-function improveWeights(weights: number[], termRows: number[][], labels: number[]): number[] {
+function applyNewtonStep(weights: number[], termRows: number[][], labels: number[]): number[] {
   const gradient = weights.map((weight) => -RIDGE_PENALTY * weight);
   const hessian = Matrix.eye(weights.length, weights.length, RIDGE_PENALTY).to2DArray();
   termRows.forEach((terms, index) => {
@@ -93,7 +90,7 @@ export function trainAppearanceModel(examples: AppearanceExample[]): AppearanceM
     const labels = termRows.map((terms, index) =>
       calculateSigmoid(calculateLogit(weights, terms) + examples[index].positionLogit),
     );
-    weights = improveWeights(weights, termRows, labels);
+    weights = applyNewtonStep(weights, termRows, labels);
   }
   return { ...scaling, weights };
 }

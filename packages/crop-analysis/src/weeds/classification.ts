@@ -1,7 +1,8 @@
+import { calculateWeightedMedian } from "@cropmap/photogrammetry/numeric";
+import { clamp } from "es-toolkit/math";
 import { calculateDistanceCm, type FindNearby, indexPoints } from "../numeric/point-grid.ts";
-import { calculateWeightedMedian, clampValue } from "../numeric/statistics.ts";
 import type { RowScene } from "../rows/row-scene.ts";
-import { type Blob, isCompound, touchesBorder } from "../vegetation/blobs.ts";
+import { type Blob, isCompound, isOnBorder } from "../vegetation/blobs.ts";
 import type { Vegetation } from "../vegetation/vegetation.ts";
 import { getRowOffsetCm } from "../rows/row-field.ts";
 import { type AppearanceModel, calculateAppearanceLogit, measureAppearance } from "./appearance.ts";
@@ -12,27 +13,27 @@ import { calculatePositionLogit } from "./row-position.ts";
 const MAX_APPEARANCE_LOGIT = 4;
 /** Above 0, because a missed weed costs a grower more than a crop plant marked as one. */
 const MIN_CROP_LOGIT = 1;
-/** Below this appearance, a blob is a weed even where the frame cuts it. */
+/** Below this appearance, a blob is a weed even on the image border. */
 const CLEAR_WEED_LOGIT = -1.5;
 /** Weeds grow in patches, so a plant in the row is suspect only this near a weed off the row. */
 const PATCH_RADIUS_CM = 300;
 const SIZE_COMPARISON_RADIUS_CM = 150;
 const MAX_UNDERSIZED_MASS_RATIO = 0.1;
 /** A small blob within this many radii of a larger one is a leaf of it. */
-const LEAF_REACH_RADII = 3;
+const MAX_LEAF_DISTANCE_RADII = 3;
 /** Added to the log odds of crop for an undersized plant. */
 const UNDERSIZED_LOGIT = -3;
 
 function scoreAppearance(blob: Blob, { vegetation }: RowScene, model: AppearanceModel): number {
   const logit = calculateAppearanceLogit(model, measureAppearance(blob, vegetation));
-  return clampValue(logit, -MAX_APPEARANCE_LOGIT, MAX_APPEARANCE_LOGIT);
+  return clamp(logit, -MAX_APPEARANCE_LOGIT, MAX_APPEARANCE_LOGIT);
 }
 
-/** A blob cut by the frame, within reach of a row, may be a leaf of a plant outside the frame. */
-function isCutCropLeaf(blob: Blob, scene: RowScene, model: AppearanceModel): boolean {
+/** A blob on the image border, within a row's canopy, may be a leaf of a plant outside the image. */
+function isClippedCropLeaf(blob: Blob, scene: RowScene, model: AppearanceModel): boolean {
   return (
-    Math.abs(getRowOffsetCm(scene.rows, blob)) <= scene.canopyReachCm &&
-    touchesBorder(blob, scene.vegetation) &&
+    Math.abs(getRowOffsetCm(scene.rows, blob)) <= scene.canopyHalfWidthCm &&
+    isOnBorder(blob, scene.vegetation) &&
     scoreAppearance(blob, scene, model) > CLEAR_WEED_LOGIT
   );
 }
@@ -43,7 +44,8 @@ function isUndersized(blob: Blob, findBlobs: FindNearby<Blob>): boolean {
   const typicalMass =
     calculateWeightedMedian(neighbors.map(({ mass }) => ({ value: mass, weight: mass }))) ?? 0;
   const isLeafOf = (other: Blob): boolean =>
-    other.mass > blob.mass && calculateDistanceCm(blob, other) < LEAF_REACH_RADII * other.radiusCm;
+    other.mass > blob.mass &&
+    calculateDistanceCm(blob, other) < MAX_LEAF_DISTANCE_RADII * other.radiusCm;
   return blob.mass < MAX_UNDERSIZED_MASS_RATIO * typicalMass && !neighbors.some(isLeafOf);
 }
 
@@ -80,7 +82,7 @@ export function classifyBlobs(scene: RowScene, model: AppearanceModel): Classifi
       .filter((blob) => !weeds.has(blob))
       .concat(parts.flatMap((part) => part.cropBlobs)),
     weedBlobs: [...weeds]
-      .filter((blob) => !isCutCropLeaf(blob, scene, model))
+      .filter((blob) => !isClippedCropLeaf(blob, scene, model))
       .concat(parts.flatMap((part) => part.weedBlobs)),
   };
 }

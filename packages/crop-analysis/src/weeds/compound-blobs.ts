@@ -6,7 +6,7 @@ import { getCellCenter } from "../vegetation/greenness-map.ts";
 import type { Vegetation } from "../vegetation/vegetation.ts";
 
 const PIECE_SIZE_CM = 40;
-/** A smaller piece beyond the canopy's reach is the tip of a long crop leaf. */
+/** A smaller piece beyond `canopyHalfWidthCm` is the tip of a long crop leaf. */
 const MIN_PIECE_AREA_CM2 = 25;
 /** Where this much of the ground between the rows is green, the weeds cover the rows too. */
 const MIN_SOLID_COVER = 0.6;
@@ -39,7 +39,7 @@ function getCellTileIndex({ vegetation, rows }: RowScene, cell: number): number 
 function findSolidTiles(offRowCells: number[], scene: RowScene): Set<number> {
   const { grid, spacingCm } = scene.rows;
   const offRowAreaCm2 =
-    grid.tileWidthCm * grid.tileHeightCm * (1 - (2 * scene.canopyReachCm) / spacingCm);
+    grid.tileWidthCm * grid.tileHeightCm * (1 - (2 * scene.canopyHalfWidthCm) / spacingCm);
   const minCellCount = (MIN_SOLID_COVER * offRowAreaCm2) / scene.vegetation.cellSizeCm ** 2;
   const cellCounts = rollups(
     offRowCells,
@@ -49,10 +49,10 @@ function findSolidTiles(offRowCells: number[], scene: RowScene): Set<number> {
   return new Set(cellCounts.filter(([, count]) => count >= minCellCount).map(([index]) => index));
 }
 
-/** Separates the weeds that have grown into a row: whatever lies beyond the crop's reach. */
+/** Separates the weeds that have grown into a row: whatever lies beyond `canopyHalfWidthCm`. */
 export function splitCompoundBlob(blob: Blob, scene: RowScene): ClassifiedBlobs {
   const isOffRow = (cell: number): boolean =>
-    Math.abs(getCellOffsetCm(scene, cell)) > scene.canopyReachCm;
+    Math.abs(getCellOffsetCm(scene, cell)) > scene.canopyHalfWidthCm;
   if (!blob.cells.some(isOffRow)) return { cropBlobs: [blob], weedBlobs: [] };
 
   const [offRowCells, rowCells] = partitionCells(blob.cells, isOffRow);

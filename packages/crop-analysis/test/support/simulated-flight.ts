@@ -5,7 +5,7 @@ import { type FlightOptions, type Landscape, writeFlight } from "@cropmap/farm-s
 import { ACRES_PER_HECTARE, calculateAreaHa } from "@cropmap/geo";
 import { alignFlight, type Alignment } from "@cropmap/photogrammetry/alignment";
 import { extractPhotoFeatures } from "@cropmap/photogrammetry/features";
-import { createDirectoryStore } from "@cropmap/photogrammetry/store";
+import { createDirectoryStore, type ReadPhoto } from "@cropmap/photogrammetry/store";
 import { sum } from "d3-array";
 import type { MultiPolygon, Polygon } from "geojson";
 import {
@@ -14,7 +14,6 @@ import {
   type CropAnalysisResults,
   type CropFlight,
   planCropAnalysis,
-  type ReadPhoto,
   summarizeCropAnalysis,
 } from "../../src/flight/index.ts";
 

@@ -54,22 +54,22 @@ export function paintFarmsteads(raster: Raster, layout: Layout): void {
 function paintFarmstead(raster: Raster, { seed, box }: Farmstead): void {
   const random = createRandom(seed ^ 1);
   const { shingleRoof, metalRoof, paintedRoof } = raster.palette;
-  const pickSite = (eastM: number, southM: number): Point => ({
+  const samplePosition = (eastM: number, southM: number): Point => ({
     x: box.left + eastM + random(-4, 4),
     y: box.top + southM + random(-4, 4),
   });
 
-  const house = pickSite(28, 27);
+  const house = samplePosition(28, 27);
   paintBuilding(raster, createBox({ x: house.x + 8, y: house.y + 5 }, 3.5, 5), shingleRoof);
   paintBuilding(raster, createBox(house, random(6, 9), 4.5), shingleRoof);
-  paintBuilding(raster, createBox(pickSite(84, 50), random(7, 9), random(13, 20)), metalRoof);
+  paintBuilding(raster, createBox(samplePosition(84, 50), random(7, 9), random(13, 20)), metalRoof);
   paintBuilding(
     raster,
-    createBox(pickSite(26, 62), random(9, 13), random(5, 7)),
+    createBox(samplePosition(26, 62), random(9, 13), random(5, 7)),
     random() < 0.5 ? paintedRoof : metalRoof,
   );
 
-  const firstBin = pickSite(44, 88);
+  const firstBin = samplePosition(44, 88);
   const binCount = Math.floor(random(1, 5));
   for (let index = 0; index < binCount; index++) {
     paintGrainBin(raster, {

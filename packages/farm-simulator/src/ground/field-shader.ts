@@ -1,3 +1,4 @@
+import { clamp } from "es-toolkit/math";
 import { getShapeInsetM } from "../landscape/field-shape.ts";
 import type { Field } from "../landscape/fields.ts";
 import {
@@ -7,7 +8,6 @@ import {
   getStress,
   getWeedsPerM2,
 } from "../landscape/growth.ts";
-import { clampValue } from "../landscape/interpolation.ts";
 import { calculatePlantAreaM2, getCropSpecies, WEED } from "../landscape/plants.ts";
 import { calculateStreakBrightness, createStripeSampler } from "./field-stripes.ts";
 import { blendColor, type Color, copyColor, type Palette, scaleColor } from "./palettes.ts";
@@ -41,7 +41,7 @@ interface CellColors {
 /** Growing conditions vary slowly, so the shader evaluates them once per cell of several pixels. */
 export function createFieldShader(settings: ShaderSettings): FieldShader {
   const { palette, pixelSizeM } = settings;
-  const cellSizeM = clampValue(3 * pixelSizeM, MIN_CELL_SIZE_M, MAX_CELL_SIZE_M);
+  const cellSizeM = clamp(3 * pixelSizeM, MIN_CELL_SIZE_M, MAX_CELL_SIZE_M);
   const sampleStripes = createStripeSampler(pixelSizeM);
   const cells: CellColors[] = Array.from({ length: CACHED_CELL_COUNT }, () => ({
     field: null,
@@ -85,7 +85,7 @@ function shadeCell(
   copyColor(onRow, mean);
 
   if (field.crop !== "fallow" && field.canopy === "closed") {
-    blendColor(mean, palette[field.crop], clampValue(0.9 + 0.18 * fertility - 0.2 * stress, 0, 1));
+    blendColor(mean, palette[field.crop], clamp(0.9 + 0.18 * fertility - 0.2 * stress, 0, 1));
     blendColor(mean, palette.stressedLeaf, 0.12 * stress);
     scaleColor(mean, field.canopyBrightness * (1 - 0.07 * fertility));
     copyColor(onRow, mean);

@@ -1,4 +1,5 @@
-import { clampValue, interpolateValue } from "../landscape/interpolation.ts";
+import { clamp } from "es-toolkit/math";
+import { interpolateValue } from "../landscape/interpolation.ts";
 import type { Layout } from "../landscape/layout.ts";
 import { createLandShader, SHADER_RESOLUTION_M } from "./land-shader.ts";
 import type { Raster } from "./raster.ts";
@@ -12,7 +13,7 @@ export function paintLand(raster: Raster, layout: Layout, texture: Float32Array)
   const { sizePx, pixels } = raster;
   // A power of two divides the tile size, so adjacent tiles share their border nodes.
   const stepExponent = Math.floor(Math.log2(SHADER_RESOLUTION_M / raster.pixelSizeM));
-  const stepPx = 1 << clampValue(stepExponent, 0, MAX_STEP_EXPONENT);
+  const stepPx = 1 << clamp(stepExponent, 0, MAX_STEP_EXPONENT);
   const nodeCount = Math.ceil(sizePx / stepPx) + 1;
   const nodes = shadeLattice(raster, layout, stepPx, nodeCount);
   const line = new Float32Array(nodeCount * VALUES_PER_NODE);

@@ -23,12 +23,12 @@ export function paintLeaf(raster: Raster, leaf: Leaf, color: Color): void {
   const centerColumn = (leaf.x - raster.left) / pixelSizeM + cos * halfLengthPx - 0.5;
   const centerRow = (leaf.y - raster.top) / pixelSizeM + sin * halfLengthPx - 0.5;
   // The bounding box of the enclosing ellipse, plus the filter radius.
-  const reachX = Math.sqrt((cos * halfLengthPx) ** 2 + (sin * widthPx) ** 2 / 4) + 0.5;
-  const reachY = Math.sqrt((sin * halfLengthPx) ** 2 + (cos * widthPx) ** 2 / 4) + 0.5;
-  const firstColumn = Math.max(0, Math.ceil(centerColumn - reachX)) | 0;
-  const lastColumn = Math.min(sizePx - 1, Math.floor(centerColumn + reachX)) | 0;
-  const firstRow = Math.max(0, Math.ceil(centerRow - reachY)) | 0;
-  const lastRow = Math.min(sizePx - 1, Math.floor(centerRow + reachY)) | 0;
+  const halfExtentX = Math.sqrt((cos * halfLengthPx) ** 2 + (sin * widthPx) ** 2 / 4) + 0.5;
+  const halfExtentY = Math.sqrt((sin * halfLengthPx) ** 2 + (cos * widthPx) ** 2 / 4) + 0.5;
+  const firstColumn = Math.max(0, Math.ceil(centerColumn - halfExtentX)) | 0;
+  const lastColumn = Math.min(sizePx - 1, Math.floor(centerColumn + halfExtentX)) | 0;
+  const firstRow = Math.max(0, Math.ceil(centerRow - halfExtentY)) | 0;
+  const lastRow = Math.min(sizePx - 1, Math.floor(centerRow + halfExtentY)) | 0;
   const taper = widthPx / (halfLengthPx * halfLengthPx);
 
   for (let row = firstRow; row <= lastRow; row++) {

@@ -1,4 +1,4 @@
-import { clampValue } from "../landscape/interpolation.ts";
+import { clamp } from "es-toolkit/math";
 import type { Box } from "../landscape/plane.ts";
 import type { Color, Palette } from "./palettes.ts";
 
@@ -25,12 +25,12 @@ export function getViewportBox({ left, top, pixelSizeM, sizePx }: Viewport): Box
 /** Share of a pixel that a stripe covers, at `offset` from the stripe's center (box filter). */
 export function getStripeCoverage(offset: number, width: number, pixelSize: number): number {
   const overlap = (width + pixelSize) / 2 - Math.abs(offset);
-  return clampValue(overlap, 0, width < pixelSize ? width : pixelSize) / pixelSize;
+  return clamp(overlap, 0, width < pixelSize ? width : pixelSize) / pixelSize;
 }
 
 /** Share of a pixel that a large shape covers, at `inset` from the shape's outline. */
 export function getEdgeCoverage(inset: number, pixelSize: number): number {
-  return clampValue(inset / pixelSize + 0.5, 0, 1);
+  return clamp(inset / pixelSize + 0.5, 0, 1);
 }
 
 export function blendPixel(

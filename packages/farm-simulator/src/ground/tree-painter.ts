@@ -26,8 +26,8 @@ import {
 /** Above this pixel size the land shader's woodland color stands for the crowns. */
 const MAX_TREE_PIXEL_SIZE_M = 4;
 const TREE_CELL_SIZE_M = 7.5;
-/** Reach of a crown and its shadow from the trunk. */
-const MAX_TREE_REACH_M = 12;
+/** Extent of a crown and its shadow from the trunk. */
+const MAX_TREE_EXTENT_M = 12;
 const ROAD_CLEARANCE_M = 10;
 const CREEK_CLEARANCE_M = 6;
 
@@ -35,7 +35,7 @@ export function paintTrees(raster: Raster, layout: Layout, texture: Float32Array
   if (raster.pixelSizeM > MAX_TREE_PIXEL_SIZE_M) return;
   const crowns: Circle[] = [];
   forEachCell(
-    expandBox(getViewportBox(raster), MAX_TREE_REACH_M),
+    expandBox(getViewportBox(raster), MAX_TREE_EXTENT_M),
     TREE_CELL_SIZE_M,
     (column, row) => {
       const x = (column + sampleUniform(layout.seed + 1, column, row)) * TREE_CELL_SIZE_M;

@@ -1,7 +1,4 @@
-export function clampValue(value: number, min: number, max: number): number {
-  if (value < min) return min;
-  return value > max ? max : value;
-}
+import { clamp } from "es-toolkit/math";
 
 export function interpolateValue(from: number, to: number, weight: number): number {
   return from + (to - from) * weight;
@@ -9,7 +6,7 @@ export function interpolateValue(from: number, to: number, weight: number): numb
 
 /** Cubic ramp that is 0 where `value` is `zeroAt` and 1 where it is `oneAt`. */
 export function smoothStep(zeroAt: number, oneAt: number, value: number): number {
-  return easeWeight(clampValue((value - zeroAt) / (oneAt - zeroAt), 0, 1));
+  return easeWeight(clamp((value - zeroAt) / (oneAt - zeroAt), 0, 1));
 }
 
 export function easeWeight(weight: number): number {

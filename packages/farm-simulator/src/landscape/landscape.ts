@@ -18,7 +18,7 @@ import {
   projectToPlane,
   unprojectFromPlane,
 } from "./plane.ts";
-import { calculatePlantAreaM2, forEachCropPlant, forEachWeed, getRowDistanceM } from "./plants.ts";
+import { forEachCropPlant, forEachWeed } from "./plants.ts";
 import { calculateElevationM } from "./terrain.ts";
 
 export interface FarmField {
@@ -27,7 +27,6 @@ export interface FarmField {
   canopy: Canopy;
   /** Null for drilled crops and bare soil, as is `seedsPerAcre`. */
   rowSpacingCm: number | null;
-  rowBearingDeg: number;
   seedsPerAcre: number | null;
   /** Each circle encloses its zone, which is at half strength at about 55 % of the radius. */
   stressZones: Zone[];
@@ -35,21 +34,14 @@ export interface FarmField {
   weedPatches: Zone[];
 }
 
-export interface FarmPlant {
-  position: LatLng;
-  areaM2: number;
-  /** Infinite in a field without rows. */
-  rowDistanceM: number;
-}
-
 /** The ground truth of a simulated landscape. */
 export interface Landscape {
   options: LandscapeOptions;
   getElevationM: (position: LatLng) => number;
   findField: (position: LatLng) => FarmField | undefined;
-  listPlants: (area: Polygon) => FarmPlant[];
+  listPlants: (area: Polygon) => LatLng[];
   countPlants: (area: Polygon) => number;
-  listWeeds: (area: Polygon) => FarmPlant[];
+  listWeeds: (area: Polygon) => LatLng[];
   /** Mean over a square with sides of `footprintM`. */
   getReflectance: (position: LatLng, footprintM: number) => Reflectance;
 }
@@ -61,15 +53,13 @@ export function createLandscape(overrides: Partial<LandscapeOptions> = {}): Land
   function visitArea(
     area: Polygon,
     forEachPlant: typeof forEachCropPlant,
-    visit: (plant: FarmPlant) => void,
+    visit: (position: LatLng) => void,
   ): void {
     const box = getPolygonBox(area);
     for (const field of listFields(layout, box)) {
       forEachPlant(layout, field, box, (plant) => {
         const position = unprojectFromPlane(plant);
-        if (!isInPolygon(position, area)) return;
-        const areaM2 = calculatePlantAreaM2(plant.species, plant.size);
-        visit({ position, areaM2, rowDistanceM: getRowDistanceM(field, plant) });
+        if (isInPolygon(position, area)) visit(position);
       });
     }
   }
@@ -87,7 +77,7 @@ export function createLandscape(overrides: Partial<LandscapeOptions> = {}): Land
       return field && describeField(field);
     },
     listPlants(area) {
-      const plants: FarmPlant[] = [];
+      const plants: LatLng[] = [];
       visitArea(area, forEachCropPlant, (plant) => plants.push(plant));
       return plants;
     },
@@ -97,7 +87,7 @@ export function createLandscape(overrides: Partial<LandscapeOptions> = {}): Land
       return plantCount;
     },
     listWeeds(area) {
-      const weeds: FarmPlant[] = [];
+      const weeds: LatLng[] = [];
       visitArea(area, forEachWeed, (weed) => weeds.push(weed));
       return weeds;
     },
@@ -112,7 +102,6 @@ function describeField(field: Field): FarmField {
     crop: field.crop,
     canopy: field.canopy,
     rowSpacingCm: field.seedGrid && ROW_SPACING_CM,
-    rowBearingDeg: field.isNorthSouth ? 0 : 90,
     seedsPerAcre: SEEDS_PER_ACRE[field.crop] ?? null,
     stressZones: field.stressZones.map(describeZone),
     thinStands: field.thinStands.map(describeZone),

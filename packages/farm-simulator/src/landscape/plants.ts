@@ -61,13 +61,6 @@ export function calculatePlantAreaM2(
   return leafCount * leafLengthM * leafWidthM * size * size * LEAF_FILL_RATIO * VISIBLE_LEAF_RATIO;
 }
 
-/** Distance to the nearest row's nominal center line; infinite in a field without rows. */
-export function getRowDistanceM({ seedGrid, isNorthSouth }: Field, { x, y }: Point): number {
-  if (!seedGrid) return Infinity;
-  const row = (isNorthSouth ? x : y) / seedGrid.rowSpacingM;
-  return Math.abs(row - Math.round(row)) * seedGrid.rowSpacingM;
-}
-
 /** Visits every crop plant of `field` in `box`, and some just outside `box`. */
 export function forEachCropPlant(
   layout: Layout,

@@ -1,4 +1,5 @@
-import { clampValue, smoothStep } from "./interpolation.ts";
+import { clamp } from "es-toolkit/math";
+import { smoothStep } from "./interpolation.ts";
 import { sampleNoise2d } from "./random.ts";
 
 const REGION_SPACINGS_M = [900_000, 310_000, 110_000, 37_000, 13_000];
@@ -16,5 +17,5 @@ export function getGreenShare(x: number, y: number): number {
     share += 0.2 * smoothStep(0.4, 0, Math.abs(noise)) + 0.1 * noise;
     warpM += 0.4 * spacingM * noise;
   }
-  return clampValue(share, 0.1, 0.95);
+  return clamp(share, 0.1, 0.95);
 }

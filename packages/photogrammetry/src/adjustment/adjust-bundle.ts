@@ -47,11 +47,11 @@ interface Estimate {
 
 const LOSS_SCALE_SIGMAS = 2;
 const LOSS_SCALE_DECAY = 0.4;
-const SETTLED_LOSS_SCALE_PX = 5;
+const CONVERGED_LOSS_SCALE_PX = 5;
 const INITIAL_DAMPING = 1e-5;
 const MIN_DAMPING = 1e-9;
 const MAX_DAMPING = 100;
-/** A more strongly damped step gains little also in the long, curved valley of a small group. */
+/** Above this damping, a small improvement may come from a short step instead of convergence. */
 const MAX_CONVERGED_DAMPING = 1e-7;
 const DAMPING_DECAY = 0.1;
 const DAMPING_GROWTH = 30;
@@ -60,12 +60,12 @@ const MIN_RELATIVE_IMPROVEMENT = 0.005;
 const POINTS_PER_PHOTO = 100;
 const RELATIVE_RELIEF_SIGMA = 0.3;
 
-/** The error that comes from poses being far off, on top of measurement noise. */
+/** The reprojection error that pose error adds to measurement noise. */
 function calculateExcessSigmaPx(lossScalePx: number): number {
-  return Math.max(lossScalePx - SETTLED_LOSS_SCALE_PX, 0) / LOSS_SCALE_SIGMAS;
+  return Math.max(lossScalePx - CONVERGED_LOSS_SCALE_PX, 0) / LOSS_SCALE_SIGMAS;
 }
 
-/** Poses that are far off would triangulate points at infinity, so those start near the ground. */
+/** Its weight grows with the pose error, which would otherwise triangulate points at infinity. */
 function createGroundPrior(
   { center, groundUpM, verticalSigmaM }: PosePrior,
   pixelSigma: number,

@@ -1,4 +1,4 @@
-import { calculateSeparationM } from "../matching/point-index.ts";
+import { measureDistanceM } from "@cropmap/geo";
 import { getObservations, listTrackIndices, type Observation } from "./tracks.ts";
 import { calculateReprojectionErrors, type Scene } from "./triangulation.ts";
 
@@ -9,14 +9,14 @@ export interface Inliers {
   points: Float64Array;
 }
 
-/** Photos from a hovering drone match well, but say nothing about height. */
+/** Photos from a hovering drone match well, but do not constrain height. */
 const MIN_BASELINE_PER_HEIGHT = 0.04;
 
 function hasBaseline({ cameras }: Scene, observations: Observation[], upM: number): boolean {
   const { center } = cameras[observations[0].photoIndex];
   const minBaselineM = MIN_BASELINE_PER_HEIGHT * (center.upM - upM);
   return observations.some(
-    ({ photoIndex }) => calculateSeparationM(center, cameras[photoIndex].center) > minBaselineM,
+    ({ photoIndex }) => measureDistanceM(center, cameras[photoIndex].center) > minBaselineM,
   );
 }
 

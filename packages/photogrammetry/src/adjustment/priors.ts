@@ -6,9 +6,9 @@ import {
   type Rotation,
   type WorldPoint,
 } from "../camera/index.ts";
+import { calculateCauchyCost, calculateCauchyWeight } from "../numeric/robust-loss.ts";
 import { BLOCK_SIZE, type Bundle, LENS_PARAMETERS, type Pose, POSE_PARAMETER } from "./bundle.ts";
 import { getBlockOffset, type NormalEquations } from "./normal-equations.ts";
-import { calculateCauchyCost, calculateCauchyWeight } from "./robust-loss.ts";
 
 /** What is expected of one photo before its pixels are considered. Sigmas are standard deviations. */
 export interface PosePrior {
@@ -44,9 +44,9 @@ export interface PriorTerm {
   lossScale: number;
 }
 
-/** For tags that can be plainly wrong: a GPS glitch, or a stuck gimbal. */
+/** For tags that have outliers: GPS position and gimbal pitch. */
 const ROBUST_LOSS_SCALE = 3;
-/** Only strong evidence may overrule the tagged lens. */
+/** The lens prior becomes an outlier only beyond this many sigmas. */
 const LENS_LOSS_SCALE = 10;
 const QUADRATIC_LOSS_SCALE = 1000;
 

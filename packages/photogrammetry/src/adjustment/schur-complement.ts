@@ -1,3 +1,4 @@
+import { calculateCauchyWeight } from "../numeric/robust-loss.ts";
 import {
   addTransposedProduct,
   addTransposedVectorProduct,
@@ -9,7 +10,6 @@ import {
 import { BLOCK_SIZE } from "./bundle.ts";
 import { getBlockOffset, type NormalEquations } from "./normal-equations.ts";
 import { Reprojection } from "./reprojection.ts";
-import { calculateCauchyWeight } from "./robust-loss.ts";
 import { linearizePoint, type PointSystem, type Scene } from "./triangulation.ts";
 
 /** A coupling is the 3 × 8 matrix U⁻ᵀ · Jpointᵀ · W · Jblock between a point and one block. */

@@ -1,3 +1,5 @@
+import { range } from "d3-array";
+
 /**
  * Tie points in compressed-row form: track t has the observations from `offsets[t]` up to
  * `offsets[t + 1]`, at most one for each photo.
@@ -68,7 +70,7 @@ export function countObservations({ photoIndices }: Tracks, photoCount: number):
 }
 
 export function listTrackIndices(tracks: Tracks): number[] {
-  return Array.from({ length: tracks.count }, (_, track) => track);
+  return range(tracks.count);
 }
 
 export function selectTracks(tracks: Tracks, trackIndices: number[]): Tracks {

@@ -1,7 +1,7 @@
 import { calculateViewRay, type Camera } from "../camera/index.ts";
+import { calculateCauchyCost, calculateCauchyWeight } from "../numeric/robust-loss.ts";
 import { invertCholeskyFactor } from "./dense-cholesky.ts";
 import { Reprojection } from "./reprojection.ts";
-import { calculateCauchyCost, calculateCauchyWeight } from "./robust-loss.ts";
 import type { Tracks } from "./tracks.ts";
 
 /** A weak expectation of a point's height. It decides only where the views have no baseline. */
@@ -31,7 +31,7 @@ export interface PointSystem {
 }
 
 const MAX_ERROR_PX = 1000;
-/** A point starts far off on a hill, so its first steps must not take any view for an outlier. */
+/** On a hill the initial error is large, so the first steps must not down-weight any view. */
 const INITIAL_LOSS_SCALES_PX = [MAX_ERROR_PX, 4];
 
 const reprojection = new Reprojection();

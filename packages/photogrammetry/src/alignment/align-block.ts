@@ -12,7 +12,7 @@ import { getTerrainHeightM } from "../terrain/index.ts";
 import { solveCoarseModel } from "./coarse-model.ts";
 import { selectGapTracks } from "./gap-tracks.ts";
 import type { MatchedGroup } from "./initial-poses.ts";
-import { type ProgressListener, reportStep, sliceProgress } from "./progress.ts";
+import { type ProgressListener, sliceProgress } from "./progress.ts";
 import {
   type AlignmentPlan,
   FLIGHT_ID,
@@ -99,7 +99,7 @@ async function solveGroup(
   const model = solveCoarseModel(
     group,
     keypointTracks,
-    reportStep(onProgress, "matching", 0, COARSE_ADJUSTMENT_SHARE),
+    sliceProgress(onProgress, 0, COARSE_ADJUSTMENT_SHARE),
   );
   const layout = { ...model, patchSpacingPx: group.patchSpacingPx };
   // Ground that a photo outside the core shows best is left to that photo's block.
@@ -111,7 +111,7 @@ async function solveGroup(
     ...layout,
     patches,
     readImage: (index) => workingImageArtifact.read(store, photos[index].photoId),
-    onProgress: reportStep(onProgress, "matching", COARSE_ADJUSTMENT_SHARE, 1),
+    onProgress: sliceProgress(onProgress, COARSE_ADJUSTMENT_SHARE, 1),
   });
   const coreTracks = model.inlierTracks.filter((observations) =>
     observations.some(({ photoIndex }) => photos[photoIndex].isCore),
@@ -137,10 +137,7 @@ export async function alignBlock({
 }: BlockAlignmentInput): Promise<void> {
   const plan = await planArtifact.read(store, FLIGHT_ID);
   const photos = await loadBlockPhotos(store, plan, blockIndex);
-  const graph = buildMatchGraph(
-    photos,
-    reportStep(onProgress, "matching", 0, KEYPOINT_MATCHING_SHARE),
-  );
+  const graph = buildMatchGraph(photos, sliceProgress(onProgress, 0, KEYPOINT_MATCHING_SHARE));
   const groups = listGroups(graph, photos, plan);
 
   const onGroupsProgress = sliceProgress(onProgress, KEYPOINT_MATCHING_SHARE, 1);
@@ -153,5 +150,5 @@ export async function alignBlock({
     ),
   );
   await submodelsArtifact.write(store, blockIndex, submodels);
-  onProgress?.({ stage: "matching", fraction: 1 });
+  onProgress?.(1);
 }

@@ -41,7 +41,7 @@ export interface AlignmentQuality {
   positionAccuracyM: number;
 }
 
-/** Where each photo of a flight was taken, and the ground under it. Survives `JSON.stringify`. */
+/** Where each photo of a flight was taken, and the ground under it. JSON-serializable. */
 export interface Alignment {
   version: typeof ALIGNMENT_VERSION;
   /** `createLocalProjection(origin)` relates east and north meters to WGS 84. */

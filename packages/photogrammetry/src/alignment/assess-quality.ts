@@ -1,14 +1,17 @@
-import { toRadians } from "@cropmap/geo";
+import { measureDistanceM, toRadians } from "@cropmap/geo";
 import { median } from "d3-array";
-import { calculateGsdM } from "../camera/index.ts";
+import {
+  calculateFlyingHeightM,
+  calculateFootprintShortSideM,
+  calculateGsdM,
+} from "../camera/index.ts";
 import { WORKING_LONG_SIDE_PX } from "../features/working-size.ts";
 import { type CandidatePair, listCandidatePairs } from "../matching/candidate-pairs.ts";
-import { calculateSeparationM } from "../matching/point-index.ts";
-import { getTerrainHeightM, type Terrain } from "../terrain/index.ts";
+import type { Terrain } from "../terrain/index.ts";
 import type { AlignedPhoto, AlignmentQuality } from "./alignment.ts";
 import { measureCheckErrors } from "./check-errors.ts";
 import type { FinalModel } from "./final-model.ts";
-import { judgeQuality } from "./quality-gate.ts";
+import { applyQualityGate } from "./quality-gate.ts";
 import type { AlignmentPlan } from "./stage-artifacts.ts";
 
 /** Photos nearer than this share of a footprint's shorter side are expected to match. */
@@ -23,10 +26,7 @@ function listOverlappingPairs(
   photos: AlignedPhoto[],
   terrain: Terrain,
 ): CandidatePair[] {
-  const shortSidesM = photos.map(
-    ({ camera }) =>
-      calculateGsdM(camera, terrain) * Math.min(camera.lens.widthPx, camera.lens.heightPx),
-  );
+  const shortSidesM = photos.map(({ camera }) => calculateFootprintShortSideM(camera, terrain));
   return listCandidatePairs(plan.photos.map((photo) => photo.position)).filter(
     ({ first, second, distanceM }) =>
       distanceM < OVERLAPPING_DISTANCE_SHARE * Math.max(shortSidesM[first], shortSidesM[second]),
@@ -58,13 +58,12 @@ export function assessQuality(
   );
   const matchedPhotoCount = componentsByPhoto.size;
   const gsdM = median(cameras, (camera) => calculateGsdM(camera, terrain)) ?? 0;
-  const flyingHeightM =
-    median(cameras, ({ center }) => center.upM - getTerrainHeightM(terrain, center)) ?? 0;
+  const flyingHeightM = median(cameras, (camera) => calculateFlyingHeightM(camera, terrain)) ?? 0;
   const pixelsPerWorkingPx =
     median(cameras, ({ lens }) => Math.max(lens.widthPx, lens.heightPx) / WORKING_LONG_SIDE_PX) ??
     1;
   const gpsResidualM = median(componentsByPhoto.keys(), (index) =>
-    calculateSeparationM(cameras[index].center, plan.photos[index].position),
+    measureDistanceM(cameras[index].center, plan.photos[index].position),
   );
   const errors = measureCheckErrors(model, gsdM * pixelsPerWorkingPx);
   const overlappingPairs = listOverlappingPairs(plan, photos, terrain);
@@ -75,7 +74,7 @@ export function assessQuality(
   );
 
   return {
-    ...judgeQuality({
+    ...applyQualityGate({
       usablePhotoCount: photos.length,
       matchedPhotoCount,
       hasHeightTags: plan.photos.some((photo) => photo.heightM !== null),

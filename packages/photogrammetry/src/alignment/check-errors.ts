@@ -1,8 +1,8 @@
+import { measureDistanceM } from "@cropmap/geo";
 import { mean, quantile } from "d3-array";
 import { getObservations, listTrackIndices } from "../adjustment/tracks.ts";
 import { calculateReprojectionErrors } from "../adjustment/triangulation.ts";
 import { backProjectPixel } from "../camera/index.ts";
-import { calculateSeparationM } from "../matching/point-index.ts";
 import type { FinalModel } from "./final-model.ts";
 
 /** In working pixels. */
@@ -13,7 +13,7 @@ export interface CheckErrors {
 }
 
 /**
- * A seam error is the distance between the two places where the map would draw one check point,
+ * A seam error is the distance between the two positions where the map would draw one check point,
  * from its reference photo and from another. No outlier is removed. Null without check points.
  */
 export function measureCheckErrors(
@@ -25,7 +25,7 @@ export function measureCheckErrors(
     const [reference, ...others] = getObservations(tracks, track).map(({ photoIndex, x, y }) =>
       backProjectPixel(cameras[photoIndex], terrain, { x, y }),
     );
-    return others.map((other) => calculateSeparationM(reference, other) / pixelSizeM);
+    return others.map((other) => measureDistanceM(reference, other) / pixelSizeM);
   });
   const reprojectionMeanPx = mean(calculateReprojectionErrors(checkScene).filter(Number.isFinite));
   if (reprojectionMeanPx === undefined) return null;

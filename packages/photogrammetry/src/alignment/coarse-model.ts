@@ -6,7 +6,7 @@ import {
 } from "../adjustment/adjust-bundle.ts";
 import { type Bundle, createCameras } from "../adjustment/bundle.ts";
 import { selectInliers } from "../adjustment/inliers.ts";
-import { thinTracks } from "../adjustment/track-selection.ts";
+import { subsampleTracks } from "../adjustment/subsample-tracks.ts";
 import type { Observation, Tracks } from "../adjustment/tracks.ts";
 import { calculateGsdM } from "../camera/index.ts";
 import type { PatchLayout } from "../matching/ground-patches.ts";
@@ -14,7 +14,7 @@ import { fitTerrain } from "../terrain/fit-terrain.ts";
 import { estimateInitialPoses, type MatchedGroup } from "./initial-poses.ts";
 import { createPosePrior } from "./pose-priors.ts";
 
-/** Good to a working pixel or two: enough to predict where a ground patch appears. */
+/** Accurate to 1 or 2 working pixels, which is enough to predict where a ground patch appears. */
 export interface CoarseModel extends Omit<PatchLayout, "patchSpacingPx"> {
   bundle: Bundle;
   /** The keypoint tracks that agree with `bundle`. */
@@ -28,7 +28,7 @@ const INITIAL_ERROR_PX = 40;
 const MAX_ITERATION_COUNT = 25;
 /** A small group converges slowly, and its iterations cost little. */
 const PHOTO_ITERATION_BUDGET = 300;
-const THINNING_CELL_SIZE_PX = 80;
+const SUBSAMPLING_CELL_SIZE_PX = 80;
 const TERRAIN_CELL_SIZE_PX = 40;
 
 export function solveCoarseModel(
@@ -44,7 +44,7 @@ export function solveCoarseModel(
   const problem: BundleProblem = {
     bundle: { poses, lenses },
     priors: { poses: posePriors, lenses },
-    tracks: thinTracks(tracks, THINNING_CELL_SIZE_PX, 1),
+    tracks: subsampleTracks(tracks, SUBSAMPLING_CELL_SIZE_PX, 1),
     pixelSigma: KEYPOINT_SIGMA_PX,
   };
   const bundle = adjustBundle(problem, {

@@ -6,7 +6,7 @@ import {
 } from "../adjustment/adjust-bundle.ts";
 import { createCameras } from "../adjustment/bundle.ts";
 import { selectInliers } from "../adjustment/inliers.ts";
-import { thinTracks } from "../adjustment/track-selection.ts";
+import { subsampleTracks } from "../adjustment/subsample-tracks.ts";
 import {
   concatenateTracks,
   countSharedTracks,
@@ -17,7 +17,7 @@ import {
 } from "../adjustment/tracks.ts";
 import type { Scene } from "../adjustment/triangulation.ts";
 import type { Camera } from "../camera/index.ts";
-import { DisjointSets } from "../matching/disjoint-sets.ts";
+import { DisjointSets } from "../numeric/disjoint-sets.ts";
 import { fitTerrain } from "../terrain/fit-terrain.ts";
 import type { Terrain } from "../terrain/index.ts";
 import { createFinalProblem } from "./final-problem.ts";
@@ -29,7 +29,7 @@ export interface FinalModel {
   /** Groups of photo indices that tie points connect. */
   components: number[][];
   terrain: Terrain;
-  /** Tie points that neither the adjustment nor the terrain has seen. */
+  /** Tie points held out of the adjustment and the terrain fit. */
   checkScene: Scene;
 }
 
@@ -39,7 +39,7 @@ const INITIAL_ERROR_PX = 4;
 const MAX_ITERATION_COUNT = 10;
 const CHECK_POINT_INTERVAL = 10;
 /** In patch spacings. */
-const THINNING_CELL_SIZE = 4.5;
+const SUBSAMPLING_CELL_SIZE = 4.5;
 const TRACKS_PER_CELL = 2;
 const MIN_SHARED_TRACK_COUNT = 6;
 /** The cosine of 50°. A pose that tilts further comes from false matches, or sees the horizon. */
@@ -84,12 +84,16 @@ export function solveFinalModel(
   onProgress: (fraction: number) => void,
 ): FinalModel {
   const parts = submodels.map(splitTracks);
-  const thinnedTracks = concatenateTracks(
+  const subsampledTracks = concatenateTracks(
     parts.map((part) =>
-      thinTracks(part.modelTracks, THINNING_CELL_SIZE * plan.patchSpacingPx, TRACKS_PER_CELL),
+      subsampleTracks(
+        part.modelTracks,
+        SUBSAMPLING_CELL_SIZE * plan.patchSpacingPx,
+        TRACKS_PER_CELL,
+      ),
     ),
   );
-  const problem = createFinalProblem(plan, submodels, thinnedTracks);
+  const problem = createFinalProblem(plan, submodels, subsampledTracks);
   const bundle = adjustBundle(problem, {
     initialErrorPx: INITIAL_ERROR_PX,
     maxIterationCount: MAX_ITERATION_COUNT,

@@ -1,10 +1,15 @@
-import { createLocalProjection, type LatLng, type LocalPoint, toDegrees } from "@cropmap/geo";
+import {
+  createLocalProjection,
+  type LatLng,
+  type LocalPoint,
+  measureDistanceM,
+  toDegrees,
+} from "@cropmap/geo";
 import type { PhotoMetadata } from "@cropmap/photo-metadata";
 import { count, greatest, least, median } from "d3-array";
 import { createPinholeLens, type Lens, resizeLens } from "../camera/index.ts";
 import type { UsablePhotoSummary } from "../features/photo-artifacts.ts";
 import { calculateWorkingSize } from "../features/working-size.ts";
-import { calculateSeparationM } from "../matching/point-index.ts";
 import type { FlightPhoto } from "./stage-artifacts.ts";
 
 /** A 24 mm equivalent lens, as on most camera drones, in image widths. */
@@ -32,7 +37,7 @@ function createTaggedLens(group: PhotoMetadata[]): Lens {
 /** The bearing of the shorter leg to or from `index`; the longer one may be a turn. */
 function calculateCourseDeg(path: LocalPoint[], index: number): number {
   const legStarts = [index - 1, index].filter((start) => start >= 0 && start + 1 < path.length);
-  const start = least(legStarts, (from) => calculateSeparationM(path[from], path[from + 1]));
+  const start = least(legStarts, (from) => measureDistanceM(path[from], path[from + 1]));
   if (start === undefined) return 0;
   const [from, to] = [path[start], path[start + 1]];
   return toDegrees(Math.atan2(to.eastM - from.eastM, to.northM - from.northM));

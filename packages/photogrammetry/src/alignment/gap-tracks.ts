@@ -13,7 +13,7 @@ const GAP_SIZE_PX = 36;
 const MIN_PATCHES_PER_PHOTO = 30;
 
 /**
- * Selects the keypoint tracks that stand in for patches where those fail, as on treetops and on
+ * Selects the keypoint tracks that replace patches where those fail, as on treetops and on
  * leaves in the wind. They are less precise, but keep such photos connected.
  */
 export function selectGapTracks(

@@ -3,5 +3,5 @@ export * from "./align-flight.ts";
 export * from "./alignment.ts";
 export * from "./merge-blocks.ts";
 export * from "./plan-alignment.ts";
-export type { AlignmentProgress, ProgressListener } from "./progress.ts";
+export type { ProgressListener } from "./progress.ts";
 export { readAlignment } from "./stage-artifacts.ts";

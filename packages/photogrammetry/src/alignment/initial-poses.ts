@@ -1,8 +1,9 @@
 import { type LocalPoint, toDegrees, toRadians } from "@cropmap/geo";
-import { median, sort, sum, variance } from "d3-array";
+import { median, sum, variance } from "d3-array";
 import { createCamera, type Pose } from "../adjustment/bundle.ts";
 import { calculateViewRay, type ImagePoint, type Lens } from "../camera/index.ts";
 import type { MatchedPair } from "../matching/match-graph.ts";
+import { calculateWeightedMedian } from "../numeric/statistics.ts";
 import {
   assumeUncertainty,
   createTaggedPose,
@@ -29,12 +30,12 @@ interface DatumVote {
 
 /** The tags count as much as a GPS baseline of this length. */
 const TAG_BASELINE_M = 5;
-/** Longer baselines count no more, since a GPS glitch makes a long one. */
+/** Caps the weight of a baseline, since a GPS outlier makes a long one. */
 const MAX_BASELINE_M = 20;
 /** Above these values of `calculateGpsLeverageM`, GPS gives yaw and height better than the tags. */
 const MIN_YAW_LEVERAGE_M = 7;
 const MIN_HEIGHT_LEVERAGE_M = 25;
-const LOOSE_SIGMA_FACTOR = 10;
+const WEAK_PRIOR_SIGMA_FACTOR = 10;
 const MIN_AVERAGED_PAIR_COUNT = 10;
 const YAW_TOLERANCE_RAD = toRadians(20);
 
@@ -46,7 +47,7 @@ function calculateGpsLeverageM(photos: FlightPhoto[]): number {
   return Math.sqrt(varianceM2 * (photos.length - 1));
 }
 
-function voteFromPair({ photos, lenses, yawsRad }: MatchedGroup, pair: MatchedPair): DatumVote {
+function createPairVote({ photos, lenses, yawsRad }: MatchedGroup, pair: MatchedPair): DatumVote {
   /** Where `pixel` meets the ground, relative to a camera 1 m above it. */
   function calculateGroundOffset(index: number, pixel: ImagePoint): LocalPoint {
     const pose = createTaggedPose(photos[index], toDegrees(yawsRad[index]), 1);
@@ -66,7 +67,7 @@ function voteFromPair({ photos, lenses, yawsRad }: MatchedGroup, pair: MatchedPa
   };
 }
 
-function voteFromTags({ photos, yawsRad }: MatchedGroup): DatumVote {
+function createTagVote({ photos, yawsRad }: MatchedGroup): DatumVote {
   return {
     heightM: median(photos, (photo) => photo.heightM) ?? DEFAULT_HEIGHT_M,
     yawOffsetRad: toRadians(photos[0].guessedYawDeg) - yawsRad[0],
@@ -74,10 +75,8 @@ function voteFromTags({ photos, yawsRad }: MatchedGroup): DatumVote {
   };
 }
 
-function calculateWeightedMedianHeightM(votes: DatumVote[]): number {
-  let remainingWeight = sum(votes, (vote) => vote.weight) / 2;
-  return sort(votes, (vote) => vote.heightM).find((vote) => (remainingWeight -= vote.weight) <= 0)!
-    .heightM;
+function estimateHeightM(votes: DatumVote[]): number {
+  return calculateWeightedMedian(votes.map(({ heightM, weight }) => ({ value: heightM, weight })))!;
 }
 
 /** One tilted photo can outvote a few pairs, so among few, any pair that confirms the tags decides. */
@@ -101,16 +100,16 @@ export function estimateInitialPoses(group: MatchedGroup): {
   poses: Pose[];
   uncertainty: GroupUncertainty;
 } {
-  const votes = [voteFromTags(group), ...group.pairs.map((pair) => voteFromPair(group, pair))];
+  const votes = [createTagVote(group), ...group.pairs.map((pair) => createPairVote(group, pair))];
   const leverageM = calculateGpsLeverageM(group.photos);
   const isYawFromGps = leverageM > MIN_YAW_LEVERAGE_M;
   const hasHeightTags = group.photos.some((photo) => photo.heightM !== null);
   const isHeightFromGps = hasHeightTags ? leverageM > MIN_HEIGHT_LEVERAGE_M : isYawFromGps;
-  const heightM = isHeightFromGps ? calculateWeightedMedianHeightM(votes) : votes[0].heightM;
+  const heightM = isHeightFromGps ? estimateHeightM(votes) : votes[0].heightM;
   const yawOffsetRad = estimateYawOffsetRad(votes);
   const uncertainty = assumeUncertainty(group.photos.length);
-  if (isYawFromGps) uncertainty.yawSigmaDeg *= LOOSE_SIGMA_FACTOR;
-  if (isHeightFromGps) uncertainty.relativeHeightSigma *= LOOSE_SIGMA_FACTOR;
+  if (isYawFromGps) uncertainty.yawSigmaDeg *= WEAK_PRIOR_SIGMA_FACTOR;
+  if (isHeightFromGps) uncertainty.relativeHeightSigma *= WEAK_PRIOR_SIGMA_FACTOR;
   const poses = group.photos.map((photo, index) =>
     createTaggedPose(photo, toDegrees(group.yawsRad[index] + yawOffsetRad), heightM),
   );

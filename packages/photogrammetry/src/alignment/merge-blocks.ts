@@ -1,9 +1,9 @@
 import type { ArtifactStore } from "../store/index.ts";
+import { createAlignedPhotos } from "./aligned-photos.ts";
 import { type Alignment, ALIGNMENT_VERSION } from "./alignment.ts";
 import { assessQuality } from "./assess-quality.ts";
 import { solveFinalModel } from "./final-model.ts";
-import { placePhotos } from "./place-photos.ts";
-import { type ProgressListener, reportStep } from "./progress.ts";
+import { type ProgressListener, sliceProgress } from "./progress.ts";
 import {
   alignmentArtifact,
   FLIGHT_ID,
@@ -28,9 +28,9 @@ export async function mergeBlocks({ store, onProgress }: MergeInput): Promise<Al
   const model = solveFinalModel(
     plan,
     blocks.flat(),
-    reportStep(onProgress, "adjustment", 0, ADJUSTMENT_SHARE),
+    sliceProgress(onProgress, 0, ADJUSTMENT_SHARE),
   );
-  const photos = placePhotos(plan.photos, model);
+  const photos = createAlignedPhotos(plan.photos, model);
   const alignment: Alignment = {
     version: ALIGNMENT_VERSION,
     origin: plan.origin,
@@ -40,6 +40,6 @@ export async function mergeBlocks({ store, onProgress }: MergeInput): Promise<Al
     quality: assessQuality(plan, model, photos),
   };
   await alignmentArtifact.write(store, FLIGHT_ID, alignment);
-  onProgress?.({ stage: "adjustment", fraction: 1 });
+  onProgress?.(1);
   return alignment;
 }

@@ -1,8 +1,9 @@
 import { MAX_FLIGHT_CAPTURE_COUNT } from "@cropmap/contracts/photo-limits";
 import { median } from "d3-array";
-import { type PhotoSummary, readPhotoSummary } from "../features/photo-artifacts.ts";
+import pMap from "p-map";
+import { summaryArtifact } from "../features/photo-artifacts.ts";
 import { WORKING_LONG_SIDE_PX } from "../features/working-size.ts";
-import type { ArtifactStore } from "../store/index.ts";
+import { type ArtifactStore, READ_CONCURRENCY } from "../store/index.ts";
 import { createFlightPhotos } from "./flight-photos.ts";
 import { partitionPhotos } from "./partition-photos.ts";
 import { screenPhotos } from "./screen-photos.ts";
@@ -19,33 +20,21 @@ export interface PlanningInput {
 /** Photos in a block, without its overlap. */
 const MIN_BLOCK_SIZE = 24;
 const MAX_BLOCK_SIZE = 400;
-const CONCURRENT_READ_COUNT = 32;
 const MAX_PATCH_SPACING_PX = 18;
 const MIN_FULL_SIZE_PATCH_SPACING_PX = 50;
 const SMALL_FLIGHT_PHOTO_COUNT = 50;
 
-/** A small flight can afford a denser terrain, as far as its photos' resolution calls for one. */
+/** A small flight gets denser patches at the same cost, down to a limit set by its resolution. */
 function choosePatchSpacingPx(photos: FlightPhoto[]): number {
   const longSidePx = median(photos, (photo) => Math.max(photo.widthPx, photo.heightPx)) ?? 1;
-  const usefulPx = (MIN_FULL_SIZE_PATCH_SPACING_PX * WORKING_LONG_SIDE_PX) / longSidePx;
-  const affordablePx = (MAX_PATCH_SPACING_PX * photos.length) / SMALL_FLIGHT_PHOTO_COUNT;
-  return Math.min(Math.max(usefulPx, affordablePx), MAX_PATCH_SPACING_PX);
+  const resolutionLimitPx = (MIN_FULL_SIZE_PATCH_SPACING_PX * WORKING_LONG_SIDE_PX) / longSidePx;
+  const costLimitPx = (MAX_PATCH_SPACING_PX * photos.length) / SMALL_FLIGHT_PHOTO_COUNT;
+  return Math.min(Math.max(resolutionLimitPx, costLimitPx), MAX_PATCH_SPACING_PX);
 }
 
 function calculateBlockCount(photoCount: number, workerCount: number): number {
   const parallelCount = Math.min(workerCount, Math.floor(photoCount / MIN_BLOCK_SIZE));
   return Math.max(parallelCount, Math.ceil(photoCount / MAX_BLOCK_SIZE));
-}
-
-async function readSummaries(store: ArtifactStore, photoIds: string[]): Promise<PhotoSummary[]> {
-  const summaries: PhotoSummary[] = [];
-  for (let start = 0; start < photoIds.length; start += CONCURRENT_READ_COUNT) {
-    const batch = photoIds.slice(start, start + CONCURRENT_READ_COUNT);
-    summaries.push(
-      ...(await Promise.all(batch.map((photoId) => readPhotoSummary(store, photoId)))),
-    );
-  }
-  return summaries;
 }
 
 /** Screens a flight's photos and splits them into the blocks that `alignBlock` solves. */
@@ -56,11 +45,10 @@ export async function planAlignment(input: PlanningInput): Promise<{ blockCount:
       `photoCount=${photoIds.length} exceeds the limit of ${MAX_FLIGHT_CAPTURE_COUNT}`,
     );
   }
-  const {
-    center: origin,
-    usablePhotos,
-    rejectedPhotos,
-  } = screenPhotos(await readSummaries(store, photoIds));
+  const summaries = await pMap(photoIds, (photoId) => summaryArtifact.read(store, photoId), {
+    concurrency: READ_CONCURRENCY,
+  });
+  const { center: origin, usablePhotos, rejectedPhotos } = screenPhotos(summaries);
   const flight = createFlightPhotos(usablePhotos, origin);
   const { photos, blocks } = partitionPhotos(
     flight.photos,

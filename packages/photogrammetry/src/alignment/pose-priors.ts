@@ -1,18 +1,18 @@
-import { toRadians } from "@cropmap/geo";
+import { measureDistanceM, toRadians } from "@cropmap/geo";
 import { median } from "d3-array";
 import type { Pose } from "../adjustment/bundle.ts";
 import type { PosePrior } from "../adjustment/priors.ts";
 import { calculateYawDeg, createRotation } from "../camera/index.ts";
 import { listCandidatePairs } from "../matching/candidate-pairs.ts";
-import { calculateSeparationM } from "../matching/point-index.ts";
+import { SIGMA_PER_MEDIAN_DEVIATION } from "../numeric/statistics.ts";
 import type { FlightPhoto, PlacedPhoto } from "./stage-artifacts.ts";
 
-/** How far the tags of a connected group of photos are trusted. */
+/** Standard deviations of the tags of a connected group of photos. */
 export interface GroupUncertainty {
   gpsSigmaM: number;
   /** Of the difference between two neighboring photos. */
   altitudeSigmaM: number;
-  /** These two hold a group's yaw and height where GPS leaves them open. */
+  /** These two constrain a group's yaw and height where GPS does not. */
   yawSigmaDeg: number;
   relativeHeightSigma: number;
 }
@@ -30,8 +30,6 @@ const RTK_SIGMA_M = 0.1;
 const MIN_GPS_SIGMA_M = 0.3;
 const MIN_ALTITUDE_SIGMA_M = 0.5;
 const MIN_MEASURED_GROUP_SIZE = 10;
-/** Of a normal distribution. */
-const SIGMAS_PER_MEDIAN_DEVIATION = 1.48;
 
 export function assumeUncertainty(photoCount: number): GroupUncertainty {
   return {
@@ -47,7 +45,7 @@ export function measureUncertainty(photos: FlightPhoto[], poses: Pose[]): GroupU
   const assumed = assumeUncertainty(photos.length);
   if (photos.length < MIN_MEASURED_GROUP_SIZE) return assumed;
   const gpsResidualM = median(photos, (photo, index) =>
-    calculateSeparationM(photo.position, poses[index].center),
+    measureDistanceM(photo.position, poses[index].center),
   )!;
   const offsetsM = photos.map((photo, index) => (photo.altitudeM ?? NaN) - poses[index].center.upM);
   const altitudeResidualM = median(
@@ -58,7 +56,7 @@ export function measureUncertainty(photos: FlightPhoto[], poses: Pose[]): GroupU
     ...assumed,
     gpsSigmaM: Math.max(gpsResidualM, MIN_GPS_SIGMA_M),
     altitudeSigmaM: Math.max(
-      SIGMAS_PER_MEDIAN_DEVIATION * (altitudeResidualM ?? 0),
+      SIGMA_PER_MEDIAN_DEVIATION * (altitudeResidualM ?? 0),
       MIN_ALTITUDE_SIGMA_M,
     ),
   };

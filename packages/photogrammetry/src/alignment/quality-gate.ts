@@ -1,7 +1,7 @@
 import type { AlignmentQuality } from "./alignment.ts";
 
-/** What the verdict rests on. Reprojection error is absent, because broken maps pass it. */
-export interface QualityEvidence {
+/** Reprojection error is not among them, because it stays low in invalid alignments. */
+export interface QualityMetrics {
   usablePhotoCount: number;
   matchedPhotoCount: number;
   hasHeightTags: boolean;
@@ -14,10 +14,10 @@ export interface QualityEvidence {
   seamP95WorkingPx: number;
 }
 
-type Judgment = Pick<AlignmentQuality, "verdict" | "reason">;
+type GateResult = Pick<AlignmentQuality, "verdict" | "reason">;
 
-interface QualityRule extends Judgment {
-  isViolated: (evidence: QualityEvidence) => boolean;
+interface QualityRule extends GateResult {
+  isViolated: (metrics: QualityMetrics) => boolean;
 }
 
 const MIN_GATED_PAIR_COUNT = 5;
@@ -85,7 +85,7 @@ const QUALITY_RULES: QualityRule[] = [
   },
 ];
 
-export function judgeQuality(evidence: QualityEvidence): Judgment {
-  const rule = QUALITY_RULES.find(({ isViolated }) => isViolated(evidence));
+export function applyQualityGate(metrics: QualityMetrics): GateResult {
+  const rule = QUALITY_RULES.find(({ isViolated }) => isViolated(metrics));
   return { verdict: rule?.verdict ?? "good", reason: rule?.reason ?? null };
 }

@@ -1,9 +1,9 @@
-import { createLocalProjection, type LatLng } from "@cropmap/geo";
+import { createLocalProjection, type LatLng, measureDistanceM } from "@cropmap/geo";
 import { createRejection, type RejectionCode } from "@cropmap/photo-metadata";
 import { greatest, median, sum } from "d3-array";
 import type { PhotoSummary, UsablePhotoSummary } from "../features/photo-artifacts.ts";
 import { WORKING_LONG_SIDE_PX } from "../features/working-size.ts";
-import { calculateSeparationM, createNeighborSearch } from "../matching/point-index.ts";
+import { createNeighborSearch } from "../matching/neighbor-search.ts";
 import type { RejectedPhoto } from "./alignment.ts";
 
 export interface ScreenedPhotos {
@@ -12,7 +12,7 @@ export interface ScreenedPhotos {
   rejectedPhotos: RejectedPhoto[];
 }
 
-/** Sound photos measure 0.28 or more, but strong crop rows lower the figure for a whole field. */
+/** Sharp photos measure 0.28 or more, but strong crop rows lower the figure for a whole field. */
 const BLURRED_SHARPNESS = 0.2;
 const BLURRED_RELATIVE_SHARPNESS = 0.55;
 const SHARPNESS_NEIGHBOR_COUNT = 8;
@@ -48,7 +48,7 @@ function findFarAwayPhotos(photos: UsablePhotoSummary[], center: LatLng): Usable
   const points = photos.map((photo) => toLocal(photo.metadata.position));
   const findNeighbors = createNeighborSearch(points);
   const gapsM = points.map((point) =>
-    calculateSeparationM(point, points[findNeighbors(point, 2).at(-1)!]),
+    measureDistanceM(point, points[findNeighbors(point, 2).at(-1)!]),
   );
   const maxGapM = Math.max(MIN_ISOLATION_M, MIN_RELATIVE_ISOLATION * (median(gapsM) ?? 0));
   return photos.filter(
@@ -91,8 +91,8 @@ export function screenPhotos(summaries: PhotoSummary[]): ScreenedPhotos {
   );
 
   function rejectPhotos(code: RejectionCode, photos: UsablePhotoSummary[]): void {
-    const faulty = new Set(photos);
-    usablePhotos = usablePhotos.filter((photo) => !faulty.has(photo));
+    const rejectedSet = new Set(photos);
+    usablePhotos = usablePhotos.filter((photo) => !rejectedSet.has(photo));
     for (const { photoId } of photos) rejectedPhotos.push({ photoId, ...createRejection(code) });
   }
 

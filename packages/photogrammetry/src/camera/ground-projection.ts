@@ -1,10 +1,11 @@
+import type { LocalPoint } from "@cropmap/geo";
 import { getTerrainHeightM, type Terrain } from "../terrain/terrain.ts";
-import { calculateViewRay, type Camera, type WorldPoint } from "./camera.ts";
+import { calculateViewRay, type Camera, projectPoint, type WorldPoint } from "./camera.ts";
 import type { ImagePoint } from "./lens.ts";
 
 const MAX_INTERSECTION_ITERATION_COUNT = 12;
 const INTERSECTION_TOLERANCE_M = 0.001;
-/** Rays nearer to the horizon are bent down to this descent, so that they meet the ground. */
+/** The descent of a ray near the horizon is raised to this, so that it intersects the terrain. */
 const MIN_RAY_DESCENT = 0.1;
 /** Bounds the secant step where the terrain runs almost parallel to the ray. */
 const MIN_CLEARANCE_SLOPE = 0.5;
@@ -31,6 +32,19 @@ export function backProjectPixel(camera: Camera, terrain: Terrain, pixel: ImageP
   return point;
 }
 
+/** The inverse of `backProjectPixel`. Null where `projectPoint` is. */
+export function projectGroundPoint(
+  camera: Camera,
+  terrain: Terrain,
+  point: LocalPoint,
+): ImagePoint | null {
+  return projectPoint(camera, getTerrainPoint(terrain, point));
+}
+
+export function getTerrainPoint(terrain: Terrain, point: LocalPoint): WorldPoint {
+  return { eastM: point.eastM, northM: point.northM, upM: getTerrainHeightM(terrain, point) };
+}
+
 /** The ground outline of a photo: its corners and edge midpoints, clockwise from the top left. */
 export function calculateFootprint(camera: Camera, terrain: Terrain): WorldPoint[] {
   const { widthPx, heightPx } = camera.lens;
@@ -41,7 +55,15 @@ export function calculateFootprint(camera: Camera, terrain: Terrain): WorldPoint
   );
 }
 
+export function calculateFlyingHeightM({ center }: Camera, terrain: Terrain): number {
+  return center.upM - getTerrainHeightM(terrain, center);
+}
+
 /** Ground sampling distance straight below the camera, in meters per pixel. */
-export function calculateGsdM({ center, lens }: Camera, terrain: Terrain): number {
-  return (center.upM - getTerrainHeightM(terrain, center)) / lens.focalXPx;
+export function calculateGsdM(camera: Camera, terrain: Terrain): number {
+  return calculateFlyingHeightM(camera, terrain) / camera.lens.focalXPx;
+}
+
+export function calculateFootprintShortSideM(camera: Camera, terrain: Terrain): number {
+  return calculateGsdM(camera, terrain) * Math.min(camera.lens.widthPx, camera.lens.heightPx);
 }

@@ -82,6 +82,11 @@ export function undistortPixel(lens: Lens, pixel: ImagePoint): ImagePoint {
   return { x, y };
 }
 
-export function isInsideImage(lens: Lens, { x, y }: ImagePoint): boolean {
-  return x >= 0 && y >= 0 && x <= lens.widthPx && y <= lens.heightPx;
+/** Distance to the nearest edge of the image; negative outside it. */
+export function calculateEdgeDistancePx(lens: Lens, { x, y }: ImagePoint): number {
+  return Math.min(x, y, lens.widthPx - x, lens.heightPx - y);
+}
+
+export function isInsideImage(lens: Lens, pixel: ImagePoint): boolean {
+  return calculateEdgeDistancePx(lens, pixel) >= 0;
 }

@@ -1,6 +1,8 @@
+import { clamp } from "es-toolkit/math";
 import pMap from "p-map";
 import type { AlignedPhoto } from "../alignment/index.ts";
-import type { Thumbnail } from "../features/index.ts";
+import { thumbnailArtifact } from "../features/photo-artifacts.ts";
+import { READ_CONCURRENCY, type ArtifactStore } from "../store/index.ts";
 import { calculateSampleMeans, fitExposureModel } from "./exposure-model.ts";
 import { fitGainGrid, type GainGrid } from "./gain-grid.ts";
 import type { SampleGrid } from "./ground-samples.ts";
@@ -9,7 +11,6 @@ import { COLOR_CHANNELS, observePhoto, type PhotoObservations } from "./observat
 /** Larger local differences, in log units, are parallax or moving objects rather than light. */
 const MAX_LOCAL_CORRECTION = 0.3;
 const MIN_BLEND_WEIGHT = 1e-6;
-const READ_CONCURRENCY = 16;
 
 /** Falls to zero at the photo's edge, so that the blend has no step where a photo ends. */
 function calculateBlendWeights({ us, vs }: PhotoObservations): Float32Array {
@@ -33,13 +34,10 @@ function calculateLogGains(
     corrected,
     photos.map(calculateBlendWeights),
   );
-  return photos.map(({ sampleIndexes }, photoIndex) =>
+  return photos.map(({ sampleIndices }, photoIndex) =>
     corrected[photoIndex].map((value, index) => {
-      const difference = blend[sampleIndexes[index]] - value;
-      const correction = Math.min(
-        Math.max(difference, -MAX_LOCAL_CORRECTION),
-        MAX_LOCAL_CORRECTION,
-      );
+      const difference = blend[sampleIndices[index]] - value;
+      const correction = clamp(difference, -MAX_LOCAL_CORRECTION, MAX_LOCAL_CORRECTION);
       return correction - model[photoIndex][index];
     }),
   );
@@ -52,11 +50,12 @@ function calculateLogGains(
 export async function balanceExposure(
   photos: AlignedPhoto[],
   grid: SampleGrid,
-  readThumbnail: (photoId: string) => Promise<Thumbnail>,
+  store: ArtifactStore,
 ): Promise<GainGrid[]> {
   const observations = await pMap(
     photos,
-    async ({ photoId, camera }) => observePhoto(grid, camera, await readThumbnail(photoId)),
+    async ({ photoId, camera }) =>
+      observePhoto(grid, camera, await thumbnailArtifact.read(store, photoId)),
     { concurrency: READ_CONCURRENCY },
   );
   const logGains = COLOR_CHANNELS.map((channel) =>

@@ -14,8 +14,8 @@ type ObservedValues = Float32Array[];
 
 /** `parameters` holds the shading coefficients, then one log gain per photo. */
 function predictValues(photos: PhotoObservations[], parameters: Float64Array): ObservedValues {
-  return photos.map(({ shadingTerms, sampleIndexes }, photoIndex) => {
-    const values = new Float32Array(sampleIndexes.length);
+  return photos.map(({ shadingTerms, sampleIndices }, photoIndex) => {
+    const values = new Float32Array(sampleIndices.length);
     for (let index = 0; index < values.length; index++) {
       let value = parameters[SHADING_TERM_COUNT + photoIndex];
       for (let term = 0; term < SHADING_TERM_COUNT; term++) {
@@ -36,11 +36,11 @@ export function calculateSampleMeans(
 ): Float32Array {
   const sums = new Float32Array(sampleCount);
   const totalWeights = new Float32Array(sampleCount);
-  photos.forEach(({ sampleIndexes }, photoIndex) => {
-    for (let index = 0; index < sampleIndexes.length; index++) {
+  photos.forEach(({ sampleIndices }, photoIndex) => {
+    for (let index = 0; index < sampleIndices.length; index++) {
       const weight = weights ? weights[photoIndex][index] : 1;
-      sums[sampleIndexes[index]] += weight * values[photoIndex][index];
-      totalWeights[sampleIndexes[index]] += weight;
+      sums[sampleIndices[index]] += weight * values[photoIndex][index];
+      totalWeights[sampleIndices[index]] += weight;
     }
   });
   for (let index = 0; index < sampleCount; index++) sums[index] /= totalWeights[index];
@@ -56,9 +56,9 @@ function projectDifferences(
 ): Float64Array {
   const means = calculateSampleMeans(photos, sampleCount, values);
   const projection = new Float64Array(SHADING_TERM_COUNT + photos.length);
-  photos.forEach(({ shadingTerms, sampleIndexes }, photoIndex) => {
-    for (let index = 0; index < sampleIndexes.length; index++) {
-      const difference = (1 + penalty) * values[photoIndex][index] - means[sampleIndexes[index]];
+  photos.forEach(({ shadingTerms, sampleIndices }, photoIndex) => {
+    for (let index = 0; index < sampleIndices.length; index++) {
+      const difference = (1 + penalty) * values[photoIndex][index] - means[sampleIndices[index]];
       projection[SHADING_TERM_COUNT + photoIndex] += difference;
       for (let term = 0; term < SHADING_TERM_COUNT; term++) {
         projection[term] += difference * shadingTerms[index * SHADING_TERM_COUNT + term];

@@ -1,3 +1,5 @@
+import { clamp } from "es-toolkit/math";
+
 /** Nodes span the photo from edge to edge. */
 const COLUMN_COUNT = 17;
 const ROW_COUNT = 13;
@@ -59,8 +61,8 @@ export function fitGainGrid(samples: GainSamples): GainGrid {
 
 /** Bilinear interpolation in one channel of a gain grid. Outside the photo its edge continues. */
 export function interpolateGain(gains: Float32Array, u: number, v: number): number {
-  const x = Math.min(Math.max(u, 0), 1) * (COLUMN_COUNT - 1);
-  const y = Math.min(Math.max(v, 0), 1) * (ROW_COUNT - 1);
+  const x = clamp(u, 0, 1) * (COLUMN_COUNT - 1);
+  const y = clamp(v, 0, 1) * (ROW_COUNT - 1);
   const column = Math.min(Math.floor(x), COLUMN_COUNT - 2);
   const row = Math.min(Math.floor(y), ROW_COUNT - 2);
   const interpolateRow = (node: number): number =>

@@ -2,12 +2,13 @@ import { extent } from "d3-array";
 import {
   calculateFootprint,
   type Camera,
+  getTerrainPoint,
   type ImagePoint,
   isInsideImage,
   projectPoint,
   type WorldPoint,
 } from "../camera/index.ts";
-import { getTerrainHeightM, type Terrain } from "../terrain/index.ts";
+import type { Terrain } from "../terrain/index.ts";
 
 /** A coarse grid of ground points at which photos are compared. Rows run from south to north. */
 export interface SampleGrid {
@@ -53,15 +54,12 @@ export function listGroundSamples(grid: SampleGrid, camera: Camera): GroundSampl
   const { terrain, westM, southM, spacingM } = grid;
   const { west, south, east, north } = calculateExtent(calculateFootprint(camera, terrain));
   const firstColumn = Math.ceil((west - westM) / spacingM);
+  const firstRow = Math.ceil((south - southM) / spacingM);
   const samples: GroundSample[] = [];
-  for (
-    let row = Math.ceil((south - southM) / spacingM);
-    row <= (north - southM) / spacingM;
-    row++
-  ) {
+  for (let row = firstRow; row <= (north - southM) / spacingM; row++) {
     for (let column = firstColumn; column <= (east - westM) / spacingM; column++) {
-      const ground = { eastM: westM + column * spacingM, northM: southM + row * spacingM, upM: 0 };
-      ground.upM = getTerrainHeightM(terrain, ground);
+      const point = { eastM: westM + column * spacingM, northM: southM + row * spacingM };
+      const ground = getTerrainPoint(terrain, point);
       const pixel = projectPoint(camera, ground);
       if (!pixel || !isInsideImage(camera.lens, pixel)) continue;
       samples.push({ sampleIndex: row * grid.columnCount + column, ground, pixel });

@@ -1,5 +1,5 @@
 import type { Camera } from "../camera/index.ts";
-import type { Thumbnail } from "../features/index.ts";
+import type { Thumbnail } from "../features/thumbnail.ts";
 import { type GroundSample, listGroundSamples, type SampleGrid } from "./ground-samples.ts";
 
 export const COLOR_CHANNELS = [0, 1, 2];
@@ -11,7 +11,7 @@ const BLACK_OFFSET = 4;
 
 /** What one photo shows at the points of the sample grid. The arrays are parallel. */
 export interface PhotoObservations {
-  sampleIndexes: Uint32Array;
+  sampleIndices: Uint32Array;
   /** Fractions of the photo's width and height. */
   us: Float32Array;
   vs: Float32Array;
@@ -64,7 +64,7 @@ export function observePhoto(
   const us = new Float32Array(samples.map(({ pixel }) => pixel.x / camera.lens.widthPx));
   const vs = new Float32Array(samples.map(({ pixel }) => pixel.y / camera.lens.heightPx));
   return {
-    sampleIndexes: new Uint32Array(samples.map(({ sampleIndex }) => sampleIndex)),
+    sampleIndices: new Uint32Array(samples.map(({ sampleIndex }) => sampleIndex)),
     us,
     vs,
     shadingTerms: new Float32Array(

@@ -2,6 +2,8 @@
 // Rotating the image by one sector therefore rotates the descriptor by one byte, so descriptors
 // are computed once, without a heading, and can still be compared at any relative rotation.
 
+import { toRadians } from "@cropmap/geo";
+
 export const SECTOR_COUNT = 32;
 export const SECTOR_ANGLE_RAD = (2 * Math.PI) / SECTOR_COUNT;
 export const DESCRIPTOR_BYTE_COUNT = SECTOR_COUNT;
@@ -49,7 +51,7 @@ const SECTOR_COMPARISONS: [PolarOffset, PolarOffset][] = [
 export function createDescriptorPattern(widthPx: number): number[] {
   return Array.from({ length: SECTOR_COUNT }, (_, sector) =>
     SECTOR_COMPARISONS.flat().map(([radiusPx, angleDeg]) => {
-      const angleRad = sector * SECTOR_ANGLE_RAD + (angleDeg * Math.PI) / 180;
+      const angleRad = sector * SECTOR_ANGLE_RAD + toRadians(angleDeg);
       const x = Math.round(radiusPx * Math.cos(angleRad));
       return Math.round(radiusPx * Math.sin(angleRad)) * widthPx + x;
     }),

@@ -5,7 +5,7 @@ export interface ImageStatistics {
   meanGray: number;
   /** RMS Laplacian over 1 px, divided by that over 4 px. White noise has 1; blur lowers it. */
   sharpness: number;
-  /** False for calm water and the like, whose sharpness says nothing about the camera. */
+  /** False for calm water and the like, where `sharpness` does not measure blur. */
   hasDetail: boolean;
 }
 

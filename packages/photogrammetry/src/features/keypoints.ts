@@ -61,11 +61,13 @@ function findMaxima({ widthPx, heightPx, response }: FilteredImage): Int32Array 
 
 /** Inserts into a short list of pixel indices that is sorted by descending response. */
 function insertByResponse(cell: number[], pixelIndex: number, response: Float32Array): void {
-  let rank = cell.length;
-  if (rank < KEYPOINTS_PER_CELL) cell.push(pixelIndex);
-  else if (response[pixelIndex] <= response[cell[--rank]]) return;
-  for (; rank > 0 && response[cell[rank - 1]] < response[pixelIndex]; rank--)
+  const isFull = cell.length === KEYPOINTS_PER_CELL;
+  let rank = isFull ? cell.length - 1 : cell.length;
+  if (isFull && response[pixelIndex] <= response[cell[rank]]) return;
+  while (rank > 0 && response[cell[rank - 1]] < response[pixelIndex]) {
     cell[rank] = cell[rank - 1];
+    rank--;
+  }
   cell[rank] = pixelIndex;
 }
 

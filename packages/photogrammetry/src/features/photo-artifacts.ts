@@ -1,6 +1,6 @@
 import type { LatLng } from "@cropmap/geo";
 import type { PhotoMetadata, PhotoRejection } from "@cropmap/photo-metadata";
-import { type ArtifactStore, defineArtifact } from "../store/index.ts";
+import { defineArtifact } from "../store/index.ts";
 import type { Keypoints } from "./keypoints.ts";
 import type { Thumbnail } from "./thumbnail.ts";
 import type { GrayImage } from "./working-image.ts";
@@ -19,7 +19,7 @@ export interface RejectedPhotoSummary {
   photoId: string;
   isUsable: false;
   rejection: PhotoRejection;
-  /** Null when the tags were at fault. */
+  /** Null when the photo was rejected for its tags. */
   position: LatLng | null;
 }
 
@@ -29,11 +29,3 @@ export const summaryArtifact = defineArtifact<PhotoSummary>("summaries", 1);
 export const thumbnailArtifact = defineArtifact<Thumbnail>("thumbnails", 1);
 export const keypointsArtifact = defineArtifact<Keypoints>("keypoints", 1);
 export const workingImageArtifact = defineArtifact<GrayImage>("working-images", 1);
-
-export function readPhotoSummary(store: ArtifactStore, photoId: string): Promise<PhotoSummary> {
-  return summaryArtifact.read(store, photoId);
-}
-
-export function readThumbnail(store: ArtifactStore, photoId: string): Promise<Thumbnail> {
-  return thumbnailArtifact.read(store, photoId);
-}

@@ -1,5 +1,6 @@
 import { MAX_PHOTO_MEGAPIXELS, type PhotoMetadata } from "@cropmap/photo-metadata";
 import sharp, { type Sharp } from "sharp";
+import { decodeRawValues } from "../multispectral/raw-values.ts";
 import { keypointKernel } from "./keypoint-kernel.ts";
 import { calculateWorkingSize, type ImageSize } from "./working-size.ts";
 
@@ -17,9 +18,7 @@ const MIN_BAND_MEAN = 2000;
 
 /** Maps a linear 16-bit band to 8-bit gray by a square root, with its mean at mid-gray. */
 async function decodeBand(pipeline: Sharp, blackLevel: number): Promise<Uint8Array> {
-  // Without "grey16", sharp reduces the samples to 8 bits.
-  const bytes = await pipeline.toColourspace("grey16").raw({ depth: "ushort" }).toBuffer();
-  const samples = new Uint16Array(bytes.buffer, bytes.byteOffset, bytes.length / 2);
+  const samples = await decodeRawValues(pipeline);
   const mean = samples.reduce((sum, sample) => sum + sample, 0) / samples.length - blackLevel;
   const gain = 1 / Math.max(mean, MIN_BAND_MEAN);
   const rgb = new Uint8Array(samples.length * 3);

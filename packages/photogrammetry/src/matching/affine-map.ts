@@ -1,3 +1,4 @@
+import { mean } from "d3-array";
 import type { ImagePoint } from "../camera/index.ts";
 import type { Match } from "./descriptor-matching.ts";
 
@@ -67,11 +68,10 @@ export function divideMaps(
 }
 
 function calculateCentroids(matches: Match[]): { from: ImagePoint; to: ImagePoint } {
-  const average = (getValue: (match: Match) => number): number =>
-    matches.reduce((sum, match) => sum + getValue(match), 0) / matches.length;
+  const getMean = (key: keyof Match): number => mean(matches, (match) => match[key])!;
   return {
-    from: { x: average((match) => match.firstX), y: average((match) => match.firstY) },
-    to: { x: average((match) => match.secondX), y: average((match) => match.secondY) },
+    from: { x: getMean("firstX"), y: getMean("firstY") },
+    to: { x: getMean("secondX"), y: getMean("secondY") },
   };
 }
 

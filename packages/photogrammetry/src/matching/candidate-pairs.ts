@@ -1,7 +1,7 @@
-import type { LocalPoint } from "@cropmap/geo";
+import { type LocalPoint, measureDistanceM } from "@cropmap/geo";
 import { sort } from "d3-array";
 import Delaunator from "delaunator";
-import { calculateSeparationM, createNeighborSearch } from "./point-index.ts";
+import { createNeighborSearch } from "./neighbor-search.ts";
 
 export interface CandidatePair {
   first: number;
@@ -16,7 +16,7 @@ const NEAREST_NEIGHBOR_COUNT = 2;
 const NEIGHBORHOOD_SIZE = 16;
 
 /**
- * The photo pairs worth matching, nearest first. Delaunay edges tie each flight line to the next,
+ * The photo pairs to match, nearest first. Delaunay edges tie each flight line to the next,
  * however much denser the photos are along a line than across.
  */
 export function listCandidatePairs(positions: LocalPoint[]): CandidatePair[] {
@@ -24,7 +24,7 @@ export function listCandidatePairs(positions: LocalPoint[]): CandidatePair[] {
   function addPair(one: number, other: number, isNearest = false): void {
     const first = Math.min(one, other);
     const second = Math.max(one, other);
-    const distanceM = calculateSeparationM(positions[first], positions[second]);
+    const distanceM = measureDistanceM(positions[first], positions[second]);
     const key = first * positions.length + second;
     if (isNearest || !pairsByKey.has(key))
       pairsByKey.set(key, { first, second, distanceM, isNearest });

@@ -22,7 +22,7 @@ export interface DescriptorComparison {
   second: Keypoints;
   queries: Uint8Array;
   targets: Uint8Array;
-  /** For each keypoint of `first`: the nearest of equal polarity, its distance, the next distance. */
+  /** One result for each keypoint of `first`, among those of equal polarity in `second`. */
   results: Int32Array;
 }
 
@@ -31,6 +31,8 @@ const MAX_DISTANCE_RATIO = 0.97;
 /** At a predicted position, a keypoint need only be among the more similar of its photo. */
 const MAX_GUIDED_DISTANCE_RATIO = 1.1;
 const GUIDED_RADIUS_PX = 4;
+/** Offsets in one result of `findNearestDescriptors`. */
+const RESULT_FIELD = { nearestIndex: 0, distance: 1, secondDistance: 2 } as const;
 const RESULT_LENGTH = 3;
 const TREE_NODE_SIZE = 16;
 
@@ -102,17 +104,17 @@ function selectOneToOne(matches: Match[]): Match[] {
   return [...bestByTarget.values()];
 }
 
-/** The keypoints whose nearest descriptor, anywhere in the second photo, stands out. */
+/** The keypoints whose nearest descriptor, anywhere in the second photo, passes the ratio test. */
 export function listDistinctMatches(comparison: DescriptorComparison): Match[] {
   const { first, second, results } = comparison;
   const matches: Match[] = [];
   for (let firstIndex = 0; firstIndex < first.count; firstIndex++) {
     const offset = firstIndex * RESULT_LENGTH;
-    if (results[offset + 1] >= MAX_DISTANCE_RATIO * results[offset + 2]) continue;
+    const distance = results[offset + RESULT_FIELD.distance];
+    if (distance >= MAX_DISTANCE_RATIO * results[offset + RESULT_FIELD.secondDistance]) continue;
     const rangeStart = firstIndex < first.brightCount ? 0 : second.brightCount;
-    matches.push(
-      createMatch(comparison, firstIndex, rangeStart + results[offset], results[offset + 1]),
-    );
+    const secondIndex = rangeStart + results[offset + RESULT_FIELD.nearestIndex];
+    matches.push(createMatch(comparison, firstIndex, secondIndex, distance));
   }
   return selectOneToOne(matches);
 }
@@ -140,7 +142,8 @@ export function listGuidedMatches(comparison: DescriptorComparison, map: AffineM
       first.positions[firstIndex * 2],
       first.positions[firstIndex * 2 + 1],
     );
-    const maxDistance = MAX_GUIDED_DISTANCE_RATIO * results[firstIndex * RESULT_LENGTH + 2];
+    const maxDistance =
+      MAX_GUIDED_DISTANCE_RATIO * results[firstIndex * RESULT_LENGTH + RESULT_FIELD.secondDistance];
     for (const secondIndex of tree.within(predicted.x, predicted.y, GUIDED_RADIUS_PX)) {
       functions.findNearestDescriptors(
         getDescriptorPointer(queries, firstIndex),
@@ -149,8 +152,9 @@ export function listGuidedMatches(comparison: DescriptorComparison, map: AffineM
         1,
         result.byteOffset,
       );
-      if (result[1] < maxDistance)
-        matches.push(createMatch(comparison, firstIndex, secondIndex, result[1]));
+      const distance = result[RESULT_FIELD.distance];
+      if (distance < maxDistance)
+        matches.push(createMatch(comparison, firstIndex, secondIndex, distance));
     }
   }
   return selectOneToOne(matches);

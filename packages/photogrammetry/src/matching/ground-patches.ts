@@ -14,7 +14,7 @@ export interface GroundPatch {
   /** The photo that supplies the template. */
   referenceIndex: number;
   center: WorldPoint;
-  /** Sought in every photo, to tie them together. Others only give a height, from a few photos. */
+  /** A tie point is searched for in every photo. Other patches only give a height, from a few. */
   isTiePoint: boolean;
   score: number;
 }
@@ -48,7 +48,7 @@ export function selectGroundPatches(
   keypointsByPhoto: Keypoints[],
 ): GroundPatch[] {
   const cellSizeM = patchSpacingPx * pixelSizeM;
-  const isTieLine = (coordinateM: number): boolean =>
+  const isTiePointCoordinate = (coordinateM: number): boolean =>
     Math.floor(coordinateM / cellSizeM) % TIE_POINT_INTERVAL === 0;
   const patchesByCell = new Map<number, GroundPatch>();
   cameras.forEach((camera, referenceIndex) => {
@@ -59,7 +59,7 @@ export function selectGroundPatches(
       const score = Math.sqrt(responses[index]) * calculateCentrality(camera.lens, pixel);
       const cell = getGroundCellKey(center, cellSizeM);
       if (score <= (patchesByCell.get(cell)?.score ?? 0)) continue;
-      const isTiePoint = isTieLine(center.eastM) && isTieLine(center.northM);
+      const isTiePoint = isTiePointCoordinate(center.eastM) && isTiePointCoordinate(center.northM);
       patchesByCell.set(cell, { referenceIndex, center, isTiePoint, score });
     }
   });

@@ -1,6 +1,6 @@
 import { cumsum } from "d3-array";
 import { type Observation, packTracks, type Tracks } from "../adjustment/tracks.ts";
-import { DisjointSets } from "./disjoint-sets.ts";
+import { DisjointSets } from "../numeric/disjoint-sets.ts";
 import type { MatchedPair } from "./match-graph.ts";
 
 /** Chains pairwise matches into tracks. A chain that visits one photo twice is dropped. */

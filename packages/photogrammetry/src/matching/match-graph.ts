@@ -2,10 +2,10 @@ import type { LocalPoint } from "@cropmap/geo";
 import { max, range } from "d3-array";
 import { SECTOR_ANGLE_RAD, SECTOR_COUNT, toSectorShift } from "../features/descriptor.ts";
 import type { Keypoints } from "../features/keypoints.ts";
+import { DisjointSets } from "../numeric/disjoint-sets.ts";
 import { type AffineMap, calculateMapAngleRad, fitAffineMap } from "./affine-map.ts";
 import { type CandidatePair, listCandidatePairs } from "./candidate-pairs.ts";
 import type { Match } from "./descriptor-matching.ts";
-import { DisjointSets } from "./disjoint-sets.ts";
 import { matchPair } from "./match-pair.ts";
 
 export interface MatchablePhoto {
@@ -52,7 +52,7 @@ const SEARCH_ROUNDS: SearchRound[] = [
   { scope: "overlapping", sectorOffsets: range(SECTOR_COUNT) },
 ];
 /** Pairs this much longer than any matched pair are still expected to overlap. */
-const REACH_MARGIN = 1.2;
+const OVERLAP_DISTANCE_FACTOR = 1.2;
 const MAX_STATIONARY_SHIFT_PX = 4;
 const MAX_STATIONARY_DISTANCE_M = 5;
 
@@ -89,9 +89,10 @@ function selectPairs(
   scope: SearchRound["scope"],
 ): CandidatePair[] {
   if (scope === "all") return pairs;
-  const provenReachM = REACH_MARGIN * (max(graph.pairs, (pair) => pair.distanceM) ?? 0);
+  const overlapDistanceM =
+    OVERLAP_DISTANCE_FACTOR * (max(graph.pairs, (pair) => pair.distanceM) ?? 0);
   return pairs
-    .filter((pair) => pair.distanceM <= Math.max(provenReachM, photos[pair.first].footprintM))
+    .filter((pair) => pair.distanceM <= Math.max(overlapDistanceM, photos[pair.first].footprintM))
     .filter((pair) => pair.isNearest || scope === "overlapping");
 }
 
@@ -110,11 +111,11 @@ export function buildMatchGraph(
     yawsRad: photos.map((photo) => photo.yawRad),
   };
   const candidates = listCandidatePairs(photos.map((photo) => photo.position));
-  const triedShiftsByOpenPair = new Map(candidates.map((pair) => [pair, new Set<number>()]));
+  const triedShiftsByUnmatchedPair = new Map(candidates.map((pair) => [pair, new Set<number>()]));
 
   function tryNewRotation(pair: CandidatePair, sectorOffset: number): void {
     const angleRad = predictAngleRad(graph, pair) + sectorOffset * SECTOR_ANGLE_RAD;
-    const triedShifts = triedShiftsByOpenPair.get(pair)!;
+    const triedShifts = triedShiftsByUnmatchedPair.get(pair)!;
     if (triedShifts.has(toSectorShift(angleRad))) return;
     triedShifts.add(toSectorShift(angleRad));
     const matches = matchPair(
@@ -125,7 +126,7 @@ export function buildMatchGraph(
     if (!matches) return;
     const matchedPair = { ...pair, matches, motion: fitAffineMap(matches) };
     if (isCameraArtifact(matchedPair)) return;
-    triedShiftsByOpenPair.delete(pair);
+    triedShiftsByUnmatchedPair.delete(pair);
     addPair(graph, matchedPair);
     onProgress(graph.pairs.length / candidates.length);
   }
@@ -133,11 +134,11 @@ export function buildMatchGraph(
   const isJoined = ({ first, second }: CandidatePair): boolean =>
     graph.components.areJoined(first, second);
   for (const { scope, sectorOffsets } of SEARCH_ROUNDS) {
-    const pairs = selectPairs(graph, photos, [...triedShiftsByOpenPair.keys()], scope);
+    const pairs = selectPairs(graph, photos, [...triedShiftsByUnmatchedPair.keys()], scope);
     for (const sectorOffset of sectorOffsets) {
       for (const pair of pairs) if (!isJoined(pair)) tryNewRotation(pair, sectorOffset);
     }
   }
-  for (const pair of triedShiftsByOpenPair.keys()) if (isJoined(pair)) tryNewRotation(pair, 0);
+  for (const pair of triedShiftsByUnmatchedPair.keys()) if (isJoined(pair)) tryNewRotation(pair, 0);
   return graph;
 }

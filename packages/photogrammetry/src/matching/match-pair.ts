@@ -21,8 +21,8 @@ const SEARCH_STRAIN = 0.3;
 const VERIFICATION_STRAIN = 0.12;
 /** Unrelated photos of farmland reach 6 by chance. */
 const MIN_SEED_MATCH_COUNT = 7;
-/** This many coherent matches need no further evidence. */
-const AMPLE_MATCH_COUNT = 40;
+/** This many coherent matches need no guided matching. */
+const SUFFICIENT_MATCH_COUNT = 40;
 const MIN_MATCH_COUNT = 18;
 /** Well-overlapping photos match on their strongest keypoints, at a sixth of the cost. */
 const QUICK_KEYPOINT_SHARE = 0.4;
@@ -73,11 +73,14 @@ function matchAllKeypoints(
 
   let matches = verifyMatches(seed, seed);
   const sectorShift = toSectorShift(calculateMapAngleRad(fitAffineMap(seed)));
-  if (matches.length < 2 * AMPLE_MATCH_COUNT && sectorShift !== toSectorShift(guessedAngleRad)) {
+  if (
+    matches.length < 2 * SUFFICIENT_MATCH_COUNT &&
+    sectorShift !== toSectorShift(guessedAngleRad)
+  ) {
     comparison = compareDescriptors(first, second, sectorShift, 1);
     matches = verifyMatches(listDistinctMatches(comparison), seed);
   }
-  if (matches.length >= AMPLE_MATCH_COUNT) return matches;
+  if (matches.length >= SUFFICIENT_MATCH_COUNT) return matches;
   if (matches.length < MIN_SEED_MATCH_COUNT) return null;
   const grown = growMatches(comparison, matches);
   const best = grown.length > matches.length ? grown : matches;

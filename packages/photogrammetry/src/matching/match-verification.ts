@@ -1,6 +1,6 @@
+import { DisjointSets } from "../numeric/disjoint-sets.ts";
 import type { LinearMap } from "./affine-map.ts";
 import type { Match } from "./descriptor-matching.ts";
-import { DisjointSets } from "./disjoint-sets.ts";
 
 /** Nearer keypoints share their descriptors' pixels, so their agreement proves little. */
 const MIN_NEIGHBOR_DISTANCE_PX = 12;

@@ -1,3 +1,4 @@
+import { clamp } from "es-toolkit/math";
 import type { ImagePoint } from "../camera/index.ts";
 import type { GrayImage } from "../features/working-image.ts";
 import { WORKING_LONG_SIDE_PX } from "../features/working-size.ts";
@@ -105,7 +106,7 @@ function findDistinctPeak(): number | null {
 
 /** Keeps the window, and the 1 px border of any template in it, inside the image. */
 function calculateWindowStart(centerPx: number, sizePx: number): number {
-  return Math.min(Math.max(Math.ceil(centerPx - WINDOW_SIZE / 2), 1), sizePx - WINDOW_SIZE);
+  return clamp(Math.ceil(centerPx - WINDOW_SIZE / 2), 1, sizePx - WINDOW_SIZE);
 }
 
 /** Exhaustive search by normalized cross-correlation, to the nearest pixel. */
@@ -143,11 +144,8 @@ function refinePatch(
   functions.normalizeTemplate(targetSamples.byteOffset);
   let shiftX = 0;
   let shiftY = 0;
-  for (
-    let iteration = 0, gain = 1;
-    iteration < MAX_REFINEMENT_COUNT;
-    iteration++, gain *= STEP_DECAY
-  ) {
+  let gain = 1;
+  for (let iteration = 0; iteration < MAX_REFINEMENT_COUNT; iteration++) {
     functions.computeTemplateShift(
       targetSamples.byteOffset,
       referenceTemplate.byteOffset,
@@ -155,6 +153,7 @@ function refinePatch(
     );
     shiftX += gain * shift[0];
     shiftY += gain * shift[1];
+    gain *= STEP_DECAY;
     const isNearPeak = shiftX ** 2 + shiftY ** 2 < MAX_TOTAL_SHIFT_PX ** 2;
     if (!isNearPeak) return null;
     if (shift[0] ** 2 + shift[1] ** 2 < CONVERGED_SHIFT_PX ** 2)

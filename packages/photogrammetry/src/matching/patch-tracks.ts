@@ -1,3 +1,4 @@
+import { measureDistanceM } from "@cropmap/geo";
 import {
   concatenateTracks,
   type Observation,
@@ -7,11 +8,10 @@ import {
 import type { GrayImage } from "../features/working-image.ts";
 import { WORKING_LONG_SIDE_PX } from "../features/working-size.ts";
 import { type AffineMap, divideMaps } from "./affine-map.ts";
+import { listNeighborhoods } from "./candidate-pairs.ts";
 import type { GroundPatch, PatchLayout } from "./ground-patches.ts";
 import { locatePatches } from "./patch-matching.ts";
 import { projectPatch, selectPatchPhotos } from "./patch-views.ts";
-import { listNeighborhoods } from "./candidate-pairs.ts";
-import { calculateSeparationM } from "./point-index.ts";
 
 export interface PatchTrackingInput extends PatchLayout {
   patches: GroundPatch[];
@@ -19,7 +19,7 @@ export interface PatchTrackingInput extends PatchLayout {
   onProgress: (fraction: number) => void;
 }
 
-/** One patch to seek in one photo, and the track that a match extends. */
+/** The search for one patch in one photo, and the track that a match extends. */
 interface PatchSearch {
   photoIndex: number;
   map: AffineMap;
@@ -39,12 +39,9 @@ function planSearches(
   const searches: PatchSearch[] = [];
   for (const photoIndex of selectPatchPhotos(layout, patch, neighborIndices)) {
     const view = projectPatch(layout, patch, photoIndex);
-    if (view)
-      searches.push({
-        photoIndex,
-        map: divideMaps(reference, view, view.pixel, reference.pixel),
-        observations,
-      });
+    if (!view) continue;
+    const map = divideMaps(reference, view, view.pixel, reference.pixel);
+    searches.push({ photoIndex, map, observations });
   }
   return searches;
 }
@@ -72,10 +69,18 @@ function listOverlappingPhotos({ cameras, pixelSizeM }: PatchLayout): number[][]
   return listNeighborhoods(centers).map((neighborIndices, photoIndex) =>
     neighborIndices.filter(
       (other) =>
-        calculateSeparationM(centers[other], centers[photoIndex]) <
-        WORKING_LONG_SIDE_PX * pixelSizeM,
+        measureDistanceM(centers[other], centers[photoIndex]) < WORKING_LONG_SIDE_PX * pixelSizeM,
     ),
   );
+}
+
+/** For each photo, the last reference photo whose searches read its image. */
+function findLastUses(neighborhoods: number[][]): Map<number, number> {
+  const lastUses = new Map<number, number>();
+  neighborhoods.forEach((neighborIndices, referenceIndex) => {
+    for (const index of [referenceIndex, ...neighborIndices]) lastUses.set(index, referenceIndex);
+  });
+  return lastUses;
 }
 
 /**
@@ -86,11 +91,7 @@ function listOverlappingPhotos({ cameras, pixelSizeM }: PatchLayout): number[][]
 export async function trackPatches(input: PatchTrackingInput): Promise<Tracks> {
   const patchesByReference = Map.groupBy(input.patches, (patch) => patch.referenceIndex);
   const neighborhoods = listOverlappingPhotos(input);
-  const lastUses = new Map(
-    neighborhoods.flatMap((neighborIndices, user) =>
-      [user, ...neighborIndices].map((used) => [used, user]),
-    ),
-  );
+  const lastUses = findLastUses(neighborhoods);
   const images = new Map<number, GrayImage>();
   const parts: Tracks[] = [];
   for (const [photoIndex, neighborIndices] of neighborhoods.entries()) {

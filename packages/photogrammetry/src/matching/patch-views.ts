@@ -1,5 +1,9 @@
-import { type ImagePoint, projectPoint } from "../camera/index.ts";
-import { getTerrainHeightM } from "../terrain/index.ts";
+import {
+  calculateEdgeDistancePx,
+  type ImagePoint,
+  projectGroundPoint,
+  projectPoint,
+} from "../camera/index.ts";
 import type { LinearMap } from "./affine-map.ts";
 import { calculateCentrality, type GroundPatch, type PatchLayout } from "./ground-patches.ts";
 
@@ -17,15 +21,11 @@ export function projectPatch(
   { center }: GroundPatch,
   photoIndex: number,
 ): PatchView | null {
-  const project = (eastM: number, northM: number): ImagePoint | null =>
-    projectPoint(cameras[photoIndex], {
-      eastM,
-      northM,
-      upM: getTerrainHeightM(terrain, { eastM, northM }),
-    });
-  const pixel = project(center.eastM, center.northM);
-  const east = project(center.eastM + pixelSizeM, center.northM);
-  const north = project(center.eastM, center.northM + pixelSizeM);
+  const camera = cameras[photoIndex];
+  const { eastM, northM } = center;
+  const pixel = projectGroundPoint(camera, terrain, { eastM, northM });
+  const east = projectGroundPoint(camera, terrain, { eastM: eastM + pixelSizeM, northM });
+  const north = projectGroundPoint(camera, terrain, { eastM, northM: northM + pixelSizeM });
   if (!pixel || !east || !north) return null;
   return {
     xByX: east.x - pixel.x,
@@ -36,7 +36,7 @@ export function projectPatch(
   };
 }
 
-/** The photos among `candidateIndices` in which to seek `patch`. */
+/** The photos among `candidateIndices` to search for `patch`. */
 export function selectPatchPhotos(
   { cameras }: PatchLayout,
   patch: GroundPatch,
@@ -46,15 +46,11 @@ export function selectPatchPhotos(
   for (const photoIndex of candidateIndices) {
     const { lens } = cameras[photoIndex];
     const pixel = projectPoint(cameras[photoIndex], patch.center);
-    if (
-      !pixel ||
-      Math.min(pixel.x, pixel.y, lens.widthPx - pixel.x, lens.heightPx - pixel.y) < IMAGE_MARGIN_PX
-    )
-      continue;
+    if (!pixel || calculateEdgeDistancePx(lens, pixel) < IMAGE_MARGIN_PX) continue;
     views.push({ photoIndex, centrality: calculateCentrality(lens, pixel) });
   }
-  if (!patch.isTiePoint && views.length > HEIGHT_VIEW_COUNT) {
-    views.sort((left, right) => right.centrality - left.centrality).splice(HEIGHT_VIEW_COUNT);
-  }
-  return views.map((view) => view.photoIndex);
+  if (patch.isTiePoint || views.length <= HEIGHT_VIEW_COUNT)
+    return views.map((view) => view.photoIndex);
+  views.sort((left, right) => right.centrality - left.centrality);
+  return views.slice(0, HEIGHT_VIEW_COUNT).map((view) => view.photoIndex);
 }

@@ -1,8 +1,9 @@
 import { TILE_SIZE_PX } from "@cropmap/geo";
 import { decodeBandImage, registerBands } from "../multispectral/index.ts";
 import { createArrayPool, TILE_PIXEL_COUNT, type TileKernel } from "../pyramid/index.ts";
+import type { ReadPhoto } from "../store/index.ts";
 import { CANVAS_CHANNELS, CANVAS_STRIDE, warpCapture } from "./band-warp.ts";
-import { BAND_SUM_STRIDE, type Compositor, type ReadPhoto } from "./compositor.ts";
+import { BAND_SUM_STRIDE, type Compositor } from "./compositor.ts";
 import type { MultispectralSource } from "./mosaic-plan.ts";
 
 /** No gain evens out the bands, so they are blended over about 15 % of the flight height. */

@@ -1,5 +1,6 @@
 import { TILE_SIZE_PX, type WorldPixel } from "@cropmap/geo";
 import { quantile } from "d3-array";
+import { clamp } from "es-toolkit/math";
 import { alignRegion, type PixelRegion } from "../pyramid/index.ts";
 import type { MosaicSource } from "./mosaic-plan.ts";
 
@@ -37,10 +38,8 @@ export function partitionRegion(
   const firstCount = Math.floor(blockCount / 2);
   const idealSize =
     quantile(points, firstCount / blockCount, (point) => point[axis])! - region[start];
-  const firstSize = Math.min(
-    Math.max(Math.round(idealSize / BLOCK_STEP_PX), 1) * BLOCK_STEP_PX,
-    region[size] - BLOCK_STEP_PX,
-  );
+  const alignedSize = Math.round(idealSize / BLOCK_STEP_PX) * BLOCK_STEP_PX;
+  const firstSize = clamp(alignedSize, BLOCK_STEP_PX, region[size] - BLOCK_STEP_PX);
   const border = region[start] + firstSize;
   const firstPoints = points.filter((point) => point[axis] < border);
   const secondPoints = points.filter((point) => point[axis] >= border);

@@ -1,8 +1,6 @@
 import type { ArrayPool } from "../pyramid/index.ts";
-import type { MosaicView } from "./scene.ts";
+import type { MosaicView } from "./mosaic-block.ts";
 import type { TileMesh } from "./tile-mesh.ts";
-
-export type ReadPhoto = (photoId: string) => Promise<Uint8Array>;
 
 /** Each cell of `sumBands` has four values: red, green, blue, or red, near-infrared; then padding. */
 export const BAND_SUM_STRIDE = 4;

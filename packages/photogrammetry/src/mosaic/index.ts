@@ -1,4 +1,4 @@
-export { BAND_SUM_STRIDE, type ReadPhoto } from "./compositor.ts";
+export { BAND_SUM_STRIDE } from "./compositor.ts";
 export { type MosaicPlan, type MosaicSource, readMosaicPlan } from "./mosaic-plan.ts";
 export * from "./orthomosaic-geotiff.ts";
 export * from "./orthomosaic-product.ts";

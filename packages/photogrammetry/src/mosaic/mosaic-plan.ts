@@ -2,7 +2,7 @@ import type { TileEntry } from "@cropmap/contracts/tile-manifest";
 import type { Bounds } from "@cropmap/geo";
 import type { Polygon } from "geojson";
 import { type ArtifactStore, defineArtifact } from "../store/index.ts";
-import type { MosaicBlock } from "./scene.ts";
+import type { MosaicBlock } from "./mosaic-block.ts";
 
 export interface MultispectralSource {
   type: "multispectral";

@@ -15,13 +15,11 @@ import {
   mapTileReader,
   openPyramid,
   type PreviewOptions,
-  readJson,
   readRegionPixels,
   renderPreview,
   type TileReader,
-  writeJson,
 } from "../pyramid/index.ts";
-import type { ArtifactStore } from "../store/index.ts";
+import { type ArtifactStore, readJson, writeJson } from "../store/index.ts";
 import type { MosaicPlan } from "./mosaic-plan.ts";
 
 const COVERAGE_RASTER_SIZE_PX = 1024;

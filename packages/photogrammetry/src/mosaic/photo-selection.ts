@@ -2,7 +2,7 @@ import { mean } from "d3-array";
 import type { AlignedPhoto } from "../alignment/index.ts";
 import { calculateGsdM } from "../camera/index.ts";
 import { listGroundSamples, type SampleGrid } from "../exposure/index.ts";
-import type { ViewGeometry } from "./scene.ts";
+import type { ViewGeometry } from "./mosaic-block.ts";
 import { MESH_CELL_SIZE_PX } from "./tile-mesh.ts";
 import { APPROXIMATE_PENALTY, calculateViewCost, MAX_BLUR_PENALTY } from "./view-cost.ts";
 
@@ -26,7 +26,7 @@ export interface PhotoSelection {
 
 interface Candidate {
   photo: RankedPhoto;
-  sampleIndexes: number[];
+  sampleIndices: number[];
   costs: number[];
 }
 
@@ -62,7 +62,7 @@ function listCandidates(photos: AlignedPhoto[], grid: SampleGrid, pixelSizeM: nu
     const samples = listGroundSamples(grid, camera);
     return {
       photo,
-      sampleIndexes: samples.map(({ sampleIndex }) => sampleIndex),
+      sampleIndices: samples.map(({ sampleIndex }) => sampleIndex),
       costs: samples.map(({ ground, pixel }) => calculateViewCost(photo, ground, pixel)),
     };
   });
@@ -71,19 +71,19 @@ function listCandidates(photos: AlignedPhoto[], grid: SampleGrid, pixelSizeM: nu
 /** Reverse greedy set cover: drops each photo, worst first, that others can replace everywhere. */
 function dropRedundantPhotos(candidates: Candidate[], bestCosts: Float64Array): RankedPhoto[] {
   const coverCounts = new Uint32Array(bestCosts.length);
-  const covers = candidates.map(({ photo, sampleIndexes, costs }) => {
-    const coveredIndexes = sampleIndexes.filter(
+  const covers = candidates.map(({ photo, sampleIndices, costs }) => {
+    const coveredIndices = sampleIndices.filter(
       (sampleIndex, index) => costs[index] < bestCosts[sampleIndex] + REPLACEMENT_COST_TOLERANCE,
     );
-    for (const sampleIndex of coveredIndexes) coverCounts[sampleIndex]++;
-    return { photo, coveredIndexes };
+    for (const sampleIndex of coveredIndices) coverCounts[sampleIndex]++;
+    return { photo, coveredIndices };
   });
   covers.sort((a, b) => b.photo.costPenalty - a.photo.costPenalty);
 
   const photos: RankedPhoto[] = [];
-  for (const { photo, coveredIndexes } of covers) {
-    if (coveredIndexes.some((sampleIndex) => coverCounts[sampleIndex] === 1)) photos.push(photo);
-    else for (const sampleIndex of coveredIndexes) coverCounts[sampleIndex]--;
+  for (const { photo, coveredIndices } of covers) {
+    if (coveredIndices.some((sampleIndex) => coverCounts[sampleIndex] === 1)) photos.push(photo);
+    else for (const sampleIndex of coveredIndices) coverCounts[sampleIndex]--;
   }
   return photos;
 }
@@ -98,8 +98,8 @@ export function selectPhotos(
   const bestCosts = new Float64Array(grid.sampleCount).fill(Infinity);
   const coverageMask = new Uint8Array(grid.sampleCount);
   const approximateMask = new Uint8Array(grid.sampleCount);
-  for (const { photo, sampleIndexes, costs } of candidates) {
-    sampleIndexes.forEach((sampleIndex, index) => {
+  for (const { photo, sampleIndices, costs } of candidates) {
+    sampleIndices.forEach((sampleIndex, index) => {
       if (costs[index] >= bestCosts[sampleIndex]) return;
       bestCosts[sampleIndex] = costs[index];
       coverageMask[sampleIndex] = 1;

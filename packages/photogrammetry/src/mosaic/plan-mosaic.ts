@@ -10,9 +10,12 @@ import {
 } from "@cropmap/geo";
 import { median } from "d3-array";
 import type { AlignedPhoto, Alignment } from "../alignment/index.ts";
-import { calculateFootprint, calculateGsdM } from "../camera/index.ts";
+import {
+  calculateFootprint,
+  calculateFootprintShortSideM,
+  calculateGsdM,
+} from "../camera/index.ts";
 import { balanceExposure, createSampleGrid, type SampleGrid } from "../exposure/index.ts";
-import { readThumbnail } from "../features/index.ts";
 import {
   areRegionsOverlapping,
   findFittingZoom,
@@ -20,12 +23,13 @@ import {
   type PixelRegion,
 } from "../pyramid/index.ts";
 import type { ArtifactStore } from "../store/index.ts";
+import { clipTerrain } from "../terrain/clip-terrain.ts";
 import {
   BLOCK_OVERVIEW_LEVEL_COUNT,
   chooseBlockCount,
   partitionRegion,
 } from "./block-partition.ts";
-import { cropTerrain } from "./crop-terrain.ts";
+import type { MosaicBlock, MosaicView } from "./mosaic-block.ts";
 import {
   blockArtifact,
   type MosaicPlan,
@@ -34,7 +38,6 @@ import {
 } from "./mosaic-plan.ts";
 import { type RankedPhoto, selectPhotos } from "./photo-selection.ts";
 import { listMaskPixels, traceMaskOutlines } from "./sample-masks.ts";
-import type { MosaicBlock, MosaicView } from "./scene.ts";
 
 /**
  * Zoom levels are a factor of 2 apart, so pixels measure 0.6 to 1.2 GSD. A Bayer sensor resolves
@@ -67,11 +70,7 @@ function calculateFootprintBounds(
 
 function createFlightSampleGrid({ photos, terrain }: FlightGeometry): SampleGrid {
   const cameras = photos.map(({ camera }) => camera);
-  const shortSideM = median(
-    cameras,
-    (camera) =>
-      calculateGsdM(camera, terrain) * Math.min(camera.lens.widthPx, camera.lens.heightPx),
-  )!;
+  const shortSideM = median(cameras, (camera) => calculateFootprintShortSideM(camera, terrain))!;
   return createSampleGrid(cameras, terrain, shortSideM / SAMPLES_PER_SHORT_SIDE);
 }
 
@@ -86,7 +85,7 @@ function createBlock(
     .map(createLocalProjection(origin).toLocal);
   return {
     origin,
-    terrain: cropTerrain(terrain, corners),
+    terrain: clipTerrain(terrain, corners),
     region,
     views: views.filter((view) => areRegionsOverlapping(view.region, region)),
   };
@@ -108,10 +107,7 @@ async function createViews(
   grid: SampleGrid,
   zoom: number,
 ): Promise<MosaicView[]> {
-  const gainGrids =
-    source.type === "rgb"
-      ? await balanceExposure(photos, grid, (photoId) => readThumbnail(store, photoId))
-      : null;
+  const gainGrids = source.type === "rgb" ? await balanceExposure(photos, grid, store) : null;
   return photos.map((photo, index) => ({
     ...photo,
     region: getPaddedRegion(calculateFootprintBounds(alignment, [photo]), grid, zoom),

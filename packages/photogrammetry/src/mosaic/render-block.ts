@@ -5,13 +5,13 @@ import {
   loadTileKernel,
   type TileKernel,
 } from "../pyramid/index.ts";
-import type { ArtifactStore } from "../store/index.ts";
+import type { ArtifactStore, ReadPhoto } from "../store/index.ts";
 import { createBandCompositor } from "./band-compositor.ts";
 import { BLOCK_OVERVIEW_LEVEL_COUNT } from "./block-partition.ts";
-import type { Compositor, ReadPhoto } from "./compositor.ts";
+import type { Compositor } from "./compositor.ts";
+import type { MosaicBlock } from "./mosaic-block.ts";
 import { blockArtifact, blockTilesArtifact, readMosaicPlan } from "./mosaic-plan.ts";
 import { createRgbCompositor } from "./rgb-compositor.ts";
-import type { MosaicBlock } from "./scene.ts";
 import { createTileMeshes, type TileMesh } from "./tile-mesh.ts";
 
 export interface RenderedTile {
@@ -76,15 +76,14 @@ async function renderTiles<Canvas>(
     orthomosaicStore &&
     createPyramidWriter({ kernel, store: orthomosaicStore, baseTiles, minZoom });
 
+  const sortedMeshes = sortMeshesForSweep(block, meshes);
   let finishedCount = 0;
-  for await (const [tile, canvas] of compositeTiles(
-    compositor,
-    sortMeshesForSweep(block, meshes),
-  )) {
+  for await (const [tile, canvas] of compositeTiles(compositor, sortedMeshes)) {
     onTile?.({ tile, sumBands: (cellSizePx) => compositor.sumBands(canvas, cellSizePx) });
     if (writer) await writer.addTile(tile, compositor.convertToRgba(canvas));
     compositor.canvasPool.release(canvas);
-    onProgress?.(++finishedCount / baseTiles.length);
+    finishedCount += 1;
+    onProgress?.(finishedCount / baseTiles.length);
   }
   if (writer) await blockTilesArtifact.write(store, blockIndex, await writer.close());
 }

@@ -2,8 +2,9 @@ import { max } from "d3-array";
 import sharp, { type Region } from "sharp";
 import { interpolateGain } from "../exposure/index.ts";
 import { TILE_PIXEL_COUNT, type TileKernel } from "../pyramid/index.ts";
-import { BAND_SUM_STRIDE, type Compositor, type ReadPhoto } from "./compositor.ts";
-import type { MosaicView } from "./scene.ts";
+import type { ReadPhoto } from "../store/index.ts";
+import { BAND_SUM_STRIDE, type Compositor } from "./compositor.ts";
+import type { MosaicView } from "./mosaic-block.ts";
 import { MESH_NODE_COUNT, type TileMesh } from "./tile-mesh.ts";
 
 /** Blends over about 2 % of the flight height: wider seams would double plants and branches. */

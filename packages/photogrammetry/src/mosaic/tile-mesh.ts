@@ -4,10 +4,9 @@ import {
   type TileCoordinate,
   unprojectWorldPixel,
 } from "@cropmap/geo";
-import { projectPoint, type WorldPoint } from "../camera/index.ts";
+import { getTerrainPoint, projectPoint, type WorldPoint } from "../camera/index.ts";
 import { areRegionsOverlapping, getTileRegion } from "../pyramid/index.ts";
-import { getTerrainHeightM } from "../terrain/index.ts";
-import type { MosaicBlock, MosaicView } from "./scene.ts";
+import type { MosaicBlock, MosaicView } from "./mosaic-block.ts";
 import { calculateViewCost } from "./view-cost.ts";
 
 export const MESH_CELL_SIZE_PX = 32;
@@ -36,18 +35,9 @@ function listNodePoints({ origin, terrain }: MosaicBlock, tile: TileCoordinate):
     const offsetPx = index * MESH_CELL_SIZE_PX + 0.5;
     return unprojectWorldPixel({ x: left + offsetPx, y: top + offsetPx }, tile.z);
   });
-  const points: WorldPoint[] = [];
-  for (const { lat } of diagonal) {
-    for (const { lng } of diagonal) {
-      const point = projection.toLocal({ lat, lng });
-      points.push({
-        eastM: point.eastM,
-        northM: point.northM,
-        upM: getTerrainHeightM(terrain, point),
-      });
-    }
-  }
-  return points;
+  return diagonal.flatMap(({ lat }) =>
+    diagonal.map(({ lng }) => getTerrainPoint(terrain, projection.toLocal({ lat, lng }))),
+  );
 }
 
 function projectNodes(

@@ -8,9 +8,8 @@ import {
   getTileKey,
   loadTileKernel,
   MANIFEST_KEY,
-  writeJson,
 } from "../pyramid/index.ts";
-import type { ArtifactStore } from "../store/index.ts";
+import { type ArtifactStore, writeJson } from "../store/index.ts";
 import { BLOCK_OVERVIEW_LEVEL_COUNT } from "./block-partition.ts";
 import { blockTilesArtifact, readMosaicPlan } from "./mosaic-plan.ts";
 

@@ -1,5 +1,5 @@
-import type { ImagePoint, WorldPoint } from "../camera/index.ts";
-import type { ViewGeometry } from "./scene.ts";
+import { calculateEdgeDistancePx, type ImagePoint, type WorldPoint } from "../camera/index.ts";
+import type { ViewGeometry } from "./mosaic-block.ts";
 
 /** tan² 60°. Ground seen at a flatter angle is too smeared to show. */
 const MAX_NADIR_COST = 3;
@@ -20,10 +20,10 @@ const EDGE_COST = 10;
 export function calculateViewCost(
   { camera, costPenalty, edgeMarginPx }: ViewGeometry,
   ground: WorldPoint,
-  { x, y }: ImagePoint,
+  pixel: ImagePoint,
 ): number {
   const { lens, center } = camera;
-  const edgeDistancePx = Math.min(x, y, lens.widthPx - x, lens.heightPx - y);
+  const edgeDistancePx = calculateEdgeDistancePx(lens, pixel);
   const east = ground.eastM - center.eastM;
   const north = ground.northM - center.northM;
   const up = ground.upM - center.upM;

@@ -5,6 +5,7 @@ import {
   readPhotoMetadata,
 } from "@cropmap/photo-metadata";
 import sharp from "sharp";
+import { decodeRawValues } from "./raw-values.ts";
 
 export interface BandImage {
   widthPx: number;
@@ -24,9 +25,7 @@ export async function decodeBandImage(bytes: Uint8Array): Promise<BandImage> {
   const image = sharp(bytes, { failOn: "error" });
   const { depth } = await image.metadata();
   if (depth !== "ushort") throw new TypeError(`Band has depth=${depth}; expected ushort`);
-  // Without "grey16", sharp reduces the samples to 8 bits.
-  const pixels = await image.toColorspace("grey16").raw({ depth: "ushort" }).toBuffer();
-  const rawValues = new Uint16Array(pixels.buffer, pixels.byteOffset, widthPx * heightPx);
+  const rawValues = await decodeRawValues(image);
   return { widthPx, heightPx, rawValues, radiometry, calibration: camera.calibration };
 }
 

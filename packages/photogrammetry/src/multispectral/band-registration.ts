@@ -1,6 +1,7 @@
 import { cross, median, range } from "d3-array";
 import { Matrix, solve } from "ml-matrix";
 import type { ImagePoint } from "../camera/index.ts";
+import { calculateCauchyWeight } from "../numeric/robust-loss.ts";
 import type { BandImage } from "./band-image.ts";
 import { type BandMapping, createCalibratedMapping } from "./calibrated-mapping.ts";
 import { matchPatch, type PatchMatch, type PatchSearch } from "./patch-matching.ts";
@@ -38,7 +39,7 @@ function fitShiftField(
   let coefficients = Matrix.zeros(termCount, 2).setRow(0, medianShift);
   for (let iteration = 0; iteration < REWEIGHTING_COUNT; iteration++) {
     const residuals = terms.mmul(coefficients).sub(shifts).to2DArray();
-    const weights = residuals.map(([x, y]) => 1 / (1 + (x * x + y * y) / (stepPx / 2) ** 2));
+    const weights = residuals.map(([x, y]) => calculateCauchyWeight(x * x + y * y, stepPx / 2));
     const weightedTerms = terms.transpose().mulRowVector(weights);
     const normalMatrix = weightedTerms.mmul(terms).add(Matrix.eye(termCount).mul(RIDGE_WEIGHT));
     coefficients = solve(normalMatrix, weightedTerms.mmul(shifts));

@@ -5,7 +5,7 @@ import {
   tileManifestSchema,
 } from "@cropmap/contracts/tile-manifest";
 import type { TileCoordinate } from "@cropmap/geo";
-import type { ArtifactStore } from "../store/index.ts";
+import { type ArtifactStore, readJson } from "../store/index.ts";
 
 export const MANIFEST_KEY = "manifest.json";
 
@@ -14,15 +14,6 @@ export type TileReader = (tile: TileCoordinate) => Promise<Uint8Array | null>;
 
 export function getTileKey(tile: TileCoordinate): string {
   return `tiles/${formatTilePath(tile)}`;
-}
-
-/** A product's manifest and summary are JSON, because the server sends them as they are stored. */
-export function writeJson(store: ArtifactStore, key: string, value: unknown): Promise<void> {
-  return store.write(key, Buffer.from(JSON.stringify(value)));
-}
-
-export async function readJson(store: ArtifactStore, key: string): Promise<unknown> {
-  return JSON.parse(new TextDecoder().decode(await store.read(key)));
 }
 
 export async function readTileManifest(store: ArtifactStore): Promise<TileManifest> {

@@ -1,2 +1,3 @@
 export * from "./artifact-store.ts";
 export * from "./artifact.ts";
+export * from "./json.ts";

@@ -1,4 +1,4 @@
-import { calculateCauchyWeight } from "../adjustment/robust-loss.ts";
+import { calculateCauchyWeight } from "../numeric/robust-loss.ts";
 import { createFlatTerrain, getTerrainHeightM, type Terrain } from "./terrain.ts";
 
 interface Extent {
@@ -12,9 +12,9 @@ interface Extent {
 const MAX_NODE_COUNT = 2_000_000;
 const MARGIN_CELL_COUNT = 6;
 const PASSES_PER_LEVEL = 3;
-/** A point counts little beyond this fraction of a cell above the surface, where trees are. */
-const MAX_RISE = 0.1;
-const MAX_DROP = 0.2;
+/** Cauchy scales, in cell sizes. The one above the surface is smaller, because trees are there. */
+const LOSS_SCALE_ABOVE = 0.1;
+const LOSS_SCALE_BELOW = 0.2;
 /** Damps the correction of a node that few points support, in points. */
 const NODE_DAMPING = 0.3;
 
@@ -66,7 +66,7 @@ function accumulateResiduals(
     const residualM = points[offset + 2] - getTerrainHeightM(terrain, { eastM, northM });
     const weight = calculateCauchyWeight(
       residualM ** 2,
-      (residualM > 0 ? MAX_RISE : MAX_DROP) * cellSizeM,
+      (residualM > 0 ? LOSS_SCALE_ABOVE : LOSS_SCALE_BELOW) * cellSizeM,
     );
     const x = (eastM - westM) / cellSizeM;
     const y = (northM - southM) / cellSizeM;

@@ -1,4 +1,5 @@
 import type { LocalPoint } from "@cropmap/geo";
+import { clamp } from "es-toolkit/math";
 
 /** Ground heights at the nodes of a square grid, at least 2 × 2. They are not survey data. */
 export interface Terrain {
@@ -20,8 +21,8 @@ export function createFlatTerrain(heightM: number): Terrain {
 /** Bilinear interpolation. Outside the grid the nearest edge's height continues. */
 export function getTerrainHeightM(terrain: Terrain, { eastM, northM }: LocalPoint): number {
   const { columnCount, rowCount, cellSizeM, heightsM } = terrain;
-  const x = Math.min(Math.max((eastM - terrain.westM) / cellSizeM, 0), columnCount - 1);
-  const y = Math.min(Math.max((northM - terrain.southM) / cellSizeM, 0), rowCount - 1);
+  const x = clamp((eastM - terrain.westM) / cellSizeM, 0, columnCount - 1);
+  const y = clamp((northM - terrain.southM) / cellSizeM, 0, rowCount - 1);
   const column = Math.min(Math.floor(x), columnCount - 2);
   const row = Math.min(Math.floor(y), rowCount - 2);
   const south = row * columnCount + column;

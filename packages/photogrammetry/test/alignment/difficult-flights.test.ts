@@ -1,7 +1,6 @@
 import { createLandscape, FARM_CENTER } from "@cropmap/farm-simulator";
-import { createLocalProjection } from "@cropmap/geo";
+import { createLocalProjection, measureDistanceM } from "@cropmap/geo";
 import { expect, test } from "vitest";
-import { calculateSeparationM } from "../../src/matching/point-index.ts";
 import { alignFiles } from "./flight-store.ts";
 import { measureTrueErrors } from "./ground-truth.ts";
 import { simulateFlight } from "./simulated-flight.ts";
@@ -18,10 +17,7 @@ function expectSeamlessMap(alignment, truth) {
 function measureCameraErrorsM({ origin, photos }, truth) {
   const { toLocal } = createLocalProjection(origin);
   return photos.map(({ photoId, camera }) =>
-    calculateSeparationM(
-      camera.center,
-      toLocal(truth.photosById.get(photoId).capture.pose.position),
-    ),
+    measureDistanceM(camera.center, toLocal(truth.photosById.get(photoId).capture.pose.position)),
   );
 }
 

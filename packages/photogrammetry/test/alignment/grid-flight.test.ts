@@ -19,7 +19,7 @@ beforeAll(async () => {
   const simulated = await simulateFlight({ widthM: 260, lengthM: 220, altitudeM: 120 });
   truth = simulated.truth;
   flight = await extractFlight(simulated.files);
-  await alignFlight({ ...flight, onProgress: ({ fraction }) => fractions.push(fraction) });
+  await alignFlight({ ...flight, onProgress: (fraction) => fractions.push(fraction) });
   alignment = await readAlignment(flight.store);
 });
 

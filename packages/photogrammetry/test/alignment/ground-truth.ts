@@ -4,7 +4,7 @@ import {
   type Landscape,
   projectToGround,
 } from "@cropmap/farm-simulator";
-import { createLocalProjection, type LocalPoint } from "@cropmap/geo";
+import { createLocalProjection, type LocalPoint, measureDistanceM } from "@cropmap/geo";
 import { max, mean, variance } from "d3-array";
 import type { AlignedPhoto, Alignment } from "../../src/alignment/index.ts";
 import {
@@ -14,7 +14,6 @@ import {
   projectPoint,
 } from "../../src/camera/index.ts";
 import { listCandidatePairs } from "../../src/matching/candidate-pairs.ts";
-import { calculateSeparationM } from "../../src/matching/point-index.ts";
 import { getTerrainHeightM } from "../../src/terrain/index.ts";
 
 export interface FlightTruth {
@@ -41,7 +40,7 @@ export function measureTrueErrors(alignment: Alignment, truth: FlightTruth): Tru
   const { toLocal } = createLocalProjection(alignment.origin);
   const photos = alignment.photos.filter((photo) => photo.placement === "matched");
 
-  function locateTruly({ photoId }: AlignedPhoto, pixel: ImagePoint): LocalPoint {
+  function getTruePosition({ photoId }: AlignedPhoto, pixel: ImagePoint): LocalPoint {
     const { camera, capture } = truth.photosById.get(photoId)!;
     return toLocal(projectToGround(truth.landscape, camera, capture.pose, pixel));
   }
@@ -52,9 +51,11 @@ export function measureTrueErrors(alignment: Alignment, truth: FlightTruth): Tru
     const upM = getTerrainHeightM(terrain, { eastM, northM });
     const [first, second] = pair.map((photo) => {
       const pixel = projectPoint(photo.camera, { eastM, northM, upM });
-      return pixel && isInsideImage(photo.camera.lens, pixel) ? locateTruly(photo, pixel) : null;
+      return pixel && isInsideImage(photo.camera.lens, pixel)
+        ? getTruePosition(photo, pixel)
+        : null;
     });
-    return first && second ? calculateSeparationM(first, second) : undefined;
+    return first && second ? measureDistanceM(first, second) : undefined;
   }
 
   const centers = photos.map(({ camera: { lens } }) => ({
@@ -64,13 +65,13 @@ export function measureTrueErrors(alignment: Alignment, truth: FlightTruth): Tru
   const mappedPoints = photos.map((photo, index) =>
     backProjectPixel(photo.camera, terrain, centers[index]),
   );
-  const truePoints = photos.map((photo, index) => locateTruly(photo, centers[index]));
+  const truePoints = photos.map((photo, index) => getTruePosition(photo, centers[index]));
   const pairs = listCandidatePairs(photos.map((photo) => photo.camera.center));
   return {
     scaleErrorPct:
       Math.abs(calculateSpreadM(mappedPoints) / calculateSpreadM(truePoints) - 1) * 100,
     meanPositionErrorM: mean(mappedPoints, (point, index) =>
-      calculateSeparationM(point, truePoints[index]),
+      measureDistanceM(point, truePoints[index]),
     )!,
     maxSeamStepM: max(pairs, ({ first, second }) =>
       measureSeamStepM([photos[first], photos[second]]),

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
-import { judgeQuality } from "../../src/alignment/quality-gate.ts";
+import { applyQualityGate } from "../../src/alignment/quality-gate.ts";
 
-const SOUND_EVIDENCE = {
+const PASSING_METRICS = {
   usablePhotoCount: 40,
   matchedPhotoCount: 40,
   hasHeightTags: true,
@@ -21,6 +21,6 @@ test.each([
   ["approximate", { connectedPairCount: 90 }],
   ["approximate", { matchedPhotoCount: 39 }],
   ["approximate", { seamP95WorkingPx: 8 }],
-])("gives the verdict %s with %o", (verdict, evidence) => {
-  expect(judgeQuality({ ...SOUND_EVIDENCE, ...evidence }).verdict).toBe(verdict);
+])("gives the verdict %s with %o", (verdict, metrics) => {
+  expect(applyQualityGate({ ...PASSING_METRICS, ...metrics }).verdict).toBe(verdict);
 });

@@ -1,8 +1,8 @@
 import { cross, range } from "d3-array";
 import { expect, test } from "vitest";
 import { chooseBlockCount, partitionRegion } from "../../src/mosaic/block-partition.ts";
-import { cropTerrain } from "../../src/mosaic/crop-terrain.ts";
 import { getTileKey, listRegionTiles } from "../../src/pyramid/index.ts";
+import { clipTerrain } from "../../src/terrain/clip-terrain.ts";
 import { getTerrainHeightM } from "../../src/terrain/index.ts";
 
 const REGION = { z: 21, left: 0, top: 0, width: 20_480, height: 8192 };
@@ -36,7 +36,7 @@ test.each([
   const heightsM = range(100).map((index) => Math.sin(index));
   const terrain = { westM: 0, southM: 0, cellSizeM: 4, columnCount: 10, rowCount: 10, heightsM };
 
-  const croppedTerrain = cropTerrain(terrain, [point]);
+  const croppedTerrain = clipTerrain(terrain, [point]);
 
   expect(getTerrainHeightM(croppedTerrain, point)).toBeCloseTo(
     getTerrainHeightM(terrain, point),

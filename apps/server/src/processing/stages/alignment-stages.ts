@@ -13,11 +13,8 @@ const CROP_PRODUCT_TYPES: ProductType[] = ["plant_count", "weeds"];
 const SOURCE_BANDS: Record<PhotoSource, Band[]> = { rgb: ["rgb"], multispectral: ["red", "nir"] };
 
 export async function matchBlock(context: StageContext): Promise<StepOutcome> {
-  await alignBlock({
-    blockIndex: context.taskIndex,
-    store: context.store,
-    onProgress: ({ fraction }) => context.onProgress(fraction),
-  });
+  const { taskIndex: blockIndex, store, onProgress } = context;
+  await alignBlock({ blockIndex, store, onProgress });
   return { nextSteps: [context.createStep("adjustment")] };
 }
 
@@ -31,11 +28,8 @@ function describeFlight(context: StageContext, { quality }: Alignment): FlightDe
 }
 
 export async function adjustFlight(context: StageContext): Promise<StepOutcome> {
-  const { store, photoSet, productTypes, createStep } = context;
-  const alignment = await mergeBlocks({
-    store,
-    onProgress: ({ fraction }) => context.onProgress(fraction),
-  });
+  const { store, photoSet, productTypes, createStep, onProgress } = context;
+  const alignment = await mergeBlocks({ store, onProgress });
   const { rejectedPhotos, quality } = alignment;
   if (quality.verdict === "failed") {
     const reason = quality.reason ?? NO_USABLE_PHOTOS_REASON;

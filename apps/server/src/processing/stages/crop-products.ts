@@ -3,7 +3,7 @@ import type { ProductStats, ProductType } from "@cropmap/contracts/product";
 import { getEvidencePath, type ProductFile, RESULT_PATH } from "@cropmap/contracts/product-files";
 import { listWeedLocations, type WeedMapResult } from "@cropmap/contracts/weeds";
 import { getPolygonBounds } from "@cropmap/geo";
-import { writeJson } from "@cropmap/photogrammetry/pyramid";
+import { writeJson } from "@cropmap/photogrammetry/store";
 import type { FinishedProduct } from "../task.ts";
 import { describeResultFile, packageProduct, readQualityStats } from "./product-packaging.ts";
 import type { StageContext } from "./stage-context.ts";

@@ -55,7 +55,8 @@ export async function analyzeCropBatch(context: StageContext): Promise<StepOutco
   let analyzedPhotoCount = 0;
   const result = await analyzePhotoBatch(plan, batch, {
     readPhoto(photoId) {
-      context.onProgress(analyzedPhotoCount++ / batch.photos.length);
+      context.onProgress(analyzedPhotoCount / batch.photos.length);
+      analyzedPhotoCount += 1;
       return context.readPhoto(photoId);
     },
     async writeEvidence(evidence, jpeg) {

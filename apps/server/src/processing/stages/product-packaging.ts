@@ -8,8 +8,7 @@ import {
   RESULT_PATH,
 } from "@cropmap/contracts/product-files";
 import { readAlignment } from "@cropmap/photogrammetry/alignment";
-import { writeJson } from "@cropmap/photogrammetry/pyramid";
-import type { ArtifactStore } from "@cropmap/photogrammetry/store";
+import { type ArtifactStore, writeJson } from "@cropmap/photogrammetry/store";
 import sharp from "sharp";
 import { renderProductImage } from "../../products/product-image.ts";
 import { getPreviewKey } from "../../products/product-store.ts";

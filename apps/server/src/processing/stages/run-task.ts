@@ -1,7 +1,8 @@
 import { preparePhoto } from "@cropmap/crop-analysis/map-stages";
+import type { ProgressListener } from "@cropmap/photogrammetry/alignment";
 import { getPhotoKey } from "../../storage/object-keys.ts";
 import type { ObjectStore } from "../../storage/object-store.ts";
-import type { PhotoSetStageName, ProgressListener, StepOutcome, Task } from "../task.ts";
+import type { PhotoSetStageName, StepOutcome, Task } from "../task.ts";
 import { adjustFlight, matchBlock } from "./alignment-stages.ts";
 import { getFeatureStore } from "./artifact-stores.ts";
 import { analyzeCropBatch, packageCropProducts, planCropBatches } from "./crop-stages.ts";

@@ -1,9 +1,10 @@
 import type { ProductType } from "@cropmap/contracts/product";
 import { getPhotoSetStore, type PhotoSet } from "@cropmap/crop-analysis/map-stages";
-import type { ArtifactStore } from "@cropmap/photogrammetry/store";
+import type { ProgressListener } from "@cropmap/photogrammetry/alignment";
+import type { ArtifactStore, ReadPhoto } from "@cropmap/photogrammetry/store";
 import { getProductStore } from "../../products/product-store.ts";
 import type { ObjectStore } from "../../storage/object-store.ts";
-import type { PhotoSetStageName, PhotoSetTask, ProgressListener, Step } from "../task.ts";
+import type { PhotoSetStageName, PhotoSetTask, Step } from "../task.ts";
 import { getRunStore } from "./artifact-stores.ts";
 import { GROUPING_ID, groupingArtifact } from "./grouping-stage.ts";
 
@@ -15,7 +16,7 @@ export interface StageContext extends PhotoSetTask {
   photoCount: number;
   /** Holds the artifacts of `photoSet`. */
   store: ArtifactStore;
-  readPhoto: (photoId: string) => Promise<Uint8Array>;
+  readPhoto: ReadPhoto;
   onProgress: ProgressListener;
   getOutputStore: (type: ProductType) => ArtifactStore;
   /** Defaults to a single task for the products of the current step. */

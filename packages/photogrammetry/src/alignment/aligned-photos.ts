@@ -1,7 +1,12 @@
 import { median } from "d3-array";
 import { createCamera } from "../adjustment/bundle.ts";
-import { calculateYawDeg, type Camera, resizeLens } from "../camera/index.ts";
-import { createNeighborSearch } from "../matching/point-index.ts";
+import {
+  calculateFlyingHeightM,
+  calculateYawDeg,
+  type Camera,
+  resizeLens,
+} from "../camera/index.ts";
+import { createNeighborSearch } from "../matching/neighbor-search.ts";
 import { getTerrainHeightM } from "../terrain/index.ts";
 import type { AlignedPhoto } from "./alignment.ts";
 import type { FinalModel } from "./final-model.ts";
@@ -10,11 +15,11 @@ import type { FlightPhoto } from "./stage-artifacts.ts";
 
 /** A height tag above this multiple of the flight's median is a sensor fault. */
 const MAX_RELATIVE_HEIGHT = 3;
-/** In flying heights. A matched photo further away says nothing about this one's tags. */
-const MAX_CORRECTION_REACH = 5;
+/** In flying heights. The tag errors of photos further apart are uncorrelated. */
+const MAX_RELATIVE_CORRECTION_DISTANCE = 5;
 
-/** Every photo's camera at full size. A photo outside the model's components is placed by its tags. */
-export function placePhotos(
+/** Every photo's camera at full size. A photo outside `components` takes its pose from its tags. */
+export function createAlignedPhotos(
   photos: FlightPhoto[],
   { cameras, components, terrain }: FinalModel,
 ): AlignedPhoto[] {
@@ -25,20 +30,21 @@ export function placePhotos(
   const getTaggedHeightM = ({ heightM }: FlightPhoto): number =>
     heightM !== null && heightM < MAX_RELATIVE_HEIGHT * medianHeightM ? heightM : medianHeightM;
 
-  /** The tags are assumed to be off in the same way as those of the nearest matched photo. */
+  /** The tags are assumed to have the same errors as those of the nearest matched photo. */
   function estimateTagErrors(photo: FlightPhoto): { heightFactor: number; yawOffsetDeg: number } {
-    const reachM = MAX_CORRECTION_REACH * (photo.heightM ?? Infinity);
-    const [nearest] = findMatched(photo.position, 1, reachM).map((index) => matchedIndices[index]);
+    const maxDistanceM = MAX_RELATIVE_CORRECTION_DISTANCE * (photo.heightM ?? Infinity);
+    const [nearest] = findMatched(photo.position, 1, maxDistanceM).map(
+      (index) => matchedIndices[index],
+    );
     if (nearest === undefined) return { heightFactor: 1, yawOffsetDeg: 0 };
-    const { center, rotation } = cameras[nearest];
+    const camera = cameras[nearest];
     return {
-      heightFactor:
-        (center.upM - getTerrainHeightM(terrain, center)) / getTaggedHeightM(photos[nearest]),
-      yawOffsetDeg: calculateYawDeg(rotation) - photos[nearest].guessedYawDeg,
+      heightFactor: calculateFlyingHeightM(camera, terrain) / getTaggedHeightM(photos[nearest]),
+      yawOffsetDeg: calculateYawDeg(camera.rotation) - photos[nearest].guessedYawDeg,
     };
   }
 
-  function placeByTags(photo: FlightPhoto, index: number): Camera {
+  function createCameraFromTags(photo: FlightPhoto, index: number): Camera {
     const { heightFactor, yawOffsetDeg } = estimateTagErrors(photo);
     const upM = getTerrainHeightM(terrain, photo.position) + heightFactor * getTaggedHeightM(photo);
     return createCamera(
@@ -48,7 +54,7 @@ export function placePhotos(
   }
 
   return photos.map((photo, index) => {
-    const camera = matchedSet.has(index) ? cameras[index] : placeByTags(photo, index);
+    const camera = matchedSet.has(index) ? cameras[index] : createCameraFromTags(photo, index);
     return {
       photoId: photo.photoId,
       camera: { ...camera, lens: resizeLens(camera.lens, photo.widthPx, photo.heightPx) },

@@ -16,7 +16,3 @@ export function createNeighborSearch(points: LocalPoint[]): NeighborSearch {
   return ({ eastM, northM }, maxCount, maxDistanceM) =>
     index.neighbors(eastM, northM, maxCount, maxDistanceM);
 }
-
-export function calculateSeparationM(first: LocalPoint, second: LocalPoint): number {
-  return Math.hypot(first.eastM - second.eastM, first.northM - second.northM);
-}

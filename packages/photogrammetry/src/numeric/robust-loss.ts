@@ -1,4 +1,4 @@
-// The Cauchy loss: quadratic up to about `scale`, then logarithmic, so outliers barely pull.
+// The Cauchy loss: quadratic up to about `scale`, then logarithmic, which down-weights outliers.
 
 export function calculateCauchyCost(squaredError: number, scale: number): number {
   return scale * scale * Math.log(1 + squaredError / (scale * scale));

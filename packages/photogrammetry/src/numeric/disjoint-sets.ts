@@ -20,6 +20,7 @@ export class DisjointSets {
     return this.findRoot(first) === this.findRoot(second);
   }
 
+  /** The root of `first` becomes the root of both. */
   joinSets(first: number, second: number): void {
     this.parents[this.findRoot(second)] = this.findRoot(first);
   }

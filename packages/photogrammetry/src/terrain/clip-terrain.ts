@@ -1,22 +1,23 @@
 import type { LocalPoint } from "@cropmap/geo";
 import { range } from "d3-array";
-import type { Terrain } from "../terrain/index.ts";
+import { clamp } from "es-toolkit/math";
+import type { Terrain } from "./terrain.ts";
 
-/** The indexes of the nodes around `positions`, with one to spare on each side; at least two. */
-function listNodeIndexes(positions: number[], nodeCount: number): number[] {
-  const first = Math.min(Math.max(Math.floor(Math.min(...positions)) - 1, 0), nodeCount - 2);
-  const last = Math.max(Math.min(Math.ceil(Math.max(...positions)) + 1, nodeCount - 1), first + 1);
+/** The indices of the nodes around `positions`, with one to spare on each side; at least two. */
+function listNodeIndices(positions: number[], nodeCount: number): number[] {
+  const first = clamp(Math.floor(Math.min(...positions)) - 1, 0, nodeCount - 2);
+  const last = clamp(Math.ceil(Math.max(...positions)) + 1, first + 1, nodeCount - 1);
   return range(first, last + 1);
 }
 
 /** A smaller grid that gives the same heights within the bounding box of `points`. */
-export function cropTerrain(terrain: Terrain, points: LocalPoint[]): Terrain {
+export function clipTerrain(terrain: Terrain, points: LocalPoint[]): Terrain {
   const { westM, southM, cellSizeM, columnCount, rowCount, heightsM } = terrain;
-  const columns = listNodeIndexes(
+  const columns = listNodeIndices(
     points.map(({ eastM }) => (eastM - westM) / cellSizeM),
     columnCount,
   );
-  const rows = listNodeIndexes(
+  const rows = listNodeIndices(
     points.map(({ northM }) => (northM - southM) / cellSizeM),
     rowCount,
   );

@@ -1,0 +1,3 @@
+export * from "./disjoint-sets.ts";
+export * from "./peak-interpolation.ts";
+export * from "./statistics.ts";
