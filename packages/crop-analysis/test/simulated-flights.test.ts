@@ -24,7 +24,7 @@ import {
   analyzeFlight,
   calculateTruePopulation,
   createPhotoReader,
-  flyAndAlign,
+  simulateAlignedFlight,
   listPolygons,
 } from "./support/simulated-flight.ts";
 
@@ -45,19 +45,27 @@ const directory = await mkdtemp(join(tmpdir(), "crop-flights-"));
 afterAll(() => rm(directory, { recursive: true }));
 
 /** Returns a function that analyzes the flight, with any of its inputs replaced. */
-async function prepareFlight(pattern, options) {
+async function prepareFlight(pattern, fieldBoundary, options) {
   const flightDirectory = join(directory, pattern);
-  const alignment = await flyAndAlign(flightDirectory, {
+  const alignment = await simulateAlignedFlight(flightDirectory, {
     camera: CAMERA,
     altitudeM: 20,
+    area: fieldBoundary,
     ...options,
   });
   const readPhoto = createPhotoReader(flightDirectory);
-  return ({ boundary = options.area, planting = {}, editPhoto = (bytes) => bytes } = {}) =>
+  return ({ boundary = fieldBoundary, planting = {}, editPhoto = (bytes) => bytes } = {}) =>
     analyzeFlight(
       { pattern, boundary, planting: { ...PLANTING, ...planting }, alignment },
       async (photoId) => editPhoto(await readPhoto(photoId), photoId),
     );
+}
+
+/** Adds bytes after the first quantization table of a JPEG, which libjpeg skips with a warning. */
+function insertExtraneousBytes(jpeg) {
+  const tableOffset = jpeg.indexOf(Buffer.of(0xff, 0xdb, 0x00, 0x43));
+  const offset = tableOffset + 2 + jpeg.readUInt16BE(tableOffset + 2);
+  return Buffer.concat([jpeg.subarray(0, offset), Buffer.alloc(3), jpeg.subarray(offset)]);
 }
 
 function calculatePopulationError({ plantsPerAcre, coverage }, landscape) {
@@ -74,7 +82,9 @@ describe("a mapping flight over a weed patch", () => {
 
   beforeAll(async () => {
     const pattern = { type: "grid", frontOverlapPct: 60, sideOverlapPct: 60 };
-    analyze = await prepareFlight("mapping", { landscape, area, pattern });
+    // The footprints of these 3 × 3 photos cover the field.
+    const flownArea = createRectangle(weedPatch.center, 10, 8);
+    analyze = await prepareFlight("mapping", area, { landscape, area: flownArea, pattern });
     ({ plantCount, weeds, evidenceByCellId } = await analyze());
   });
 
@@ -117,7 +127,7 @@ describe("a mapping flight over a weed patch", () => {
     expect(Math.max(...distancesM)).toBeLessThan(GPS_ERROR_M);
   });
 
-  test("leads to the weed patch with its first patch", () => {
+  test("ranks the true weed patch first", () => {
     expect(calculateDistanceM(weeds.patches[0], weedPatch.center)).toBeLessThan(weedPatch.radiusM);
   });
 
@@ -143,11 +153,10 @@ describe("a mapping flight over a weed patch", () => {
 
 describe("a point-sampling flight over a clean field on a slope", () => {
   const landscape = createLandscape({ hasWeeds: false, reliefM: 8 });
-  const area = createRectangle(
-    createLocalProjection(FARM_CENTER).toLatLng({ eastM: 0, northM: -150 }),
-    300,
-    200,
-  );
+  const { toLatLng } = createLocalProjection(FARM_CENTER);
+  const area = createRectangle(toLatLng({ eastM: 0, northM: -150 }), 300, 200);
+  const firstSampleArea = createRectangle(toLatLng({ eastM: -100, northM: -200 }), 100, 100);
+  const firstLineArea = createRectangle(toLatLng({ eastM: -100, northM: -150 }), 100, 200);
   let analyze, plantCount, weeds;
 
   beforeAll(async () => {
@@ -157,7 +166,7 @@ describe("a point-sampling flight over a clean field on a slope", () => {
       pose: { ...capture.pose, elevationM: capture.pose.elevationM + 1.5 },
     });
     const pattern = { type: "point_sampling", spacingM: 100 };
-    analyze = await prepareFlight("point_sampling", { landscape, area, pattern, editCapture });
+    analyze = await prepareFlight("point_sampling", area, { landscape, pattern, editCapture });
     ({ plantCount, weeds } = await analyze());
   });
 
@@ -191,20 +200,36 @@ describe("a point-sampling flight over a clean field on a slope", () => {
     expect(unexaminedHa + weeds.coverage.examinedAreaHa).toBeCloseTo(calculateAreaHa(area), 2);
   });
 
-  test("gives the same population for another seeding rate", async () => {
-    const result = await analyze({ planting: { seedingRatePerAcre: 64_000 } });
+  describe("its first sample", () => {
+    let expectedPopulation;
+    async function countFirstSample(options) {
+      return (await analyze({ boundary: firstSampleArea, ...options })).plantCount.plantsPerAcre;
+    }
 
-    expect(result.plantCount.plantsPerAcre).toBe(plantCount.plantsPerAcre);
+    beforeAll(async () => {
+      expectedPopulation = await countFirstSample({});
+      expect(expectedPopulation).toBeGreaterThan(0);
+    });
+
+    test("gives the same population for another seeding rate", async () => {
+      const planting = { seedingRatePerAcre: 64_000 };
+
+      expect(await countFirstSample({ planting })).toBe(expectedPopulation);
+    });
+
+    test("gives the same population from a JPEG that makes the decoder warn", async () => {
+      expect(await countFirstSample({ editPhoto: insertExtraneousBytes })).toBe(expectedPopulation);
+    });
   });
 
-  test("leaves out a blurred photo and says so", async () => {
+  test("skips a blurred photo, and counts it as skipped", async () => {
     const editPhoto = (bytes, photoId) =>
       photoId.includes("_0002_") ? sharp(bytes).blur(4).toBuffer() : bytes;
 
-    const result = await analyze({ editPhoto });
+    const result = await analyze({ boundary: firstLineArea, editPhoto });
 
     expect(result.plantCount.coverage).toMatchObject({
-      photoCount: 5,
+      photoCount: 1,
       skippedPhotoCounts: { blurred: 1 },
     });
   });

@@ -14,10 +14,12 @@ export async function decodeRgbImage(
   source: string | Uint8Array,
   region?: Region,
 ): Promise<RgbImage> {
-  const pipeline = region ? sharp(source).extract(region) : sharp(source);
+  // Feature extraction accepts a file with decoder warnings, on which sharp fails by default.
+  const pipeline = sharp(source, { failOn: "error" });
+  if (region) pipeline.extract(region);
   const { data, info } = await pipeline
     .removeAlpha()
-    .toColourspace("srgb")
+    .toColorspace("srgb")
     .raw()
     .toBuffer({ resolveWithObject: true });
   return { width: info.width, height: info.height, data };

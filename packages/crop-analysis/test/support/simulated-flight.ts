@@ -28,7 +28,10 @@ export function createPhotoReader(directory: string): ReadPhoto {
 }
 
 /** Renders a flight into `directory`, and aligns it from the files alone. */
-export async function flyAndAlign(directory: string, options: FlightOptions): Promise<Alignment> {
+export async function simulateAlignedFlight(
+  directory: string,
+  options: FlightOptions,
+): Promise<Alignment> {
   const { photos } = await writeFlight({ ...options, outputDirectory: directory });
   const photoIds = photos.map(({ fileName }) => fileName.replace(PHOTO_EXTENSION, ""));
   const store = createDirectoryStore(join(directory, "artifacts"));
