@@ -13,6 +13,8 @@ import { createTaskProcessPool } from "./task-process-pool.ts";
 
 /** One job in this many is chosen by age, so that small missions cannot starve a large one. */
 const JOBS_PER_PROMOTION = 4;
+/** pg-boss sends no notification when it requeues the jobs of a dead worker. Its default is 30. */
+const IDLE_POLLING_INTERVAL_SECONDS = 5;
 
 export async function startProcessingWorker(context: ServerContext): Promise<void> {
   const { config, queue, logger } = context;
@@ -44,6 +46,10 @@ export async function startProcessingWorker(context: ServerContext): Promise<voi
     else await failTaskJob(context, data.taskId);
   }
 
-  await queue.work(PROCESSING_QUEUE, { localConcurrency: config.processingConcurrency }, runJob);
+  const workOptions = {
+    localConcurrency: config.processingConcurrency,
+    notifyPollingIntervalSeconds: IDLE_POLLING_INTERVAL_SECONDS,
+  };
+  await queue.work(PROCESSING_QUEUE, workOptions, runJob);
   await queue.work(DEAD_LETTER_QUEUE, failJob);
 }

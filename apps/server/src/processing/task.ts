@@ -27,7 +27,7 @@ export type StageName = "features" | "grouping" | PhotoSetStageName;
 
 export type ProductIds = Partial<Record<ProductType, string>>;
 
-export type PhotoFile = Pick<Photo, "id" | "missionId" | "fileName">;
+type PhotoFile = Pick<Photo, "id" | "missionId" | "fileName">;
 
 export interface RunPhoto extends PhotoFile, Pick<Photo, "band"> {
   /** False if the photo's feature extraction used up its retries. */
@@ -44,7 +44,7 @@ export interface Step {
   taskCount: number;
 }
 
-export interface FeatureTask {
+interface FeatureTask {
   stage: "features";
   photo: PhotoFile;
 }

@@ -66,7 +66,7 @@ describe("coarse RGB photos, of which one is truncated and one is unreadable", (
     });
   });
 
-  test("give advice in place of a plant count and a weed map", () => {
+  test("give advice instead of a plant count and a weed map", () => {
     expect(Object.keys(products).sort()).toEqual(["ndvi", "orthomosaic"]);
     expect(products.orthomosaic.stats.missingProducts).toEqual([
       { type: "plant_count", advice: expect.stringContaining("Fly lower") },

@@ -79,9 +79,9 @@ test("the red and near-infrared bands of a Mavic 3M become NDVI", async () => {
 
 test("each faulty photo is listed with its own reason", async () => {
   const filePaths = await listPhotoPaths(getDatasetPath("photo-faults", "mini4pro"));
-  const soundFilePaths = filePaths.filter((filePath) => filePath.endsWith("_D.JPG"));
+  const validFilePaths = filePaths.filter((filePath) => filePath.endsWith("_D.JPG"));
 
-  const { orthomosaic } = await processFiles(filePaths, soundFilePaths);
+  const { orthomosaic } = await processFiles(filePaths, validFilePaths);
 
   const reasonsByFault = orthomosaic.stats.rejectedPhotos.flatMap(({ reason, fileNames }) =>
     fileNames.map((fileName) => [/_D_?(.*)\.JPG/.exec(fileName)[1], reason]),

@@ -27,8 +27,8 @@ afterAll(() => rm(flightDirectory, { recursive: true }));
 const { photos: files } = await writeFlight({
   outputDirectory: flightDirectory,
   area: createRectangle(FARM_CENTER, 20, 14),
-  camera: resizeCamera(CAMERAS["mavic-3m"], 800),
-  bandCamera: resizeCamera(CAMERAS["mavic-3m-bands"], 720),
+  camera: resizeCamera(CAMERAS["mavic-3m"], 400),
+  bandCamera: resizeCamera(CAMERAS["mavic-3m-bands"], 320),
 });
 
 export const ALL_FILE_PATHS = files.map(({ filePath }) => filePath);

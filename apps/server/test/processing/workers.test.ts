@@ -59,6 +59,14 @@ function spawnWorker() {
   return killWorker;
 }
 
+/** Runs the queue's supervision as if a minute had passed without a heartbeat. */
+async function requeueAbandonedJobs() {
+  const oneMinuteAgo = sql`now() - interval '1 minute'`;
+  await database.execute(sql`update pgboss.job set heartbeat_on = ${oneMinuteAgo}`);
+  await database.execute(sql`update pgboss.queue set monitor_claim_on = ${oneMinuteAgo}`);
+  await queue.supervise(PROCESSING_QUEUE);
+}
+
 /** Requests processing, and returns once the rendering job is blocked on `photo`. */
 async function blockRendering(flight, photo) {
   await waitForEmptyQueue(server);
@@ -90,7 +98,7 @@ test("another worker repeats only the job of a killed worker", async () => {
 
   await killWorker();
   await block.restoreObject();
-  await database.execute(sql`update pgboss.job set heartbeat_on = now() - interval '1 minute'`);
+  await requeueAbandonedJobs();
   await startWorker();
 
   expect((await flight.waitForProducts()).orthomosaic.status).toBe("ready");

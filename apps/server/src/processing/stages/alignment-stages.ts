@@ -3,7 +3,7 @@ import type { ProductType } from "@cropmap/contracts/product";
 import type { FlightDescription } from "@cropmap/contracts/product-availability";
 import type { PhotoSource } from "@cropmap/crop-analysis/map-stages";
 import { alignBlock, type Alignment, mergeBlocks } from "@cropmap/photogrammetry/alignment";
-import { intersection } from "es-toolkit";
+import { intersection } from "es-toolkit/array";
 import { NO_USABLE_PHOTOS_REASON } from "../failure-reasons.ts";
 import type { StepOutcome } from "../task.ts";
 import type { StageContext } from "./stage-context.ts";

@@ -3,7 +3,7 @@ import type { ProductType } from "@cropmap/contracts/product";
 import { getPhotoSetStore, groupPhotos, type PhotoSet } from "@cropmap/crop-analysis/map-stages";
 import { planAlignment } from "@cropmap/photogrammetry/alignment";
 import { defineArtifact } from "@cropmap/photogrammetry/store";
-import { countBy, difference } from "es-toolkit";
+import { countBy, difference } from "es-toolkit/array";
 import { getPhotoKey } from "../../storage/object-keys.ts";
 import type { ObjectStore } from "../../storage/object-store.ts";
 import { getServerFaultReason, NO_USABLE_PHOTOS_REASON } from "../failure-reasons.ts";

@@ -16,7 +16,7 @@ import { colorIndexTile, readIndexSummary } from "@cropmap/crop-analysis/vegetat
 import { calculateAreaHa, getPolygonBounds, SQUARE_METERS_PER_HECTARE } from "@cropmap/geo";
 import { getTileKey, readTileManifest } from "@cropmap/photogrammetry/pyramid";
 import { type ArtifactStore, defineArtifact } from "@cropmap/photogrammetry/store";
-import { chunk } from "es-toolkit";
+import { chunk } from "es-toolkit/array";
 import type { StepOutcome } from "../task.ts";
 import { describeResultFile, packageProduct, readQualityStats } from "./product-packaging.ts";
 import type { StageContext } from "./stage-context.ts";
