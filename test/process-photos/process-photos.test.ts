@@ -13,7 +13,7 @@ import { createDirectory, runProcessPhotos } from "./run-command.ts";
 const cardDirectory = createDirectory();
 const { photos } = await writeFlight({
   outputDirectory: join(cardDirectory, "DCIM", "DJI 001"),
-  camera: resizeCamera(CAMERAS["mini-4-pro"], 800),
+  camera: resizeCamera(CAMERAS["mini-4-pro"], 480),
   area: createRectangle(FARM_CENTER, 26, 32),
 });
 writeFileSync(join(cardDirectory, "notes.jpg"), "Check the north edge.");

@@ -18,6 +18,7 @@ export function runProcessPhotos(inputDirectory, outputDirectory = createDirecto
     `--input-directory=${inputDirectory}`,
     `--output-directory=${outputDirectory}`,
     "--geotiff",
+    "--worker-count=2",
   ];
   const { status, stderr } = spawnSync(process.execPath, [SCRIPT_PATH, ...options], {
     encoding: "utf8",

@@ -9,11 +9,16 @@ import { createPlan, ROW_SPACING_CM } from "./support/photo-results.ts";
 // One photo shows the whole field. Its x and y are meters east and north of the field's corner.
 
 const FIELD_SIZE_M = 30;
+const PHOTO_MARGIN_M = 1;
 const ROW_SPACING_M = ROW_SPACING_CM / 100;
 const SEED_SPACING_M = 0.2;
 const FULL_POPULATION = SQUARE_METERS_PER_ACRE / (ROW_SPACING_M * SEED_SPACING_M);
 /** A cell is 13.2 rows wide. */
 const GRID = { westM: 0, southM: 0, cellSizeM: 10 };
+
+function isInPhoto({ x, y }) {
+  return Math.min(x, y) > -PHOTO_MARGIN_M && Math.max(x, y) < FIELD_SIZE_M + PHOTO_MARGIN_M;
+}
 
 function createStand(bearingDeg) {
   const bearingRad = (bearingDeg * Math.PI) / 180;
@@ -22,12 +27,14 @@ function createStand(bearingDeg) {
     y: alongM * Math.cos(bearingRad) - acrossM * Math.sin(bearingRad),
   });
   const rowOffsetsM = range(-44.8, 45, ROW_SPACING_M);
+  const plants = cross(rowOffsetsM, range(-44.9, 45, SEED_SPACING_M), toPixel);
+  const rowGaps = cross(rowOffsetsM, range(-45, 45), (acrossM, alongM) => [
+    toPixel(acrossM, alongM),
+    toPixel(acrossM + ROW_SPACING_M, alongM),
+  ]);
   return {
-    plants: cross(rowOffsetsM, range(-44.9, 45, SEED_SPACING_M), toPixel),
-    rowGaps: cross(rowOffsetsM, range(-45, 45), (acrossM, alongM) => [
-      toPixel(acrossM, alongM),
-      toPixel(acrossM + ROW_SPACING_M, alongM),
-    ]),
+    plants: plants.filter(isInPhoto),
+    rowGaps: rowGaps.filter((gap) => gap.every(isInPhoto)),
     overgrownAreas: [],
   };
 }

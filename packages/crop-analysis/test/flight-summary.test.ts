@@ -37,7 +37,7 @@ describe("population", () => {
     });
   });
 
-  test("ignores a row spacing that matched photos contradict, and says so", async () => {
+  test("reports a mismatch for a row spacing that matched photos contradict", async () => {
     const { plantCount } = await summarizePhotos([{ plantCount: 800, rowSpacingCm: 91 }], {
       rowSpacingCm: 76,
     });
@@ -104,7 +104,7 @@ describe("weed patches", () => {
     );
 
   test("are ranked by area, and single weeds by leaf area", async () => {
-    const found = [
+    const detections = [
       createWeed(20, 20, 0.01),
       createWeed(60, 20, 0.05),
       createWeed(100, 20),
@@ -112,7 +112,7 @@ describe("weed patches", () => {
       createWeed(106, 20),
     ];
 
-    const { weeds } = await summarizePhotos([{ sizeM: 200, weeds: found }]);
+    const { weeds } = await summarizePhotos([{ sizeM: 200, weeds: detections }]);
 
     expect(weeds.patches).toMatchObject([
       { rank: 1, weedCount: 3 },
@@ -128,19 +128,19 @@ describe("weed patches", () => {
     expect(Math.min(...longitudes)).toBe(createPlan(200).origin.lng);
   });
 
-  test("single out the dense spot of a field with weeds everywhere", async () => {
-    const found = [...createLattice(1, 200, 3.5), ...createLattice(50.2, 60, 0.5)];
+  test("isolate the dense cluster of a field with weeds everywhere", async () => {
+    const detections = [...createLattice(1, 200, 3.5), ...createLattice(50.2, 60, 0.5)];
 
-    const { weeds } = await summarizePhotos([{ sizeM: 200, weeds: found }]);
+    const { weeds } = await summarizePhotos([{ sizeM: 200, weeds: detections }]);
 
     expect(weeds.patches[0].areaM2).toBeGreaterThan(100);
     expect(weeds.patches[0].areaM2).toBeLessThan(250);
   });
 
   test("keep every weed in the totals when points are merged", async () => {
-    const found = createLattice(10, 50, 0.25);
+    const detections = createLattice(10, 50, 0.25);
 
-    const { weeds } = await summarizePhotos([{ sizeM: 200, weeds: found }]);
+    const { weeds } = await summarizePhotos([{ sizeM: 200, weeds: detections }]);
 
     expect(weeds.points.length).toBeLessThanOrEqual(MAX_WEED_POINT_COUNT);
     expect(weeds).toMatchObject({ weedCount: 25_600, leafAreaM2: 256 });

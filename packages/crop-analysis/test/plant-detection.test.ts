@@ -53,7 +53,7 @@ describe.each(Object.entries(LAYOUTS))("%s", (_, plants) => {
     analysis = await analyzeField(plants);
   });
 
-  test("misses or invents at most 1 % of the plants", () => {
+  test("has at most 1 % false positives and false negatives", () => {
     const matchCount = matchPoints(plants, analysis.plants, MATCH_RADIUS_CM).size;
 
     const errorCount = plants.length + analysis.plants.length - 2 * matchCount;

@@ -29,7 +29,7 @@ export interface FlightOptions {
   editCapture?: (capture: Capture, index: number) => Capture;
 }
 
-export interface FlightPhoto {
+interface FlightPhoto {
   filePath: string;
   fileName: string;
   band: Band;

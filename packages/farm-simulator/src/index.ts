@@ -1,20 +1,6 @@
 export { getBandPose } from "./camera/band-photo.ts";
-export {
-  type Camera,
-  CAMERAS,
-  getFocalLengthPx,
-  type Pixel,
-  resizeCamera,
-} from "./camera/cameras.ts";
-export {
-  type AircraftState,
-  type CameraPose,
-  type Capture,
-  type CaptureErrors,
-  type CaptureTags,
-  createCapture,
-  NO_CAPTURE_ERRORS,
-} from "./camera/capture.ts";
+export { type Camera, CAMERAS, getFocalLengthPx, resizeCamera } from "./camera/cameras.ts";
+export { type Capture, createCapture, NO_CAPTURE_ERRORS } from "./camera/capture.ts";
 export * from "./camera/photo-renderer.ts";
 export { projectToGround } from "./camera/ray-casting.ts";
 export { addJpegTags } from "./camera/rgb-photo.ts";

@@ -1,5 +1,6 @@
 import { calculateDistanceM } from "@cropmap/geo";
 import { createByteSource, readPhotoMetadata } from "@cropmap/photo-metadata";
+import { mean } from "es-toolkit/math";
 import sharp from "sharp";
 import { expect, test } from "vitest";
 import {
@@ -11,7 +12,7 @@ import {
   projectToGround,
   resizeCamera,
 } from "../src/index.ts";
-import { calculateMean, createExactCapture } from "./support.ts";
+import { createExactCapture } from "./support.ts";
 
 const landscape = createLandscape();
 const camera = resizeCamera(CAMERAS["mavic-3m-bands"], 648);
@@ -47,8 +48,7 @@ function correctRegion({ metadata: { radiometry }, values }, center) {
     }
   }
   return (
-    (calculateMean(signals) * radiometry.sensorGainAdjustment) /
-    (sensorGain * exposureSeconds * irradiance)
+    (mean(signals) * radiometry.sensorGainAdjustment) / (sensorGain * exposureSeconds * irradiance)
   );
 }
 
@@ -59,7 +59,7 @@ function getTrueReflectance(pixel) {
   );
 }
 
-test("a band is a geotagged 16-bit TIFF", async () => {
+test("a band is a 16-bit TIFF", async () => {
   expect(await sharp(red.file).metadata()).toMatchObject({
     format: "tiff",
     depth: "ushort",
@@ -67,6 +67,9 @@ test("a band is a geotagged 16-bit TIFF", async () => {
     width: 648,
     height: 486,
   });
+});
+
+test("a band is geotagged", () => {
   expect(red.metadata.position.lat).toBeCloseTo(41.59, 8);
 });
 

@@ -1,7 +1,8 @@
 import { calculateDistanceM, toRadians } from "@cropmap/geo";
+import { mean } from "es-toolkit/math";
 import { expect, test } from "vitest";
 import { createCapture, createLandscape, FARM_CENTER, projectToGround } from "../src/index.ts";
-import { AIRCRAFT_STATE, calculateMean, createExactCapture, farmProjection } from "./support.ts";
+import { AIRCRAFT_STATE, createExactCapture, farmProjection } from "./support.ts";
 
 const plain = createLandscape({ reliefM: 0 });
 const pinhole = {
@@ -69,5 +70,5 @@ test("gpsNoiseM is the standard deviation per axis of the true position", () => 
     return calculateDistanceM(capture.pose.position, FARM_CENTER) ** 2;
   });
 
-  expect(Math.sqrt(calculateMean(squaredErrors) / 2)).toBeCloseTo(1, 1);
+  expect(Math.sqrt(mean(squaredErrors) / 2)).toBeCloseTo(1, 1);
 });

@@ -16,6 +16,7 @@ import {
 import { farmProjection } from "./support.ts";
 
 const landscape = createLandscape();
+const flooded = createLandscape({ pond: { center: FARM_CENTER, radiusM: 20 } });
 const healthyPosition = farmProjection.toLatLng({ eastM: 0, northM: -80 });
 const weedPatch = createRectangle(DEFAULT_FIELD.weedPatches[2].center, 10, 10);
 
@@ -84,20 +85,25 @@ test("bare soil has no crop plants", () => {
 });
 
 test("a pond has no plants", () => {
-  const flooded = createLandscape({ pond: { center: FARM_CENTER, radiusM: 20 } });
-
   expect(flooded.countPlants(createRectangle(FARM_CENTER, 20, 20))).toBe(0);
 });
 
-test("NDVI rises from water through stressed and healthy corn to a closed canopy", () => {
-  const flooded = createLandscape({ pond: { center: FARM_CENTER, radiusM: 20 } });
-
+test("water has a negative NDVI", () => {
   expect(flooded.getReflectance(FARM_CENTER, 3).ndvi).toBeLessThan(0);
+});
+
+test("stressed young corn has an NDVI of about 0.2", () => {
   expect(landscape.getReflectance(DEFAULT_FIELD.stressZones[0].center, 3).ndvi).toBeCloseTo(0.2, 1);
+});
+
+test("healthy young corn has an NDVI above 0.35", () => {
   expect(landscape.getReflectance(healthyPosition, 3).ndvi).toBeGreaterThan(0.35);
-  expect(
-    createLandscape({ canopy: "closed" }).getReflectance(healthyPosition, 3).ndvi,
-  ).toBeGreaterThan(0.75);
+});
+
+test("a closed canopy has an NDVI above 0.75", () => {
+  const closedCanopy = createLandscape({ canopy: "closed" });
+
+  expect(closedCanopy.getReflectance(healthyPosition, 3).ndvi).toBeGreaterThan(0.75);
 });
 
 test("reliefM is the height from a trough to a crest", () => {

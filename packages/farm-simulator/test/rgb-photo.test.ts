@@ -1,5 +1,6 @@
 import { calculateDistanceM } from "@cropmap/geo";
 import { createByteSource, readPhotoMetadata } from "@cropmap/photo-metadata";
+import { mean } from "es-toolkit/math";
 import sharp from "sharp";
 import { expect, test } from "vitest";
 import {
@@ -12,7 +13,7 @@ import {
   projectToGround,
   resizeCamera,
 } from "../src/index.ts";
-import { calculateMean, createExactCapture, readRegion } from "./support.ts";
+import { createExactCapture, readRegion } from "./support.ts";
 
 const camera = resizeCamera(CAMERAS["mini-4-pro"], 400);
 const lake = createLandscape({ pond: { center: FARM_CENTER, radiusM: 200 } });
@@ -72,8 +73,8 @@ test("every green pixel projects onto a true plant", async () => {
 test("vignetting darkens the corners by the camera's factor", async () => {
   const photo = await renderPhoto(createExactCapture(), lake);
 
-  const center = calculateMean(await readRegion(photo, 198, 148, 4, 4));
-  const corner = calculateMean(await readRegion(photo, 0, 0, 4, 4));
+  const center = mean(await readRegion(photo, 198, 148, 4, 4));
+  const corner = mean(await readRegion(photo, 0, 0, 4, 4));
 
   expect(center / corner).toBeCloseTo(1 + camera.vignetting, 1);
 });
@@ -86,7 +87,7 @@ test("brightness scales the pixel values", async () => {
     .raw()
     .toBuffer();
 
-  expect(calculateMean(bright) / calculateMean(nominal)).toBeCloseTo(1.3, 1);
+  expect(mean(bright) / mean(nominal)).toBeCloseTo(1.3, 1);
 });
 
 test("a camera under the terrain is rejected", async () => {

@@ -1,4 +1,5 @@
 import { createLocalProjection } from "@cropmap/geo";
+import { mean } from "es-toolkit/math";
 import sharp from "sharp";
 import { createCapture, FARM_CENTER, NO_CAPTURE_ERRORS } from "../src/index.ts";
 
@@ -16,12 +17,8 @@ export function createExactCapture(overrides = {}) {
   return createCapture({ ...AIRCRAFT_STATE, ...overrides }, NO_CAPTURE_ERRORS);
 }
 
-export function calculateMean(values) {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
-
 export function calculateMeanDifference(first, second) {
-  return calculateMean(Array.from(first, (value, index) => Math.abs(value - second[index])));
+  return mean(Array.from(first, (value, index) => Math.abs(value - second[index])));
 }
 
 export function readRegion(image, left, top, width, height) {

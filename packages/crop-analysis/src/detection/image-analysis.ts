@@ -21,7 +21,7 @@ const MAX_OPEN_CANOPY_RATIO = 0.2;
 /** Twin rows are as wide, but cover less ground. */
 const MIN_CLOSED_CANOPY_COVER = 0.3;
 
-export interface ImageWeed extends ImagePoint {
+interface ImageWeed extends ImagePoint {
   areaM2: number;
 }
 

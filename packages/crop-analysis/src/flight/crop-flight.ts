@@ -73,7 +73,7 @@ export interface WeedGroup extends LocalPoint {
   weedCount: number;
 }
 
-export interface PhotoWeeds {
+interface PhotoWeeds {
   ground: Region;
   weeds: WeedGroup[];
 }

@@ -8,11 +8,11 @@ import { listStripPoints, POINTS_PER_STRIP } from "./plant-strips.ts";
 import { listGridCells } from "./population-grid.ts";
 import {
   calculateAreaM2,
+  createContainmentTest,
   createRegion,
   getCenter,
   intersectRegions,
   type Region,
-  selectPointsInRegion,
   subtractRegions,
   uniteRegions,
 } from "./region.ts";
@@ -68,12 +68,13 @@ export function countPhotoPlants(
       ? null
       : listStripPoints(plants, { gaps, spacingCm }, uniteRegions(overgrownAreas));
   const cells = divideIntoCells(ground, photo, plan).map((part): CellCount => {
-    const plantCount = selectPointsInRegion(plants, part.ground).length;
+    const isInPart = createContainmentTest(part.ground);
+    const plantCount = plants.filter(isInPart).length;
     return {
       cellKey: part.cellKey,
       plantCount,
       weightedPlantCount: stripPoints
-        ? selectPointsInRegion(stripPoints, part.ground).length / POINTS_PER_STRIP
+        ? stripPoints.filter(isInPart).length / POINTS_PER_STRIP
         : plantCount,
       areaM2: calculateAreaM2(part.ground),
       center: getCenter(part.ground),
@@ -94,5 +95,5 @@ export function locatePhotoWeeds({ task, window, analysis }: AnalyzedPhoto): Pho
       weedCount: 1,
     };
   });
-  return { ground: task.ground, weeds: selectPointsInRegion(weeds, task.ground) };
+  return { ground: task.ground, weeds: weeds.filter(createContainmentTest(task.ground)) };
 }

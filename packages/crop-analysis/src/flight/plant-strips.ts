@@ -1,7 +1,7 @@
 import type { LocalPoint } from "@cropmap/geo";
 import { range } from "d3-array";
 import { Delaunay } from "d3-delaunay";
-import { type Region, selectPointsInRegion } from "./region.ts";
+import { createContainmentTest, type Region } from "./region.ts";
 
 export const POINTS_PER_STRIP = 10;
 /** In row spacings from the plant. */
@@ -18,9 +18,11 @@ export interface PhotoRows {
 function createStrip(plant: LocalPoint, gap: LocalPoint[], widthM: number): LocalPoint[] {
   const [first, second] = gap;
   const angleRad = Math.atan2(second.northM - first.northM, second.eastM - first.eastM);
+  const stripEastM = widthM * Math.cos(angleRad);
+  const stripNorthM = widthM * Math.sin(angleRad);
   return STRIP_OFFSETS.map((offset) => ({
-    eastM: plant.eastM + offset * widthM * Math.cos(angleRad),
-    northM: plant.northM + offset * widthM * Math.sin(angleRad),
+    eastM: plant.eastM + offset * stripEastM,
+    northM: plant.northM + offset * stripNorthM,
   }));
 }
 
@@ -34,13 +36,15 @@ export function listStripPoints(
   overgrownGround: Region,
 ): LocalPoint[] {
   const triangulation = Delaunay.from(gaps.map(([{ eastM, northM }]) => [eastM, northM]));
-  const strips = plants.map((plant) => {
-    const nearestGap = gaps[triangulation.find(plant.eastM, plant.northM)];
-    return createStrip(plant, nearestGap, spacingCm / 100);
-  });
-  // `overgrownGround` has no plants to share with its neighbors, so it must take no share of theirs.
-  const overgrownPoints = new Set(selectPointsInRegion(strips.flat(), overgrownGround));
-  return strips.flatMap((strip, index) =>
-    strip.map((point) => (overgrownPoints.has(point) ? plants[index] : point)),
-  );
+  const isOvergrown = createContainmentTest(overgrownGround);
+  const points: LocalPoint[] = [];
+  let gapIndex = 0;
+  for (const plant of plants) {
+    gapIndex = triangulation.find(plant.eastM, plant.northM, gapIndex);
+    for (const point of createStrip(plant, gaps[gapIndex], spacingCm / 100)) {
+      // `overgrownGround` gives its neighbors no points, so it must not take any of theirs.
+      points.push(isOvergrown(point) ? plant : point);
+    }
+  }
+  return points;
 }

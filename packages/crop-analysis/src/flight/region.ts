@@ -99,15 +99,18 @@ export function getCenter(region: Region): LocalPoint {
 }
 
 /** Points are not rounded, so one on an edge between two regions lies in exactly one of them. */
-export function selectPointsInRegion<Point extends LocalPoint>(
-  points: Point[],
-  region: Region,
-): Point[] {
+export function createContainmentTest(region: Region): (point: LocalPoint) => boolean {
+  if (region.length === 0) return () => false;
+  const { left, top, right, bottom } = clipper.getBoundsPaths(region);
   const rings = region.map((path) => [...path, path[0]].map(({ x, y }) => [x, y]));
-  return points.filter(({ eastM, northM }) => {
-    const position = { lng: eastM * UNITS_PER_METER, lat: northM * UNITS_PER_METER };
-    return rings.filter((ring) => isInRing(position, ring)).length % 2 === 1;
-  });
+  return ({ eastM, northM }) => {
+    const x = eastM * UNITS_PER_METER;
+    const y = northM * UNITS_PER_METER;
+    if (x < left || x > right || y < top || y > bottom) return false;
+    let enclosingRingCount = 0;
+    for (const ring of rings) if (isInRing({ lng: x, lat: y }, ring)) enclosingRingCount++;
+    return enclosingRingCount % 2 === 1;
+  };
 }
 
 export function toRoundedLatLng(point: LocalPoint, projection: LocalProjection): LatLng {

@@ -5,7 +5,7 @@ import { type ArtifactStore, READ_CONCURRENCY } from "@cropmap/photogrammetry/st
 import pMap from "p-map";
 import { type PhotoSource, type PreparedBand, preparedPhotoArtifact } from "./prepare-photo.ts";
 
-export interface Capture {
+interface Capture {
   nir: PreparedBand;
   red: PreparedBand;
 }

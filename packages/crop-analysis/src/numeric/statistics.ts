@@ -1,4 +1,10 @@
+import { calculateWeightedMedian } from "@cropmap/photogrammetry/numeric";
 import { range } from "d3-array";
+
+/** Half of the total mass is in lighter items. Unlike the median, it ignores many small specks. */
+export function calculateWeightedMedianMass(items: { mass: number }[]): number {
+  return calculateWeightedMedian(items.map(({ mass }) => ({ value: mass, weight: mass }))) ?? 0;
+}
 
 export function calculateSigmoid(logit: number): number {
   return 1 / (1 + Math.exp(-logit));

@@ -1,7 +1,7 @@
 import { calculateWeightedMedian } from "@cropmap/photogrammetry/numeric";
-import { median } from "d3-array";
+import { quantileSorted } from "d3-array";
 import { indexPoints } from "../numeric/point-grid.ts";
-import { selectEvenly } from "../numeric/statistics.ts";
+import { calculateWeightedMedianMass, selectEvenly } from "../numeric/statistics.ts";
 import type { RowField } from "../rows/row-field.ts";
 import { getCellOffsetCm, type RowScene } from "../rows/row-scene.ts";
 import { type Blob, sampleCells } from "../vegetation/blobs.ts";
@@ -69,16 +69,20 @@ function estimatePlantShape(
   };
 }
 
+/** Sorting a typed array is several times faster than d3's `median` at this size. */
+function calculateMedianMass(plants: Plant[]): number {
+  const sortedMasses = new Float64Array(plants.map(({ mass }) => mass)).sort();
+  return quantileSorted(sortedMasses, 0.5) ?? 1;
+}
+
 function estimateTileMasses(segments: Plant[], rows: RowField): number[] {
-  const referenceMass =
-    calculateWeightedMedian(segments.map(({ mass }) => ({ value: mass, weight: mass }))) ?? 0;
+  const referenceMass = calculateWeightedMedianMass(segments);
   const plants = segments.filter(({ mass }) => mass >= FRAGMENT_RATIO * referenceMass);
-  const getMedianMass = (group: Plant[]): number => median(group, ({ mass }) => mass) ?? 1;
-  const imageMass = getMedianMass(plants);
+  const imageMass = calculateMedianMass(plants);
   const findPlants = indexPoints(rows.grid, plants);
   return rows.tiles.map(({ frame }) => {
     const neighbors = findPlants(frame, NEIGHBORHOOD_RADIUS_CM);
-    return neighbors.length >= MIN_NEIGHBOR_COUNT ? getMedianMass(neighbors) : imageMass;
+    return neighbors.length >= MIN_NEIGHBOR_COUNT ? calculateMedianMass(neighbors) : imageMass;
   });
 }
 

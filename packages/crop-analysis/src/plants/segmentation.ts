@@ -66,6 +66,7 @@ function extendPartition(
   const alongScale = 1 / (typical.mass * sigmaBins * sigmaBins);
   const acrossScale = 1 / (typical.mass * typical.acrossSigmaCm * typical.acrossSigmaCm);
   const cutCostPerMass = (model.cutCost * sigmaBins) / typical.mass;
+  const massScale = 1 / typical.mass;
   const firstStart = Math.max(0, end - Math.ceil(MAX_PLANT_LENGTH_SIGMAS * sigmaBins));
   let mass = 0;
   let alongMoment = 0;
@@ -80,13 +81,16 @@ function extendPartition(
     alongInertia += binMass * start * start;
     acrossMoment += profile.acrossMoment[start];
     acrossInertia += profile.acrossInertia[start];
+    const prefixCost = costs[start] + cutCostPerMass * binMass;
+    // `model.plantCost` is a lower bound of `calculatePlantCost`.
+    if (prefixCost + model.plantCost >= costs[end]) continue;
     const plantCost = calculatePlantCost(
       model,
-      mass / typical.mass,
+      mass * massScale,
       (alongInertia - (alongMoment * alongMoment) / mass) * alongScale,
       (acrossInertia - (acrossMoment * acrossMoment) / mass) * acrossScale,
     );
-    const cost = costs[start] + plantCost + cutCostPerMass * binMass;
+    const cost = prefixCost + plantCost;
     if (cost >= costs[end]) continue;
     costs[end] = cost;
     starts[end] = start;

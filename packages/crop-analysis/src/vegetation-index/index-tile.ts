@@ -7,7 +7,7 @@ import {
   TILE_PIXEL_COUNT,
 } from "@cropmap/photogrammetry/pyramid";
 
-export interface IndexTile {
+interface IndexTile {
   tile: TileCoordinate;
   samples: Int16Array;
 }

@@ -1,6 +1,6 @@
-import { calculateWeightedMedian } from "@cropmap/photogrammetry/numeric";
 import { clamp } from "es-toolkit/math";
 import { calculateDistanceCm, type FindNearby, indexPoints } from "../numeric/point-grid.ts";
+import { calculateWeightedMedianMass } from "../numeric/statistics.ts";
 import type { RowScene } from "../rows/row-scene.ts";
 import { type Blob, isCompound, isOnBorder } from "../vegetation/blobs.ts";
 import type { Vegetation } from "../vegetation/vegetation.ts";
@@ -41,12 +41,11 @@ function isClippedCropLeaf(blob: Blob, scene: RowScene, model: AppearanceModel):
 /** True for a plant that stands alone and is far smaller than the plants around it. */
 function isUndersized(blob: Blob, findBlobs: FindNearby<Blob>): boolean {
   const neighbors = findBlobs(blob, SIZE_COMPARISON_RADIUS_CM);
-  const typicalMass =
-    calculateWeightedMedian(neighbors.map(({ mass }) => ({ value: mass, weight: mass }))) ?? 0;
   const isLeafOf = (other: Blob): boolean =>
     other.mass > blob.mass &&
     calculateDistanceCm(blob, other) < MAX_LEAF_DISTANCE_RADII * other.radiusCm;
-  return blob.mass < MAX_UNDERSIZED_MASS_RATIO * typicalMass && !neighbors.some(isLeafOf);
+  if (neighbors.some(isLeafOf)) return false;
+  return blob.mass < MAX_UNDERSIZED_MASS_RATIO * calculateWeightedMedianMass(neighbors);
 }
 
 /** Naive Bayes on each blob's distance from the row and its appearance. */

@@ -17,17 +17,26 @@ import {
   planMaps,
   renderMapBlock,
 } from "../../src/map-stages/index.ts";
-import { readTappedValue } from "../support/tapped-value.ts";
+import { createValueReader } from "../support/value-reader.ts";
 import { BAND_CAMERA, prepareAndGroup, renderPhotos } from "./simulated-photos.ts";
 
 const CLOSED_CANOPY = createLandscape({ canopy: "closed" });
 const STRESS_ZONE = least(DEFAULT_FIELD.stressZones, ({ center }) =>
   calculateDistanceM(center, FARM_CENTER),
 );
+/** The footprints of its 2 × 3 captures cover `DEMO_AREA`. */
+const FLOWN_AREA = createRectangle(FARM_CENTER, 50, 80);
 const ROW_SPACING_M = DEFAULT_FIELD.rowSpacingCm / 100;
 
-async function createIndexProduct(landscape, { bands = ["red", "nir"], area = DEMO_AREA } = {}) {
-  const captures = planCaptures({ landscape, area, bandCamera: BAND_CAMERA, altitudeM: 110 });
+async function createIndexProduct(landscape, { bands = ["red", "nir"], area = FLOWN_AREA } = {}) {
+  const pattern = { type: "grid", frontOverlapPct: 60, sideOverlapPct: 60 };
+  const captures = planCaptures({
+    landscape,
+    area,
+    pattern,
+    bandCamera: BAND_CAMERA,
+    altitudeM: 110,
+  });
   const files = await renderPhotos(landscape, captures, bands);
   const grouping = await prepareAndGroup(files);
   const [photoSet] = grouping.photoSets;
@@ -43,7 +52,8 @@ async function createIndexProduct(landscape, { bands = ["red", "nir"], area = DE
       readPhoto: async (id) => files[id],
     });
   }
-  return { summary: await finishIndexRaster({ store, indexStore }), indexStore };
+  const summary = await finishIndexRaster({ store, indexStore });
+  return { summary, readValue: await createValueReader(summary, indexStore) };
 }
 
 function listGridPositions(center, eastOffsetsM, northOffsetsM) {
@@ -58,9 +68,7 @@ async function calculateMeanAbsoluteError(product, landscape, sideM = product.su
   const errors = [];
   for (const center of listGridPositions(FARM_CENTER, range(-45, 46, 10), range(-35, 36, 10))) {
     const positions = listGridPositions(center, offsetsM, offsetsM);
-    const values = await Promise.all(
-      positions.map((position) => readTappedValue(product, position)),
-    );
+    const values = await Promise.all(positions.map(product.readValue));
     errors.push(
       Math.abs((mean(values) ?? Infinity) - landscape.getReflectance(center, sideM).ndvi),
     );

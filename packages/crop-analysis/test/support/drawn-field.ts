@@ -1,3 +1,4 @@
+import { toRadians } from "@cropmap/geo";
 import { cross, range } from "d3-array";
 import sharp from "sharp";
 import { calibrateDetection } from "../../src/detection/calibration.ts";
@@ -39,7 +40,8 @@ export function createRows({
   seedSpacing = 20,
   radius = 4,
 } = {}) {
-  const [cos, sin] = [Math.cos, Math.sin].map((project) => project((angleDeg * Math.PI) / 180));
+  const cos = Math.cos(toRadians(angleDeg));
+  const sin = Math.sin(toRadians(angleDeg));
   const listOffsets = (step) =>
     range(-Math.ceil(FIELD_SIZE_CM / step), FIELD_SIZE_CM / step).map((index) => index * step);
   return cross(listOffsets(seedSpacing), listOffsets(rowSpacing), (along, across) =>

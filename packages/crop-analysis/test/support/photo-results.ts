@@ -9,7 +9,7 @@ import type {
 import { getGridCell } from "../../src/flight/population-grid.ts";
 import { createBoxRegion, type Region } from "../../src/flight/region.ts";
 
-// Results of photos that were never taken, for the summary stage alone.
+// Synthetic photo results, for the summary stage alone.
 
 export const ROW_SPACING_CM = 76;
 

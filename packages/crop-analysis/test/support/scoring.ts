@@ -7,6 +7,7 @@ export function matchPoints(labels, detections, radius) {
   const pairs = [];
   for (const label of labels) {
     for (const detection of detections) {
+      if (Math.abs(label.x - detection.x) > radius) continue;
       const distance = Math.hypot(label.x - detection.x, label.y - detection.y);
       if (distance <= radius) pairs.push({ label, detection, distance });
     }

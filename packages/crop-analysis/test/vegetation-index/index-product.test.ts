@@ -15,6 +15,7 @@ import {
   getPolygonBounds,
   getTileAt,
   projectToWorldPixel,
+  TILE_SIZE_PX,
   unprojectWorldPixel,
 } from "@cropmap/geo";
 import {
@@ -23,7 +24,7 @@ import {
   getTileRegion,
   listRegionTiles,
 } from "@cropmap/photogrammetry/pyramid";
-import { sum } from "d3-array";
+import { range, sum } from "d3-array";
 import { fromArrayBuffer } from "geotiff";
 import sharp from "sharp";
 import { expect, onTestFinished, test } from "vitest";
@@ -36,7 +37,7 @@ import {
   writeIndexGeoTiff,
   writeIndexProduct,
 } from "../../src/vegetation-index/index.ts";
-import { readTappedValue } from "../support/tapped-value.ts";
+import { createValueReader } from "../support/value-reader.ts";
 
 const PROJECTION = createLocalProjection(FARM_CENTER);
 const getPosition = (eastM, northM) => PROJECTION.toLatLng({ eastM, northM });
@@ -58,21 +59,29 @@ function createMosaicPlan(sideM, maxZoom) {
   };
 }
 
+function fillTile(samples, tile, getValue) {
+  const { left, top } = getTileRegion(tile);
+  // The diagonal gives each row's latitude and each column's longitude.
+  const diagonal = range(0.5, TILE_SIZE_PX).map((offset) =>
+    unprojectWorldPixel({ x: left + offset, y: top + offset }, tile.z),
+  );
+  let index = 0;
+  for (const { lat } of diagonal) {
+    for (const { lng } of diagonal) {
+      samples[index++] = encodeIndexSample(getValue(PROJECTION.toLocal({ lat, lng })));
+    }
+  }
+}
+
 async function createProduct(getValue, { boundary = BOUNDARY, maxZoom = 17 } = {}) {
   const plan = planIndexRaster("ndvi", createMosaicPlan(300, maxZoom), boundary);
   const [part, level, indexStore] = [new Map(), new Map(), createMemoryStore()];
   for (const tile of listRegionTiles(getBoundsRegion(plan.bounds, plan.maxZoom))) {
-    const { left, top } = getTileRegion(tile);
-    const samples = getOrCreateSamples(part, tile);
-    samples.forEach((_, index) => {
-      const pixel = { x: left + (index % 512) + 0.5, y: top + Math.floor(index / 512) + 0.5 };
-      samples[index] = encodeIndexSample(
-        getValue(PROJECTION.toLocal(unprojectWorldPixel(pixel, tile.z))),
-      );
-    });
+    fillTile(getOrCreateSamples(part, tile), tile, getValue);
   }
   mergeIndexPart(level, part, boundary);
-  return { summary: await writeIndexProduct(level, plan, indexStore), indexStore };
+  const summary = await writeIndexProduct(level, plan, indexStore);
+  return { summary, indexStore, readValue: await createValueReader(summary, indexStore) };
 }
 
 /** From 0.2 at the boundary's west edge to 0.8 at its east edge. */
@@ -83,14 +92,14 @@ const twoPatches = await createProduct(({ eastM, northM }) =>
 );
 
 test("gives the value at a tapped position", async () => {
-  expect(await readTappedValue(gradient, getPosition(50, -20))).toBeCloseTo(0.65, 2);
+  expect(await gradient.readValue(getPosition(50, -20))).toBeCloseTo(0.65, 2);
 });
 
 test.each([
   ["outside the boundary", getPosition(101, 0)],
   ["in a hole", getPosition(0, 70)],
 ])("has no value %s", async (_, position) => {
-  expect(await readTappedValue(gradient, position)).toBeNull();
+  expect(await gradient.readValue(position)).toBeNull();
 });
 
 test("measures the area of the boundary without its hole", () => {
@@ -118,7 +127,7 @@ test("ranks low zones by area", () => {
   expect(radiiM).toEqual([expect.closeTo(25, 0), expect.closeTo(10, 0)]);
 });
 
-test("leads the scout to a point inside the low zone", () => {
+test("gives a low zone a position inside it", () => {
   const { position } = twoPatches.summary.lowZones[1];
 
   expect(calculateDistanceM(position, getPosition(-50, 30))).toBeLessThan(5);
@@ -187,7 +196,7 @@ test("exports the tapped value at the same position", async () => {
   const { x, y } = projectToWorldPixel(position, 17);
   const [column, row] = [x - 2 ** 25 - originX, y - 2 ** 25 + originY].map(Math.floor);
   const [values] = await image.readRasters({ window: [column, row, column + 1, row + 1] });
-  expect(values).toEqual(Float32Array.of(await readTappedValue(gradient, position)));
+  expect(values).toEqual(Float32Array.of(await gradient.readValue(position)));
 });
 
 test("keeps the raster of 2,000 ha under 80 MB", () => {

@@ -13,7 +13,7 @@ export interface CameraPose {
 }
 
 /** What the aircraft measured, and writes into its files. */
-export interface CaptureTags {
+interface CaptureTags {
   position: LatLng;
   relativeAltitudeM: number;
   absoluteAltitudeM: number;

@@ -8,7 +8,7 @@ import { getGreenShare } from "./regions.ts";
 export type Crop = "corn" | "soybean" | "wheat" | "alfalfa" | "fallow";
 
 /** Seed positions, in plane units. */
-export interface SeedGrid {
+interface SeedGrid {
   rowSpacingM: number;
   seedSpacingM: number;
 }

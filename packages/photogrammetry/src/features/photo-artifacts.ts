@@ -15,7 +15,7 @@ export interface UsablePhotoSummary {
   pixelHash: string;
 }
 
-export interface RejectedPhotoSummary {
+interface RejectedPhotoSummary {
   photoId: string;
   isUsable: false;
   rejection: PhotoRejection;

@@ -6,7 +6,7 @@ const FIELD_TYPES = {
   double: { code: 12, createArray: (values: number[]) => Float64Array.from(values) },
   long8: { code: 16, createArray: (values: number[]) => BigUint64Array.from(values, BigInt) },
 };
-export type FieldType = keyof typeof FIELD_TYPES;
+type FieldType = keyof typeof FIELD_TYPES;
 
 const TAG_CODES = {
   NewSubfileType: 254,

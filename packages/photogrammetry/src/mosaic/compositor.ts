@@ -18,4 +18,4 @@ export interface Compositor<Canvas> {
   convertToRgba: (canvas: Canvas) => Uint8Array;
 }
 
-export type DrawMesh<Canvas> = (mesh: TileMesh, canvas: Canvas) => void;
+type DrawMesh<Canvas> = (mesh: TileMesh, canvas: Canvas) => void;

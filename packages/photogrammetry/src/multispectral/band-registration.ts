@@ -4,7 +4,7 @@ import type { ImagePoint } from "../camera/index.ts";
 import { calculateCauchyWeight } from "../numeric/robust-loss.ts";
 import type { BandImage } from "./band-image.ts";
 import { type BandMapping, createCalibratedMapping } from "./calibrated-mapping.ts";
-import { matchPatch, type PatchMatch, type PatchSearch } from "./patch-matching.ts";
+import { matchPatch, type PatchMatch, type PatchSearch } from "./orientation-correlation.ts";
 
 interface RegistrationPass extends PatchSearch {
   patchesPerSide: number;

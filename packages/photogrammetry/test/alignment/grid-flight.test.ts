@@ -16,7 +16,8 @@ let flight;
 let alignment;
 
 beforeAll(async () => {
-  const simulated = await simulateFlight({ widthM: 260, lengthM: 220, altitudeM: 120 });
+  const pattern = { type: "grid", frontOverlapPct: 75, sideOverlapPct: 70 };
+  const simulated = await simulateFlight({ widthM: 260, lengthM: 220, altitudeM: 120, pattern });
   truth = simulated.truth;
   flight = await extractFlight(simulated.files);
   await alignFlight({ ...flight, onProgress: (fraction) => fractions.push(fraction) });
@@ -35,7 +36,7 @@ test("recovers the scale within 0.5 %", () => {
   expect(measureTrueErrors(alignment, truth).scaleErrorPct).toBeLessThan(0.5);
 });
 
-test("places the map within the accuracy that it states", () => {
+test("has a position error below its positionAccuracyM", () => {
   expect(measureTrueErrors(alignment, truth).meanPositionErrorM).toBeLessThan(
     alignment.quality.positionAccuracyM,
   );
@@ -46,7 +47,7 @@ test("reports progress that rises to 1", () => {
   expect(fractions.at(-1)).toBe(1);
 });
 
-test("produces an alignment that survives JSON", () => {
+test("produces a JSON-serializable alignment", () => {
   expect(JSON.parse(JSON.stringify(alignment))).toEqual(alignment);
 });
 

@@ -53,7 +53,7 @@ test("joins a photo that an editor rotated to portrait", async () => {
   expect(quality).toMatchObject({ verdict: "good", matchedPhotoCount: 12 });
 });
 
-test("rejects each faulty Mini 4 Pro photo for its own fault, and keeps the sound one", async () => {
+test("rejects each faulty Mini 4 Pro photo for its own fault, and keeps the valid one", async () => {
   const { rejectedPhotos } = await alignFiles(
     await readFiles(getDatasetPath("photo-faults/mini4pro")),
   );
@@ -85,7 +85,7 @@ test("joins three 16-bit Mavic 3M bands, one of them tagged with roll 180", asyn
   expect(quality.seamErrorMedianPx).toBeLessThan(1);
 });
 
-test("places a single P4 Multispectral band at the scale of its height and lens", async () => {
+test("takes the scale of a single P4 Multispectral band from its height and lens", async () => {
   const { quality } = await alignFiles(
     await readFiles(getDatasetPath("multispectral-p4/photos"), /0015/),
   );

@@ -9,6 +9,7 @@ import {
 } from "@cropmap/farm-simulator";
 
 const CAMERA = resizeCamera(CAMERAS["mini-4-pro"], 720);
+const MINIMUM_OVERLAP = { type: "grid", frontOverlapPct: 60, sideOverlapPct: 60 };
 
 /** The files of a flight over `widthM` by `lengthM` of the simulated farm, and its ground truth. */
 export async function simulateFlight({
@@ -22,6 +23,7 @@ export async function simulateFlight({
   const captures = planCaptures({
     landscape,
     camera: CAMERA,
+    pattern: MINIMUM_OVERLAP,
     area: createRectangle(center, widthM, lengthM),
     ...options,
   });

@@ -57,12 +57,12 @@ test("ends exactly at the edge of the photo", async () => {
 });
 
 test("renders the same pixels however the mosaic is divided into blocks", async () => {
-  const photos = cross(range(0, 420, 60), [0, 44, 88], (eastM, northM) => ({
+  const photos = cross(range(0, 240, 60), range(0, 220, 44), (eastM, northM) => ({
     eastM,
     northM,
     gain: 0.9 + (eastM % 120) / 400,
   }));
-  const readRow = (mosaic) => readPixelRow(mosaic, { eastM: 0, northM: 30 }, 5800);
+  const readRow = (mosaic) => readPixelRow(mosaic, { eastM: -20, northM: 30 }, 3500);
   const expectedPixels = await readRow(await renderFlight(photos, { workerCount: 1 }));
 
   const divided = await renderFlight(photos, { workerCount: 2 });

@@ -4,8 +4,10 @@ import {
   createLocalProjection,
   createPolygon,
   projectToWorldPixel,
+  toRadians,
   unprojectWorldPixel,
 } from "@cropmap/geo";
+import { memoize } from "es-toolkit/function";
 import sharp from "sharp";
 import { createPinholeLens, createRotation } from "../../src/camera/index.ts";
 import { thumbnailArtifact } from "../../src/features/photo-artifacts.ts";
@@ -52,7 +54,8 @@ export function createLocalRectangle(westM, southM, eastM, northM) {
 
 function renderPhoto({ eastM, northM = 0, yawDeg = 0, gain = 1, getColor = getWaveColor }) {
   const { widthPx, heightPx } = LENS;
-  const [sin, cos] = [Math.sin((yawDeg * Math.PI) / 180), Math.cos((yawDeg * Math.PI) / 180)];
+  const sin = Math.sin(toRadians(yawDeg));
+  const cos = Math.cos(toRadians(yawDeg));
   const rgb = new Uint8Array(widthPx * heightPx * 3);
   for (let index = 0; index < widthPx * heightPx; index++) {
     const rightM = ((index % widthPx) + 0.5 - widthPx / 2) * GSD_M;
@@ -67,6 +70,8 @@ function renderPhoto({ eastM, northM = 0, yawDeg = 0, gain = 1, getColor = getWa
   return { widthPx, heightPx, rgb };
 }
 
+const renderCachedPhoto = memoize(renderPhoto);
+
 function createAlignedPhoto(
   { eastM, northM = 0, yawDeg = 0, placement = "matched", sharpness = 1 },
   index,
@@ -79,7 +84,7 @@ function createAlignedPhoto(
 /** Runs every rendering stage on one photo per element of `photos`. */
 export async function renderFlight(photos, { workerCount = 1, boundary = null } = {}) {
   const [store, orthomosaicStore] = [createMemoryStore(), createMemoryStore()];
-  const images = photos.map(renderPhoto);
+  const images = photos.map(renderCachedPhoto);
   for (const [index, image] of images.entries())
     await thumbnailArtifact.write(store, index, createThumbnail(image));
   const decodedPhotoIds = new Set();

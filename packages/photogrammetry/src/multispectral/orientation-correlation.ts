@@ -1,4 +1,4 @@
-import { maxIndex } from "d3-array";
+import { maxIndex, sum } from "d3-array";
 import type { ImagePoint } from "../camera/index.ts";
 import { interpolatePeak } from "../numeric/peak-interpolation.ts";
 import { type BandImage, sampleBand } from "./band-image.ts";
@@ -65,7 +65,7 @@ function calculateOrientationField(values: Float32Array, size: number): Float32A
   return field;
 }
 
-/** Normalized cross-correlation of `template` with the part of `window` at `left`, `top`. */
+/** Dot product of `template` with the normalized part of `window` at `left`, `top`. */
 function correlateFields(
   template: Float32Array,
   window: Float32Array,
@@ -74,19 +74,18 @@ function correlateFields(
   top: number,
 ): number {
   let product = 0;
-  let templateEnergy = 0;
   let windowEnergy = 0;
   for (let row = 0; row < PATCH_SIZE; row++) {
     const windowStart = 2 * ((top + row) * windowSize + left);
-    for (let index = 0; index < 2 * PATCH_SIZE; index++) {
-      const templateValue = template[2 * row * PATCH_SIZE + index];
-      const windowValue = window[windowStart + index];
-      product += templateValue * windowValue;
-      templateEnergy += templateValue * templateValue;
-      windowEnergy += windowValue * windowValue;
+    const templateStart = 2 * row * PATCH_SIZE;
+    for (let index = 0; index < 2 * PATCH_SIZE; index += 2) {
+      const x = window[windowStart + index];
+      const y = window[windowStart + index + 1];
+      product += template[templateStart + index] * x + template[templateStart + index + 1] * y;
+      windowEnergy += x * x + y * y;
     }
   }
-  return product / (Math.sqrt(templateEnergy * windowEnergy) || 1);
+  return product / (Math.sqrt(windowEnergy) || 1);
 }
 
 /** Null where the patch has too little texture, or its best shift is at the search limit. */
@@ -103,9 +102,13 @@ export function matchPatch(
   const template = sampleField(nir, (pixel) => pixel, PATCH_SIZE);
   const window = sampleField(red, mapping, windowSize);
 
+  const templateNorm = Math.sqrt(sum(template, (value) => value * value)) || 1;
   const side = 2 * radius + 1;
-  const scores = Array.from({ length: side * side }, (_, index) =>
-    correlateFields(template, window, windowSize, index % side, Math.floor(index / side)),
+  const scores = Array.from(
+    { length: side * side },
+    (_, index) =>
+      correlateFields(template, window, windowSize, index % side, Math.floor(index / side)) /
+      templateNorm,
   );
   const best = maxIndex(scores);
   const [column, row] = [(best % side) - radius, Math.floor(best / side) - radius];
