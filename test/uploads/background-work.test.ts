@@ -4,7 +4,9 @@ import {
   OUTAGE_TIMEOUT_MILLIS,
 } from "../../apps/mobile/src/features/uploads/background-work.ts";
 
-const summaries = [{ fieldName: "North 40", uploadedCount: 1, totalCount: 4 }];
+const summaries = [
+  { fieldName: "North 40", uploadedCount: 1, totalCount: 4, bandCount: 1, failedCaptureCount: 0 },
+];
 let work, notice;
 
 beforeEach(() => {

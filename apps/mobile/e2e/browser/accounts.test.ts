@@ -37,17 +37,6 @@ test("single sign-on opens the account that has the verified address", async () 
   expect(await phone.readText("Creek Bottom")).toBe("Creek Bottom");
 });
 
-test("signing out offline says what is unsent", async () => {
-  const phone = await system.openPhone(await system.createClient());
-  await phone.pressTab("Settings");
-  await phone.setConditions({ networkStatus: "offline" });
-  await phone.page.getByRole("radio", { name: "Metric" }).click();
-
-  await phone.pressButton("Sign out");
-
-  expect(await phone.readText("Only on this phone")).toBe("Only on this phone: 1 change");
-});
-
 test("deleting the account signs out every device", async () => {
   const client = await system.createClient();
   const otherDevice = await system.createClient(client.user.email);

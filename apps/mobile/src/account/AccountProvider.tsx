@@ -10,11 +10,14 @@ import { AccountContext, SettingsContext } from "./AccountContext.ts";
 
 export const SETTINGS_QUERY_KEY = ["settings"];
 
+interface AccountProviderProps extends PropsWithChildren {
+  account: Account;
+  /** Shown until the settings have been read. */
+  fallback?: ReactNode;
+}
+
 /** Provides the account, its settings and its own query cache. Remount it for another account. */
-export function AccountProvider({
-  account,
-  children,
-}: PropsWithChildren<{ account: Account }>): ReactNode {
+export function AccountProvider({ account, fallback, children }: AccountProviderProps): ReactNode {
   const [queryClient] = useState(createQueryClient);
 
   useEffect(() => refreshQueriesOnWrite(account.database, queryClient), [account, queryClient]);
@@ -22,18 +25,21 @@ export function AccountProvider({
   return (
     <AccountContext value={account}>
       <QueryClientProvider client={queryClient}>
-        <SettingsProvider>{children}</SettingsProvider>
+        <SettingsProvider fallback={fallback}>{children}</SettingsProvider>
       </QueryClientProvider>
     </AccountContext>
   );
 }
 
-function SettingsProvider({ children }: PropsWithChildren): ReactNode {
+function SettingsProvider({
+  fallback,
+  children,
+}: Omit<AccountProviderProps, "account">): ReactNode {
   const { data } = useDatabaseQuery({
     queryKey: SETTINGS_QUERY_KEY,
     tables: [settings],
     read: readSettings,
     throwOnError: (_error, query) => query.state.data === undefined,
   });
-  return data ? <SettingsContext value={data}>{children}</SettingsContext> : null;
+  return data ? <SettingsContext value={data}>{children}</SettingsContext> : fallback;
 }

@@ -12,6 +12,8 @@ interface Credentials {
   token: string;
   /** The server refuses the token. Local data stays usable. */
   isExpired: boolean;
+  /** The sign-in flow is shown although the account is still open. */
+  isReauthenticating: boolean;
 }
 
 /** The signed-in user's data on this device, and its connection to the server. */
@@ -34,7 +36,7 @@ export async function openAccount(
   await insertDefaultSettings(database);
   const storage = { database, fileSystem, directory: `accounts/${user.id}` };
 
-  const credentials = proxy({ token, isExpired: false });
+  const credentials = proxy({ token, isExpired: false, isReauthenticating: false });
   const api = createApiClient({
     serverUrl,
     fetch,

@@ -17,8 +17,6 @@ type AccountRef = ReturnType<typeof ref<Account>>;
 interface SessionState {
   status: "restoring" | "failed" | "ready";
   account: AccountRef | null;
-  /** The sign-in flow is shown although `account` is still open. */
-  isReauthenticating: boolean;
 }
 
 export interface SessionController {
@@ -26,6 +24,8 @@ export interface SessionController {
   state: SessionState;
   /** Opens the stored session's account, without contacting the server. */
   restoreSession: () => Promise<void>;
+  /** After a failed `restoreSession`: continues signed out, and deletes no account data. */
+  abandonSession: () => void;
   startSession: (session: AuthSession) => Promise<void>;
   /** Data that is kept is visible again only after the same account signs in. */
   signOut: (options: { isDataKept: boolean }) => Promise<void>;
@@ -37,11 +37,7 @@ export function createSessionController(
   services: AccountServices & Pick<Services, "basemap" | "secureStorage">,
 ): SessionController {
   const { secureStorage } = services;
-  const state = proxy<SessionState>({
-    status: "restoring",
-    account: null,
-    isReauthenticating: false,
-  });
+  const state = proxy<SessionState>({ status: "restoring", account: null });
 
   async function openSessionAccount(session: AuthSession): Promise<AccountRef> {
     const deviceId = await readOrCreateDeviceId(secureStorage);
@@ -64,12 +60,15 @@ export function createSessionController(
     await writeStoredSession(secureStorage, session);
     const previousAccount = state.account;
     if (previousAccount?.user.id === session.user.id) {
-      Object.assign(previousAccount.credentials, { token: session.token, isExpired: false });
+      Object.assign(previousAccount.credentials, {
+        token: session.token,
+        isExpired: false,
+        isReauthenticating: false,
+      });
     } else {
       state.account = await openSessionAccount(session);
       await previousAccount?.database.close();
     }
-    state.isReauthenticating = false;
   }
 
   async function endSession({ isDataKept }: { isDataKept: boolean }): Promise<void> {
@@ -84,6 +83,9 @@ export function createSessionController(
   return {
     state,
     restoreSession,
+    abandonSession() {
+      state.status = "ready";
+    },
     startSession,
     async signOut(options) {
       // Signing out works offline too: the token is then only deleted from this device.

@@ -6,6 +6,8 @@ import { applyRemoteDeletions } from "./remote-deletions.ts";
 import type { SyncContext } from "./sync-context.ts";
 
 interface SyncState {
+  /** True from the start of the first run. */
+  hasStarted: boolean;
   /** Why the latest attempt failed, in the user's words. */
   failureMessage: string | null;
   /** While true, deletions from other devices are not applied. */
@@ -25,6 +27,7 @@ export interface SyncEngine {
 
 export function createSyncEngine(context: SyncContext): SyncEngine {
   const state = proxy<SyncState>({
+    hasStarted: false,
     failureMessage: null,
     isDroneAirborne: false,
   });
@@ -33,6 +36,7 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
 
   async function runSync(): Promise<void> {
     queuedRun = null;
+    state.hasStarted = true;
     try {
       await pushOutbox(context);
       await pullChanges(context);

@@ -1,10 +1,10 @@
 import { formatCount } from "@cropmap/contracts/formatting";
 import type { EntityReference } from "@cropmap/contracts/sync";
-import { and, inArray, isNotNull, ne, notInArray, or, eq } from "drizzle-orm";
+import { and, countDistinct, eq, inArray, isNotNull, ne, notInArray, or } from "drizzle-orm";
 import type { Executor } from "../database/database.ts";
 import { createSubtreeFilter, createSubtreeIdFilter } from "../database/descendants.ts";
 import { outbox } from "../database/schema/outbox.ts";
-import { photos } from "../database/schema/photos.ts";
+import { CAPTURE_KEY, photos } from "../database/schema/photos.ts";
 import { scoutNotes } from "../database/schema/scout-notes.ts";
 import { notePhotoUploads } from "../database/schema/uploads.ts";
 
@@ -12,6 +12,7 @@ export const UNSENT_WORK_TABLES = [outbox, photos, notePhotoUploads];
 
 /** What exists only on this device. */
 export interface UnsentWork {
+  /** The files of a multispectral capture count once. */
   photoCount: number;
   noteCount: number;
   /** Deletions, and changed fields, missions, flight sessions and settings. */
@@ -35,8 +36,12 @@ export async function countUnsentWork(
     notInArray(outbox.entityType, ["note", "photo"]),
     eq(outbox.operation, "delete"),
   );
+  const [{ photoCount }] = await executor
+    .select({ photoCount: countDistinct(CAPTURE_KEY) })
+    .from(photos)
+    .where(and(isUnsentPhoto, photoScope));
   return {
-    photoCount: await executor.$count(photos, and(isUnsentPhoto, photoScope)),
+    photoCount,
     noteCount: await executor.$count(scoutNotes, and(isUnsentNote, noteScope)),
     changeCount: await executor.$count(outbox, and(isOtherChange, outboxScope)),
   };

@@ -1,6 +1,12 @@
 import { DEMO_AREA } from "@cropmap/farm-simulator";
-import { fireEvent, screen } from "@testing-library/react-native";
-import { createUntaggedPhoto, writeFlightLine } from "../../../../test/uploads/memory-card.ts";
+import { focusManager } from "@tanstack/react-query";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import {
+  createTaggedPhoto,
+  createUntaggedPhoto,
+  getFarmPosition,
+  writeFlightLine,
+} from "../../../../test/uploads/memory-card.ts";
 import { createField } from "../../../server/test/support/records.ts";
 import { saveField } from "../../src/database/records.ts";
 import { fields } from "../../src/database/schema/fields.ts";
@@ -108,6 +114,21 @@ describe("a photo without a position", () => {
     expect(await screen.findByText("Photo locations are hidden")).toBeVisible();
   });
 
+  test("is read again once the permission is granted", async () => {
+    const byteCount = 10_000;
+    const writePhoto = (content) =>
+      app.services.fileSystem.writeBytes("card/DJI_0001.JPG", Buffer.concat([content], byteCount));
+    await writePhoto(await createUntaggedPhoto());
+    app.device.setPermission("mediaLocation", "denied");
+    await pickCard();
+    await pressButton("Open settings");
+    await writePhoto(await createTaggedPhoto(getFarmPosition(0), 0));
+
+    await act(() => focusManager.onFocus());
+
+    expect(await screen.findByText("1 flight found")).toBeVisible();
+  });
+
   test("is not attributed to a granted permission", async () => {
     await pickCard();
 
@@ -122,4 +143,27 @@ test("a picker error says what to do", async () => {
   await pickCard();
 
   expect(await screen.findByText(/Check that the card is still connected/)).toBeVisible();
+});
+
+test("a picker error is also shown during the review", async () => {
+  await writeFlightLine(cardDirectory);
+  await pickCard();
+  await screen.findByText("1 flight found");
+  app.services.pickers.pickDirectory = () => Promise.reject(new Error("Volume is not mounted"));
+
+  await pressButton("Choose another folder");
+
+  expect(await screen.findByText(/Check that the card is still connected/)).toBeVisible();
+});
+
+test("a card that is already imported says so", async () => {
+  await writeFlightLine(cardDirectory);
+  await pickCard();
+  await pressButton("Import 6 photos");
+  await screen.findByText("6 pending");
+
+  await pressButton("Import from memory card");
+  await pressButton("Choose card or folder");
+
+  expect(await screen.findByText("Every photo here is already imported")).toBeVisible();
 });

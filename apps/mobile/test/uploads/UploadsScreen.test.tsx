@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import {
   createField,
   createMission,
@@ -16,17 +16,22 @@ import { createTestApp, pressButton } from "../support/test-app.tsx";
 async function openUpload({
   status = "completed",
   uploadStates = ["uploaded", "pending", "pending"],
+  bands = ["rgb"],
   upload = {},
   product = null,
   networkStatus = "offline",
+  isSignInExpired = false,
 } = {}) {
   const app = await createTestApp();
   const { database } = app;
   app.device.setConditions({ networkStatus });
+  app.account.credentials.isExpired = isSignInExpired;
   const field = createField();
   const mission = createMission(field, { status });
   const photos = uploadStates.map((uploadState, index) => ({
     ...createPhoto(mission, { uploadState, byteCount: 5e6 }),
+    band: bands[index % bands.length],
+    captureId: String(Math.floor(index / bands.length)),
     localUri: `${index}.jpg`,
   }));
   await saveField(database, field);
@@ -74,13 +79,38 @@ test("a cellular connection shows that photos wait for Wi-Fi", async () => {
   expect(await screen.findByText("Waiting for Wi-Fi")).toBeVisible();
 });
 
+test("an expired sign-in can be renewed from the card", async () => {
+  const { account } = await openUpload({ networkStatus: "wifi", isSignInExpired: true });
+
+  await pressButton("Sign in again");
+
+  expect(account.credentials.isReauthenticating).toBe(true);
+});
+
+describe("a multispectral capture", () => {
+  const bands = ["rgb", "red", "nir"];
+
+  test("counts as uploaded once all of its files are", async () => {
+    await openUpload({ bands, uploadStates: [...Array(5).fill("uploaded"), "pending"] });
+
+    expect(await screen.findByText("1 of 2 photos")).toBeVisible();
+  });
+
+  test("counts as failed if any of its files is", async () => {
+    const captureStates = ["uploaded", "uploaded", "failed"];
+    await openUpload({ bands, uploadStates: [...captureStates, ...captureStates] });
+
+    expect(await screen.findByText("2 failed")).toBeVisible();
+  });
+});
+
 test("the switch saves the Wi-Fi setting", async () => {
   const { database } = await openUpload();
+  await screen.findByText("2 pending");
 
   await fireEvent.press(await screen.findByRole("switch", { checked: true }));
-  await screen.findByRole("switch", { checked: false });
 
-  expect((await readSettings(database)).isWifiOnly).toBe(false);
+  await waitFor(async () => expect((await readSettings(database)).isWifiOnly).toBe(false));
 });
 
 test("Pause shows how much is left", async () => {

@@ -1,5 +1,5 @@
 import type { Scene } from "../support/scene.ts";
-import { captureSignIn } from "./auth.ts";
+import { capturePasswordReset, captureSession, captureSignIn, captureSignUp } from "./auth.ts";
 import { captureBoundaryImport } from "./boundary-import.ts";
 import { captureExports } from "./exports.ts";
 import {
@@ -17,15 +17,20 @@ import {
   captureUnfinishedMaps,
 } from "./map-viewer.ts";
 import { captureNotes } from "./notes.ts";
+import { captureCardScan, captureImportReview } from "./photo-import.ts";
 import { captureMissionExport } from "./mission-export.ts";
 import { captureHomePoint, capturePlannerWarnings } from "./planner-notices.ts";
 import { captureLargePlan, capturePlanner, captureSamplingPlan } from "./planner.ts";
 import { captureQueryStates } from "./query-states.ts";
-import { captureSettings, captureSyncProblems } from "./settings.ts";
+import { captureSettings, captureStorageStates, captureSyncProblems } from "./settings.ts";
+import { captureIncompleteImport, captureUploadQueue } from "./upload-problems.ts";
 import { captureUploads } from "./uploads.ts";
 
 export const SCENES: Record<string, Scene> = {
   "sign-in": captureSignIn,
+  "sign-up": captureSignUp,
+  "password-reset": capturePasswordReset,
+  session: captureSession,
   "empty-field-list": captureEmptyFieldList,
   "field-list": captureFieldList,
   "new-field": captureNewField,
@@ -43,10 +48,15 @@ export const SCENES: Record<string, Scene> = {
   "waypoint-flight": captureWaypointFlight,
   "aborted-flight": captureAbortedFlight,
   "steered-flight": captureSteeredFlight,
+  "card-scan": captureCardScan,
+  "import-review": captureImportReview,
+  "incomplete-import": captureIncompleteImport,
   uploads: captureUploads,
+  "upload-queue": captureUploadQueue,
   "unfinished-maps": captureUnfinishedMaps,
   notes: captureNotes,
   settings: captureSettings,
+  storage: captureStorageStates,
   "sync-problems": captureSyncProblems,
   "query-states": captureQueryStates,
   "crop-health": captureCropHealth,

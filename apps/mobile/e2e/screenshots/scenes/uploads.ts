@@ -1,8 +1,7 @@
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
-import { writeFlightLine } from "../../../../../test/uploads/memory-card.ts";
 import { createProduct } from "../../../../server/test/support/records.ts";
+import type { TestClient } from "../../../../server/test/support/test-client.ts";
+import type { TestSystem } from "../../browser/support/test-system.ts";
+import { createMemoryCard, pickMemoryCard, writeFlightGrid } from "../support/card-import.ts";
 import {
   FAILURE_REASON,
   LONG_FIELD_NAME,
@@ -10,66 +9,69 @@ import {
   saveField,
   writeMissionState,
 } from "../support/farm-records.ts";
-import { failRequests } from "../support/faults.ts";
+import { failRequests, injectQueryFault } from "../support/faults.ts";
 import type { SceneContext, ScenePhone } from "../support/scene.ts";
 
-const UPLOAD_URL_PATTERN = /\/uploads\/[0-9a-f-]{36}/;
+const PROCESS_URL_PATTERN = /\/process$/;
 
-async function captureCardImport(phone: ScenePhone, cardDirectory: string) {
-  await phone.pressButton("Import from memory card");
-  await phone.captureState("connect-card");
-
-  await writeFile(join(cardDirectory, "DJI_0999.JPG"), "Not a photo");
-  await phone.pickPath("Choose card or folder", cardDirectory);
-  await phone.getButton("Choose another folder").waitFor();
-  await phone.captureState("no-drone-photos");
-
-  await writeFlightLine(cardDirectory, { photoCount: 8 });
-  await writeFlightLine(cardDirectory, { eastM: 2000, startMinute: -90 });
-  await phone.pickPath("Choose another folder", cardDirectory);
-  await phone.readText("2 flights found");
-  await phone.captureAllSizes("import-review");
-  await phone.page.getByRole("checkbox", { name: /6 photos/ }).uncheck();
-
-  await phone.setConditions({ networkStatus: "offline" });
-  await phone.pressButton("Import 8 photos");
-  await phone.readText("8 pending");
-  await phone.captureAllSizes("offline");
-}
-
-export async function captureUploads({ system, openPhone }: SceneContext) {
-  const client = await system.createClient();
-  await saveField(client, { name: LONG_FIELD_NAME });
-  const phone = await openPhone(client);
+async function captureEmptyList(phone: ScenePhone) {
   await phone.readText(LONG_FIELD_NAME);
+  await injectQueryFault(phone, "mission_uploads", "stall");
+  await phone.pressTab("Uploads");
+  await phone.readText("Upload on Wi-Fi only");
+  await phone.captureState("loading");
+  await phone.page.reload();
+
+  await phone.readText(LONG_FIELD_NAME);
+  await injectQueryFault(phone, "mission_uploads", "fail");
+  await phone.pressTab("Uploads");
+  await phone.readText("Couldn't load your uploads");
+  await phone.captureState("error");
+  await phone.page.reload();
+
   await phone.pressTab("Uploads");
   await phone.readText("No photos waiting");
-  await phone.captureState("empty");
+  await phone.captureAllSizes("empty");
+}
 
-  const cardDirectory = await mkdtemp(join(tmpdir(), "cropmap-card-"));
-  try {
-    await captureCardImport(phone, cardDirectory);
-  } finally {
-    await rm(cardDirectory, { recursive: true });
-  }
+async function captureWaitingPhotos(phone: ScenePhone) {
+  await using card = await createMemoryCard();
+  await writeFlightGrid(card.path);
+  await phone.setConditions({ networkStatus: "offline" });
+  await pickMemoryCard(phone, card.path);
+  await phone.pressButton("Import 25 photos");
+  await phone.readText("25 pending");
+  await phone.captureAllSizes("offline");
 
-  await failRequests(phone, UPLOAD_URL_PATTERN);
-  await phone.setConditions({ networkStatus: "wifi" });
-  await phone.readText("Server had a problem");
-  await phone.captureState("retrying");
+  await phone.setConditions({ networkStatus: "cellular" });
+  await phone.readText("Waiting for Wi-Fi");
+  await phone.captureState("waiting-for-wifi");
 
   await phone.pressButton("Pause");
   await phone.getButton("Resume").waitFor();
   await phone.captureState("paused");
-
-  // The worker would reject the blank photos at once, so the scene writes each later status.
-  await phone.page.route("**/process", (route) => route.fulfill({ json: [] }));
-  await phone.page.unroute(UPLOAD_URL_PATTERN);
+  await phone.pressButton("Delete flight");
+  await phone.readText("Delete this flight?");
+  await phone.captureState("delete-confirmation");
+  await phone.pressButton("Cancel");
   await phone.pressButton("Resume");
+}
+
+/** The worker would reject the blank photos at once, so the scene writes each status. */
+async function captureProcessing(phone: ScenePhone, system: TestSystem, client: TestClient) {
+  await failRequests(phone, PROCESS_URL_PATTERN);
+  await phone.setConditions({ networkStatus: "wifi" });
+  await phone.readText("Waiting for the server");
+  await phone.captureState("uploaded");
+
+  await phone.page.route(PROCESS_URL_PATTERN, (route) => route.fulfill({ json: [] }));
+  // A network change ends the backoff.
+  await phone.setConditions({ networkStatus: "cellular" });
   await phone.readText("Waiting to start");
+  await phone.captureState("queued");
+
   const [mission] = (await client.pullChanges()).records.mission;
   const product = createProduct(mission);
-
   await writeMissionState(system, client, { ...mission, status: "processing" }, [
     { ...product, status: "processing", progress: RENDERING_PROGRESS },
   ]);
@@ -87,4 +89,18 @@ export async function captureUploads({ system, openPhone }: SceneContext) {
   ]);
   await phone.readText("View map");
   await phone.captureState("ready");
+}
+
+export async function captureUploads({ system, openPhone }: SceneContext) {
+  const client = await system.createClient();
+  await saveField(client, { name: LONG_FIELD_NAME });
+  const phone = await openPhone(client);
+  await captureEmptyList(phone);
+  await captureWaitingPhotos(phone);
+  await captureProcessing(phone, system, client);
+
+  await phone.pressTab("Settings");
+  await phone.pressButton(/^Clear uploaded photos/);
+  await phone.readText("They stay in your account");
+  await phone.captureState("clear-confirmation");
 }

@@ -1,4 +1,5 @@
 import type { Band, UploadState } from "@cropmap/contracts/photo";
+import { sql } from "drizzle-orm";
 import { index, integer, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
 import { missions } from "./missions.ts";
 
@@ -28,3 +29,6 @@ export const photos = sqliteTable(
 );
 
 export type LocalPhoto = typeof photos.$inferSelect;
+
+/** Equal for the files of one capture. */
+export const CAPTURE_KEY = sql`coalesce(${photos.captureId}, ${photos.id})`;

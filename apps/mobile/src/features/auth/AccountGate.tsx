@@ -1,27 +1,34 @@
 import { focusManager } from "@tanstack/react-query";
-import RotateCw from "lucide-react-native/icons/rotate-cw";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import {
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { useSnapshot } from "valtio";
 import type { Account } from "../../account/account.ts";
 import { AccountProvider } from "../../account/AccountProvider.tsx";
-import { createSessionController } from "../../account/session-controller.ts";
+import {
+  createSessionController,
+  type SessionController,
+} from "../../account/session-controller.ts";
 import { SessionContext } from "../../account/SessionContext.ts";
 import { useServices } from "../../services/ServicesContext.ts";
 import { startAutoSync } from "../../sync/auto-sync.ts";
 import { Button } from "../../ui/Button.tsx";
-import { EmptyState, IconIllustration } from "../../ui/EmptyState.tsx";
+import { ErrorState } from "../../ui/ErrorState.tsx";
 import { Screen } from "../../ui/Screen.tsx";
-import { useColors } from "../../ui/theme.ts";
-import { AppLogo } from "./AppLogo.tsx";
 import { AuthNavigation } from "./AuthNavigation.tsx";
+import { LaunchScreen } from "./LaunchScreen.tsx";
+
+type AccountProps = PropsWithChildren<{ account: Account }>;
 
 /** Renders `children` for a signed-in account, and the sign-in flow otherwise. */
 export function AccountGate({ children }: PropsWithChildren): ReactElement {
   const services = useServices();
   const [session] = useState(() => createSessionController(services));
-  const { status, account, isReauthenticating } = useSnapshot(session.state, { sync: true });
+  const { status, account } = useSnapshot(session.state, { sync: true });
 
   useEffect(() => {
     void session.restoreSession();
@@ -29,13 +36,13 @@ export function AccountGate({ children }: PropsWithChildren): ReactElement {
   }, [session]);
 
   if (status === "restoring") return <LaunchScreen />;
-  if (status === "failed") return <RestoreFailureScreen onRetry={session.restoreSession} />;
+  if (status === "failed") return <RestoreFailureScreen session={session} />;
   return (
     <SessionContext value={session}>
-      {account && !isReauthenticating ? (
-        <SignedInAccount key={account.user.id} account={account}>
-          {children}
-        </SignedInAccount>
+      {account ? (
+        <ReauthenticationGate key={account.user.id} account={account}>
+          <SignedInAccount account={account}>{children}</SignedInAccount>
+        </ReauthenticationGate>
       ) : (
         <AuthNavigation />
       )}
@@ -43,10 +50,12 @@ export function AccountGate({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-function SignedInAccount({
-  account,
-  children,
-}: PropsWithChildren<{ account: Account }>): ReactElement {
+function ReauthenticationGate({ account, children }: AccountProps): ReactNode {
+  const { isReauthenticating } = useSnapshot(account.credentials, { sync: true });
+  return isReauthenticating ? <AuthNavigation /> : children;
+}
+
+function SignedInAccount({ account, children }: AccountProps): ReactElement {
   const { network } = useServices();
 
   useEffect(() => {
@@ -58,32 +67,23 @@ function SignedInAccount({
     };
   }, [account, network]);
 
-  return <AccountProvider account={account}>{children}</AccountProvider>;
-}
-
-function LaunchScreen(): ReactElement {
-  const colors = useColors();
   return (
-    <View style={[styles.launch, { backgroundColor: colors.background }]}>
-      <AppLogo size={72} />
-    </View>
+    <AccountProvider account={account} fallback={<LaunchScreen />}>
+      {children}
+    </AccountProvider>
   );
 }
 
-function RestoreFailureScreen({ onRetry }: { onRetry: () => void }): ReactElement {
+function RestoreFailureScreen({ session }: { session: SessionController }): ReactElement {
   return (
-    <Screen title="">
-      <EmptyState
-        illustration={<IconIllustration icon={TriangleAlert} tone="danger" />}
+    <Screen
+      footer={<Button variant="text" label="Go to sign-in" onPress={session.abandonSession} />}
+    >
+      <ErrorState
         title="Couldn't open your data"
-        message="Nothing has been deleted. Check that the phone has free storage and that the app is up to date, then try again."
-      >
-        <Button label="Try again" icon={RotateCw} onPress={onRetry} />
-      </EmptyState>
+        message="Nothing has been deleted. Check that the phone has free space and the app is up to date."
+        onRetry={session.restoreSession}
+      />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  launch: { flex: 1, alignItems: "center", justifyContent: "center" },
-});

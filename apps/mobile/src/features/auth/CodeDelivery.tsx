@@ -1,5 +1,7 @@
 import { EMAIL_CODE_LENGTH, EMAIL_CODE_LIFETIME_MINUTES } from "@cropmap/contracts/auth";
+import { clamp } from "es-toolkit";
 import { useEffect, useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { AppText } from "../../ui/AppText.tsx";
 import { Banner } from "../../ui/Banner.tsx";
 import { Button } from "../../ui/Button.tsx";
@@ -12,45 +14,56 @@ const RESEND_DELAY_SECONDS = 30;
 export function CodeInstructions({ email }: { email: string }): ReactElement {
   return (
     <AppText color="textSecondary">
-      We sent an e-mail to <AppText variant="bodyStrong">{email}</AppText>. Enter its{" "}
-      {EMAIL_CODE_LENGTH}-digit code within {EMAIL_CODE_LIFETIME_MINUTES} minutes. If you can't find
-      it, look in your spam.
+      Enter the {EMAIL_CODE_LENGTH}-digit code that we sent to{" "}
+      <AppText variant="bodyStrong">{email}</AppText>. It works for {EMAIL_CODE_LIFETIME_MINUTES}{" "}
+      minutes.
     </AppText>
   );
 }
 
-export function ResendCodeButton({
-  purpose,
-  email,
-}: {
-  purpose: CodePurpose;
-  email: string;
-}): ReactElement {
-  const sendCode = useSendCodeMutation(purpose);
-  const [remainingSeconds, setRemainingSeconds] = useState(RESEND_DELAY_SECONDS);
+/** Counts down by the clock, because timers stop while the user is in the mail app. */
+function useResendCountdown(): { remainingSeconds: number; restartCountdown: () => void } {
+  const [startMillis, setStartMillis] = useState(Date.now);
+  const [currentMillis, setCurrentMillis] = useState(startMillis);
+  const elapsedSeconds = Math.round((currentMillis - startMillis) / 1000);
+  const remainingSeconds = clamp(RESEND_DELAY_SECONDS - elapsedSeconds, 0, RESEND_DELAY_SECONDS);
+  const isRunning = remainingSeconds > 0;
 
   useEffect(() => {
-    if (remainingSeconds === 0) return;
-    const timer = setTimeout(() => setRemainingSeconds(remainingSeconds - 1), 1000);
-    return () => clearTimeout(timer);
-  }, [remainingSeconds]);
+    if (!isRunning) return;
+    const timer = setInterval(() => setCurrentMillis(Date.now()), 1000);
+    return () => clearInterval(timer);
+  }, [isRunning]);
 
+  return { remainingSeconds, restartCountdown: () => setStartMillis(Date.now()) };
+}
+
+interface ResendCodeButtonProps {
+  purpose: CodePurpose;
+  email: string;
+}
+
+export function ResendCodeButton({ purpose, email }: ResendCodeButtonProps): ReactElement {
+  const sendCode = useSendCodeMutation(purpose);
+  const { remainingSeconds, restartCountdown } = useResendCountdown();
   return (
     <>
       <RequestError error={sendCode.error} />
       {sendCode.isSuccess && <Banner tone="success" title="A new code is on its way." />}
-      <Button
-        variant="secondary"
-        isCompact
-        label={
-          remainingSeconds > 0 ? `Send a new code in ${remainingSeconds} s` : "Send a new code"
-        }
-        isDisabled={remainingSeconds > 0}
-        isLoading={sendCode.isPending}
-        onPress={() =>
-          sendCode.mutate(email, { onSuccess: () => setRemainingSeconds(RESEND_DELAY_SECONDS) })
-        }
-      />
+      {remainingSeconds > 0 ? (
+        <AppText variant="subtitle" color="textSecondary" isCentered style={styles.countdown}>
+          No e-mail? Look in your spam.{"\n"}You can ask for a new code in {remainingSeconds} s.
+        </AppText>
+      ) : (
+        <Button
+          variant="secondary"
+          label="Send a new code"
+          isLoading={sendCode.isPending}
+          onPress={() => sendCode.mutate(email, { onSuccess: restartCountdown })}
+        />
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ countdown: { paddingVertical: 8 } });

@@ -6,7 +6,7 @@ import { AppText } from "../../ui/AppText.tsx";
 import { Column, Row } from "../../ui/Stack.tsx";
 import { RADIUS, TOUCH_TARGET, useColors } from "../../ui/theme.ts";
 
-interface CodeFieldProps {
+export interface CodeFieldProps {
   value: string;
   onChange: (code: string) => void;
   /** Called when an edit leaves all digits entered. */

@@ -2,6 +2,12 @@ import type { ReactNode } from "react";
 import { getUserMessage } from "../../api/api-error.ts";
 import { Banner } from "../../ui/Banner.tsx";
 
-export function RequestError({ error }: { error: Error | null }): ReactNode {
-  return error && <Banner tone="danger" title={getUserMessage(error)} />;
+interface RequestErrorProps {
+  error: Error | null;
+  /** The message of an error that is not an `ApiError`. */
+  fallback?: string;
+}
+
+export function RequestError({ error, fallback }: RequestErrorProps): ReactNode {
+  return error && <Banner tone="danger" title={getUserMessage(error, fallback)} />;
 }

@@ -9,6 +9,7 @@ import {
   type ImageSourcePropType,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 import { KeyboardSafeView } from "../../ui/KeyboardSafeView.tsx";
 import { GUTTER, MAP_COLORS, RADIUS, useColors } from "../../ui/theme.ts";
 import { useIsLandscape } from "../../ui/useIsLandscape.ts";
@@ -16,7 +17,7 @@ import heroImage from "./sign-in-hero.jpg";
 
 const MAX_FORM_WIDTH = 420;
 
-/** A panel below the picture, or beside it in landscape. The picture yields to the keyboard. */
+/** A panel below the image, or beside it in landscape. The keyboard shrinks the image. */
 export function SignInLayout({ children }: PropsWithChildren): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -36,6 +37,7 @@ export function SignInLayout({ children }: PropsWithChildren): ReactElement {
             resizeMode="cover"
             style={styles.image}
           />
+          {!isLandscape && <StatusBarScrim height={insets.top + RADIUS.sheet} />}
         </View>
         <View style={[panelStyle, { backgroundColor: colors.surface }]}>
           <ScrollView
@@ -48,6 +50,21 @@ export function SignInLayout({ children }: PropsWithChildren): ReactElement {
         </View>
       </View>
     </KeyboardSafeView>
+  );
+}
+
+/** Keeps the light status bar legible where a bright part of the image is behind it. */
+function StatusBarScrim({ height }: { height: number }): ReactElement {
+  return (
+    <Svg width="100%" height={height}>
+      <Defs>
+        <LinearGradient id="statusBarScrim" x1="0" y1="0" x2="0" y2="1">
+          <Stop offset="0.4" stopColor={MAP_COLORS.casing} stopOpacity={0.7} />
+          <Stop offset="1" stopColor={MAP_COLORS.casing} stopOpacity={0} />
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill="url(#statusBarScrim)" />
+    </Svg>
   );
 }
 

@@ -6,6 +6,7 @@ import { useCallback, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { BackHandler, Platform, StyleSheet, View } from "react-native";
 import type { z } from "zod";
+import type { Account } from "../../account/account.ts";
 import { useSession } from "../../account/SessionContext.ts";
 import { AppText } from "../../ui/AppText.tsx";
 import { Button } from "../../ui/Button.tsx";
@@ -17,15 +18,15 @@ import type { AuthScreenProps } from "./auth-routes.ts";
 import { EmailField, PasswordField } from "./AuthFields.tsx";
 import { RequestError } from "./RequestError.tsx";
 import { SignInLayout } from "./SignInLayout.tsx";
-import { useSignInMutation } from "./useAuthMutations.ts";
+import { ACCOUNT_OPEN_FAILURE_MESSAGE, useSignInMutation } from "./useAuthMutations.ts";
 
 const formSchema = signInRequestSchema.omit({ deviceId: true });
 
 export function SignInScreen({ navigation }: AuthScreenProps<"SignIn">): ReactElement {
-  const expiredEmail = useSession().state.account?.user.email;
+  const expiredAccount = useSession().state.account;
   const { control, handleSubmit, getValues, setFocus } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { email: expiredEmail ?? "", password: "" },
+    defaultValues: { email: expiredAccount?.user.email ?? "", password: "" },
   });
   const signIn = useSignInMutation((client, values: z.infer<typeof formSchema>) =>
     client.signIn(values),
@@ -46,7 +47,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<"SignIn">): ReactEl
           </AppText>
         </Row>
         <AppText variant="subtitle" color="textSecondary">
-          {expiredEmail
+          {expiredAccount
             ? "Sign in again to sync. Your work on this phone is safe."
             : "Map your fields, then walk straight to the problem."}
         </AppText>
@@ -74,7 +75,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<"SignIn">): ReactEl
           onSubmitEditing={() => submitForm()}
         />
       </View>
-      <RequestError error={latestAttempt.error} />
+      <RequestError error={latestAttempt.error} fallback={ACCOUNT_OPEN_FAILURE_MESSAGE} />
       <View style={styles.actions}>
         <Column gap={8}>
           <Button label="Sign in" isLoading={signIn.isPending} onPress={submitForm} />
@@ -86,8 +87,8 @@ export function SignInScreen({ navigation }: AuthScreenProps<"SignIn">): ReactEl
             onPress={signOn.mutate}
           />
         </Column>
-        {expiredEmail ? (
-          <PostponeButton />
+        {expiredAccount ? (
+          <PostponeButton credentials={expiredAccount.credentials} />
         ) : (
           <Touchable
             aria-label="Create an account"
@@ -108,12 +109,11 @@ export function SignInScreen({ navigation }: AuthScreenProps<"SignIn">): ReactEl
 }
 
 /** Returns to the account's local data, as does Android's back button. */
-function PostponeButton(): ReactElement {
-  const { state } = useSession();
+function PostponeButton({ credentials }: Pick<Account, "credentials">): ReactElement {
   const postponeSignIn = useCallback(() => {
-    state.isReauthenticating = false;
+    credentials.isReauthenticating = false;
     return true;
-  }, [state]);
+  }, [credentials]);
 
   useFocusEffect(
     useCallback(() => {

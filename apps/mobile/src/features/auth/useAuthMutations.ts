@@ -4,6 +4,10 @@ import { useSession } from "../../account/SessionContext.ts";
 import { useServices } from "../../services/ServicesContext.ts";
 import { createAuthClient, type AuthClient, type CodePurpose } from "./auth-client.ts";
 
+/** Explains an error of `useSignInMutation` that is not an `ApiError`. */
+export const ACCOUNT_OPEN_FAILURE_MESSAGE =
+  "Couldn't sign in on this phone. Check that it has free space and the app is up to date.";
+
 /** Runs `authenticate`, then opens the account of the session that it resolves with. */
 export function useSignInMutation<Values = void>(
   authenticate: (client: AuthClient, values: Values) => Promise<AuthSession | null>,

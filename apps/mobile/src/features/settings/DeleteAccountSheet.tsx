@@ -15,7 +15,12 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
   const { user } = useAccount();
   const session = useSession();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(deleteAccountRequestSchema),
+    resolver: zodResolver(
+      deleteAccountRequestSchema.refine(({ email }) => email === user.email, {
+        path: ["email"],
+        message: "That isn't this account's e-mail address.",
+      }),
+    ),
     defaultValues: { email: "" },
   });
   const deletion = useMutation({ mutationFn: session.deleteAccount });

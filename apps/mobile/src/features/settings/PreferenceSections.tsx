@@ -20,8 +20,8 @@ const UNIT_OPTIONS: { value: Units; label: string }[] = [
 ];
 
 const UNIT_EXAMPLES: Record<Units, string> = {
-  imperial: "Acres, feet, miles per hour and plants per acre.",
-  metric: "Hectares, meters, meters per second and plants per hectare.",
+  imperial: "Acres, feet, mph and plants per acre.",
+  metric: "Hectares, meters, m/s and plants per hectare.",
 };
 
 const OVERLAP_SLIDERS = [

@@ -23,7 +23,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title="Settings">
       <ListCard>
-        <ListRow icon={CircleUserRound} title="Signed in" subtitle={user.email} />
+        <ListRow icon={CircleUserRound} title="Your account" subtitle={user.email} />
         <SyncStatusRow />
       </ListCard>
       <SyncProblemCards />

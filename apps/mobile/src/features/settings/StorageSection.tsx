@@ -1,101 +1,80 @@
 import { formatByteCount } from "@cropmap/contracts/formatting";
 import { useIsFocused } from "@react-navigation/native";
-import { useMutation, useQuery } from "@tanstack/react-query";
-import Eraser from "lucide-react-native/icons/eraser";
+import { useQuery } from "@tanstack/react-query";
 import Images from "lucide-react-native/icons/images";
 import MapIcon from "lucide-react-native/icons/map";
 import Smartphone from "lucide-react-native/icons/smartphone";
-import Wifi from "lucide-react-native/icons/wifi";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { useAccount } from "../../account/AccountContext.ts";
 import { useServices } from "../../services/ServicesContext.ts";
-import { Banner } from "../../ui/Banner.tsx";
 import { ListCard } from "../../ui/Card.tsx";
-import { useConfirmation } from "../../ui/Confirmation.tsx";
 import { ListRow } from "../../ui/ListRow.tsx";
-import { SwitchRow } from "../../ui/SwitchRow.tsx";
-import { clearUploadedPhotos } from "../photos/clear-uploaded-photos.ts";
-import { createClearingConfirmation } from "../photos/clearing-confirmation.ts";
+import { RADIUS, useColors } from "../../ui/theme.ts";
+import { ClearPhotosRow } from "./ClearPhotosRow.tsx";
 import { SettingsSection } from "./SettingsSection.tsx";
 import { measureStorageUse } from "./storage-use.ts";
-import { useSettingsForm } from "./useSettingsForm.ts";
+import { WifiOnlyRow } from "./WifiOnlyRow.tsx";
 
-function formatMeasurement(byteCount: number | undefined): string {
-  return byteCount === undefined ? "…" : formatByteCount(byteCount);
-}
+const STORAGE_ROWS = [
+  { key: "photoByteCount", icon: Images, title: "Flight photos" },
+  { key: "otherByteCount", icon: MapIcon, title: "Saved maps and notes" },
+  { key: "freeByteCount", icon: Smartphone, title: "Free on this phone" },
+] as const;
 
 export function StorageSection(): ReactElement {
   const account = useAccount();
   const { basemap } = useServices();
-  const requestConfirmation = useConfirmation();
-  const { settings, changeSettings } = useSettingsForm();
   // Measuring visits every file, so it runs when the tab is opened and not at each write.
-  const {
-    data: storageUse,
-    isError,
-    refetch,
-  } = useQuery({
+  const query = useQuery({
     queryKey: ["storageUse"],
     queryFn: () => measureStorageUse(account, basemap),
     enabled: useIsFocused(),
     gcTime: 0,
     retry: false,
   });
-  const clearing = useMutation({
-    mutationFn: () => clearUploadedPhotos(account),
-    onSettled: () => refetch(),
-  });
-  const clearableByteCount = storageUse?.clearableByteCount ?? 0;
-
-  async function confirmClearing(): Promise<void> {
-    const isConfirmed = await requestConfirmation(createClearingConfirmation(clearableByteCount));
-    if (isConfirmed) clearing.mutate();
-  }
+  const storageUse = query.data;
 
   return (
     <SettingsSection title="Uploads and storage">
       <ListCard>
-        <SwitchRow
-          icon={Wifi}
-          title="Upload on Wi-Fi only"
-          subtitle="Map downloads wait for Wi-Fi too"
-          isOn={settings.isWifiOnly}
-          onChange={(isWifiOnly) => changeSettings({ isWifiOnly })}
-        />
-        <ListRow
-          icon={Images}
-          title="Flight photos"
-          value={formatMeasurement(storageUse?.photoByteCount)}
-        />
-        <ListRow
-          icon={MapIcon}
-          title="Saved maps and notes"
-          value={formatMeasurement(storageUse?.otherByteCount)}
-        />
-        <ListRow
-          icon={Smartphone}
-          title="Free on this phone"
-          value={formatMeasurement(storageUse?.freeByteCount)}
-        />
-        {clearableByteCount > 0 && (
+        <WifiOnlyRow subtitle="Map downloads wait for Wi-Fi too" />
+        {query.isError ? (
           <ListRow
-            icon={Eraser}
-            title={clearing.isPending ? "Clearing…" : "Clear uploaded photos"}
-            subtitle={`Frees ${formatByteCount(clearableByteCount)}`}
-            onPress={clearing.isPending ? undefined : () => void confirmClearing()}
+            icon={TriangleAlert}
+            color="danger"
+            title="Couldn't measure storage"
+            subtitle="Tap to try again"
+            onPress={query.refetch}
+          />
+        ) : (
+          STORAGE_ROWS.map(({ key, icon, title }) => (
+            <ListRow
+              key={key}
+              icon={icon}
+              title={title}
+              value={storageUse && formatByteCount(storageUse[key])}
+              trailing={!storageUse && <ValueSkeleton />}
+            />
+          ))
+        )}
+        {storageUse && storageUse.clearableByteCount > 0 && (
+          <ClearPhotosRow
+            clearableByteCount={storageUse.clearableByteCount}
+            onSettled={query.refetch}
           />
         )}
       </ListCard>
-      {isError && (
-        <Banner
-          tone="danger"
-          title="Couldn't measure storage. Tap to try again."
-          onPress={refetch}
-        />
-      )}
-      {clearing.isError && (
-        <Banner tone="danger" title="Some photos couldn't be cleared. Try again." />
-      )}
     </SettingsSection>
   );
 }
+
+function ValueSkeleton(): ReactElement {
+  const backgroundColor = useColors().neutralFill;
+  return <View accessible aria-label="Measuring" style={[styles.skeleton, { backgroundColor }]} />;
+}
+
+const styles = StyleSheet.create({
+  skeleton: { width: 56, height: 14, borderRadius: RADIUS.pill },
+});

@@ -27,7 +27,7 @@ export function useSettingsForm(): SettingsForm {
       showToast({
         tone: "danger",
         title: "Couldn't save the setting",
-        message: "Check that the phone has free storage, then try again.",
+        message: "Check that the phone has free space, then try again.",
       }),
   });
   return { settings: { ...storedSettings, ...(isPending && variables) }, changeSettings: mutate };

@@ -3,14 +3,18 @@ import type { ReactNode } from "react";
 import { Banner } from "../../ui/Banner.tsx";
 import {
   useIsSessionExpired,
+  useReauthentication,
   useRejectedChanges,
   useUnconfirmedDeletions,
 } from "./useSyncStatus.ts";
 
-/** Leads to Settings while sync needs the user. Renders nothing otherwise. */
+/** Opens sign-in or Settings while sync needs the user. Renders nothing otherwise. */
 export function SyncProblemBanner(): ReactNode {
   const navigation = useNavigation();
   const isExpired = useIsSessionExpired();
+  const openSignIn = useReauthentication();
+  const openSettings = (): void =>
+    navigation.navigate("Tabs", { screen: "Settings" }, { pop: true });
   const problemCount = useRejectedChanges().length + useUnconfirmedDeletions().length;
   if (!isExpired && problemCount === 0) return null;
   return (
@@ -18,7 +22,7 @@ export function SyncProblemBanner(): ReactNode {
       tone="warning"
       title={isExpired ? "Sign in again to sync" : "Some changes couldn't be synced"}
       message="Your work is safe on this phone."
-      onPress={() => navigation.navigate("Tabs", { screen: "Settings" }, { pop: true })}
+      onPress={isExpired && openSignIn ? openSignIn : openSettings}
     />
   );
 }

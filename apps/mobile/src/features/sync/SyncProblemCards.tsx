@@ -72,8 +72,8 @@ function RejectedChangeCard({ change }: { change: RejectedChange }): ReactElemen
       <Banner tone="warning" title={`${change.name} couldn't be synced`} message={change.reason} />
       <RequestError error={retry.error ?? discard.error} />
       <ButtonRow>
-        <Button variant="danger" isCompact label="Discard" onPress={discard.mutate} />
-        <Button variant="secondary" isCompact label="Try again" onPress={retry.mutate} />
+        <Button variant="danger" label="Discard" onPress={discard.mutate} />
+        <Button variant="secondary" label="Try again" onPress={retry.mutate} />
       </ButtonRow>
     </Card>
   );

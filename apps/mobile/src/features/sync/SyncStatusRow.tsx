@@ -7,19 +7,22 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import type { ReactElement } from "react";
 import { useSnapshot } from "valtio";
 import { useAccount } from "../../account/AccountContext.ts";
-import { useSession } from "../../account/SessionContext.ts";
-import { syncCursor } from "../../database/schema/sync-cursor.ts";
-import { useDatabaseQuery } from "../../database/useDatabaseQuery.ts";
 import { useNetworkStatus } from "../../services/ServicesContext.ts";
 import { formatUnsentWork, hasUnsentWork } from "../../sync/unsent-work.ts";
 import { formatDateTime } from "../../ui/dates.ts";
 import { IconButton } from "../../ui/IconButton.tsx";
 import { ListRow, type ListRowProps } from "../../ui/ListRow.tsx";
-import { useIsDroneAirborne, useIsSessionExpired, useUnsentWork } from "./useSyncStatus.ts";
+import {
+  useIsSessionExpired,
+  useReauthentication,
+  useSyncCursor,
+  useUnsentWork,
+} from "./useSyncStatus.ts";
 
 export function SyncStatusRow(): ReactElement {
   const { sync } = useAccount();
   const isExpired = useIsSessionExpired();
+  const isOffline = useNetworkStatus() === "offline";
   const summary = useSyncSummary();
   const manualSync = useMutation({ mutationFn: sync.synchronize });
   if (isExpired) return <ExpiredSessionRow />;
@@ -27,28 +30,29 @@ export function SyncStatusRow(): ReactElement {
     <ListRow
       {...summary}
       trailing={
-        <IconButton
-          variant="muted"
-          icon={RefreshCw}
-          label="Sync now"
-          isLoading={manualSync.isPending}
-          onPress={manualSync.mutate}
-        />
+        !isOffline && (
+          <IconButton
+            variant="muted"
+            icon={RefreshCw}
+            label="Sync now"
+            isLoading={manualSync.isPending}
+            onPress={manualSync.mutate}
+          />
+        )
       }
     />
   );
 }
 
 function ExpiredSessionRow(): ReactElement {
-  const session = useSession();
-  const isDroneAirborne = useIsDroneAirborne();
+  const openSignIn = useReauthentication();
   return (
     <ListRow
       icon={CloudAlert}
       color="warning"
-      title={isDroneAirborne ? "Sign in again after landing" : "Sign in again"}
+      title={openSignIn ? "Sign in again" : "Sign in again after landing"}
       subtitle="Your sign-in has expired. You can keep working, but nothing syncs or uploads."
-      onPress={isDroneAirborne ? undefined : () => (session.state.isReauthenticating = true)}
+      onPress={openSignIn}
     />
   );
 }
@@ -57,11 +61,7 @@ function useSyncSummary(): Pick<ListRowProps, "icon" | "title" | "subtitle" | "c
   const { failureMessage } = useSnapshot(useAccount().sync.state);
   const isOffline = useNetworkStatus() === "offline";
   const unsentWork = useUnsentWork();
-  const { data: syncedAt } = useDatabaseQuery({
-    queryKey: ["syncedAt"],
-    tables: [syncCursor],
-    read: async (database) => (await database.select().from(syncCursor).get())?.syncedAt ?? null,
-  });
+  const syncedAt = useSyncCursor()?.syncedAt;
   const unsentText =
     unsentWork && hasUnsentWork(unsentWork) && `${formatUnsentWork(unsentWork)} not sent yet`;
 

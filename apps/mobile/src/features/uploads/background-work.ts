@@ -1,6 +1,7 @@
-import { formatCount, formatNumber } from "@cropmap/contracts/formatting";
+import { formatCount } from "@cropmap/contracts/formatting";
 import { isEqual, sumBy } from "es-toolkit";
 import type { BackgroundNotice, FileTransfer } from "../../services/file-transfer.ts";
+import { formatPhotoProgress, getCaptureCounts } from "./capture-counts.ts";
 import type { UploadSummary } from "./upload-summaries.ts";
 
 /** Work keeps running this long while blocked: Android cannot restart it with the screen off. */
@@ -19,14 +20,10 @@ export interface BackgroundWork {
   stop: () => void;
 }
 
-/** For example "520 of 812 photos". */
-export function formatPhotoProgress(photoCount: number, totalCount: number): string {
-  return `${formatNumber(photoCount)} of ${formatCount(totalCount, "photo")}`;
-}
-
 function createNotice({ summaries, isBlocked }: QueueActivity): BackgroundNotice {
-  const uploadedCount = sumBy(summaries, (summary) => summary.uploadedCount);
-  const totalCount = sumBy(summaries, (summary) => summary.totalCount);
+  const missionCounts = summaries.map(getCaptureCounts);
+  const uploadedCount = sumBy(missionCounts, (counts) => counts.uploadedCount);
+  const totalCount = sumBy(missionCounts, (counts) => counts.totalCount);
   const subject =
     summaries.length === 1 ? summaries[0].fieldName : formatCount(summaries.length, "flight");
   return {

@@ -1,18 +1,21 @@
 import type { MissionStatus } from "@cropmap/contracts/mission-status";
 import { bandSchema } from "@cropmap/contracts/photo";
-import { and, count, eq, isNotNull, ne, or, type SQL, sql } from "drizzle-orm";
+import { and, count, countDistinct, eq, isNotNull, ne, or, type SQL, sql } from "drizzle-orm";
 import type { Executor } from "../../database/database.ts";
 import { fields } from "../../database/schema/fields.ts";
 import { flightSessions } from "../../database/schema/flight-sessions.ts";
 import { missions } from "../../database/schema/missions.ts";
-import { photos } from "../../database/schema/photos.ts";
+import { CAPTURE_KEY, photos } from "../../database/schema/photos.ts";
 import {
   missionUploads,
   type UploadFailureCode,
   uploadFailures,
 } from "../../database/schema/uploads.ts";
 
-/** `totalCount` is the sum of `uploadedCount`, `queuedCount`, `failedCount` and `missingCount`. */
+/**
+ * Counts are of files. `totalCount` is the sum of `uploadedCount`, `queuedCount`, `failedCount` and
+ * `missingCount`.
+ */
 export interface UploadSummary {
   missionId: string;
   missionStatus: MissionStatus;
@@ -31,6 +34,10 @@ export interface UploadSummary {
   failedCount: number;
   /** Photos that are neither uploaded nor on this device. */
   missingCount: number;
+  /** The number of files in one capture. */
+  bandCount: number;
+  /** The captures that the files of `failedCount` belong to. */
+  failedCaptureCount: number;
   /** The cause of one of the mission's current failures. */
   failureCode: UploadFailureCode | null;
   queuedByteCount: number;
@@ -62,11 +69,13 @@ function sumByteCounts(filter: SQL | undefined): SQL<number> {
   return sql`total(${photos.byteCount}) filter (where ${filter})`;
 }
 
-/** A multispectral capture has one file for each band. */
+const plannedBandCount = sql<number>`
+  iif(${missions.plan} ->> 'captureType' = 'multispectral', ${bandSchema.options.length}, 1)`;
+
 const flownFileCount = sql<number>`
   (select total(${flightSessions.photosTaken}) from ${flightSessions}
     where ${flightSessions.missionId} = ${missions.id})
-  * iif(${missions.plan} ->> 'captureType' = 'multispectral', ${bandSchema.options.length}, 1)`;
+  * ${plannedBandCount}`;
 
 /** The missions of this device's queue, in upload order. */
 export async function readUploadSummaries(executor: Executor): Promise<UploadSummary[]> {
@@ -78,6 +87,11 @@ export async function readUploadSummaries(executor: Executor): Promise<UploadSum
       uploadedCount: countPhotos(isUploaded).as("uploaded_count"),
       unsentCount: countPhotos(isUnsent).as("unsent_count"),
       queuedCount: countPhotos(and(isUnsent, hasAttemptLeft)).as("queued_count"),
+      bandCount: countDistinct(photos.band).as("band_count"),
+      failedCaptureCount: sql<number>`
+        count(distinct ${CAPTURE_KEY}) filter (where ${isUnsent} and not ${hasAttemptLeft})`.as(
+        "failed_capture_count",
+      ),
       queuedByteCount: sumByteCounts(and(isUnsent, hasAttemptLeft)).as("queued_byte_count"),
       clearableByteCount: sumByteCounts(and(isUploaded, isNotNull(photos.localUri))).as(
         "clearable_byte_count",
@@ -107,6 +121,8 @@ export async function readUploadSummaries(executor: Executor): Promise<UploadSum
       uploadedCount: totals.uploadedCount,
       unsentCount: totals.unsentCount,
       queuedCount: totals.queuedCount,
+      bandCount: sql<number>`max(${totals.bandCount}, ${plannedBandCount})`,
+      failedCaptureCount: totals.failedCaptureCount,
       queuedByteCount: totals.queuedByteCount,
       clearableByteCount: totals.clearableByteCount,
       failureCode: totals.failureCode,

@@ -20,6 +20,7 @@ import { Column, Row } from "../../../ui/Stack.tsx";
 import { Touchable } from "../../../ui/Touchable.tsx";
 import { getMedianAltitudeM } from "../group-flights.ts";
 import type { CardFlight } from "../import-plan.ts";
+import { countCaptures } from "../photo-sequences.ts";
 import { CoverageThumbnail } from "./CoverageThumbnail.tsx";
 import { DestinationRow } from "./DestinationRow.tsx";
 import type { ImportFormValues } from "./import-form.ts";
@@ -34,12 +35,12 @@ interface FlightCardProps {
 function listFlightDetails({ photos, newPhotos }: CardFlight, units: Units): string[] {
   const byteCount = sumBy(photos, ({ file }) => file.byteCount);
   const altitudeM = getMedianAltitudeM(photos);
-  const importedCount = photos.length - newPhotos.length;
+  const importedCount = countCaptures(photos) - countCaptures(newPhotos);
   const isPartlyImported = importedCount > 0 && newPhotos.length > 0;
   const time = formatTime(photos[0].takenAt);
   return compact([
     altitudeM === null ? time : `${time} · ${formatHeight(altitudeM, units)}`,
-    `${formatCount(photos.length, "photo")} · ${formatByteCount(byteCount)}`,
+    `${formatCount(countCaptures(photos), "photo")} · ${formatByteCount(byteCount)}`,
     photos.some(({ band }) => band === "nir") && "Multispectral",
     isPartlyImported && `${formatNumber(importedCount)} already imported`,
   ]);

@@ -13,7 +13,7 @@ import { ProgressBar } from "../../../ui/ProgressBar.tsx";
 import { Screen } from "../../../ui/Screen.tsx";
 import type { ImportOrigin } from "../import-plan.ts";
 import type { ScanProgress } from "../scan-files.ts";
-import { IMPORT_TITLE, ImportReview } from "./ImportReview.tsx";
+import { IMPORT_TITLE, ImportReview, PICK_AGAIN_LABEL } from "./ImportReview.tsx";
 import { RejectedFiles } from "./RejectedFiles.tsx";
 import { type CardScan, useCardScan } from "./useCardScan.ts";
 
@@ -26,7 +26,7 @@ export function ImportPhotosScreen({ route }: ScreenProps<"ImportPhotos">): Reac
       {scan.hasRedactedPositions && (
         <PermissionExplanation
           permission="mediaLocation"
-          message="Android hides where photos were taken unless this app may access them, and a map needs those positions. Allow photo access in settings, then choose the card again."
+          message="A map needs to know where each photo was taken, and Android hides that. Allow photo access in settings, and the card is read again."
           dismissLabel="Not now"
           onDismiss={scan.dismissRedactionNotice}
         />
@@ -37,25 +37,28 @@ export function ImportPhotosScreen({ route }: ScreenProps<"ImportPhotos">): Reac
 
 function ImportStep({ scan, origin }: { scan: CardScan; origin: ImportOrigin }): ReactElement {
   const { pickCard, isPending, hasFailed, progress, card } = scan;
+  const failureBanner = hasFailed && (
+    <Banner
+      tone="danger"
+      title="Couldn't read that folder"
+      message="Check that the card is still connected, then choose it again."
+    />
+  );
   if (card && card.plan.flights.length > 0) {
-    return <ImportReview card={card} origin={origin} onPickCard={pickCard} />;
+    return (
+      <ImportReview card={card} origin={origin} notice={failureBanner} onPickCard={pickCard} />
+    );
   }
   if (progress) return <ScanProgressView {...progress} />;
 
-  const label = card ? "Choose another folder" : "Choose card or folder";
+  const label = card ? PICK_AGAIN_LABEL : "Choose card or folder";
   return (
     <Screen
       title={IMPORT_TITLE}
       hasBackButton
       footer={<Button label={label} icon={FolderOpen} isLoading={isPending} onPress={pickCard} />}
     >
-      {hasFailed && (
-        <Banner
-          tone="danger"
-          title="Couldn't read that folder"
-          message="Check that the card is still connected, then choose it again."
-        />
-      )}
+      {failureBanner}
       {card ? (
         <>
           <EmptyState
@@ -69,7 +72,7 @@ function ImportStep({ scan, origin }: { scan: CardScan; origin: ImportOrigin }):
         <EmptyState
           illustration={<IconIllustration icon={HardDriveDownload} />}
           title="Connect the memory card"
-          message="Plug in a card reader and choose the DCIM folder. Each flight is matched to its field, and nothing is deleted from the card."
+          message="Plug in a card reader and choose the DCIM folder. Flights are matched to your fields, and the card is never changed."
         />
       )}
     </Screen>

@@ -2,10 +2,10 @@ import { formatByteCount, formatCount } from "@cropmap/contracts/formatting";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import { sumBy } from "es-toolkit";
+import { compact, sumBy } from "es-toolkit";
 import FolderOpen from "lucide-react-native/icons/folder-open";
 import HardDriveDownload from "lucide-react-native/icons/hard-drive-download";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { Banner } from "../../../ui/Banner.tsx";
 import { Button } from "../../../ui/Button.tsx";
@@ -16,6 +16,7 @@ import { useUnsavedChangesGuard } from "../../../ui/useUnsavedChangesGuard.ts";
 import { useUploads } from "../../uploads/UploadsProvider.tsx";
 import type { ImportOrigin } from "../import-plan.ts";
 import { RESERVED_BYTE_COUNT } from "../photo-importer.ts";
+import { countCaptures } from "../photo-sequences.ts";
 import { FlightCard } from "./FlightCard.tsx";
 import {
   createDefaultChoices,
@@ -28,14 +29,22 @@ import { RejectedFiles } from "./RejectedFiles.tsx";
 import type { ScannedCard } from "./useCardScan.ts";
 
 export const IMPORT_TITLE = "Import photos";
+export const PICK_AGAIN_LABEL = "Choose another folder";
 
 interface ImportReviewProps {
   card: ScannedCard;
   origin: ImportOrigin;
+  /** Shown above the flights. */
+  notice: ReactNode;
   onPickCard: () => void;
 }
 
-export function ImportReview({ card, origin, onPickCard }: ImportReviewProps): ReactElement {
+export function ImportReview({
+  card,
+  origin,
+  notice,
+  onPickCard,
+}: ImportReviewProps): ReactElement {
   const { flights, rejectedFiles } = card.plan;
   const navigation = useNavigation();
   const showToast = useToast();
@@ -68,33 +77,47 @@ export function ImportReview({ card, origin, onPickCard }: ImportReviewProps): R
   const selectedPhotos = listSelections(flights, choices).flatMap(({ flight }) => flight.newPhotos);
   const selectedByteCount = sumBy(selectedPhotos, ({ file }) => file.byteCount);
   const hasSelection = selectedPhotos.length > 0;
-  const disabledReason = flights.some(({ newPhotos }) => newPhotos.length > 0)
-    ? "Select a flight to import"
-    : "Every photo here is already imported";
+  const hasNewPhotos = flights.some(({ newPhotos }) => newPhotos.length > 0);
+  const subtitleParts = [
+    `${formatCount(flights.length, "flight")} found`,
+    rejectedFiles.length > 0 && `${formatCount(rejectedFiles.length, "file")} left out`,
+  ];
 
   return (
     <Screen
       title={IMPORT_TITLE}
-      subtitle={`${formatCount(flights.length, "flight")} found`}
+      subtitle={compact(subtitleParts).join(" · ")}
       hasBackButton
       headerAction={
-        <IconButton
-          icon={FolderOpen}
-          label="Choose another folder"
-          variant="outlined"
-          onPress={onPickCard}
-        />
+        hasNewPhotos && (
+          <IconButton
+            icon={FolderOpen}
+            label={PICK_AGAIN_LABEL}
+            variant="outlined"
+            onPress={onPickCard}
+          />
+        )
       }
       footer={
-        <Button
-          label={hasSelection ? `Import ${formatCount(selectedPhotos.length, "photo")}` : "Import"}
-          icon={HardDriveDownload}
-          isLoading={importMutation.isPending || importMutation.isSuccess}
-          disabledReason={hasSelection ? null : disabledReason}
-          onPress={handleSubmit((values) => importMutation.mutate(values))}
-        />
+        hasNewPhotos ? (
+          <Button
+            label={
+              hasSelection
+                ? `Import ${formatCount(countCaptures(selectedPhotos), "photo")}`
+                : "Import"
+            }
+            icon={HardDriveDownload}
+            isLoading={importMutation.isPending || importMutation.isSuccess}
+            disabledReason={hasSelection ? null : "Select a flight to import"}
+            onPress={handleSubmit((values) => importMutation.mutate(values))}
+          />
+        ) : (
+          <Button label={PICK_AGAIN_LABEL} icon={FolderOpen} onPress={onPickCard} />
+        )
       }
     >
+      {notice}
+      {!hasNewPhotos && <Banner tone="success" title="Every photo here is already imported" />}
       {isOriginUnmatched(flights, origin) && (
         <Banner
           tone="warning"

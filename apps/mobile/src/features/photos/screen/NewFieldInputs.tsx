@@ -23,12 +23,12 @@ export function NewFieldInputs({ index, control }: NewFieldInputsProps): ReactEl
           name={`choices.${index}.fieldName`}
           label="Field name"
           autoCapitalize="words"
-          returnKeyType="done"
+          enterKeyHint="done"
           selectTextOnFocus
         />
       </View>
       <Column gap={6}>
-        <AppText variant="captionStrong" color="textSecondary" style={styles.inset}>
+        <AppText variant="caption" color="textSecondary" style={styles.inset}>
           Crop (optional)
         </AppText>
         <ScrollView

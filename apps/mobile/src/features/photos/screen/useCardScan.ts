@@ -2,7 +2,9 @@ import { useMutation } from "@tanstack/react-query";
 import { throttle } from "es-toolkit";
 import { useEffect, useRef, useState } from "react";
 import { useAccount } from "../../../account/AccountContext.ts";
+import type { ExternalFile } from "../../../services/file-system.ts";
 import { useServices } from "../../../services/ServicesContext.ts";
+import { usePermission } from "../../../services/usePermission.ts";
 import { type ImportOrigin, type ImportPlan, planImport } from "../import-plan.ts";
 import { type RejectedFile, scanFiles, type ScanProgress } from "../scan-files.ts";
 
@@ -32,20 +34,23 @@ function lacksPosition({ code }: RejectedFile): boolean {
 
 export function useCardScan(origin: ImportOrigin): CardScan {
   const { database, fileSystem } = useAccount();
-  const { permissions, pickers } = useServices();
+  const { pickers } = useServices();
   const [progress, setProgress] = useState<ScanProgress | null>(null);
   const [card, setCard] = useState<ScannedCard | null>(null);
   const [hasRedactedPositions, setHasRedactedPositions] = useState(false);
   const controllerRef = useRef<AbortController | null>(null);
+  const pickedFilesRef = useRef<ExternalFile[]>([]);
+  const permission = usePermission("mediaLocation");
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
-
-  async function scanCard(): Promise<void> {
+  /** Opens the picker unless `knownFiles` is given. */
+  async function scanCard(knownFiles: ExternalFile[] | null): Promise<void> {
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
-    const files = await pickers.pickDirectory();
+    const files = knownFiles ?? (await pickers.pickDirectory());
     if (!files) return;
-    const permissionStatus = await permissions.requestPermission("mediaLocation");
+    pickedFilesRef.current = files;
+    setHasRedactedPositions(false);
+    const isGranted = await permission.requestPermission();
 
     setCard(null);
     setProgress({ scannedCount: 0, fileCount: files.length });
@@ -55,17 +60,24 @@ export function useCardScan(origin: ImportOrigin): CardScan {
     );
     const plan = await planImport(database, scan, origin);
     setCard({ plan, freeByteCount: await fileSystem.getFreeByteCount() });
-    setHasRedactedPositions(
-      permissionStatus === "denied" && scan.rejectedFiles.some(lacksPosition),
-    );
+    setHasRedactedPositions(!isGranted && scan.rejectedFiles.some(lacksPosition));
   }
 
   const { mutate, isPending, isError } = useMutation({
     mutationFn: scanCard,
     onSettled: () => setProgress(null),
   });
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  // The user has returned from granting the permission in the system settings.
+  const needsRescan = hasRedactedPositions && permission.status === "granted";
+  useEffect(() => {
+    if (needsRescan) mutate(pickedFilesRef.current);
+  }, [needsRescan, mutate]);
+
   return {
-    pickCard: () => mutate(),
+    pickCard: () => mutate(null),
     isPending,
     hasFailed: isError,
     progress,

@@ -14,6 +14,8 @@ import { useHasActiveFlight } from "../../../database/useHasActiveFlight.ts";
 import { Button, type ButtonProps, ButtonRow } from "../../../ui/Button.tsx";
 import { useConfirmation } from "../../../ui/Confirmation.tsx";
 import { isImportRunning } from "../../photos/import-status.ts";
+import { useReauthentication } from "../../sync/useSyncStatus.ts";
+import { getCaptureCounts } from "../capture-counts.ts";
 import {
   acceptIncompleteUpload,
   dismissUpload,
@@ -29,6 +31,7 @@ import { useUploadAction } from "../useUploadAction.ts";
 import type { UploadStatus } from "./upload-description.ts";
 
 type ActionName =
+  | "signIn"
   | "pause"
   | "resume"
   | "deleteFlight"
@@ -59,17 +62,18 @@ export function UploadCardActions(props: UploadCardActionsProps): ReactNode {
 
 /** The main action is first. */
 function listActionNames(props: UploadCardActionsProps): ActionName[] {
-  const { summary, importStatus, hasReadyProduct } = props;
+  const { summary, importStatus, blocker, hasReadyProduct } = props;
   const isFlown = hasFlightEnded(summary.missionStatus);
   const isImporting = isImportRunning(importStatus);
+  const isSignInExpired = blocker === "sign_in_expired";
   const fallback = isFlown && (summary.uploadedCount > 0 ? "processIncomplete" : "deleteFlight");
   const namesByPhase: Record<UploadPhase, (ActionName | false)[]> = {
-    uploading: ["pause"],
+    uploading: [isSignInExpired ? "signIn" : "pause"],
     paused: ["resume", isFlown && "deleteFlight"],
     photos_failed: ["retryPhotos", !isImporting && fallback],
     photos_missing: isImporting ? [] : ["importPhotos", fallback],
     flight_unfinished: ["openField"],
-    request_pending: [],
+    request_pending: [isSignInExpired && "signIn"],
     processing: [hasReadyProduct && "viewMap"],
     processing_failed: ["retryProducts", hasReadyProduct && "viewMap", "dismiss"],
     done: ["viewMap", "dismiss"],
@@ -78,7 +82,8 @@ function listActionNames(props: UploadCardActionsProps): ActionName[] {
 }
 
 function useActionButtons(summary: UploadSummary): Record<ActionName, ButtonProps> {
-  const { missionId, fieldId, failedCount, missingCount, clearableByteCount } = summary;
+  const { missionId, fieldId, clearableByteCount } = summary;
+  const { totalCount, uploadedCount, failedCount } = getCaptureCounts(summary);
   const account = useAccount();
   const { database } = account;
   const { queue } = useUploads();
@@ -86,7 +91,8 @@ function useActionButtons(summary: UploadSummary): Record<ActionName, ButtonProp
   const requestConfirmation = useConfirmation();
   const { runAction, isRunning } = useUploadAction();
   const isAirborne = useHasActiveFlight({ entityType: "mission", entityId: missionId });
-  const absentPhotos = formatCount(failedCount + missingCount, "photo");
+  const openSignIn = useReauthentication();
+  const absentPhotos = formatCount(totalCount - uploadedCount, "photo");
 
   async function confirmIncompleteProcessing(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -109,6 +115,11 @@ function useActionButtons(summary: UploadSummary): Record<ActionName, ButtonProp
   }
 
   return {
+    signIn: {
+      label: "Sign in again",
+      disabledReason: openSignIn ? null : "Land the drone first.",
+      onPress: () => openSignIn?.(),
+    },
     pause: {
       label: "Pause",
       icon: Pause,

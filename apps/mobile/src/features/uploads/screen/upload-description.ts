@@ -11,7 +11,7 @@ import type { UploadFailureCode } from "../../../database/schema/uploads.ts";
 import type { BadgeProps } from "../../../ui/Badge.tsx";
 import { listLatestProducts } from "../../fields/latest-products.ts";
 import { type ImportStatus, isImportRunning } from "../../photos/import-status.ts";
-import { formatPhotoProgress } from "../background-work.ts";
+import { formatPhotoProgress, getCaptureCounts } from "../capture-counts.ts";
 import { describeProcessingProgress } from "../processing-progress.ts";
 import { formatTimeLeft } from "../remaining-time.ts";
 import type { UploadBlocker } from "../upload-blocker.ts";
@@ -43,7 +43,7 @@ type DescribePhase = (
 const BLOCKER_TEXTS: Record<UploadBlocker, string> = {
   offline: "Waiting for a connection",
   wifi_required: "Waiting for Wi-Fi",
-  sign_in_expired: "Sign in again in Settings",
+  sign_in_expired: "Your sign-in has expired",
 };
 
 const FAILURE_TEXTS: Record<UploadFailureCode, string> = {
@@ -54,11 +54,16 @@ const FAILURE_TEXTS: Record<UploadFailureCode, string> = {
   file_lost: "A photo file is damaged",
 };
 
+function formatUploadedCount(summary: UploadSummary): string {
+  return formatCount(getCaptureCounts(summary).uploadedCount, "photo");
+}
+
 function explainImport({ summary, importStatus }: UploadStatus): string | undefined {
   if (!importStatus || summary.missingCount === 0 || summary.isIncompleteAccepted) return undefined;
-  const photoCount = formatCount(summary.missingCount, "photo");
+  const photoCount = formatCount(getCaptureCounts(summary).missingCount, "photo");
   const texts: Record<ImportStatus, string> = {
     copying: `Keep the card connected: ${photoCount} left to copy.`,
+    downloading: `Keep the drone switched on: ${photoCount} left to download.`,
     waiting_for_space: `This phone is full, so photos are cleared as they upload. Keep the card connected: ${photoCount} left to copy.`,
     storage_full: `This phone has no room for ${photoCount}. Free some space, then import again.`,
     unreadable: `${photoCount} couldn't be read. Reconnect the card and import again.`,
@@ -68,7 +73,7 @@ function explainImport({ summary, importStatus }: UploadStatus): string | undefi
 
 const describeUploading: DescribePhase = ({ summary, blocker, remainingSeconds }) => {
   if (blocker) {
-    const label = `${formatNumber(summary.queuedCount)} pending`;
+    const label = `${formatNumber(getCaptureCounts(summary).queuedCount)} pending`;
     return { badge: { label, icon: Clock, tone: "neutral" }, detail: BLOCKER_TEXTS[blocker] };
   }
   if (summary.failureCode && remainingSeconds === null) {
@@ -83,19 +88,19 @@ const describeMissingPhotos: DescribePhase = (status) => {
   if (isImportRunning(status.importStatus)) {
     return { badge: { label: "Copying", icon: HardDriveDownload, tone: "info" } };
   }
-  const { missingCount } = status.summary;
+  const { missingCount } = getCaptureCounts(status.summary);
   return {
     badge: { label: `${formatNumber(missingCount)} missing`, icon: TriangleAlert, tone: "warning" },
     explanation:
       explainImport(status) ??
-      `This phone doesn't have ${formatCount(missingCount, "photo")} of this flight. Import the memory card to add what is missing.`,
+      `The maps are waiting for ${formatCount(missingCount, "photo")} from the drone's memory card.`,
   };
 };
 
 const describeProcessing: DescribePhase = ({ summary }, products) => ({
   badge: { label: "Processing", icon: Loader, tone: "info" },
   ...describeProcessingProgress(products),
-  explanation: `${formatCount(summary.uploadedCount, "photo")} uploaded. You can close the app.`,
+  explanation: `${formatUploadedCount(summary)} uploaded. You can close the app.`,
 });
 
 const describeProcessingFailure: DescribePhase = ({ summary }, products) => {
@@ -116,9 +121,13 @@ const PHASE_DESCRIBERS: Record<UploadPhase, DescribePhase> = {
     badge: { label: "Paused", icon: Pause, tone: "neutral" },
     detail: `${formatByteCount(summary.queuedByteCount)} to go`,
   }),
-  photos_failed: ({ summary: { failedCount, failureCode } }) => ({
-    badge: { label: `${formatNumber(failedCount)} failed`, icon: TriangleAlert, tone: "danger" },
-    detail: FAILURE_TEXTS[failureCode ?? "unreachable"],
+  photos_failed: ({ summary }) => ({
+    badge: {
+      label: `${formatNumber(getCaptureCounts(summary).failedCount)} failed`,
+      icon: TriangleAlert,
+      tone: "danger",
+    },
+    detail: FAILURE_TEXTS[summary.failureCode ?? "unreachable"],
   }),
   flight_unfinished: () => ({
     badge: { label: "Waiting", icon: Clock, tone: "neutral" },
@@ -135,12 +144,12 @@ const PHASE_DESCRIBERS: Record<UploadPhase, DescribePhase> = {
   done: ({ summary }, products) => ({
     badge: { label: "Ready", icon: Check, tone: "success" },
     progressPct: null,
-    headline: `${formatCount(products.length, "map")} from ${formatCount(summary.uploadedCount, "photo")}`,
+    headline: `${formatCount(products.length, "map")} from ${formatUploadedCount(summary)}`,
   }),
 };
 
 export function describeUpload(status: UploadStatus, products: Product[]): UploadDescription {
-  const { uploadedCount, totalCount } = status.summary;
+  const { uploadedCount, totalCount } = getCaptureCounts(status.summary);
   return {
     progressPct: (100 * uploadedCount) / Math.max(1, totalCount),
     headline: formatPhotoProgress(uploadedCount, totalCount),

@@ -1,0 +1,62 @@
+import { codeConfirmationSchema } from "@cropmap/contracts/auth";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useController, useForm, type UseFormReturn } from "react-hook-form";
+import type { z } from "zod";
+import { ApiError } from "../../api/api-error.ts";
+import type { CodePurpose } from "./auth-client.ts";
+import type { CodeFieldProps } from "./CodeField.tsx";
+import { useSignInMutation } from "./useAuthMutations.ts";
+
+const formSchema = codeConfirmationSchema.pick({ code: true, password: true });
+type FormValues = z.infer<typeof formSchema>;
+
+interface CodeForm extends Pick<UseFormReturn<FormValues>, "control" | "setFocus"> {
+  codeFieldProps: Omit<CodeFieldProps, "onComplete">;
+  submitForm: () => void;
+  isSubmitting: boolean;
+  /** Any failure but a rejected code, which the code field shows. */
+  requestError: Error | null;
+}
+
+function getCodeRejection(error: Error | null): string | undefined {
+  return error instanceof ApiError && error.code === "invalid_code" ? error.userMessage : undefined;
+}
+
+/** Confirms an e-mailed code together with a password, and signs in. A rejected code is cleared. */
+export function useCodeForm(
+  purpose: CodePurpose,
+  { email, password = "" }: { email: string; password?: string },
+): CodeForm {
+  const { control, handleSubmit, reset, setFocus } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { code: "", password },
+  });
+  const { field, fieldState } = useController({ control, name: "code" });
+  const { mutate, isPending, error } = useSignInMutation((client, values: FormValues) =>
+    client.confirmCode(purpose, { email, ...values }),
+  );
+  const codeRejection = getCodeRejection(error);
+
+  function confirmCode(values: FormValues): void {
+    if (isPending) return;
+    mutate(values, {
+      onError(failure) {
+        if (getCodeRejection(failure))
+          reset((current) => ({ ...current, code: "" }), { keepFieldsRef: true });
+      },
+    });
+  }
+
+  return {
+    control,
+    setFocus,
+    codeFieldProps: {
+      value: field.value,
+      onChange: field.onChange,
+      errorMessage: fieldState.error?.message ?? (field.value ? undefined : codeRejection),
+    },
+    submitForm: () => void handleSubmit(confirmCode)(),
+    isSubmitting: isPending,
+    requestError: codeRejection ? null : error,
+  };
+}
