@@ -1,8 +1,8 @@
-import detox from "detox";
 import { expect, test } from "vitest";
 import { createSquare } from "../../../../packages/geo/test/shapes.ts";
 import { createField } from "../../../server/test/support/records.ts";
 import {
+  expandMapPanel,
   isButtonEnabled,
   launchApp,
   pressButton,
@@ -36,7 +36,7 @@ test("check 4: raising side overlap from 70 % to 80 % raises photo count and fli
   const photoCount = await readEstimate("Photos");
   const flightMinutes = await readEstimate("Flight time");
 
-  await detox.element(detox.by.label("Bottom sheet handle")).swipe("up");
+  await expandMapPanel();
   await scrollToButton("Increase side overlap");
   await pressButton("Increase side overlap", 10);
 

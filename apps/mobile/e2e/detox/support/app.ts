@@ -9,13 +9,20 @@ type TextPattern = string | RegExp;
 const RETRY_OPTIONS = { timeout: 180_000, interval: 500 };
 
 /** In dp from the top-left corner: on the map, clear of the header and the panel. */
-export const MAP_POINT = { x: 200, y: 240 };
+const MAP_POINT = { x: 200, y: 280 };
 
 function retryAction<Result>(action: () => Promise<Result>) {
   return vi.waitFor(action, RETRY_OPTIONS);
 }
 
-/** A label matches both a button and the text inside it. The first match is the button. */
+function isAndroid() {
+  return detox.device.getPlatform() === "android";
+}
+
+/**
+ * On Android, a button's label also matches its text and each ancestor without other labels. On
+ * iOS, it matches only the text, if the button has one. A tap on any of them presses the button.
+ */
 function findByLabel(label: TextPattern) {
   return detox.element(detox.by.label(label)).atIndex(0);
 }
@@ -42,7 +49,9 @@ export async function pressButton(label: string, tapCount = 1) {
 }
 
 export async function scrollToButton(label: string) {
-  const scrollView = detox.by.type("scrollview").withDescendant(detox.by.label(label));
+  // On iOS, the type "scrollview" matches two views for each `ScrollView`, which fails the action.
+  const scrollViewType = isAndroid() ? "scrollview" : "UIScrollView";
+  const scrollView = detox.by.type(scrollViewType).withDescendant(detox.by.label(label));
   await retryAction(() =>
     detox.waitFor(findByLabel(label)).toBeVisible().whileElement(scrollView).scroll(150, "down"),
   );
@@ -53,17 +62,25 @@ export async function enterText(label: string, text: string) {
   await retryAction(() => input.atIndex(0).replaceText(text));
 }
 
-export function tapMap(point = MAP_POINT) {
-  return detox.device.tap(point, false);
+export function tapMap() {
+  const shouldIgnoreStatusBar = false;
+  return detox.device.tap(MAP_POINT, shouldIgnoreStatusBar);
+}
+
+export async function expandMapPanel() {
+  await retryAction(() => findByLabel("Bottom sheet handle").swipe("up"));
 }
 
 /** iOS reports a disabled button by an accessibility trait, and Android by the view's state. */
 export async function isButtonEnabled(label: string) {
-  const { enabled } = await readAttributes(findByLabel(label));
-  if (detox.device.getPlatform() === "android") return enabled;
-  const disabledButton = detox.element(detox.by.label(label).and(detox.by.traits(["notEnabled"])));
+  const result = await retryAction(() => detox.element(detox.by.label(label)).getAttributes());
+  if (isAndroid()) {
+    const matches = "elements" in result ? result.elements : [result];
+    return matches.every(({ enabled }) => enabled);
+  }
+  const disabledButton = detox.by.traits(["notEnabled"]).withDescendant(detox.by.text(label));
   return detox
-    .expect(disabledButton)
+    .expect(detox.element(disabledButton))
     .toExist()
     .then(
       () => false,
@@ -73,7 +90,7 @@ export async function isButtonEnabled(label: string) {
 
 /** Reinstalls the app and signs in to the account of `client`. */
 export async function launchApp(client: TestClient) {
-  if (detox.device.getPlatform() === "ios") await detox.device.clearKeychain();
+  if (!isAndroid()) await detox.device.clearKeychain();
   // The simulator's timers and the sync request never end, so Detox would never see an idle app.
   await detox.device.launchApp({ delete: true, launchArgs: { detoxEnableSynchronization: 0 } });
   await enterText("E-mail", client.user.email);

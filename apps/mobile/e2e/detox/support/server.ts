@@ -26,5 +26,5 @@ export async function readRecords(client: TestClient) {
 }
 
 export async function readMission(client: TestClient) {
-  return (await readRecords(client)).mission[0] as Mission;
+  return (await readRecords(client)).mission?.[0] as Mission;
 }
