@@ -16,7 +16,7 @@ test("lists the JPEG, red and near-infrared files of a multispectral capture", a
   expect(suffixes).toEqual(["D.JPG", "MS_R.TIF", "MS_NIR.TIF"]);
 });
 
-test("leaves out a photo that the pilot took away from the plan", async () => {
+test("excludes a photo that the pilot took away from the plan", async () => {
   const harness = await createHarness({ homeDistanceM: 200 });
   await harness.takeOff();
   triggerCamera(harness.simulator.world);
@@ -27,7 +27,7 @@ test("leaves out a photo that the pilot took away from the plan", async () => {
   expect(files).toHaveLength(harness.drone.captures.length - 1);
 });
 
-test("a later check completes a mission whose landing the app did not see", async () => {
+test("a later check completes a mission whose landing the app did not observe", async () => {
   const harness = await startMapping("mavic-3m");
   harness.app.kill();
   await harness.runUntil(() => !harness.drone.areMotorsOn);

@@ -57,7 +57,7 @@ describe.each(["mavic-3m", "mini-3"] as const)("%s", (modelId) => {
     expect(drone.flightMode).toBe("GPS_NORMAL");
   });
 
-  test("flies on when every callback is lost after the start command", async () => {
+  test("completes the mission when every callback is lost after the start command", async () => {
     const harness = await startMapping(modelId);
     harness.conditions.lostCallbackProbability = 1;
 
@@ -78,26 +78,6 @@ test("moving the sticks during a pause gives the pilot control", async () => {
   await runSeconds(2);
 
   expect(app.live.flight.state.phase).toBe("pilot_control");
-});
-
-test("a mission that finished while the app was dead is completed from the card", async () => {
-  const harness = await startMapping("mavic-3m");
-  harness.app.kill();
-  await harness.runUntil(() => !harness.drone.areMotorsOn);
-
-  await harness.relaunchApp();
-  await waitForLanding(harness);
-
-  expect(await harness.readMission()).toMatchObject({ status: "completed" });
-});
-
-test("a restarted app takes the photos of a Mini 4 Pro again", async () => {
-  const harness = await startMapping("mini-4-pro");
-
-  await harness.relaunchApp();
-  await waitForLanding(harness);
-
-  expect(auditPhotos(harness.mission, harness.drone.captures).missingPhotoIndices).toEqual([]);
 });
 
 test("a drone that never reconnects can be declared landed", async () => {
@@ -136,7 +116,7 @@ test("a failing database does not prevent the battery return", async () => {
 });
 
 describe("virtual stick", () => {
-  test("the watchdog releases control when the app dies", async () => {
+  test("the watchdog releases control when the app is killed", async () => {
     const { app, drone, runSeconds } = await startMapping("mini-3");
 
     app.kill();
@@ -174,27 +154,6 @@ describe("virtual stick", () => {
   });
 });
 
-test("a restarted app remembers that the battery drains fast", async () => {
-  const harness = await createHarness({ conditions: { batteryDrainFactor: 2 } });
-  await harness.takeOff();
-  await harness.runSeconds(60);
-  const { drainPctPerSecond } = harness.app.live.flight;
-
-  await harness.relaunchApp();
-  await harness.runSeconds(1);
-
-  expect(harness.app.live.flight.drainPctPerSecond).toBe(drainPctPerSecond);
-});
-
-test("a Mini 3 whose app never restarts comes home by its own low-battery return", async () => {
-  const { app, drone, runUntil } = await startMapping("mini-3");
-  app.kill();
-
-  await runUntil(() => !drone.areMotorsOn);
-
-  expect(Math.hypot(drone.position.east, drone.position.north)).toBeLessThan(1);
-});
-
 test("a resume that fails sends a returning drone home again", async () => {
   const { app, drone, conditions, runSeconds, runTask } = await startMapping("mavic-3m");
   app.controller.returnHome();
@@ -204,4 +163,47 @@ test("a resume that fails sends a returning drone home again", async () => {
   await expect(runTask(app.controller.resumeFlight())).rejects.toThrow("setCameraValue failed");
 
   expect(drone.flightMode).toBe("GO_HOME");
+});
+
+describe("app restart", () => {
+  test("a mission that finished while the app was not running is completed from the card", async () => {
+    const harness = await startMapping("mavic-3m");
+    harness.app.kill();
+    await harness.runUntil(() => !harness.drone.areMotorsOn);
+
+    await harness.relaunchApp();
+    await waitForLanding(harness);
+
+    expect(await harness.readMission()).toMatchObject({ status: "completed" });
+  });
+
+  test("a restarted app resumes triggering the photos of a Mini 4 Pro", async () => {
+    const harness = await startMapping("mini-4-pro");
+
+    await harness.relaunchApp();
+    await waitForLanding(harness);
+
+    expect(auditPhotos(harness.mission, harness.drone.captures).missingPhotoIndices).toEqual([]);
+  });
+
+  test("a restarted app restores the measured drain rate", async () => {
+    const harness = await createHarness({ conditions: { batteryDrainFactor: 2 } });
+    await harness.takeOff();
+    await harness.runSeconds(60);
+    const { drainPctPerSecond } = harness.app.live.flight;
+
+    await harness.relaunchApp();
+    await harness.runSeconds(1);
+
+    expect(harness.app.live.flight.drainPctPerSecond).toBe(drainPctPerSecond);
+  });
+
+  test("a Mini 3 whose app never restarts lands at home by its own low-battery return", async () => {
+    const { app, drone, runUntil } = await startMapping("mini-3");
+    app.kill();
+
+    await runUntil(() => !drone.areMotorsOn);
+
+    expect(Math.hypot(drone.position.east, drone.position.north)).toBeLessThan(1);
+  });
 });

@@ -1,4 +1,5 @@
 import { getDroneModel } from "@cropmap/flight-planning";
+import { range } from "es-toolkit";
 import { expect, test } from "vitest";
 import {
   calculateReturnThresholdPct,
@@ -9,7 +10,7 @@ const model = getDroneModel("mini-4-pro");
 const NOMINAL_PCT_PER_SECOND = 100 / (34 * 0.8 * 60);
 
 // 100 s of cruise, 20 s of descent and 28 s of landing.
-const SITUATION = {
+const INPUT = {
   model,
   homeDistanceM: 1000,
   altitudeM: 60,
@@ -20,21 +21,19 @@ const SITUATION = {
 };
 
 test("adds a margin of 10 to the charge that the return needs", () => {
-  expect(calculateReturnThresholdPct(SITUATION)).toBe(15 + 10);
+  expect(calculateReturnThresholdPct(INPUT)).toBe(15 + 10);
 });
 
 test("uses the drone's figure when it is higher", () => {
-  expect(calculateReturnThresholdPct({ ...SITUATION, reportedNeededPct: 25 })).toBe(35);
+  expect(calculateReturnThresholdPct({ ...INPUT, reportedNeededPct: 25 })).toBe(35);
 });
 
 test("counts the climb to the return altitude", () => {
-  expect(calculateReturnThresholdPct({ ...SITUATION, altitudeM: 20 })).toBe(16 + 10);
+  expect(calculateReturnThresholdPct({ ...INPUT, altitudeM: 20 })).toBe(16 + 10);
 });
 
 test("a 10 m/s wind more than doubles the charge needed", () => {
-  expect(calculateReturnThresholdPct({ ...SITUATION, windSpeedMs: 10 })).toBeGreaterThan(
-    2 * 15 + 10,
-  );
+  expect(calculateReturnThresholdPct({ ...INPUT, windSpeedMs: 10 })).toBeGreaterThan(2 * 15 + 10);
 });
 
 function measureDrain(samples: [seconds: number, batteryPct: number][]) {
@@ -64,4 +63,12 @@ test("ignores a single jump of the battery gauge", () => {
       [61, 60],
     ]),
   ).toBeCloseTo(NOMINAL_PCT_PER_SECOND);
+});
+
+test("measures a sustained drain of five times the nominal rate", () => {
+  const pctPerSecond = 5 * NOMINAL_PCT_PER_SECOND;
+
+  const samples = range(7).map((dropPct) => [dropPct / pctPerSecond, 80 - dropPct]);
+
+  expect(measureDrain(samples)).toBeCloseTo(pctPerSecond);
 });

@@ -56,7 +56,7 @@ describe.each(["mavic-3m", "mini-3"] as const)("controls of %s", (modelId) => {
     });
   });
 
-  test("Pause hovers and gives the sticks back", async () => {
+  test("Pause hovers and releases control", async () => {
     const { app, drone, runSeconds } = await startMapping(modelId);
 
     app.controller.pauseFlight();

@@ -18,6 +18,16 @@ test.each([
   expect(drone.areMotorsOn).toBe(false);
 });
 
+test("changes no setting of an unsupported model", async () => {
+  const { takeOff, drone, conditions, runSeconds } = await createHarness();
+  conditions.modelId = "unsupported";
+  await runSeconds(1);
+
+  await expect(takeOff()).rejects.toMatchObject({ code: "NOT_READY" });
+
+  expect(drone.failsafeAction).toBe("HOVER");
+});
+
 test("refuses a battery that cannot map for two minutes and return", async () => {
   const { takeOff, drone, runSeconds } = await createHarness();
   drone.batteryPct = 24;
@@ -78,7 +88,7 @@ test("a canceled take-off starts no motor and saves no session", async () => {
   expect(await readSessions()).toEqual([]);
 });
 
-test("a mission that the drone refuses to start is left as it was", async () => {
+test("a mission that the drone refuses to start is unchanged", async () => {
   const harness = await createHarness();
   harness.onMotionCommand = () => (harness.drone.uploadedMission = null);
 

@@ -5,7 +5,7 @@ import { type Capture, getLocation, getProfile, TICK_MILLIS, type World } from "
 const WRITE_LATENCY_MILLIS = 600;
 const BAND_CAPTURE_INTERVAL_MILLIS = 2000;
 
-export type FileBand = "rgb" | "green" | "red" | "red_edge" | "nir";
+type FileBand = "rgb" | "green" | "red" | "red_edge" | "nir";
 
 const FILE_SUFFIXES: Record<FileBand, string> = {
   rgb: "D.JPG",

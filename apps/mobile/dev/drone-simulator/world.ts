@@ -56,7 +56,7 @@ export interface CameraState {
 }
 
 /** The state of the native module's watchdog timer. */
-export interface Watchdog {
+interface Watchdog {
   param: DjiVirtualStickParam | null;
   timeoutMillis: number;
   expiresAtMillis: number;

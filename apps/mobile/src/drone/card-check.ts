@@ -7,10 +7,10 @@ import { flightSessions } from "../database/schema/flight-sessions.ts";
 import type { DjiMediaFile } from "../native/NativeDjiSdk.ts";
 import { readStoredPhotoMetadata } from "../services/stored-photo-metadata.ts";
 import type { DroneContext } from "./drone-context.ts";
-import { type FlightMission, readFlightMission, readMissionProgress } from "./flight-mission.ts";
-import { readMissionStatus, saveConfirmedPhotos, type SessionReference } from "./flight-store.ts";
+import { type FlightMission, readFlightMission, readMissionState } from "./flight-mission.ts";
 import { isRgbPhoto, isUsedFile, type MemoryCard } from "./memory-card.ts";
 import { locatePhoto } from "./photo-locator.ts";
+import { readMissionProgress, saveConfirmedPhotos, type SessionReference } from "./progress-store.ts";
 import { DroneError } from "./sdk-client.ts";
 
 /** Covers the longest JPEG header that DJI cameras are known to write. */
@@ -105,7 +105,7 @@ async function checkSession(
     // Without any of its files, the session was flown with another card.
     if (photos.length > 0)
       await updateFlightSession(transaction, sessionId, { photosTaken: photos.length });
-    const status = await readMissionStatus(transaction, mission.id);
+    const { status } = await readMissionState(transaction, mission.id);
     const hasEndedUnchecked = status === "ready" || status === "paused_battery";
     if (hasEndedUnchecked && unconfirmedRanges.length === 0)
       await updateMission(transaction, mission.id, { status: "completed" });

@@ -6,7 +6,7 @@ import { type DroneError, ignoreDroneError, type SdkClient } from "./sdk-client.
 const REPEAT_INTERVAL_MILLIS = 2000;
 
 interface Attempt {
-  /** A command has another effect in another situation, such as on the ground and in the air. */
+  /** The command with the drone's activity, since its effect differs on the ground and in the air. */
   key: string;
   timeMillis: number;
   isAccepted: boolean;

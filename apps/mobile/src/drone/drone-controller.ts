@@ -17,7 +17,7 @@ import { createSdkClient, DroneError, TIMEOUT_CODE } from "./sdk-client.ts";
 import { createExecutor, FLIGHT_IN_PROGRESS_CODE, prepareFlight } from "./takeoff.ts";
 import { type DroneSetup, prepareDrone } from "./takeoff-preparation.ts";
 
-/** The connection flickers, such as when DJI's own app runs in the background. */
+/** The SDK reports brief disconnections, such as when DJI's own app runs in the background. */
 const DISCONNECT_DEBOUNCE_MILLIS = 1000;
 
 export interface DroneControllerOptions {
@@ -95,6 +95,7 @@ export function createDroneController({
     const link = getLinkState(djiStatus);
     // A drone that has not reported its flight mode is not usable yet.
     live.link = link === "connected" ? "no_drone" : link;
+    live.registrationErrorCode = djiStatus.registrationErrorCode;
     live.statusAgeSeconds = Math.floor(ageMillis / 1000);
     supervisor?.reportTelemetryGap();
     if (live.status) supervisor?.dispatchEvent({ type: "signal_lost" });

@@ -3,8 +3,8 @@ import type { LatLng } from "@cropmap/geo";
 import type { DjiCoordinate, DjiStatus } from "../native/NativeDjiSdk.ts";
 import { getHorizontalLength, type Vector } from "./vector.ts";
 
-/** The first missing part of the chain from the app to the drone. */
-export type LinkState = "unavailable" | "unregistered" | "no_controller" | "no_drone" | "connected";
+/** The first unmet precondition of a connection. `connecting` lasts until the SDK's first sample. */
+export type LinkState = "connecting" | "unregistered" | "no_controller" | "no_drone" | "connected";
 
 /** Who or what is flying the drone. `manual` includes a hover with the sticks centered. */
 export type DroneActivity =

@@ -9,12 +9,10 @@ import {
   type PhotoSequence,
 } from "@cropmap/flight-planning";
 import { eq } from "drizzle-orm";
+import type { Executor } from "../database/database.ts";
 import { fields } from "../database/schema/fields.ts";
-import { confirmedPhotos, sessionMedia } from "../database/schema/flight-progress.ts";
-import { flightSessions } from "../database/schema/flight-sessions.ts";
 import { missions } from "../database/schema/missions.ts";
 import type { FlightStorage } from "./drone-context.ts";
-import { listUnconfirmedRanges, type MissionProgress } from "./mission-progress.ts";
 
 /** A planned mission, with everything that stays constant during its flight. */
 export interface FlightMission
@@ -56,41 +54,19 @@ export async function readFlightMission(
   };
 }
 
-/** Photos before this device's first session were flown by another device, and count as taken. */
-export async function readMissionProgress(
-  { database }: FlightStorage,
-  { id, sequence }: FlightMission,
-): Promise<MissionProgress> {
-  const isOfMission = eq(flightSessions.missionId, id);
-  const [{ resumeIndex }] = await database
-    .select({ resumeIndex: missions.resumeIndex })
-    .from(missions)
-    .where(eq(missions.id, id));
-  const sessions = await database
-    .select({ endReason: flightSessions.endReason, firstPhotoIndex: sessionMedia.firstPhotoIndex })
-    .from(flightSessions)
-    .leftJoin(sessionMedia, eq(sessionMedia.sessionId, flightSessions.id))
-    .where(isOfMission);
-  const photos = await database
-    .selectDistinct({ photoIndex: confirmedPhotos.photoIndex })
-    .from(confirmedPhotos)
-    .innerJoin(flightSessions, eq(flightSessions.id, confirmedPhotos.sessionId))
-    .where(isOfMission)
-    .orderBy(confirmedPhotos.photoIndex);
+/** The values of a mission that change during its flights. */
+export type MissionState = Pick<Mission, "status" | "resumeIndex" | "flownAt" | "flyingDeviceId" | "updatedAt">;
 
-  const startIndex = Math.min(
-    resumeIndex,
-    ...sessions.map((session) => session.firstPhotoIndex ?? resumeIndex),
-  );
-  return {
-    plannedPhotoCount: sequence.photoCount,
-    unconfirmedRanges: listUnconfirmedRanges(
-      { startIndex, endIndex: sequence.photoCount },
-      photos.map((photo) => photo.photoIndex),
-    ),
-    resumeIndex,
-    hasReachedEnd:
-      resumeIndex === sequence.photoCount ||
-      sessions.some((session) => session.endReason === "complete"),
-  };
+export async function readMissionState(executor: Executor, missionId: string): Promise<MissionState> {
+  const { status, resumeIndex, flownAt, flyingDeviceId, updatedAt } = missions;
+  const [row] = await executor
+    .select({ status, resumeIndex, flownAt, flyingDeviceId, updatedAt })
+    .from(missions)
+    .where(eq(missions.id, missionId));
+  if (!row) throw new Error(`No mission has id=${missionId}`);
+  return row;
+}
+
+export function isFlyingOnOtherDevice({ status, flyingDeviceId }: MissionState, deviceId: string): boolean {
+  return status === "flying" && flyingDeviceId !== deviceId;
 }

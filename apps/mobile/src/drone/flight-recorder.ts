@@ -2,13 +2,12 @@ import { isEqual } from "es-toolkit";
 import type { DroneContext } from "./drone-context.ts";
 import { type FlightEvent, reduceFlightState } from "./flight-state.ts";
 import {
-  type ConfirmedPhoto,
-  saveConfirmedPhotos,
   saveFlightState,
   saveFlightValues,
 } from "./flight-store.ts";
 import { type Flight, type LiveFlight, publishFlight } from "./live-state.ts";
 import { confirmPhoto } from "./mission-progress.ts";
+import { type ConfirmedPhoto, saveConfirmedPhotos } from "./progress-store.ts";
 import { RETURN_MARGIN_PCT } from "./return-threshold.ts";
 
 /** Holds a flight, publishes each change, and saves in the background: no command waits for SQLite. */
@@ -19,7 +18,7 @@ export interface FlightRecorder {
   recordPhoto: (fileIndex: number, photoIndex: number) => void;
   waitForSavedPhotos: () => Promise<void>;
   recordDrainRate: (drainPctPerSecond: number) => void;
-  /** Withdraws the flight from the live state for good. */
+  /** Removes the flight from the live state. Later updates are not published. */
   close: () => void;
 }
 
@@ -33,7 +32,7 @@ export function createFlightRecorder(context: DroneContext, initialFlight: Fligh
     track: [],
     homeDistanceM: 0,
     returnThresholdPct: RETURN_MARGIN_PCT,
-    isCameraSilent: false,
+    hasCameraStalled: false,
     isResuming: false,
     hasSaveFailed: false,
   };

@@ -20,7 +20,7 @@ export interface FlightState {
   hasFinishedRoute: boolean;
 }
 
-export interface Observation {
+interface Observation {
   activity: DroneActivity;
   isStationary: boolean;
   /** In manual flight, only the pilot's sticks make the drone speed up. */

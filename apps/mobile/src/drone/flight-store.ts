@@ -8,60 +8,24 @@ import {
 } from "../database/records.ts";
 import {
   activeFlights,
-  confirmedPhotos,
   sessionMedia,
 } from "../database/schema/flight-progress.ts";
 import { flightSessions } from "../database/schema/flight-sessions.ts";
 import { missions } from "../database/schema/missions.ts";
 import { getTimestamp } from "./clock.ts";
 import type { DroneContext, FlightStorage } from "./drone-context.ts";
-import { readFlightMission, readMissionProgress } from "./flight-mission.ts";
+import { readFlightMission, readMissionState } from "./flight-mission.ts";
 import type { Flight } from "./live-state.ts";
 import { getRouteRange, resolveSessionOutcome, type SessionOutcome } from "./mission-progress.ts";
-
-export type SessionReference = Pick<Flight, "sessionId" | "mission">;
-
-export interface ConfirmedPhoto {
-  fileIndex: number;
-  photoIndex: number;
-}
-
-type MissionColumns = Pick<
-  typeof missions.$inferSelect,
-  "status" | "resumeIndex" | "flownAt" | "flyingDeviceId"
->;
-
-async function readMissionColumns(executor: Executor, missionId: string): Promise<MissionColumns> {
-  const { status, resumeIndex, flownAt, flyingDeviceId } = missions;
-  const [row] = await executor
-    .select({ status, resumeIndex, flownAt, flyingDeviceId })
-    .from(missions)
-    .where(eq(missions.id, missionId));
-  return row;
-}
-
-export async function readMissionStatus(
-  executor: Executor,
-  missionId: string,
-): Promise<MissionColumns["status"]> {
-  return (await readMissionColumns(executor, missionId)).status;
-}
-
-export async function isFlyingOnOtherDevice(
-  { database, deviceId }: FlightStorage,
-  missionId: string,
-): Promise<boolean> {
-  const { status, flyingDeviceId } = await readMissionColumns(database, missionId);
-  return status === "flying" && flyingDeviceId !== deviceId;
-}
+import { readMissionProgress, type SessionReference } from "./progress-store.ts";
 
 /** Does not overwrite a later status, such as that of an aborted mission being processed. */
-async function leaveFlyingStatus(
+async function replaceFlyingStatus(
   executor: Executor,
   missionId: string,
   status: SessionOutcome["status"],
 ): Promise<void> {
-  if ((await readMissionStatus(executor, missionId)) === "flying")
+  if ((await readMissionState(executor, missionId)).status === "flying")
     await updateMission(executor, missionId, { status });
 }
 
@@ -73,7 +37,7 @@ export function insertFlight(
   const { sessionId, mission, route, state } = flight;
   const startedAt = getTimestamp(client.clock);
   return database.transaction(async (transaction) => {
-    const { flownAt } = await readMissionColumns(transaction, mission.id);
+    const { flownAt } = await readMissionState(transaction, mission.id);
     const batteryIndex = await transaction.$count(
       flightSessions,
       eq(flightSessions.missionId, mission.id),
@@ -119,7 +83,7 @@ export function saveFlightState(
       .set({ state })
       .where(eq(activeFlights.sessionId, sessionId));
     await updateFlightSession(transaction, sessionId, { endReason: state.endReason });
-    if (state.endReason === "abort") await leaveFlyingStatus(transaction, mission.id, "aborted");
+    if (state.endReason === "abort") await replaceFlyingStatus(transaction, mission.id, "aborted");
   });
 }
 
@@ -129,31 +93,6 @@ export async function saveFlightValues(
   values: Partial<Pick<Flight, "route" | "drainPctPerSecond">>,
 ): Promise<void> {
   await database.update(activeFlights).set(values).where(eq(activeFlights.sessionId, sessionId));
-}
-
-/** Also advances the mission's resume point. */
-export function saveConfirmedPhotos(
-  { database }: FlightStorage,
-  { sessionId, mission }: SessionReference,
-  photos: ConfirmedPhoto[],
-): Promise<void> {
-  return database.transaction(async (transaction) => {
-    await transaction
-      .insert(confirmedPhotos)
-      .values(photos.map((photo) => ({ sessionId, ...photo })))
-      .onConflictDoNothing();
-    const photosTaken = await transaction.$count(
-      confirmedPhotos,
-      eq(confirmedPhotos.sessionId, sessionId),
-    );
-    await updateFlightSession(transaction, sessionId, { photosTaken });
-
-    const resumeIndex = Math.max(...photos.map((photo) => photo.photoIndex)) + 1;
-    if (resumeIndex <= (await readMissionColumns(transaction, mission.id)).resumeIndex) return;
-    const resumePoint =
-      resumeIndex < mission.sequence.photoCount ? mission.sequence.getPosition(resumeIndex) : null;
-    await updateMission(transaction, mission.id, { resumeIndex, resumePoint });
-  });
 }
 
 export async function endFlight(
@@ -170,7 +109,7 @@ export async function endFlight(
       endReason,
       endedAt: getTimestamp(context.client.clock),
     });
-    await leaveFlyingStatus(transaction, mission.id, status);
+    await replaceFlyingStatus(transaction, mission.id, status);
     await transaction.delete(activeFlights).where(eq(activeFlights.sessionId, sessionId));
   });
 }

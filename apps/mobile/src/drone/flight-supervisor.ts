@@ -23,7 +23,7 @@ import { getLength } from "./vector.ts";
 const ACKNOWLEDGMENT_TIMEOUT_MILLIS = 15_000;
 const MAX_STATIONARY_SPEED_MS = 0.7;
 const MIN_PILOT_SPEED_GAIN_MS = 1;
-const MAX_UNANSWERED_PHOTO_COUNT = 4;
+const MAX_POSITION_COUNT_WITHOUT_FILE = 4;
 
 /** Runs the state machine of one flight against telemetry. */
 export interface FlightSupervisor {
@@ -86,7 +86,7 @@ export function createFlightSupervisor(
       updateFlight({
         photoIndex:
           photoTracker.trackPosition(status, step.waypointIndex) ?? getFlight().photoIndex,
-        isCameraSilent: photoTracker.countUnansweredPhotos() > MAX_UNANSWERED_PHOTO_COUNT,
+        hasCameraStalled: photoTracker.countPositionsWithoutFile() > MAX_POSITION_COUNT_WITHOUT_FILE,
       });
     }
     if (step.type === "finished" || photoTracker.hasPassedLastPhoto())
@@ -116,7 +116,7 @@ export function createFlightSupervisor(
     if (status) sendRequiredCommand(status);
   }
 
-  function advancePast(photoIndex: number): void {
+  function advanceNextPhotoIndex(photoIndex: number): void {
     nextPhotoIndex = Math.max(nextPhotoIndex, photoIndex + 1);
     hasTelemetryGap = false;
   }
@@ -127,7 +127,7 @@ export function createFlightSupervisor(
       ? await findNewestPhotoIndex(context, getFlight())
       : null;
     if (newestPhotoIndex !== null) {
-      advancePast(newestPhotoIndex);
+      advanceNextPhotoIndex(newestPhotoIndex);
       updateFlight({ progress: confirmPhoto(getFlight().progress, newestPhotoIndex) });
     }
     if (isResumeCanceled) return;
@@ -135,7 +135,7 @@ export function createFlightSupervisor(
     await executor.loadRoute(route);
     await saveFlightValues(context, sessionId, { route });
     photoTracker = createPhotoTracker(client, mission, route);
-    updateFlight({ route, photoIndex: null, isCameraSilent: false });
+    updateFlight({ route, photoIndex: null, hasCameraStalled: false });
   }
 
   return {
@@ -149,7 +149,7 @@ export function createFlightSupervisor(
     handleMediaFile({ elapsedMillis, fileIndex, fileType }) {
       const photoIndex = fileType === "JPEG" ? photoTracker.identifyFile(elapsedMillis) : null;
       if (photoIndex === null) return;
-      advancePast(photoIndex);
+      advanceNextPhotoIndex(photoIndex);
       recorder.recordPhoto(fileIndex, photoIndex);
     },
     reportTelemetryGap() {

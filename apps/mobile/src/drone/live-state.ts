@@ -25,7 +25,7 @@ export interface LiveFlight extends Flight {
   homeDistanceM: number;
   returnThresholdPct: number;
   /** The drone has passed several photo positions without announcing a file. */
-  isCameraSilent: boolean;
+  hasCameraStalled: boolean;
   isResuming: boolean;
   hasSaveFailed: boolean;
 }
@@ -33,6 +33,8 @@ export interface LiveFlight extends Flight {
 /** A valtio proxy. `status` and `flight` are immutable, and replaced on each change. */
 export interface LiveState {
   link: LinkState;
+  /** DJI's reason for the link state `unregistered`. Null until an attempt has failed. */
+  registrationErrorCode: string | null;
   /** Whole seconds since `status` was current, or else since launch; 0 while connected. */
   statusAgeSeconds: number;
   /** Increases at each connection. A reconnected drone may have lost its settings. */
@@ -43,9 +45,10 @@ export interface LiveState {
   isInForeground: boolean;
 }
 
-export function createLiveState(link: LinkState): LiveState {
+export function createLiveState(): LiveState {
   return proxy<LiveState>({
-    link,
+    link: "connecting",
+    registrationErrorCode: null,
     statusAgeSeconds: 0,
     connectionCount: 0,
     status: null,

@@ -7,7 +7,7 @@ import { DroneError, ignoreDroneError, type SdkClient, TIMEOUT_CODE } from "./sd
 const STALL_TIMEOUT_MILLIS = 30_000;
 const DOWNLOAD_ATTEMPT_COUNT = 3;
 
-export interface DownloadRequest {
+interface DownloadRequest {
   file: DjiMediaFile;
   /** A `FileSystem` path. */
   path: string;
@@ -25,7 +25,7 @@ export interface MemoryCard {
 }
 
 /** The one ordinary photo of a capture. `_F.JPG` is the Mavic 3M's NDVI rendering. */
-export function isRgbPhoto({ fileName }: DjiMediaFile): boolean {
+export function isRgbPhoto({ fileName }: Pick<DjiMediaFile, "fileName">): boolean {
   return /\.JPE?G$/i.test(fileName) && !/_F\.JPG$/i.test(fileName);
 }
 
@@ -38,7 +38,7 @@ function failOnStall({ module, clock }: SdkClient, download: Promise<void>): Pro
   return new Promise((resolve, reject) => {
     const startStallTimer = (): CancelTimer =>
       clock.startTimer(STALL_TIMEOUT_MILLIS, () => {
-        stopWatching();
+        stopStallDetection();
         module.cancelMediaDownload();
         reject(
           new DroneError(
@@ -52,11 +52,11 @@ function failOnStall({ module, clock }: SdkClient, download: Promise<void>): Pro
       cancelTimer();
       cancelTimer = startStallTimer();
     });
-    function stopWatching(): void {
+    function stopStallDetection(): void {
       cancelTimer();
       subscription.remove();
     }
-    download.finally(stopWatching).then(resolve, reject);
+    download.finally(stopStallDetection).then(resolve, reject);
   });
 }
 

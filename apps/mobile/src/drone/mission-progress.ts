@@ -35,15 +35,16 @@ export function clipRanges(
     .filter((range) => range.startIndex < range.endIndex);
 }
 
+export function excludeRange(ranges: readonly PhotoRange[], { startIndex, endIndex }: PhotoRange): PhotoRange[] {
+  return [...clipRanges(ranges, 0, startIndex), ...clipRanges(ranges, endIndex)];
+}
+
 export function confirmPhoto(progress: MissionProgress, photoIndex: number): MissionProgress {
   const { unconfirmedRanges, plannedPhotoCount } = progress;
   const resumeIndex = Math.max(progress.resumeIndex, photoIndex + 1);
   return {
     plannedPhotoCount,
-    unconfirmedRanges: [
-      ...clipRanges(unconfirmedRanges, 0, photoIndex),
-      ...clipRanges(unconfirmedRanges, photoIndex + 1),
-    ],
+    unconfirmedRanges: excludeRange(unconfirmedRanges, { startIndex: photoIndex, endIndex: photoIndex + 1 }),
     resumeIndex,
     hasReachedEnd: progress.hasReachedEnd || resumeIndex === plannedPhotoCount,
   };

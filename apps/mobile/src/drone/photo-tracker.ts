@@ -33,7 +33,7 @@ export interface PhotoTracker {
   identifyFile: (timeMillis: number) => number | null;
   hasPassedLastPhoto: () => boolean;
   /** The planned photos reached since the latest identified file. */
-  countUnansweredPhotos: () => number;
+  countPositionsWithoutFile: () => number;
 }
 
 /** A KMZ takes the photo of a sampling stop on every drone that can fly one. */
@@ -49,10 +49,10 @@ export function createPhotoTracker(
   const { pattern, photoIntervalM } = mission.plan;
   const isAppTriggered = doesAppTriggerPhotos(mission);
   const lastPhotoIndex = getRouteRange(route).endIndex - 1;
-  let visits: TimedPhoto[] = [];
+  let samples: TimedPhoto[] = [];
   let requests: TimedPhoto[] = [];
   let hasPassedLastPhoto = false;
-  let unansweredPhotoCount = 0;
+  let positionCountWithoutFile = 0;
 
   function locateDrone(
     { position, headingDeg }: DroneStatus,
@@ -106,10 +106,10 @@ export function createPhotoTracker(
         )
         .at(-1);
     }
-    const getGapMillis = (visit: TimedPhoto): number =>
-      Math.abs(timeMillis - WRITE_LATENCY_MILLIS - visit.timeMillis);
+    const getGapMillis = (sample: TimedPhoto): number =>
+      Math.abs(timeMillis - WRITE_LATENCY_MILLIS - sample.timeMillis);
     return minBy(
-      visits.filter((visit) => getGapMillis(visit) <= MAX_SAMPLE_GAP_MILLIS),
+      samples.filter((sample) => getGapMillis(sample) <= MAX_SAMPLE_GAP_MILLIS),
       getGapMillis,
     );
   }
@@ -117,22 +117,22 @@ export function createPhotoTracker(
   return {
     trackPosition(status, waypointIndex) {
       const location = locateDrone(status, waypointIndex);
-      const previousPhotoIndex = visits.at(-1)?.photoIndex;
+      const previousPhotoIndex = samples.at(-1)?.photoIndex;
       if (!location) {
         hasPassedLastPhoto ||= previousPhotoIndex === lastPhotoIndex;
         return null;
       }
-      const visit = { timeMillis: status.timeMillis, photoIndex: location.photoIndex };
-      if (visit.photoIndex !== previousPhotoIndex) unansweredPhotoCount++;
-      visits = [...visits, visit].slice(-HISTORY_LENGTH);
-      if (isAppTriggered && isPhotoDue(location, status, waypointIndex)) requestPhoto(visit);
-      return visit.photoIndex;
+      const sample = { timeMillis: status.timeMillis, photoIndex: location.photoIndex };
+      if (sample.photoIndex !== previousPhotoIndex) positionCountWithoutFile++;
+      samples = [...samples, sample].slice(-HISTORY_LENGTH);
+      if (isAppTriggered && isPhotoDue(location, status, waypointIndex)) requestPhoto(sample);
+      return sample.photoIndex;
     },
     identifyFile(timeMillis) {
-      unansweredPhotoCount = 0;
+      positionCountWithoutFile = 0;
       return findExposure(timeMillis)?.photoIndex ?? null;
     },
     hasPassedLastPhoto: () => hasPassedLastPhoto,
-    countUnansweredPhotos: () => unansweredPhotoCount,
+    countPositionsWithoutFile: () => positionCountWithoutFile,
   };
 }

@@ -21,7 +21,7 @@ const MAX_HOME_DISTANCE_M = 2000;
 const DISTANCE_LIMIT_MARGIN_M = 50;
 
 export type PreflightProblem =
-  | Exclude<LinkState, "connected">
+  | Exclude<LinkState, "connecting" | "connected">
   | "airborne"
   | "unsupported_model"
   | "other_model"
@@ -39,7 +39,7 @@ export type PreflightProblem =
   | "height_limit"
   | "distance_limit";
 
-export type CheckResult = "pass" | "pending" | PreflightProblem;
+type CheckResult = "pass" | "pending" | PreflightProblem;
 
 /** The next flight, from the home point that the drone has recorded. */
 export interface TakeoffPlan {
@@ -182,7 +182,7 @@ export function runPreflightChecks(input: PreflightInput): CheckResults {
   const results = mapValues(CHECKS, (runCheck): CheckResult =>
     status ? runCheck(status, input) : "pending",
   );
-  return link === "connected" ? results : { ...results, connection: link };
+  return link === "connecting" || link === "connected" ? results : { ...results, connection: link };
 }
 
 export function isReadyForTakeoff(results: CheckResults): boolean {

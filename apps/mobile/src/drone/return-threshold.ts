@@ -10,10 +10,10 @@ const EXTRA_POWER_PER_HEADWIND_MS = 0.03;
 /** The slow final meters, and the wait for the pilot's landing confirmation. */
 const LANDING_SECONDS = 28;
 const DRAIN_SAMPLE_COUNT = 5;
-/** A higher measured rate is a recalibration of the battery gauge. */
-const MAX_DRAIN_FACTOR = 3;
+/** Until there are `DRAIN_SAMPLE_COUNT` samples, a higher rate may be a recalibration of the gauge. */
+const MAX_EARLY_DRAIN_FACTOR = 3;
 
-export interface ReturnSituation {
+export interface ReturnThresholdInput {
   model: DroneModel;
   homeDistanceM: number;
   altitudeM: number;
@@ -25,8 +25,8 @@ export interface ReturnSituation {
   reportedNeededPct: number;
 }
 
-function calculateReturnSeconds(situation: ReturnSituation): number {
-  const { model, homeDistanceM, altitudeM, returnAltitudeM, windSpeedMs } = situation;
+function calculateReturnSeconds(input: ReturnThresholdInput): number {
+  const { model, homeDistanceM, altitudeM, returnAltitudeM, windSpeedMs } = input;
   const upwindSpeedMs = model.maxWindMs + AIRSPEED_ABOVE_WIND_RATING_MS - windSpeedMs;
   const groundSpeedMs = clamp(upwindSpeedMs, MIN_GROUND_SPEED_MS, KINEMATICS.minTransitSpeedMs);
   const cruiseAltitudeM = Math.max(altitudeM, returnAltitudeM);
@@ -39,10 +39,10 @@ function calculateReturnSeconds(situation: ReturnSituation): number {
 }
 
 /** The drone returns when its charge is at or below this percentage. */
-export function calculateReturnThresholdPct(situation: ReturnSituation): number {
-  const powerFactor = 1 + EXTRA_POWER_PER_HEADWIND_MS * situation.windSpeedMs;
-  const neededPct = calculateReturnSeconds(situation) * situation.drainPctPerSecond * powerFactor;
-  return Math.max(Math.ceil(neededPct), situation.reportedNeededPct) + RETURN_MARGIN_PCT;
+export function calculateReturnThresholdPct(input: ReturnThresholdInput): number {
+  const powerFactor = 1 + EXTRA_POWER_PER_HEADWIND_MS * input.windSpeedMs;
+  const neededPct = calculateReturnSeconds(input) * input.drainPctPerSecond * powerFactor;
+  return Math.max(Math.ceil(neededPct), input.reportedNeededPct) + RETURN_MARGIN_PCT;
 }
 
 export interface DrainMeter {
@@ -53,6 +53,7 @@ export interface DrainMeter {
 
 export function createDrainMeter(model: DroneModel, initialPctPerSecond = 0): DrainMeter {
   const nominalRate = 100 / (getModelFlightMinutes(model) * 60);
+  const maxEarlyRate = Math.max(nominalRate * MAX_EARLY_DRAIN_FACTOR, initialPctPerSecond);
   let recentRates: number[] = [];
   let rate = Math.max(nominalRate, initialPctPerSecond);
   let previousPct: number | null = null;
@@ -66,7 +67,8 @@ export function createDrainMeter(model: DroneModel, initialPctPerSecond = 0): Dr
       if (previousDropMillis !== null) {
         const latestRate = (dropPct * 1000) / (timeMillis - previousDropMillis);
         recentRates = [...recentRates, latestRate].slice(-DRAIN_SAMPLE_COUNT);
-        rate = clamp(median(recentRates), nominalRate, nominalRate * MAX_DRAIN_FACTOR);
+        const maxRate = recentRates.length < DRAIN_SAMPLE_COUNT ? maxEarlyRate : Infinity;
+        rate = clamp(median(recentRates), nominalRate, maxRate);
       }
       previousDropMillis = timeMillis;
     },

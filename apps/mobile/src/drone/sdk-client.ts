@@ -41,7 +41,7 @@ interface CommandPolicy {
 
 const DEFAULT_POLICY: CommandPolicy = { timeoutMillis: 3000, attemptCount: 3 };
 
-/** A blind repetition could take control from the pilot, so telemetry decides whether to repeat. */
+/** An unconditional retry could take control from the pilot, so telemetry decides whether to retry. */
 const MOTION_POLICY: CommandPolicy = { timeoutMillis: 3000, attemptCount: 1 };
 
 const POLICIES: Partial<Record<CommandName, CommandPolicy>> = {

@@ -5,9 +5,9 @@ import type { DroneContext } from "./drone-context.ts";
 import type { RouteExecutor } from "./executors/route-executor.ts";
 import { createVirtualStickExecutor } from "./executors/virtual-stick-executor.ts";
 import { createWaypointExecutor } from "./executors/waypoint-executor.ts";
-import { type FlightMission, readMissionProgress } from "./flight-mission.ts";
+import { type FlightMission, isFlyingOnOtherDevice, readMissionState } from "./flight-mission.ts";
 import { INITIAL_FLIGHT_STATE } from "./flight-state.ts";
-import { insertFlight, isFlyingOnOtherDevice, readMissionStatus } from "./flight-store.ts";
+import { insertFlight } from "./flight-store.ts";
 import { type Flight, getCurrentStatus } from "./live-state.ts";
 import {
   isReadyForTakeoff,
@@ -15,6 +15,7 @@ import {
   type PreflightInput,
   runPreflightChecks,
 } from "./preflight-checks.ts";
+import { readMissionProgress } from "./progress-store.ts";
 import { DroneError } from "./sdk-client.ts";
 import { prepareDrone } from "./takeoff-preparation.ts";
 
@@ -53,10 +54,11 @@ export async function prepareFlight(
   executor: RouteExecutor,
   signal?: AbortSignal,
 ): Promise<Flight> {
-  const missionStatus = await readMissionStatus(context.database, mission.id);
+  const missionState = await readMissionState(context.database, mission.id);
+  const missionStatus = missionState.status;
   if (hasFlightEnded(missionStatus))
     throw new DroneError("MISSION_ENDED", `Mission ${mission.id} has status=${missionStatus}`);
-  if (await isFlyingOnOtherDevice(context, mission.id))
+  if (isFlyingOnOtherDevice(missionState, context.deviceId))
     throw new DroneError(FLIGHT_IN_PROGRESS_CODE, `Another device is flying mission ${mission.id}`);
   const setup = await prepareDrone(context, mission);
   const progress = await readMissionProgress(context, mission);
@@ -67,7 +69,7 @@ export async function prepareFlight(
   if (!takeoffPlan || setup.nextFileIndex === null)
     throw new DroneError(
       PREFLIGHT_FAILED_CODE,
-      "No route from the home point, or no readable card",
+      `No route or no readable card: homePoint=${JSON.stringify(homePoint)}, nextFileIndex=${setup.nextFileIndex}`,
     );
 
   assertReady(context, { mission, setup, takeoffPlan });

@@ -14,7 +14,7 @@ import { createDrone } from "../../dev/drone-simulator/world.ts";
 import { saveField, saveMission } from "../../src/database/records.ts";
 import { createTestApp, pressButton } from "../support/test-app.tsx";
 
-const TICKS_PER_SECOND = 5;
+const TIMEOUT_MILLIS = 600_000;
 
 interface FlightAppOptions {
   conditions?: Partial<Conditions>;
@@ -57,18 +57,27 @@ export async function createFlightApp({
   await saveField(app.database, field);
   await saveMission(app.database, mission);
 
-  async function runSeconds(seconds: number) {
+  /** The screens render once, after the last tick. */
+  async function runUntil(isMet: () => boolean) {
+    const deadlineMillis = drone.elapsedMillis + TIMEOUT_MILLIS;
     await act(async () => {
-      for (let tickIndex = 0; tickIndex < seconds * TICKS_PER_SECOND; tickIndex++)
+      while (!isMet()) {
+        if (drone.elapsedMillis > deadlineMillis)
+          throw new Error(`Still false after ${TIMEOUT_MILLIS} simulated milliseconds: ${isMet}`);
         clock.runNextTimer();
-      await setImmediate();
+        await setImmediate();
+      }
     });
   }
 
-  async function runUntilText(text: string | RegExp) {
-    while (drone.areMotorsOn && !screen.queryByText(text)) await runSeconds(2);
+  function runSeconds(seconds: number) {
+    const endMillis = drone.elapsedMillis + seconds * 1000;
+    return runUntil(() => drone.elapsedMillis >= endMillis);
+  }
 
-    return screen.findByText(text);
+  async function runUntilLanded(expectedText: string | RegExp) {
+    await runUntil(() => !drone.areMotorsOn);
+    return screen.findByText(expectedText);
   }
 
   async function openPreflight() {
@@ -98,17 +107,20 @@ export async function createFlightApp({
     mission,
     plan,
     runSeconds,
-    runUntilText,
+    runUntil,
+    runUntilLanded,
     openPreflight,
     confirmTakeoff,
     takeOff,
   };
 }
 
+/** A flight that has confirmed its second photo. */
 export async function startMapping(options?: FlightAppOptions) {
   const app = await createFlightApp(options);
   await app.takeOff();
-  await app.runUntilText(/^Mapping line 2/);
+  await app.runUntil(() => app.drone.captures.length === 2);
+  await app.runSeconds(1);
   return app;
 }
 

@@ -1,6 +1,17 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { AccessibilityInfo, AppState } from "react-native";
+import { isAwaitingLandingConfirmation } from "../../dev/drone-simulator/autopilot.ts";
 import { pressButton } from "../support/test-app.tsx";
 import { createFlightApp, MINI_3, startMapping } from "./flight-app.ts";
+
+beforeEach(() => jest.clearAllMocks());
+
+function changeAppState(appState) {
+  return act(() => {
+    for (const [eventName, listener] of jest.mocked(AppState.addEventListener).mock.calls)
+      if (eventName === "change") listener(appState);
+  });
+}
 
 test("shows the altitude in the user's units", async () => {
   await startMapping();
@@ -13,7 +24,7 @@ test("keeps the screen awake until the drone has landed", async () => {
   const releaseLock = jest.mocked(app.services.wakeLock.acquireLock).mock.results[0].value;
   expect(releaseLock).not.toHaveBeenCalled();
 
-  await app.runUntilText("Flight complete");
+  await app.runUntilLanded("Download from drone");
 
   expect(releaseLock).toHaveBeenCalled();
 });
@@ -39,11 +50,40 @@ describe("signal loss", () => {
     expect(app.services.haptics.playPattern).toHaveBeenLastCalledWith("error");
   });
 
+  test("is announced to a screen reader once", async () => {
+    const app = await loseSignal();
+
+    await app.runSeconds(2);
+
+    const announcements = jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.flat();
+    expect(announcements.filter((text) => text.startsWith("Signal lost"))).toHaveLength(1);
+  });
+
   test("disables the controls", async () => {
     await loseSignal();
 
     expect(screen.getByRole("button", { name: "Return home" })).toBeDisabled();
   });
+
+  test("offers Resume mission after the pilot declares the landing", async () => {
+    const app = await loseSignal();
+    await app.runSeconds(22);
+
+    await pressButton("The drone has landed");
+    await pressButton("Yes, it has landed");
+
+    await screen.findByText("The drone may have more photos");
+    expect(screen.getByRole("button", { name: "Resume mission" })).toBeEnabled();
+  });
+});
+
+test("a returning drone shows its time to home", async () => {
+  const app = await startMapping();
+
+  await pressButton("Return home");
+  await app.runSeconds(1);
+
+  expect(screen.getByText(/^Home in /)).toBeVisible();
 });
 
 test("Abort takes effect only after confirmation", async () => {
@@ -56,37 +96,30 @@ test("Abort takes effect only after confirmation", async () => {
   expect(await screen.findByText("Aborted, hovering")).toBeVisible();
 });
 
-test("a bar leads back to the flight from another screen", async () => {
-  await startMapping();
-  await pressButton("Back");
-
-  await pressButton(/^Back to the flight: Mapping line 2/);
-
-  expect(await screen.findByRole("button", { name: "Pause" })).toBeEnabled();
-});
-
-test("a relaunched app opens the monitor of the flight in progress", async () => {
-  const app = await startMapping();
-  await screen.unmount();
-
-  await app.openScreen("Tabs");
-
-  expect(await screen.findByRole("button", { name: "Return home" })).toBeVisible();
-});
-
-test("a drone that waits above the ground lands after Land now", async () => {
+test("a drone that awaits the landing confirmation lands after Land now", async () => {
   const app = await startMapping(MINI_3);
-  await app.runUntilText("Waiting to land");
+  await app.runUntil(() => isAwaitingLandingConfirmation(app.droneSimulator.world));
 
   await pressButton("Land now");
 
-  expect(await app.runUntilText("Flight complete")).toBeVisible();
+  expect(await app.runUntilLanded("Download from drone")).toBeVisible();
+});
+
+test("after a return from the background, a virtual stick flight says why it paused", async () => {
+  const app = await startMapping(MINI_3);
+  await changeAppState("background");
+  await app.runSeconds(5);
+
+  await changeAppState("active");
+  await app.runSeconds(1);
+
+  expect(screen.getByText("Paused when you left the app")).toBeVisible();
 });
 
 test("Resume mission is enabled only by a fresh battery", async () => {
   const app = await startMapping();
   app.drone.batteryPct = 15;
-  await app.runUntilText("Swap the battery");
+  await app.runUntilLanded("9 of 9");
   expect(screen.getByRole("button", { name: "Resume mission" })).toBeDisabled();
 
   app.droneSimulator.swapBattery(90);

@@ -14,6 +14,37 @@ test("Delete mission is disabled while the aborted mission's drone hovers", asyn
   expect(await screen.findByText("Land the drone first.")).toBeVisible();
 });
 
+test("the flight bar opens the monitor from another screen", async () => {
+  await startMapping();
+  await pressButton("Back");
+
+  await pressButton(/^Back to the flight: Mapping line/);
+
+  expect(await screen.findByRole("button", { name: "Pause" })).toBeEnabled();
+});
+
+describe("a relaunched app", () => {
+  async function relaunchInFlight() {
+    const app = await startMapping();
+    await screen.unmount();
+    await app.openScreen("Tabs");
+  }
+
+  test("opens the monitor of the flight in progress", async () => {
+    await relaunchInFlight();
+
+    expect(await screen.findByRole("button", { name: "Return home" })).toBeVisible();
+  });
+
+  test("shows no alert before the first telemetry sample", async () => {
+    await relaunchInFlight();
+
+    await screen.findByText("Connecting");
+
+    expect(screen.queryByRole("alert")).toBeNull();
+  });
+});
+
 describe("after a rendering error", () => {
   async function failMapRendering(app) {
     jest.spyOn(console, "error").mockImplementation(() => {});
@@ -24,7 +55,8 @@ describe("after a rendering error", () => {
     await fireEvent(screen.getByTestId("map"), "layout", {
       nativeEvent: { layout: { width: 390, height: 844 } },
     });
-    await app.runUntilText("The app ran into a problem");
+    await app.runSeconds(4);
+    await screen.findByText("The app ran into a problem");
     app.services.MapView = MapView;
     jest.mocked(console.error).mockRestore();
   }

@@ -1,28 +1,26 @@
+import { randomUUID } from "node:crypto";
 import { screen } from "@testing-library/react-native";
-import { HEADER_ONLY_PHOTO_SOURCE } from "../../dev/drone-simulator/jpeg-header.ts";
-import { photos } from "../../src/database/schema/photos.ts";
+import { createFlightSession } from "../../../server/test/support/records.ts";
+import { saveFlightSession, updateMission } from "../../src/database/records.ts";
 import { pressButton } from "../support/test-app.tsx";
-import { startMapping } from "./flight-app.ts";
+import { createFlightApp, startMapping } from "./flight-app.ts";
 
 async function landWithMissedPhotos() {
   const app = await startMapping();
   app.conditions.missedPhotoProbability = 1;
-  await app.runUntilText(/photos missed$/);
+  await app.runUntilLanded(/photos missed$/);
   app.conditions.missedPhotoProbability = 0;
   return app;
 }
 
 test("flying the missed positions completes the mission", async () => {
   const app = await landWithMissedPhotos();
-  const { estPhotos } = app.plan;
 
   await pressButton("Fly missed spots");
   await pressButton("Take off");
   await app.confirmTakeoff();
 
-  expect(
-    await app.runUntilText(`${estPhotos} of ${estPhotos} planned photos taken.`),
-  ).toBeVisible();
+  expect(await app.runUntilLanded("Every planned photo was taken.")).toBeVisible();
 });
 
 test("the pilot can finish without the missed photos", async () => {
@@ -34,45 +32,76 @@ test("the pilot can finish without the missed photos", async () => {
   expect(await screen.findByText("Flight complete")).toBeVisible();
 });
 
-test("an interrupted download resumes without reading a file twice", async () => {
-  const readFileNames = [];
-  const app = await startMapping({
-    photoSource: {
-      ...HEADER_ONLY_PHOTO_SOURCE,
-      readFile(file) {
-        if (readFileNames.push(file.fileName) === 2) app.conditions.isSignalLost = true;
-        return HEADER_ONLY_PHOTO_SOURCE.readFile(file);
-      },
+test("a mission that is ended before its last line is not called complete", async () => {
+  const app = await startMapping();
+  await pressButton("Return home");
+  await app.runUntilLanded("Mission paused");
+
+  await pressButton("End here");
+  await pressButton("Finish mission");
+
+  expect(await screen.findByText("Mission ended early")).toBeVisible();
+});
+
+describe("a mission that another device is flying", () => {
+  async function openMission(screenName = "FlightSummary") {
+    const app = await createFlightApp();
+    const { database, mission } = app;
+    await updateMission(database, mission.id, {
+      status: "flying",
+      flyingDeviceId: randomUUID(),
+      resumeIndex: 3,
+    });
+    await saveFlightSession(database, createFlightSession(mission, { photosTaken: 3 }));
+    jest.spyOn(app.account.sync, "synchronize").mockResolvedValue();
+    await app.openScreen(screenName, { missionId: mission.id });
+    return app;
+  }
+
+  async function confirmTakeover() {
+    await pressButton("Take over on this device");
+    await pressButton("Yes, take over");
+  }
+
+  test.each(["Preflight", "FlightMonitor"])(
+    "offers the takeover instead of %s",
+    async (screenName) => {
+      await openMission(screenName);
+
+      expect(await screen.findByRole("button", { name: "Take over on this device" })).toBeEnabled();
     },
+  );
+
+  test("resumes at its resume point after a takeover", async () => {
+    const app = await openMission();
+    await confirmTakeover();
+
+    await pressButton("Resume mission");
+    await app.runSeconds(3);
+    await pressButton("Take off");
+    await app.confirmTakeoff();
+    await app.runUntilLanded("Download from drone");
+
+    expect(app.drone.captures).toHaveLength(app.plan.estPhotos - 3);
   });
-  await app.runUntilText("Flight complete");
-  await pressButton("Download from drone");
-  await screen.findByText("The download stopped");
 
-  app.conditions.isSignalLost = false;
-  await pressButton("Download from drone");
+  test("asks for the memory card when it is ended after a takeover", async () => {
+    await openMission();
+    await confirmTakeover();
 
-  await screen.findByText(`${app.plan.estPhotos} photos copied from the drone`);
-  expect(readFileNames).toHaveLength(app.plan.estPhotos);
-  expect(await app.database.$count(photos)).toBe(app.plan.estPhotos);
-});
+    await pressButton("End here");
+    await pressButton("Finish mission");
 
-test("a download stops with a message when the phone is full", async () => {
-  const app = await startMapping();
-  await app.runUntilText("Flight complete");
-  app.services.fileSystem.getFreeByteCount = async () => 0;
+    await screen.findByText("Mission ended early");
+    expect(await screen.findByRole("button", { name: "Import from memory card" })).toBeEnabled();
+  });
 
-  await pressButton("Download from drone");
+  test("reports a takeover that cannot reach the server", async () => {
+    const app = await openMission();
+    jest.mocked(app.account.sync.synchronize).mockRestore();
 
-  expect(await screen.findByText("This phone is out of space")).toBeVisible();
-});
+    await confirmTakeover();
 
-test("a download from another memory card says so", async () => {
-  const app = await startMapping();
-  await app.runUntilText("Flight complete");
-  app.drone.captures = [];
-
-  await pressButton("Download from drone");
-
-  expect(await screen.findByText("Some photos aren't on this card")).toBeVisible();
+    expect(await screen.findByText("Couldn't take over")).toBeVisible();
+  });
 });

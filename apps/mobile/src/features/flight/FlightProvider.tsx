@@ -1,7 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
 import { type PropsWithChildren, type ReactElement, useEffect, useMemo } from "react";
-import { AppState } from "react-native";
-import { useErrorBoundary } from "react-error-boundary";
+import { AccessibilityInfo } from "react-native";
 import type { Account } from "../../account/account.ts";
 import { useAccount } from "../../account/AccountContext.ts";
 import { SYSTEM_CLOCK } from "../../drone/clock.ts";
@@ -9,7 +7,7 @@ import { createDroneController } from "../../drone/drone-controller.ts";
 import { createLiveState } from "../../drone/live-state.ts";
 import type { FlightStorage } from "../../drone/drone-context.ts";
 import type { Services } from "../../services/services.ts";
-import { useNetworkStatus, useServices } from "../../services/ServicesContext.ts";
+import { useServices } from "../../services/ServicesContext.ts";
 import { readElevationGrid } from "../planner/elevation/elevation-store.ts";
 import { ActiveFlightFrame } from "./ActiveFlightFrame.tsx";
 import {
@@ -20,15 +18,14 @@ import {
 } from "./FlightContext.ts";
 import { getFlightAlert } from "./monitor/flight-alerts.ts";
 import { createPhotoDownloader } from "./transfer/photo-downloader.ts";
-
-const REGISTRATION_RETRY_MILLIS = 10_000;
+import { useDroneConnection } from "./useDroneConnection.ts";
 
 function createFlightServices(account: Account, { djiSdk, wakeLock }: Services): FlightServices {
   const storage: FlightStorage = {
     ...account,
     readElevationGrid: (fieldId) => readElevationGrid(account.database, fieldId),
   };
-  const live = createLiveState(djiSdk ? "no_controller" : "unavailable");
+  const live = createLiveState();
   const controller =
     djiSdk && createDroneController({ sdk: djiSdk, clock: SYSTEM_CLOCK, storage, live });
   return {
@@ -39,42 +36,11 @@ function createFlightServices(account: Account, { djiSdk, wakeLock }: Services):
   };
 }
 
-function useDroneConnection(): void {
-  const { controller, downloader, live } = useFlightServices();
-  const { navigate } = useNavigation();
-  const { showBoundary } = useErrorBoundary();
-  const isOnline = useNetworkStatus() !== "offline";
-  const isUnregistered = useLiveState(({ link }) => link === "unregistered");
-
-  useEffect(() => {
-    if (!controller) return;
-    controller.start().then(() => {
-      if (live.flight) navigate("FlightMonitor", { missionId: live.flight.mission.id });
-    }, showBoundary);
-    const subscription = AppState.addEventListener("change", (appState) =>
-      controller.setInForeground(appState === "active"),
-    );
-    return () => {
-      subscription.remove();
-      downloader.stopDownload();
-      controller.stop();
-    };
-  }, [controller, downloader, live, navigate, showBoundary]);
-
-  useEffect(() => {
-    if (!controller || !isUnregistered || !isOnline) return;
-    const timer = setInterval(controller.retryRegistration, REGISTRATION_RETRY_MILLIS);
-    return () => clearInterval(timer);
-  }, [controller, isUnregistered, isOnline]);
-}
-
-/** What a flight needs from the phone, whichever screen is open. */
-function FlightEffects(): null {
-  const { wakeLock, haptics } = useServices();
+/** Keeps the screen on, and defers deletions from other devices, until the flight has ended. */
+function useFlightLocks(): void {
+  const { wakeLock } = useServices();
   const { sync } = useAccount();
   const isInFlight = useLiveState(({ flight }) => flight !== null);
-  const alert = useLiveState(getFlightAlert);
-  useDroneConnection();
 
   useEffect(() => {
     if (!isInFlight) return;
@@ -85,11 +51,27 @@ function FlightEffects(): null {
       sync.setDroneAirborne(false);
     };
   }, [isInFlight, wakeLock, sync]);
+}
+
+/** Vibrates and announces each alert once, although the text of some changes every second. */
+function useAlertFeedback(): void {
+  const { haptics } = useServices();
+  const { live } = useFlightServices();
+  const alertId = useLiveState((state) => getFlightAlert(state)?.id);
 
   useEffect(() => {
-    if (alert?.id) haptics.playPattern(alert.tone === "danger" ? "error" : "warning");
-  }, [alert?.id, alert?.tone, haptics]);
+    const alert = getFlightAlert(live);
+    if (!alert || alert.id !== alertId) return;
+    haptics.playPattern(alert.tone === "danger" ? "error" : "warning");
+    AccessibilityInfo.announceForAccessibility(`${alert.title}. ${alert.message}`);
+  }, [alertId, live, haptics]);
+}
 
+/** Renders nothing, so that a change of the live state does not re-render the provider. */
+function FlightEffects(): null {
+  useDroneConnection();
+  useFlightLocks();
+  useAlertFeedback();
   return null;
 }
 

@@ -3,17 +3,19 @@ import { hasFlightEnded, type MissionStatus } from "@cropmap/contracts/mission-s
 import type { UseQueryResult } from "@tanstack/react-query";
 import { eq } from "drizzle-orm";
 import { useId } from "react";
-import { confirmedPhotos } from "../../database/schema/flight-progress.ts";
+import { hasActiveFlight } from "../../database/active-flight.ts";
+import { activeFlights, confirmedPhotos } from "../../database/schema/flight-progress.ts";
 import { flightSessions } from "../../database/schema/flight-sessions.ts";
 import { missions } from "../../database/schema/missions.ts";
 import { useDatabaseQuery } from "../../database/useDatabaseQuery.ts";
 import {
   type FlightMission,
+  isFlyingOnOtherDevice,
   readFlightMission,
-  readMissionProgress,
+  readMissionState,
 } from "../../drone/flight-mission.ts";
-import { readMissionStatus } from "../../drone/flight-store.ts";
 import type { MissionProgress } from "../../drone/mission-progress.ts";
+import { readMissionProgress } from "../../drone/progress-store.ts";
 import { FIELD_SITE_TABLES } from "../planner/missions/mission-store.ts";
 import { useFlightServices } from "./FlightContext.ts";
 
@@ -21,6 +23,10 @@ import { useFlightServices } from "./FlightContext.ts";
 export interface MissionRecord {
   mission: FlightMission;
   missionStatus: MissionStatus;
+  updatedAt: string;
+  /** This device is supervising a flight of the mission. */
+  hasActiveFlight: boolean;
+  isFlyingOnOtherDevice: boolean;
   progress: MissionProgress;
   sessions: FlightSession[];
 }
@@ -34,22 +40,25 @@ export function useMissionRecord(missionId: string): UseQueryResult<MissionRecor
   return useDatabaseQuery({
     // These screens replace each other, and none may start from its predecessor's cached status.
     queryKey: ["mission-record", missionId, useId()],
-    tables: [missions, flightSessions, confirmedPhotos, ...FIELD_SITE_TABLES],
+    tables: [missions, flightSessions, activeFlights, confirmedPhotos, ...FIELD_SITE_TABLES],
     structuralSharing: false,
     async read(database) {
       const mission = await readFlightMission(storage, missionId);
-      return (
-        mission && {
-          mission,
-          missionStatus: await readMissionStatus(database, missionId),
-          progress: await readMissionProgress(storage, mission),
-          sessions: await database
-            .select()
-            .from(flightSessions)
-            .where(eq(flightSessions.missionId, missionId))
-            .orderBy(flightSessions.batteryIndex),
-        }
-      );
+      if (!mission) return null;
+      const state = await readMissionState(database, missionId);
+      return {
+        mission,
+        missionStatus: state.status,
+        updatedAt: state.updatedAt,
+        hasActiveFlight: await hasActiveFlight(database, { entityType: "mission", entityId: missionId }),
+        isFlyingOnOtherDevice: isFlyingOnOtherDevice(state, storage.deviceId),
+        progress: await readMissionProgress(storage, mission),
+        sessions: await database
+          .select()
+          .from(flightSessions)
+          .where(eq(flightSessions.missionId, missionId))
+          .orderBy(flightSessions.batteryIndex),
+      };
     },
   });
 }

@@ -10,6 +10,7 @@ import { MapScreen } from "../../../map/MapScreen.tsx";
 import { AppText } from "../../../ui/AppText.tsx";
 import { Column } from "../../../ui/Stack.tsx";
 import { MAP_COLORS, RADIUS } from "../../../ui/theme.ts";
+import { useIsLandscape } from "../../../ui/useIsLandscape.ts";
 import type { MissionRecord } from "../useMissionRecord.ts";
 import {
   createCoverageSource,
@@ -35,6 +36,7 @@ export function LandedMapScreen({
 }: LandedMapScreenProps): ReactElement {
   const { mission, missionStatus, progress } = record;
   const { homePoint } = mission.plan;
+  const isLandscape = useIsLandscape();
   const controller = useMapController();
   const bounds = useMemo(() => getFlightBounds(mission, homePoint), [mission, homePoint]);
   const sources = useMemo(
@@ -67,10 +69,10 @@ export function LandedMapScreen({
       footer={footer}
     >
       <Column gap={2}>
-        <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+        <AppText role="heading" variant={isLandscape ? "title" : "display"}>
           {title}
         </AppText>
-        <AppText color="textSecondary">{message}</AppText>
+        <AppText variant={isLandscape ? "subtitle" : "body"} color="textSecondary">{message}</AppText>
       </Column>
       {children}
     </MapScreen>

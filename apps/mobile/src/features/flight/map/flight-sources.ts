@@ -53,8 +53,15 @@ export function getFlightBounds({ boundary, plan }: FlightMission, homePoint: La
   return getBounds([...positions.map(toLatLng), homePoint]);
 }
 
-/** Every planned line, dotted. */
-export function createPlanSource({ plan }: FlightMission): ShapeSource {
+/** Every planned sampling stop, or every planned line, dotted. */
+export function createPlanSource(mission: FlightMission): ShapeSource {
+  const { plan, sequence } = mission;
+  if (plan.pattern === "point_sampling") {
+    const stops = createPhotoPoints(mission, [{ startIndex: 0, endIndex: sequence.photoCount }]);
+    return createShapeSource("plan", stops, [
+      createDotLayer("plan", MAP_COLORS.boundary, MAP_COLORS.casing),
+    ]);
+  }
   return createShapeSource(
     "plan",
     { type: "MultiLineString", coordinates: plan.lines.map((line) => line.coordinates) },

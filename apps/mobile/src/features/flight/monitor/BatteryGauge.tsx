@@ -5,7 +5,7 @@ import { ProgressBar } from "../../../ui/ProgressBar.tsx";
 import { Column, Row } from "../../../ui/Stack.tsx";
 import { MAP_COLORS, RADIUS, useColors } from "../../../ui/theme.ts";
 import { useLiveState } from "../FlightContext.ts";
-import { describeBatteryOutlook } from "./flight-description.ts";
+import { describeBatteryForecast } from "./flight-description.ts";
 
 const MARKER_SIZE = 22;
 const BAR_HEIGHT = 8;
@@ -19,7 +19,7 @@ export function BatteryGauge({
   const colors = useColors();
   const batteryPct = useLiveState(({ status }) => status?.batteryPct ?? null);
   const thresholdPct = useLiveState(({ flight }) => Math.min(100, flight?.returnThresholdPct ?? 0));
-  const outlook = useLiveState((live) => describeBatteryOutlook(live, groundToGroundSeconds));
+  const forecast = useLiveState((live) => describeBatteryForecast(live, groundToGroundSeconds));
   if (batteryPct === null) return null;
   const isLow = batteryPct <= thresholdPct;
   return (
@@ -28,7 +28,7 @@ export function BatteryGauge({
         <AppText variant="bodyStrong" color={isLow ? "danger" : "text"} isTabular>
           Battery {batteryPct}%
         </AppText>
-        <AppText color="textSecondary">{outlook}</AppText>
+        <AppText color="textSecondary">{forecast}</AppText>
       </Row>
       <View style={styles.gauge}>
         <ProgressBar

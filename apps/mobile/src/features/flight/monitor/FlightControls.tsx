@@ -1,22 +1,11 @@
+import { noop } from "es-toolkit";
 import House from "lucide-react-native/icons/house";
 import Pause from "lucide-react-native/icons/pause";
 import PlaneLanding from "lucide-react-native/icons/plane-landing";
 import Play from "lucide-react-native/icons/play";
 import { memo, type ReactElement } from "react";
 import { useWindowDimensions } from "react-native";
-import {
-  canResumeInAir,
-  hasChargeToResume,
-  NO_ROUTE_CODE,
-} from "../../../drone/airborne-resume.ts";
-import {
-  canAbort,
-  canPause,
-  canResume,
-  canReturnHome,
-  type FlightPhase,
-} from "../../../drone/flight-state.ts";
-import { getCurrentStatus, type LiveState } from "../../../drone/live-state.ts";
+import { NO_ROUTE_CODE } from "../../../drone/airborne-resume.ts";
 import { DroneError } from "../../../drone/sdk-client.ts";
 import { AppText } from "../../../ui/AppText.tsx";
 import { Button, ButtonRow } from "../../../ui/Button.tsx";
@@ -24,59 +13,26 @@ import { useConfirmation } from "../../../ui/Confirmation.tsx";
 import { useToast } from "../../../ui/Toast.tsx";
 import { useIsLandscape } from "../../../ui/useIsLandscape.ts";
 import { useFlightServices, useLiveState } from "../FlightContext.ts";
+import { selectControlState } from "./control-state.ts";
 
 /** A narrower panel fits the three buttons in one row only without their icons. */
 const MIN_WIDTH_FOR_ICONS = 384;
-
-/** After this long without a signal, the drone may have landed and been switched off. */
-const PRESUMED_LANDING_SECONDS = 30;
-
-interface ControlState {
-  phase: FlightPhase;
-  isResuming: boolean;
-  canPause: boolean;
-  canResume: boolean;
-  canReturnHome: boolean;
-  canAbort: boolean;
-  canDeclareLanding: boolean;
-  lacksChargeToResume: boolean;
-  needsLandingConfirmation: boolean;
-}
-
-function selectControlState(live: LiveState): ControlState | null {
-  const { flight } = live;
-  if (!flight) return null;
-  const { state, isResuming } = flight;
-  const status = getCurrentStatus(live);
-  const isConnected = status !== null;
-  return {
-    phase: state.phase,
-    isResuming,
-    canPause: isConnected && canPause(state),
-    canResume: isConnected && canResumeInAir(flight, status),
-    canReturnHome: isConnected && canReturnHome(state),
-    canAbort: isConnected && canAbort(state),
-    canDeclareLanding: !isConnected && live.statusAgeSeconds >= PRESUMED_LANDING_SECONDS,
-    lacksChargeToResume: isConnected && canResume(state) && !hasChargeToResume(flight, status),
-    needsLandingConfirmation: isConnected && status.needsLandingConfirmation,
-  };
-}
 
 export const FlightControls = memo(function FlightControls(): ReactElement | null {
   const { controller } = useFlightServices();
   const controls = useLiveState(selectControlState);
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
-  const { width } = useWindowDimensions();
-  const hasIcons = !useIsLandscape() && width >= MIN_WIDTH_FOR_ICONS;
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = !useIsLandscape() && width / fontScale >= MIN_WIDTH_FOR_ICONS;
   if (!controller || !controls) return null;
   const { phase } = controls;
 
   function showFailure(error: unknown): void {
-    const isOutOfReach = error instanceof DroneError && error.code === NO_ROUTE_CODE;
+    const hasNoRoute = error instanceof DroneError && error.code === NO_ROUTE_CODE;
     showToast({
       tone: "danger",
-      title: isOutOfReach
+      title: hasNoRoute
         ? "Nothing more can be flown on this battery. Return home."
         : "The drone didn't accept that. Try again.",
     });
@@ -97,7 +53,7 @@ export const FlightControls = memo(function FlightControls(): ReactElement | nul
     if (isConfirmed) controller?.abortMission();
   }
 
-  async function confirmLanded(): Promise<void> {
+  async function confirmDeclaredLanding(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: "Is the drone on the ground?",
       message: "The app will stop watching this flight. Your progress is saved.",
@@ -112,7 +68,7 @@ export const FlightControls = memo(function FlightControls(): ReactElement | nul
         label="Checking the photos"
         disabledReason="Keep the drone switched on"
         isLoading
-        onPress={controller.declareLanding}
+        onPress={noop}
       />
     );
   if (controls.needsLandingConfirmation)
@@ -129,14 +85,14 @@ export const FlightControls = memo(function FlightControls(): ReactElement | nul
         variant="secondary"
         label="The drone has landed"
         icon={PlaneLanding}
-        onPress={confirmLanded}
+        onPress={confirmDeclaredLanding}
       />
     );
   return (
     <>
-      {controls.lacksChargeToResume && (
+      {controls.hint && (
         <AppText variant="caption" color="textSecondary" isCentered>
-          Too little battery to resume
+          {controls.hint}
         </AppText>
       )}
       <ButtonRow>
@@ -156,7 +112,7 @@ export const FlightControls = memo(function FlightControls(): ReactElement | nul
           />
         )}
         <Button
-          variant="secondary"
+          variant={controls.canPause || controls.canResume ? "secondary" : "primary"}
           label="Return home"
           icon={hasIcons ? House : undefined}
           isDisabled={!controls.canReturnHome}

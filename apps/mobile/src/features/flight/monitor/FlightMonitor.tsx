@@ -17,7 +17,8 @@ import {
 import { BatteryGauge } from "./BatteryGauge.tsx";
 import { estimateGroundToGroundSeconds } from "./flight-description.ts";
 import { FlightControls } from "./FlightControls.tsx";
-import { FlightProgress, FlightReadings } from "./FlightReadings.tsx";
+import { FlightProgress } from "./FlightProgress.tsx";
+import { FlightReadings } from "./FlightReadings.tsx";
 import { MonitorHeader } from "./MonitorHeader.tsx";
 
 export function FlightMonitor({

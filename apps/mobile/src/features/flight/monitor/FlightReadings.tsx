@@ -8,41 +8,15 @@ import type { ReactElement } from "react";
 import { useSettings } from "../../../account/AccountContext.ts";
 import { countConfirmedPhotos, type MissionProgress } from "../../../drone/mission-progress.ts";
 import { AppText } from "../../../ui/AppText.tsx";
-import { ProgressBar } from "../../../ui/ProgressBar.tsx";
 import { Column, Row } from "../../../ui/Stack.tsx";
 import { Stat } from "../../../ui/Stat.tsx";
 import { useLiveState } from "../FlightContext.ts";
-import { describeTimeLeft } from "./flight-description.ts";
 
-const UNKNOWN = { value: "–" };
-
-export function FlightProgress({
-  progress,
-  groundToGroundSeconds,
-}: {
-  progress: MissionProgress;
-  groundToGroundSeconds: number;
-}): ReactElement {
-  const progressPct = Math.floor(
-    (countConfirmedPhotos(progress) / progress.plannedPhotoCount) * 100,
-  );
-  const timeLeft = useLiveState((live) => describeTimeLeft(live, groundToGroundSeconds));
-  return (
-    <Column gap={6}>
-      <Row isSpread isWrapping>
-        <AppText variant="display" isTabular>
-          {progressPct}%
-        </AppText>
-        <AppText color="textSecondary">{timeLeft}</AppText>
-      </Row>
-      <ProgressBar label="Mission progress" progressPct={progressPct} />
-    </Column>
-  );
-}
+const UNKNOWN_READING = { value: "–" };
 
 export function FlightReadings({ progress }: { progress: MissionProgress }): ReactElement {
   const { units } = useSettings();
-  const isOutdated = useLiveState(({ link }) => link !== "connected");
+  const isOutdated = useLiveState(({ link, status }) => link !== "connected" && status !== null);
   const readings = useLiveState(
     ({ status, flight }) =>
       status && {
@@ -61,9 +35,9 @@ export function FlightReadings({ progress }: { progress: MissionProgress }): Rea
       )}
       <Row isSpread isWrapping>
         <Stat label="Photos" color={color} value={formatNumber(countConfirmedPhotos(progress))} />
-        <Stat label="Altitude" color={color} {...(readings?.altitude ?? UNKNOWN)} />
-        <Stat label="Speed" color={color} {...(readings?.speed ?? UNKNOWN)} />
-        <Stat label="From home" color={color} {...(readings?.homeDistance ?? UNKNOWN)} />
+        <Stat label="Altitude" color={color} {...(readings?.altitude ?? UNKNOWN_READING)} />
+        <Stat label="Speed" color={color} {...(readings?.speed ?? UNKNOWN_READING)} />
+        <Stat label="From home" color={color} {...(readings?.homeDistance ?? UNKNOWN_READING)} />
       </Row>
     </Column>
   );

@@ -25,7 +25,7 @@ function StatePill(): ReactElement {
     return status && { gpsSats: status.gpsSats, signal: status.signalOk ? "Good" : "Weak" };
   });
   return (
-    <Row gap={10} isFlexible style={[styles.pill, { backgroundColor: colors.surface }]}>
+    <Row gap={10} style={[styles.pill, { backgroundColor: colors.surface }]}>
       <View
         style={[styles.dot, { backgroundColor: isOnRoute ? colors.success : MAP_COLORS.homePoint }]}
       />
@@ -34,18 +34,17 @@ function StatePill(): ReactElement {
           role="heading"
           aria-live="polite"
           variant="bodyStrong"
-          numberOfLines={1}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {stateText}
         </AppText>
         {reception && (
-          <Row gap={4}>
+          <Row gap={4} isWrapping>
             <Satellite size={14} color={colors.textSecondary} />
             <AppText
               variant="caption"
               color="textSecondary"
-              maxFontSizeMultiplier={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
               style={styles.satellites}
             >
               {reception.gpsSats} satellites
@@ -54,7 +53,7 @@ function StatePill(): ReactElement {
             <AppText
               variant="caption"
               color="textSecondary"
-              maxFontSizeMultiplier={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
               aria-label={`${reception.signal} signal`}
             >
               {reception.signal}
@@ -85,25 +84,22 @@ function AlertBanner({ tone, icon: Icon, title, message }: FlightAlert): ReactEl
   );
 }
 
+/** An alert replaces the flight state, since a second row would cover part of the field. */
 export const MonitorHeader = memo(function MonitorHeader(): ReactElement {
   const alert = useLiveState(getFlightAlert);
   const isLandscape = useIsLandscape();
-  // A controller's screen is too low for both, and has a back button of its own.
-  const isStateHidden = isLandscape && alert !== null;
+  // The landscape map is too narrow for an alert beside the button. Android's back action remains.
+  if (alert && isLandscape) return <AlertBanner {...alert} />;
   return (
-    <>
-      {!isStateHidden && (
-        <Row>
-          <BackButton variant="floating" />
-          <StatePill />
-        </Row>
-      )}
-      {alert && <AlertBanner {...alert} />}
-    </>
+    <Row style={styles.row}>
+      <BackButton variant="floating" />
+      <Column isFlexible>{alert ? <AlertBanner {...alert} /> : <StatePill />}</Column>
+    </Row>
   );
 });
 
 const styles = StyleSheet.create({
+  row: { alignItems: "flex-start" },
   pill: {
     minHeight: TOUCH_TARGET.minimum,
     paddingHorizontal: 16,

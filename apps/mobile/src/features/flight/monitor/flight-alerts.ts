@@ -31,11 +31,11 @@ const PAUSE_TEXTS: Record<Exclude<PauseCause, "user">, Pick<FlightAlert, "title"
     message: "Steering was interrupted, so the drone stopped. Tap Resume to go on.",
   },
   deviation: {
-    title: "Paused: the drone went off course",
+    title: "Paused: off course",
     message: "Check the wind and the GPS signal before you resume.",
   },
   restart: {
-    title: "The route stopped while the app was closed",
+    title: "Paused while the app was closed",
     message: "Your sticks are in control. Tap Resume or Return home.",
   },
   no_response: {
@@ -81,11 +81,17 @@ const ALERTS = {
     title: "You have control",
     message: "The app won't steer again until you tap a button.",
   },
-  camera_silent: {
+  aborted: {
+    tone: "warning",
+    icon: Gamepad2,
+    title: "You have control",
+    message: "Fly the drone back, or tap Return home.",
+  },
+  camera_stalled: {
     tone: "warning",
     icon: CameraOff,
     title: "No photos are being saved",
-    message: "Check the camera and its card. You can fly missed spots afterward.",
+    message: "Check the camera. You can fly the missed spots afterward.",
   },
   strong_wind: {
     tone: "warning",
@@ -135,10 +141,17 @@ function getAirborneAlert(flight: LiveFlight, status: DroneStatus): FlightAlert 
   if (flight.isResuming) return null;
   if (isReturning && endReason === "signal_loss" && !hasFinishedRoute)
     return getAlert("signal_returning");
+  if (
+    endReason === "abort" &&
+    !isReturning &&
+    status.activity === "manual" &&
+    pauseCause !== "no_response"
+  )
+    return getAlert("aborted");
   if (pauseCause && pauseCause !== "user")
     return { id: pauseCause, tone: "warning", icon: TriangleAlert, ...PAUSE_TEXTS[pauseCause] };
   if (phase === "pilot_control") return getAlert("pilot_control");
-  if (phase === "on_route" && flight.isCameraSilent) return getAlert("camera_silent");
+  if (phase === "on_route" && flight.hasCameraStalled) return getAlert("camera_stalled");
   if (status.windSpeedMs > flight.mission.model.maxWindMs) return getAlert("strong_wind");
   return status.signalOk ? null : getAlert("weak_signal");
 }
@@ -148,7 +161,7 @@ export function getFlightAlert(live: LiveState): FlightAlert | null {
   const { flight, link, status } = live;
   if (!flight) return null;
   const saveAlert = flight.hasSaveFailed ? getAlert("save_failed") : null;
-  if (flight.state.phase === "landed") return saveAlert;
+  if (flight.state.phase === "landed" || link === "connecting") return saveAlert;
   if (link === "no_drone") return getSignalLostAlert(live);
   if (link !== "connected" || !status) return getAlert("no_controller");
   return getAirborneAlert(flight, status) ?? saveAlert;

@@ -1,6 +1,12 @@
 import { formatDuration, formatNumber } from "@cropmap/contracts/formatting";
 import { BATTERY_RESERVE_PCT, estimateRemainingFlight, KINEMATICS } from "@cropmap/flight-planning";
-import type { Flight, LiveFlight, LiveState } from "../../../drone/live-state.ts";
+import type { DroneStatus } from "../../../drone/drone-status.ts";
+import {
+  type Flight,
+  getCurrentStatus,
+  type LiveFlight,
+  type LiveState,
+} from "../../../drone/live-state.ts";
 import { clipRanges, getRouteRange } from "../../../drone/mission-progress.ts";
 
 /** "line 6 of 13", or "stop 20 of 96". */
@@ -14,13 +20,14 @@ function describeRouteProgress(
   { mission, photoIndex, state }: LiveFlight,
   climbSpeedMs: number,
 ): string {
-  if (state.hasFinishedRoute) return "Flying home";
+  if (state.hasFinishedRoute) return "Returning home";
   if (photoIndex === null) return climbSpeedMs > 1 ? "Climbing" : "Flying to the start";
   return `${mission.plan.pattern === "mapping" ? "Mapping" : "Sampling"} ${describePosition(mission, photoIndex)}`;
 }
 
 export function describeFlightState({ flight, link, status }: LiveState): string {
   if (!flight || flight.state.phase === "landed") return "Landed";
+  if (link === "connecting") return "Connecting";
   if (link !== "connected" || !status) return "No signal";
   if (flight.isResuming) return "Resuming";
   switch (flight.state.phase) {
@@ -49,30 +56,41 @@ export function estimateGroundToGroundSeconds(
     .flightSeconds;
 }
 
-/** Removes the climb and the outbound trip, which the drone has behind it, from a ground-to-ground estimate. */
+function calculateTransitSeconds({ homeDistanceM, route }: LiveFlight): number {
+  return homeDistanceM / route.transitSpeedMs;
+}
+
+function calculateReturnSeconds(flight: LiveFlight, { altM }: DroneStatus): number {
+  return calculateTransitSeconds(flight) + altM / KINEMATICS.descentSpeedMs;
+}
+
+/** Subtracts the completed climb and outbound transit from a ground-to-ground estimate. */
 function calculateRemainingSeconds(
   { flight, status }: LiveState,
   groundToGroundSeconds: number,
 ): number {
   if (!flight || !status) return groundToGroundSeconds;
-  const transitSeconds = flight.homeDistanceM / flight.route.transitSpeedMs;
-  return Math.max(
-    groundToGroundSeconds - transitSeconds - status.altM / KINEMATICS.climbSpeedMs,
-    transitSeconds + status.altM / KINEMATICS.descentSpeedMs,
-  );
+  const outboundSeconds = calculateTransitSeconds(flight) + status.altM / KINEMATICS.climbSpeedMs;
+  return Math.max(groundToGroundSeconds - outboundSeconds, calculateReturnSeconds(flight, status));
 }
 
 export function describeTimeLeft(live: LiveState, groundToGroundSeconds: number): string {
-  const { flight, link } = live;
-  if (!flight || flight.state.phase === "landed") return "Checking the photos";
-  const isProgressing =
-    link === "connected" && (flight.state.phase === "on_route" || flight.state.hasFinishedRoute);
-  if (!isProgressing && flight.photoIndex !== null)
-    return `Stopped on ${describePosition(flight.mission, flight.photoIndex)}`;
+  const { flight } = live;
+  if (!flight || flight.state.phase === "landed") return "";
+  const status = getCurrentStatus(live);
+  const { phase, endReason } = flight.state;
+  const position =
+    flight.photoIndex === null ? null : describePosition(flight.mission, flight.photoIndex);
+  if (!status) return position ? `Last seen on ${position}` : "";
+  if (status.activity === "landing") return "Coming down";
+  if (phase === "returning")
+    return `Home in ${formatDuration(calculateReturnSeconds(flight, status))}`;
+  if (phase !== "on_route" && position) return `Stopped on ${position}`;
+  if (endReason === "abort") return "Stopped";
   return `${formatDuration(calculateRemainingSeconds(live, groundToGroundSeconds))} left`;
 }
 
-export function describeBatteryOutlook(live: LiveState, groundToGroundSeconds: number): string {
+export function describeBatteryForecast(live: LiveState, groundToGroundSeconds: number): string {
   const { flight, link, status } = live;
   if (
     flight?.state.phase !== "on_route" ||
@@ -81,12 +99,12 @@ export function describeBatteryOutlook(live: LiveState, groundToGroundSeconds: n
     !status?.batteryPct
   )
     return "";
-  const { drainPctPerSecond, homeDistanceM, progress, route, returnThresholdPct } = flight;
+  const { drainPctPerSecond, progress, route, returnThresholdPct } = flight;
   const isLastRoute =
     clipRanges(progress.unconfirmedRanges, getRouteRange(route).endIndex).length === 0;
   const plannedReturnPct = isLastRoute
     ? 0
-    : BATTERY_RESERVE_PCT + (homeDistanceM / route.transitSpeedMs) * drainPctPerSecond;
+    : BATTERY_RESERVE_PCT + calculateTransitSeconds(flight) * drainPctPerSecond;
   const seconds = Math.max(
     1,
     (status.batteryPct - Math.max(returnThresholdPct, plannedReturnPct)) / drainPctPerSecond,

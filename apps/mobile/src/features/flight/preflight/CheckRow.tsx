@@ -9,14 +9,14 @@ import { RADIUS, useColors } from "../../../ui/theme.ts";
 import type { CheckDescription } from "./check-descriptions.ts";
 
 const OUTCOME_STYLES = {
-  pass: { icon: Check, iconFill: "success", valueColor: "text", word: "passed" },
+  pass: { icon: Check, iconFill: "success", valueColor: "text", outcomeText: "passed" },
   pending: {
     icon: Ellipsis,
     iconFill: "placeholder",
     valueColor: "textSecondary",
-    word: "not checked yet",
+    outcomeText: "not checked yet",
   },
-  fail: { icon: X, iconFill: "danger", valueColor: "danger", word: "failing" },
+  fail: { icon: X, iconFill: "danger", valueColor: "danger", outcomeText: "failing" },
 } as const;
 
 export function CheckRow({
@@ -26,11 +26,11 @@ export function CheckRow({
   advice,
 }: Omit<CheckDescription, "id">): ReactElement {
   const colors = useColors();
-  const { icon: Icon, iconFill, valueColor, word } = OUTCOME_STYLES[outcome];
+  const { icon: Icon, iconFill, valueColor, outcomeText } = OUTCOME_STYLES[outcome];
   return (
     <Row
       accessible
-      aria-label={`${label}, ${word}: ${value}. ${advice ?? ""}`.trim()}
+      aria-label={`${label}, ${outcomeText}: ${value}. ${advice ?? ""}`.trim()}
       gap={12}
       style={[styles.row, outcome === "fail" && { backgroundColor: colors.dangerFill }]}
     >
@@ -38,7 +38,7 @@ export function CheckRow({
         <Icon size={15} strokeWidth={3} color={colors.surface} />
       </View>
       <Column gap={2} isFlexible>
-        <Row isSpread isWrapping gap={0}>
+        <Row isSpread isWrapping gap={0} style={styles.summary}>
           <AppText>{label}</AppText>
           <AppText variant="bodyStrong" color={valueColor}>
             {value}
@@ -55,7 +55,8 @@ export function CheckRow({
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: "flex-start", paddingHorizontal: 14, paddingVertical: 10 },
+  row: { alignItems: "flex-start", paddingHorizontal: 14, paddingVertical: 9 },
+  summary: { columnGap: 8 },
   icon: {
     width: 22,
     height: 22,

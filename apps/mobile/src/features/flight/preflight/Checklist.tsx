@@ -9,6 +9,7 @@ import type { FlightMission } from "../../../drone/flight-mission.ts";
 import { doesAppTriggerPhotos } from "../../../drone/photo-tracker.ts";
 import { AppText } from "../../../ui/AppText.tsx";
 import { Banner } from "../../../ui/Banner.tsx";
+import { Button } from "../../../ui/Button.tsx";
 import { ListCard } from "../../../ui/Card.tsx";
 import { Screen } from "../../../ui/Screen.tsx";
 import { Column, Row } from "../../../ui/Stack.tsx";
@@ -27,7 +28,7 @@ function ControlNotice({ mission }: { mission: FlightMission }): ReactElement | 
       <Banner
         tone="info"
         icon={Gamepad2}
-        title="The app steers this drone, so your sticks won't respond"
+        title="Your sticks are off while the app steers"
         message="To take over, press the controller's Pause/RTH button or move its flight mode switch. Leaving the app pauses the flight."
       />
     );
@@ -50,7 +51,7 @@ function CheckResults({ checks, blocker }: Preflight): ReactElement {
   return (
     <>
       <Row isSpread isWrapping>
-        <AppText variant="heading" aria-live="polite">
+        <AppText role="heading" variant="heading" aria-live="polite">
           {failingChecks.length > 0
             ? `${formatCount(failingChecks.length, "item")} to fix`
             : (blocker ?? "Ready to fly")}
@@ -72,25 +73,24 @@ export function Checklist({ record }: { record: MissionRecord }): ReactElement {
   const isLandscape = useIsLandscape();
   const takeoff = useTakeoff(record.mission);
   const preflight = usePreflight(record, takeoff.isPending);
-  const overview = (
-    <>
-      <FlightCard record={record} takeoffPlan={preflight.takeoffPlan} />
-      <ControlNotice mission={record.mission} />
-    </>
-  );
+  const flightCard = <FlightCard record={record} takeoffPlan={preflight.takeoffPlan} />;
+  const controlNotice = <ControlNotice mission={record.mission} />;
   const controls = (
-    <TakeoffControls
-      takeoff={takeoff}
-      label="Take off"
-      icon={PlaneTakeoff}
-      disabledReason={preflight.blocker}
-    />
+    <TakeoffControls takeoff={takeoff}>
+      <Button
+        label="Take off"
+        icon={PlaneTakeoff}
+        disabledReason={preflight.blocker}
+        onPress={takeoff.requestTakeoff}
+      />
+    </TakeoffControls>
   );
 
   if (!isLandscape) {
     return (
       <Screen title="Preflight" hasBackButton footer={controls}>
-        {overview}
+        {flightCard}
+        {controlNotice}
         <CheckResults {...preflight} />
       </Screen>
     );
@@ -104,7 +104,10 @@ export function Checklist({ record }: { record: MissionRecord }): ReactElement {
           </ScrollView>
         </Column>
         <Column gap={8} style={styles.side}>
-          <ScrollView contentContainerStyle={styles.scrollContent}>{overview}</ScrollView>
+          <ScrollView contentContainerStyle={styles.scrollContent}>
+            {controlNotice}
+            {flightCard}
+          </ScrollView>
           {controls}
         </Column>
       </Row>

@@ -2,7 +2,7 @@ import { formatDuration } from "@cropmap/contracts/formatting";
 import { estimateRemainingFlight } from "@cropmap/flight-planning";
 import Drone from "lucide-react-native/icons/drone";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useColorScheme, View } from "react-native";
 import { clipRanges, getRouteRange } from "../../../drone/mission-progress.ts";
 import type { TakeoffPlan } from "../../../drone/preflight-checks.ts";
 import { AppText } from "../../../ui/AppText.tsx";
@@ -10,10 +10,14 @@ import { Column, Row } from "../../../ui/Stack.tsx";
 import { RADIUS, useColors } from "../../../ui/theme.ts";
 import type { MissionRecord } from "../useMissionRecord.ts";
 
-const NO_BREAK_SPACE = "\u00A0";
+/** In the dark theme, a card in the primary color would be as prominent as the take-off button. */
+const CARD_COLORS = {
+  light: { fillColor: "primary", textColor: "onPrimary" },
+  dark: { fillColor: "primaryMuted", textColor: "text" },
+} as const;
 
 function describeNextFlight(
-  { mission, progress, sessions }: MissionRecord,
+  { mission, progress, sessions, hasActiveFlight }: MissionRecord,
   { route }: TakeoffPlan,
 ): string {
   const photoRanges = clipRanges(progress.unconfirmedRanges, getRouteRange(route).endIndex);
@@ -22,9 +26,10 @@ function describeNextFlight(
     homePoint: route.homePoint,
     photoRanges,
   });
-  const duration = formatDuration(route.flightSeconds).replaceAll(" ", NO_BREAK_SPACE);
-  const batteryNumber = sessions.length + 1;
-  return `${mission.fieldName} · battery ${batteryNumber} of ${batteryNumber + laterFlights.batteryCount} · ${duration}`;
+  const batteryNumber = hasActiveFlight ? sessions.length : sessions.length + 1;
+  const batteryCount = batteryNumber + laterFlights.batteryCount;
+  const battery = batteryCount === 1 ? "1 battery" : `Battery ${batteryNumber} of ${batteryCount}`;
+  return `${battery} · ${formatDuration(route.flightSeconds)}`;
 }
 
 export function FlightCard({
@@ -35,19 +40,27 @@ export function FlightCard({
   takeoffPlan: TakeoffPlan | null;
 }): ReactElement {
   const colors = useColors();
+  const { fillColor, textColor } = CARD_COLORS[useColorScheme() === "dark" ? "dark" : "light"];
   const { model, fieldName } = record.mission;
   return (
-    <Row gap={14} style={[styles.card, { backgroundColor: colors.primary }]}>
+    <Row gap={14} style={[styles.card, { backgroundColor: colors[fillColor] }]}>
       <View style={[styles.icon, { backgroundColor: colors.onAccent }]}>
         <Drone size={28} color={colors.accent} />
       </View>
       <Column isFlexible>
-        <AppText variant="heading" color="onPrimary">
+        <AppText variant="heading" color={textColor}>
           {model.name}
         </AppText>
-        <AppText variant="subtitle" color="onPrimary">
-          {takeoffPlan ? describeNextFlight(record, takeoffPlan) : fieldName}
-        </AppText>
+        <Row isWrapping gap={0} style={styles.details}>
+          <AppText variant="subtitle" color={textColor} numberOfLines={1}>
+            {fieldName}
+          </AppText>
+          {takeoffPlan && (
+            <AppText variant="subtitle" color={textColor}>
+              {describeNextFlight(record, takeoffPlan)}
+            </AppText>
+          )}
+        </Row>
       </Column>
     </Row>
   );
@@ -55,6 +68,7 @@ export function FlightCard({
 
 const styles = StyleSheet.create({
   card: { padding: 14, borderRadius: RADIUS.card },
+  details: { columnGap: 14 },
   icon: {
     width: 52,
     height: 52,

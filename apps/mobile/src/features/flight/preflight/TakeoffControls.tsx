@@ -1,17 +1,15 @@
-import type { ReactElement } from "react";
-import { Banner } from "../../../ui/Banner.tsx";
-import { Button, type ButtonProps, ButtonRow } from "../../../ui/Button.tsx";
+import type { PropsWithChildren, ReactElement } from "react";
+import { AppText } from "../../../ui/AppText.tsx";
+import { Button, ButtonRow } from "../../../ui/Button.tsx";
+import { ModalSheet } from "../../../ui/ModalSheet.tsx";
 import { useLiveState } from "../FlightContext.ts";
 import type { Takeoff } from "./useTakeoff.ts";
 
-interface TakeoffControlsProps extends Pick<
-  ButtonProps,
-  "label" | "icon" | "disabledReason" | "isDisabled"
-> {
-  takeoff: Takeoff;
-}
-
-export function TakeoffControls({ takeoff, ...buttonProps }: TakeoffControlsProps): ReactElement {
+/** Shows `children`, the buttons that request a take-off, except while one is pending. */
+export function TakeoffControls({
+  takeoff,
+  children,
+}: PropsWithChildren<{ takeoff: Takeoff }>): ReactElement {
   const isStartingMotors = useLiveState(({ flight }) => flight !== null);
   if (takeoff.isPending) {
     return (
@@ -30,9 +28,15 @@ export function TakeoffControls({ takeoff, ...buttonProps }: TakeoffControlsProp
   return (
     <>
       {takeoff.failureMessage && (
-        <Banner tone="danger" title="The drone didn't take off" message={takeoff.failureMessage} />
+        <ModalSheet
+          title="The drone didn't take off"
+          onClose={takeoff.dismissFailure}
+          footer={<Button label="OK" onPress={takeoff.dismissFailure} />}
+        >
+          <AppText color="textSecondary">{takeoff.failureMessage}</AppText>
+        </ModalSheet>
       )}
-      <Button {...buttonProps} onPress={takeoff.requestTakeoff} />
+      {children}
     </>
   );
 }

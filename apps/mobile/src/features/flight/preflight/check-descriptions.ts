@@ -1,6 +1,7 @@
 import { formatByteCount, formatDistance, formatHeight } from "@cropmap/contracts/formatting";
 import type { Units } from "@cropmap/contracts/settings";
 import { findDroneModelBySdkTypes, getMinAltitudeM } from "@cropmap/flight-planning";
+import { lowerCase } from "es-toolkit";
 import {
   CHECK_IDS,
   type CheckId,
@@ -19,6 +20,12 @@ export interface CheckDescription {
   advice?: string;
   /** Why a failing check disables take-off, in a few words. */
   blocker?: string;
+}
+
+interface DescriptionContext {
+  units: Units;
+  isOnline: boolean;
+  registrationErrorCode: string | null;
 }
 
 const LABELS: Record<CheckId, string> = {
@@ -46,15 +53,24 @@ function listValues({ status, setup }: PreflightInput, units: Units): Record<Che
     storage: formatByteCount(status?.freeStorageBytes ?? 0),
     camera: "Configured",
     homePoint: "Set",
-    returnSettings: formatHeight(setup?.settings?.goHomeHeight ?? 0, units),
+    // A drone that is already higher returns at its current height.
+    returnSettings: `At least ${formatHeight(setup?.settings?.goHomeHeight ?? 0, units)}`,
     limits: "Plan fits",
   };
 }
 
+function describeRegistration({ isOnline, registrationErrorCode }: DescriptionContext): string {
+  if (!isOnline)
+    return "Connect to the internet once, so that DJI can activate the app on this device.";
+  if (registrationErrorCode === null) return "DJI is activating the app. This takes a few seconds.";
+  return `DJI didn't activate the app: ${lowerCase(registrationErrorCode)}. The app keeps trying. If this goes on, tell whoever set it up.`;
+}
+
 function listProblemTexts(
   { mission, status, takeoffPlan }: PreflightInput,
-  units: Units,
+  context: DescriptionContext,
 ): Record<PreflightProblem, ProblemText> {
+  const { units } = context;
   const connectedModel = status?.model ? findDroneModelBySdkTypes(status.model) : undefined;
   const {
     requiredBatteryPct = 0,
@@ -66,15 +82,10 @@ function listProblemTexts(
   const cardProblem = { blocker: "Check the memory card" };
   const limitProblem = { value: "Too low", blocker: "The plan exceeds the drone's limits" };
   return {
-    unavailable: {
-      value: "Unavailable",
-      blocker: "This device can't fly a drone",
-      advice:
-        "DJI allows live flight only on Android. Continue on the device that flew this mission.",
-    },
     unregistered: {
-      ...waitingForDrone,
-      advice: "Connect to the internet once, so that DJI can activate the app on this device.",
+      value: "App not activated",
+      blocker: "Waiting for DJI",
+      advice: describeRegistration(context),
     },
     no_controller: {
       ...waitingForDrone,
@@ -128,7 +139,7 @@ function listProblemTexts(
       value: "Not configured",
       blocker: "Waiting for the camera",
       advice:
-        "Take off the gimbal cover and stop any recording. If that doesn't help, restart the drone.",
+        "Remove the gimbal cover and stop any recording. If that doesn't help, restart the drone.",
     },
     home_not_set: {
       value: "Not set",
@@ -162,15 +173,18 @@ function listProblemTexts(
   };
 }
 
-export function describeChecks(input: PreflightInput, units: Units): CheckDescription[] {
+export function describeChecks(
+  input: PreflightInput,
+  context: DescriptionContext,
+): CheckDescription[] {
   const results = runPreflightChecks(input);
-  const values = listValues(input, units);
+  const values = listValues(input, context.units);
   return CHECK_IDS.map((id): CheckDescription => {
     const result = results[id];
     const check = { id, label: LABELS[id], value: values[id] };
     if (result === "pass") return { ...check, outcome: "pass" };
     if (result === "pending") return { ...check, outcome: "pending", value: "Waiting" };
-    const { value = check.value, advice, blocker } = listProblemTexts(input, units)[result];
+    const { value = check.value, advice, blocker } = listProblemTexts(input, context)[result];
     return { ...check, outcome: "fail", value, advice, blocker };
   });
 }

@@ -5,6 +5,7 @@ import { useSettings } from "../../../account/AccountContext.ts";
 import { getCurrentStatus } from "../../../drone/live-state.ts";
 import { planTakeoff, type TakeoffPlan } from "../../../drone/preflight-checks.ts";
 import { canPrepareDrone, type DroneSetup } from "../../../drone/takeoff-preparation.ts";
+import { useNetworkStatus } from "../../../services/ServicesContext.ts";
 import { useFlightServices, useLiveState } from "../FlightContext.ts";
 import type { MissionRecord } from "../useMissionRecord.ts";
 import { type CheckDescription, describeChecks } from "./check-descriptions.ts";
@@ -59,6 +60,7 @@ function useDroneSetup(
 /** Keeps the drone configured for the mission, except while `isTakingOff`, and checks it at each sample. */
 export function usePreflight(record: MissionRecord, isTakingOff: boolean): Preflight {
   const { units } = useSettings();
+  const isOnline = useNetworkStatus() !== "offline";
   const { mission } = record;
   const homePoint = useLiveState(
     (live) => getCurrentStatus(live)?.homePoint ?? mission.plan.homePoint,
@@ -72,7 +74,7 @@ export function usePreflight(record: MissionRecord, isTakingOff: boolean): Prefl
   const checks = useLiveState((live) =>
     describeChecks(
       { mission, setup, takeoffPlan, link: live.link, status: getCurrentStatus(live) },
-      units,
+      { units, isOnline, registrationErrorCode: live.registrationErrorCode },
     ),
   );
   const isPending = checks.some((check) => check.outcome === "pending");

@@ -1,10 +1,11 @@
 import { formatHeight } from "@cropmap/contracts/formatting";
 import { CommonActions, useNavigation } from "@react-navigation/native";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { lowerCase } from "es-toolkit";
 import { useEffect, useRef } from "react";
 import { useSettings } from "../../../account/AccountContext.ts";
 import type { FlightMission } from "../../../drone/flight-mission.ts";
-import { DroneError } from "../../../drone/sdk-client.ts";
+import { DroneError, isTimeout } from "../../../drone/sdk-client.ts";
 import {
   CANCELED_CODE,
   FLIGHT_IN_PROGRESS_CODE,
@@ -21,6 +22,7 @@ export interface Takeoff {
   cancelTakeoff: () => void;
   isPending: boolean;
   failureMessage: string | null;
+  dismissFailure: () => void;
 }
 
 function describeFailure(error: Error): string | null {
@@ -31,7 +33,8 @@ function describeFailure(error: Error): string | null {
     return "A check failed at the last moment. Look over the list, then try again.";
   if (error.code === FLIGHT_IN_PROGRESS_CODE)
     return "Another flight is still in progress. Finish that one first.";
-  return `Check the controller for a warning, then try again. (Code ${error.code})`;
+  if (isTimeout(error)) return "It didn't answer. Bring the controller closer, then try again.";
+  return `Check the controller for a warning, then try again. The drone reports: ${lowerCase(error.code)}.`;
 }
 
 /** Leaving the screen cancels a take-off whose route is still being sent. */
@@ -43,7 +46,7 @@ export function useTakeoff(mission: FlightMission): Takeoff {
   const queryClient = useQueryClient();
   const requestConfirmation = useConfirmation();
   const abortController = useRef<AbortController | null>(null);
-  const { mutate, isPending, isSuccess, error } = useMutation({
+  const { mutate, isPending, isSuccess, error, reset } = useMutation({
     mutationFn: async (signal: AbortSignal) => controller?.takeOff(mission, signal),
     onError: () => void queryClient.invalidateQueries({ queryKey: [DRONE_SETUP_QUERY_KEY] }),
     networkMode: "always",
@@ -80,5 +83,6 @@ export function useTakeoff(mission: FlightMission): Takeoff {
     cancelTakeoff: () => abortController.current?.abort(),
     isPending: isPending || isSuccess,
     failureMessage: error && describeFailure(error),
+    dismissFailure: reset,
   };
 }

@@ -1,14 +1,14 @@
-import { formatCount } from "@cropmap/contracts/formatting";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import Play from "lucide-react-native/icons/play";
 import type { ReactElement } from "react";
 import { useAccount } from "../../../account/AccountContext.ts";
 import { updateMission } from "../../../database/records.ts";
-import { countConfirmedPhotos, countPhotos } from "../../../drone/mission-progress.ts";
+import { countConfirmedPhotos } from "../../../drone/mission-progress.ts";
 import { Button, ButtonRow } from "../../../ui/Button.tsx";
 import { useConfirmation } from "../../../ui/Confirmation.tsx";
 import { useToast } from "../../../ui/Toast.tsx";
 import type { MissionRecord } from "../useMissionRecord.ts";
+import { describeEarlyCompletion } from "./summary-description.ts";
 
 /** Flies the rest of a mission, or completes it with the photos that it has. */
 export function OpenMissionActions({ record }: { record: MissionRecord }): ReactElement {
@@ -28,9 +28,7 @@ export function OpenMissionActions({ record }: { record: MissionRecord }): React
 
   async function completeMission(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: `Finish without ${formatCount(countPhotos(progress.unconfirmedRanges), "photo")}?`,
-      message:
-        "The map will be made from the photos you have, and may have gaps. You can't resume this mission afterward.",
+      ...describeEarlyCompletion(record),
       confirmLabel: "Finish mission",
     });
     if (!isConfirmed) return;

@@ -1,33 +1,66 @@
 import { formatCount, formatNumber } from "@cropmap/contracts/formatting";
 import { countConfirmedPhotos, countPhotos } from "../../../drone/mission-progress.ts";
+import { formatShortDate, formatTime } from "../../../ui/dates.ts";
 import { canFlyMission, type MissionRecord } from "../useMissionRecord.ts";
 
-export function describeResumePoint({
-  mission: { plan, sequence },
-  progress,
-}: MissionRecord): string {
-  if (progress.hasReachedEnd) return "It will go on with the positions that it missed.";
+interface Description {
+  title: string;
+  message: string;
+}
+
+/** The device that flew the latest session never saved its landing. */
+function isLandingUnreported({ sessions }: MissionRecord): boolean {
+  return sessions.at(-1)?.endedAt === null;
+}
+
+export function describeResumePoint({ mission: { plan, sequence }, progress }: MissionRecord): string {
+  if (progress.hasReachedEnd) return "It will go on with the spots that it missed.";
+  if (progress.resumeIndex === 0) return "It will start from the beginning.";
   const position =
     plan.pattern === "mapping"
-      ? `line ${formatNumber(sequence.getLineIndex(progress.resumeIndex) + 1)}`
-      : `stop ${formatNumber(progress.resumeIndex + 1)}`;
+      ? `line\u00A0${formatNumber(sequence.getLineIndex(progress.resumeIndex) + 1)}`
+      : `stop\u00A0${formatNumber(progress.resumeIndex + 1)}`;
   return `It will pick up at ${position}, right where it stopped.`;
 }
 
-export function describeOutcome(record: MissionRecord): { title: string; message: string } {
+function describeEndedMission({ progress, sessions }: MissionRecord): Description {
+  const finishedTitle = progress.hasReachedEnd ? "Flight complete" : "Mission ended early";
+  const title = sessions.at(-1)?.endReason === "abort" ? "Mission aborted" : finishedTitle;
+  if (countConfirmedPhotos(progress) === 0) return { title, message: "No photos were taken." };
+  if (progress.unconfirmedRanges.length === 0) return { title, message: "Every planned photo was taken." };
+  return { title, message: "The map will cover the part marked in blue." };
+}
+
+function describeOpenMission(record: MissionRecord): Description {
   const { progress, sessions } = record;
-  const endReason = sessions.at(-1)?.endReason;
-  const missingCount = countPhotos(progress.unconfirmedRanges);
-  const comparison = `${formatNumber(countConfirmedPhotos(progress))} of ${formatCount(progress.plannedPhotoCount, "planned photo")} taken.`;
-  if (endReason === "abort") return { title: "Mission aborted", message: comparison };
-  if (!canFlyMission(record)) return { title: "Flight complete", message: comparison };
   if (progress.hasReachedEnd)
     return {
-      title: `${formatCount(missingCount, "photo")} missed`,
-      message: `${comparison} The red dots show the gaps.`,
+      title: `${formatCount(countPhotos(progress.unconfirmedRanges), "photo")} missed`,
+      message: "The red dots show the gaps. Fly just those spots, or skip them.",
     };
+  if (isLandingUnreported(record))
+    return { title: "Flight interrupted", message: `The drone's last report is saved. ${describeResumePoint(record)}` };
   return {
-    title: endReason === "signal_loss" ? "The signal was lost" : "Mission paused",
+    title: sessions.at(-1)?.endReason === "signal_loss" ? "The signal was lost" : "Mission paused",
     message: `The drone has landed. ${describeResumePoint(record)}`,
+  };
+}
+
+export function describeOutcome(record: MissionRecord): Description {
+  if (record.isFlyingOnOtherDevice)
+    return {
+      title: "Another device is flying",
+      message: `It last reported ${formatShortDate(record.updatedAt)} at ${formatTime(record.updatedAt)}. If it was lost or broke, take over to finish the mission here.`,
+    };
+  return canFlyMission(record) ? describeOpenMission(record) : describeEndedMission(record);
+}
+
+/** The question before a mission is completed without all of its photos. */
+export function describeEarlyCompletion(record: MissionRecord): Description {
+  const missingPhotoCount = countPhotos(record.progress.unconfirmedRanges);
+  return {
+    // After its last report, the drone may have flown on without the app.
+    title: isLandingUnreported(record) ? "Finish with the photos on the card?" : `Finish without ${formatCount(missingPhotoCount, "photo")}?`,
+    message: "The map will be made from the photos you have, and may have gaps. You can't resume this mission afterward.",
   };
 }

@@ -4,17 +4,11 @@ import {
   formatDuration,
   formatNumber,
 } from "@cropmap/contracts/formatting";
-import { StackActions, useNavigation } from "@react-navigation/native";
-import CloudUpload from "lucide-react-native/icons/cloud-upload";
-import Download from "lucide-react-native/icons/download";
 import HardDriveDownload from "lucide-react-native/icons/hard-drive-download";
-import Pause from "lucide-react-native/icons/pause";
 import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import type { FlightMission } from "../../../drone/flight-mission.ts";
 import { AppText } from "../../../ui/AppText.tsx";
 import { Banner, type BannerProps } from "../../../ui/Banner.tsx";
-import { Button } from "../../../ui/Button.tsx";
 import { ListCard } from "../../../ui/Card.tsx";
 import { ListRow } from "../../../ui/ListRow.tsx";
 import { ProgressBar } from "../../../ui/ProgressBar.tsx";
@@ -25,7 +19,7 @@ import type { PhotoTransfer } from "./usePhotoTransfer.ts";
 const PROBLEM_TEXTS: Record<DownloadProblem, Pick<BannerProps, "title" | "message">> = {
   disconnected: {
     title: "The download stopped",
-    message: "Check that the drone is on and close by. It will go on where it stopped.",
+    message: "Check that the drone is on and close by. The copied photos are safe.",
   },
   other_card: {
     title: "Some photos aren't on this card",
@@ -33,7 +27,7 @@ const PROBLEM_TEXTS: Record<DownloadProblem, Pick<BannerProps, "title" | "messag
   },
   storage_full: {
     title: "This phone is out of space",
-    message: "Let the downloaded photos upload, then go on. Their space is reused.",
+    message: "Free some space, or wait for the copied photos to upload. Then download the rest.",
   },
   unusable_files: {
     title: "Some photos couldn't be read",
@@ -50,103 +44,82 @@ function describeRemainder({
   return remainingByteCount > 0 ? `${formatByteCount(remainingByteCount)} to go` : "";
 }
 
-function CardImportRow({ mission }: { mission: FlightMission }): ReactElement {
-  const { navigate } = useNavigation();
+type TransferProps = PropsWithChildren<{ transfer: PhotoTransfer }>;
+
+function DownloadProgress({ transfer, children }: TransferProps): ReactElement {
+  const { photoCount, transferredPhotoCount } = transfer;
   return (
-    <ListRow
-      icon={HardDriveDownload}
-      title="Import from memory card"
-      subtitle="The fastest way for a large flight"
-      onPress={() => navigate("ImportPhotos", { fieldId: mission.fieldId, missionId: mission.id })}
-    />
+    <Column gap={10} style={styles.progress}>
+      <Row isSpread isWrapping>
+        <AppText variant="bodyStrong" isTabular>
+          {formatNumber(transferredPhotoCount)} of {formatCount(photoCount, "photo")} copied
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {describeRemainder(transfer)}
+        </AppText>
+      </Row>
+      <ProgressBar
+        label="Photos copied from the drone"
+        progressPct={(transferredPhotoCount / photoCount) * 100}
+      />
+      {children}
+    </Column>
   );
 }
 
-interface TransferCardProps extends PropsWithChildren {
-  mission: FlightMission;
-  transfer: PhotoTransfer;
+function getNotice(transfer: PhotoTransfer): BannerProps | null {
+  const { photoCount, otherDevicePhotoCount, hasUncheckedSession, isDownloadComplete, problem } =
+    transfer;
+  if (problem && !isDownloadComplete) return { tone: "danger", ...PROBLEM_TEXTS[problem] };
+  if (hasUncheckedSession)
+    return {
+      tone: "info",
+      title: "The drone may have more photos",
+      message: "Switch it on and connect it, so the app can check its card.",
+    };
+  if (otherDevicePhotoCount > 0)
+    return {
+      tone: "info",
+      title: `${formatCount(otherDevicePhotoCount, "photo")} from another device's flight`,
+      message: "Upload them from that device, or import them here from the drone's memory card.",
+    };
+  if (!isDownloadComplete || photoCount === 0) return null;
+  return {
+    tone: "success",
+    title: `${formatCount(photoCount, "photo")} copied from the drone`,
+    message: "You can switch the drone off. The photos stay on its card, too.",
+  };
 }
 
-export function TransferCard({ mission, transfer, children }: TransferCardProps): ReactElement {
-  const { photoCount, transferredPhotoCount, hasUncheckedSession, isComplete, problem } = transfer;
-  if (isComplete && photoCount > 0)
-    return (
-      <Banner
-        tone="success"
-        title={`${formatCount(photoCount, "photo")} copied from the drone`}
-        message="You can switch the drone off. The photos stay on its card, too."
-      />
-    );
+interface TransferCardProps extends TransferProps {
+  hasImportRow: boolean;
+}
+
+/** `children` appear below the progress of an unfinished download. */
+export function TransferCard({
+  transfer,
+  hasImportRow,
+  children,
+}: TransferCardProps): ReactElement {
+  const notice = getNotice(transfer);
+  const hasProgress = transfer.photoCount > 0 && !transfer.isDownloadComplete;
   return (
     <>
-      {problem && <Banner tone="danger" {...PROBLEM_TEXTS[problem]} />}
-      {hasUncheckedSession && (
-        <Banner
-          tone="info"
-          title="The drone may have more photos"
-          message="Switch it on and connect it, so the app can check its card."
-        />
-      )}
-      <ListCard>
-        {photoCount > 0 && (
-          <Column gap={10} style={styles.progress}>
-            <Row isSpread isWrapping>
-              <AppText variant="bodyStrong">
-                {formatNumber(transferredPhotoCount)} of {formatCount(photoCount, "photo")} copied
-              </AppText>
-              <AppText variant="caption" color="textSecondary">
-                {describeRemainder(transfer)}
-              </AppText>
-            </Row>
-            <ProgressBar
-              label="Photos copied from the drone"
-              progressPct={(transferredPhotoCount / photoCount) * 100}
+      {notice && <Banner {...notice} />}
+      {(hasProgress || hasImportRow) && (
+        <ListCard>
+          {hasProgress && <DownloadProgress transfer={transfer}>{children}</DownloadProgress>}
+          {hasImportRow && (
+            <ListRow
+              icon={HardDriveDownload}
+              title="Import from memory card"
+              subtitle="Fastest for a large flight"
+              onPress={transfer.openCardImport}
             />
-            {children}
-          </Column>
-        )}
-        <CardImportRow mission={mission} />
-      </ListCard>
+          )}
+        </ListCard>
+      )}
     </>
-  );
-}
-
-/** The transfer's next step. */
-export function TransferButton({
-  transfer,
-  variant,
-}: {
-  transfer: PhotoTransfer;
-  variant: "primary" | "secondary";
-}): ReactElement {
-  const navigation = useNavigation();
-  if (transfer.isComplete && transfer.photoCount === 0)
-    return <Button label="Done" onPress={() => navigation.dispatch(StackActions.popToTop())} />;
-  if (transfer.isComplete)
-    return (
-      <Button
-        label="Show uploads"
-        icon={CloudUpload}
-        onPress={() => navigation.navigate("Tabs", { screen: "Uploads" }, { pop: true })}
-      />
-    );
-  if (transfer.isRunning)
-    return (
-      <Button
-        variant="secondary"
-        label="Pause download"
-        icon={Pause}
-        onPress={transfer.stopDownload}
-      />
-    );
-  return (
-    <Button
-      variant={variant}
-      label="Download from drone"
-      icon={Download}
-      disabledReason={transfer.blocker}
-      onPress={transfer.startDownload}
-    />
   );
 }
 

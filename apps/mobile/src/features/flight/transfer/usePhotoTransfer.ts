@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { asyncNoop, noop, sumBy } from "es-toolkit";
 import { useEffect } from "react";
 import { useSnapshot } from "valtio";
@@ -5,6 +6,7 @@ import type { Database } from "../../../database/database.ts";
 import { sessionMedia } from "../../../database/schema/flight-progress.ts";
 import { photos } from "../../../database/schema/photos.ts";
 import { useDatabaseQuery } from "../../../database/useDatabaseQuery.ts";
+import type { FlightMission } from "../../../drone/flight-mission.ts";
 import { getCurrentStatus, type LiveState } from "../../../drone/live-state.ts";
 import { isRgbPhoto } from "../../../drone/memory-card.ts";
 import { useFlightServices, useLiveState } from "../FlightContext.ts";
@@ -16,7 +18,8 @@ interface TransferCounts {
   transferredPhotoCount: number;
   remainingByteCount: number;
   hasUncheckedSession: boolean;
-  isComplete: boolean;
+  otherDevicePhotoCount: number;
+  isDownloadComplete: boolean;
 }
 
 export interface PhotoTransfer extends TransferCounts, Omit<DownloadState, "missionId"> {
@@ -24,12 +27,13 @@ export interface PhotoTransfer extends TransferCounts, Omit<DownloadState, "miss
   blocker: string | null;
   startDownload: () => void;
   stopDownload: () => void;
+  openCardImport: () => void;
 }
 
 const IDLE_STATE = { isRunning: false, remainingSeconds: null, problem: null };
 
 async function readTransferCounts(database: Database, missionId: string): Promise<TransferCounts> {
-  const { files, hasUncheckedSession } = await readDroneFiles(database, missionId);
+  const { files, hasUncheckedSession, otherDevicePhotoCount } = await readDroneFiles(database, missionId);
   const rgbFiles = files.filter(isRgbPhoto);
   const remainingByteCount = sumBy(files, (file) => (file.isTransferred ? 0 : file.fileSize));
   return {
@@ -37,7 +41,8 @@ async function readTransferCounts(database: Database, missionId: string): Promis
     transferredPhotoCount: rgbFiles.filter((file) => file.isTransferred).length,
     remainingByteCount,
     hasUncheckedSession,
-    isComplete: !hasUncheckedSession && remainingByteCount === 0,
+    otherDevicePhotoCount,
+    isDownloadComplete: !hasUncheckedSession && remainingByteCount === 0,
   };
 }
 
@@ -48,7 +53,8 @@ function selectBlocker(live: LiveState): string | null {
 }
 
 /** Null while loading. */
-export function usePhotoTransfer(missionId: string): PhotoTransfer | null {
+export function usePhotoTransfer({ id: missionId, fieldId }: FlightMission): PhotoTransfer | null {
+  const { navigate } = useNavigation();
   const { controller, downloader } = useFlightServices();
   const download = useSnapshot(downloader.state);
   const droneBlocker = useLiveState(selectBlocker);
@@ -76,5 +82,6 @@ export function usePhotoTransfer(missionId: string): PhotoTransfer | null {
         : droneBlocker,
     startDownload: () => void downloader.startDownload(missionId),
     stopDownload: downloader.stopDownload,
+    openCardImport: () => navigate("ImportPhotos", { fieldId, missionId }),
   };
 }

@@ -1,0 +1,52 @@
+import { useMutation } from "@tanstack/react-query";
+import Smartphone from "lucide-react-native/icons/smartphone";
+import type { ReactElement } from "react";
+import { useAccount } from "../../../account/AccountContext.ts";
+import { useNetworkStatus } from "../../../services/ServicesContext.ts";
+import { Banner } from "../../../ui/Banner.tsx";
+import { Button } from "../../../ui/Button.tsx";
+import { useConfirmation } from "../../../ui/Confirmation.tsx";
+import type { MissionRecord } from "../useMissionRecord.ts";
+import { takeOverMission } from "./take-over-mission.ts";
+
+export function TakeoverButton({ record }: { record: MissionRecord }): ReactElement {
+  const account = useAccount();
+  const isOffline = useNetworkStatus() === "offline";
+  const requestConfirmation = useConfirmation();
+  const takeover = useMutation({
+    mutationFn: (expectedResumeIndex: number) =>
+      takeOverMission(account, { missionId: record.mission.id, expectedResumeIndex }),
+    networkMode: "always",
+    gcTime: 0,
+    retry: false,
+  });
+
+  async function confirmTakeover(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: "Is the drone on the ground?",
+      message:
+        "Take over only if the other device is lost or broken. It can't save progress afterward. This doesn't steer the drone: if it's in the air, press the controller's return button first.",
+      confirmLabel: "Yes, take over",
+    });
+    if (isConfirmed) takeover.mutate(record.progress.resumeIndex);
+  }
+
+  return (
+    <>
+      {takeover.data === "still_flying" && (
+        <Banner tone="warning" title="The other device is still flying" message="It just reported new photos, so nothing was changed." />
+      )}
+      {takeover.isError && (
+        <Banner tone="danger" title="Couldn't take over" message="Nothing was changed. Check your connection, then try again." />
+      )}
+      <Button
+        variant="secondary"
+        label="Take over on this device"
+        icon={Smartphone}
+        isLoading={takeover.isPending}
+        disabledReason={isOffline ? "Connect to the internet to take over" : null}
+        onPress={confirmTakeover}
+      />
+    </>
+  );
+}
