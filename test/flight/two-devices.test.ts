@@ -14,7 +14,7 @@ import {
   createMission,
 } from "../../apps/server/test/support/records.ts";
 import { startTestServer } from "../../apps/server/test/support/test-server.ts";
-import { openPhone, synchronizeInOrder } from "../sync/test-phone.ts";
+import { openPhone, synchronizeInOrder } from "../sync/support.ts";
 import { startMapping, waitForLanding } from "./support.ts";
 
 const server = await startTestServer();

@@ -9,7 +9,7 @@ import {
 } from "./field-detail.ts";
 import { captureFieldEditor, captureNewField } from "./field-editor.ts";
 import { captureEmptyFieldList, captureFieldList } from "./field-list.ts";
-import { captureAbortedFlight, captureSteeredFlight, captureWaypointFlight } from "./flight.ts";
+import { FLIGHT_SCENES } from "./flight/index.ts";
 import {
   captureCropHealth,
   captureMapViewer,
@@ -45,9 +45,7 @@ export const SCENES: Record<string, Scene> = {
   "home-point": captureHomePoint,
   "planner-warnings": capturePlannerWarnings,
   "mission-export": captureMissionExport,
-  "waypoint-flight": captureWaypointFlight,
-  "aborted-flight": captureAbortedFlight,
-  "steered-flight": captureSteeredFlight,
+  ...FLIGHT_SCENES,
   "card-scan": captureCardScan,
   "import-review": captureImportReview,
   "incomplete-import": captureIncompleteImport,

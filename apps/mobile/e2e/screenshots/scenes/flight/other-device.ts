@@ -1,0 +1,52 @@
+import { createFlightSession } from "../../../../../server/test/support/records.ts";
+import { savePlannedMission, setDroneConditions } from "../../../browser/support/flight.ts";
+import type { SceneContext } from "../../support/scene.ts";
+
+const FLOWN_PHOTO_COUNT = 138;
+
+/** An iPhone takes over the mission that a lost phone left flying. */
+export async function captureFlightTakeover({ system, openPhone }: SceneContext) {
+  const lostClient = await system.createClient();
+  const mission = await savePlannedMission(lostClient, 632);
+  const timestamp = new Date().toISOString();
+  await lostClient.saveRecord("mission", {
+    ...mission,
+    status: "flying",
+    flyingDeviceId: lostClient.deviceId,
+    resumeIndex: FLOWN_PHOTO_COUNT,
+    flownAt: timestamp,
+    updatedAt: timestamp,
+  });
+  await lostClient.saveRecord("session", createFlightSession(mission, { startedAt: timestamp, photosTaken: FLOWN_PHOTO_COUNT }));
+  const phone = await openPhone(await system.createClient(lostClient.user.email));
+  await phone.readText("North 40");
+  await setDroneConditions(phone, { isSdkMissing: true });
+  await phone.page.reload();
+  await phone.pressButton(/North 40/);
+  await phone.pressButton(/ ft · /);
+  await phone.readText("Another device is flying");
+  await phone.captureAllSizes("flying");
+
+  await phone.setConditions({ networkStatus: "offline" });
+  await phone.readText("Connect to the internet");
+  await phone.captureState("offline");
+
+  await phone.setConditions({ networkStatus: "wifi" });
+  await phone.pressButton("Take over on this device");
+  await phone.captureState("confirmation");
+
+  await phone.pressButton("Yes, take over");
+  await phone.readText("from another device's flight");
+  await phone.captureAllSizes("taken-over");
+
+  await phone.pressButton("Resume mission");
+  await phone.readText("Live flight isn't available");
+  await phone.captureAllSizes("live-flight-unavailable");
+
+  await phone.pressButton("Back");
+  await phone.pressButton(/ ft · /);
+  await phone.pressButton("End here");
+  await phone.pressButton("Finish mission");
+  await phone.readText("Mission ended early");
+  await phone.captureState("ended");
+}
