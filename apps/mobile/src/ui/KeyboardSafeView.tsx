@@ -3,7 +3,9 @@ import { Keyboard, type KeyboardEvent, View, type ViewProps } from "react-native
 
 /** The window coordinate of the keyboard's top edge, or Infinity while it is hidden. */
 function useKeyboardTop(): number {
-  const [metrics, setMetrics] = useState(() => Keyboard.metrics());
+  const [metrics, setMetrics] = useState(() =>
+    Keyboard.isVisible() ? Keyboard.metrics() : undefined,
+  );
 
   useEffect(() => {
     const handleShow = (event: KeyboardEvent): void => setMetrics(event.endCoordinates);

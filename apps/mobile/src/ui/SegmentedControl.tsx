@@ -41,7 +41,7 @@ export function SegmentedControl<Value extends string>({
             <AppText
               variant="bodyStrong"
               color={isSelected ? "onPrimary" : "textSecondary"}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={options.length > 3 ? 1.2 : 1.4}
               style={styles.label}
             >
               {option.label}
