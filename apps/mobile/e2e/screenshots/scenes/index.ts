@@ -1,4 +1,5 @@
 import type { Scene } from "../support/scene.ts";
+import { captureErrorBoundary } from "./app-error.ts";
 import { capturePasswordReset, captureSession, captureSignIn, captureSignUp } from "./auth.ts";
 import { captureBoundaryImport } from "./boundary-import.ts";
 import { captureExports } from "./exports.ts";
@@ -57,6 +58,7 @@ export const SCENES: Record<string, Scene> = {
   storage: captureStorageStates,
   "sync-problems": captureSyncProblems,
   "query-states": captureQueryStates,
+  "app-error": captureErrorBoundary,
   "crop-health": captureCropHealth,
   "map-viewer": captureMapViewer,
   exports: captureExports,
