@@ -21,7 +21,8 @@ export function waitUntil(isSatisfied) {
 
 /** A phone with a running queue. `hooks.onRequest` runs before each download. */
 export async function openOfflinePhone() {
-  const flights = [];
+  const serverFiles = new Map();
+  const flights = [{ files: serverFiles }];
   const requestedPaths = [];
   const hooks = { onRequest: async (_path) => {} };
   const serveFile = createProductFetch(flights);
@@ -52,6 +53,8 @@ export async function openOfflinePhone() {
     device,
     hooks,
     requestedPaths,
+    /** Served in addition to the flights' files, by URL path. */
+    serverFiles,
     services,
     stopQueue: () => queue.stop(),
     async restartQueue() {

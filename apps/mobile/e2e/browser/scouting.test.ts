@@ -28,6 +28,7 @@ const POLL_OPTIONS = { timeout: 90_000 };
 const TAP_POSITION = createLocalProjection(FARM_CENTER).toLatLng({ eastM: 4, northM: -5 });
 /** The map blends neighboring cells, and adjacent colors of the scale differ by up to 10. */
 const COLOR_TOLERANCE = 12;
+const COORDINATES_PATTERN = /^41\.\d{5}, -93\.\d{5}$/;
 const BLANK_MAP_COLOR = "rgb(43, 53, 39)";
 
 let system: TestSystem;
@@ -121,7 +122,7 @@ test("check 10: a tap on NDVI shows the value and the coordinates", async () => 
 
   const { value } = await tapForValue(phone, TAP_POSITION);
 
-  const [lat, lng] = (await phone.readText(/^41\.\d{5}, -93\.\d{5}$/)).split(", ").map(Number);
+  const [lat, lng] = (await phone.readText(COORDINATES_PATTERN)).split(", ").map(Number);
   expect(calculateDistanceM({ lat, lng }, TAP_POSITION)).toBeLessThan(1);
   expect(value).toBeGreaterThan(0);
   expect(value).toBeLessThan(1);
@@ -223,7 +224,7 @@ test("a restarted app scouts with the server stopped, and a second device gets t
   const secondPhone = await system.openPhone(await system.createClient(EMAIL));
   await secondPhone.pressTab("Notes");
   await secondPhone.pressButton(/Lambsquarters by the tile inlet/);
-  expect(await secondPhone.readText(/ · North 40$/)).toContain(formatCoordinates(TAP_POSITION));
+  expect(await secondPhone.readText(COORDINATES_PATTERN)).toBe(formatCoordinates(TAP_POSITION));
   const photo = secondPhone.page.getByLabel("Note photo").locator("img").last();
   const { width } = await sharp(PHOTO_PATH).metadata();
   await expect

@@ -70,7 +70,8 @@ export function DragHandle({
         accessible
         role="button"
         aria-label={label}
-        onAccessibilityTap={onPress}
+        accessibilityActions={[{ name: "activate" }]}
+        onAccessibilityAction={onPress}
         style={styles.handle}
         onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}

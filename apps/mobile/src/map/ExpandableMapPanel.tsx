@@ -9,6 +9,8 @@ interface ExpandableMapPanelProps extends MapPanelProps {
   collapsedHeight: number;
   /** Without it, the expanded sheet covers the map, whose layout then stays as it is. */
   expandedHeight?: number;
+  /** The sheet stays this far below the top of the screen. */
+  topInset: number;
 }
 
 /** Vertical travel before the sheet takes a drag, so that sliders keep horizontal drags. */
@@ -18,6 +20,7 @@ const DRAG_ACTIVATION_OFFSETS: [number, number] = [-8, 8];
 export function ExpandableMapPanel({
   collapsedHeight,
   expandedHeight,
+  topInset,
   header,
   footer,
   resetKey,
@@ -28,7 +31,7 @@ export function ExpandableMapPanel({
   const [footerHeight, setFooterHeight] = useState(0);
   const [isExpanded, setIsExpanded] = useState(false);
   const snapPoints = useMemo(
-    () => [collapsedHeight, expandedHeight ?? "84%"],
+    () => [collapsedHeight, expandedHeight ?? "100%"],
     [collapsedHeight, expandedHeight],
   );
   const sheetRef = useRef<BottomSheet>(null);
@@ -40,6 +43,12 @@ export function ExpandableMapPanel({
     () => onHeightChange(footerHeight + reservedHeight),
     [onHeightChange, footerHeight, reservedHeight],
   );
+
+  // The shadow fades the content that continues under the footer.
+  const footerStyle = {
+    backgroundColor: colors.surface,
+    boxShadow: `0 -5px 8px ${colors.surface}`,
+  };
 
   function handleFooterLayout({ nativeEvent }: LayoutChangeEvent): void {
     setFooterHeight(nativeEvent.layout.height);
@@ -55,6 +64,7 @@ export function ExpandableMapPanel({
         enableDynamicSizing={false}
         enableOverDrag={false}
         animateOnMount={false}
+        topInset={topInset}
         bottomInset={footerHeight}
         activeOffsetY={DRAG_ACTIVATION_OFFSETS}
         failOffsetX={DRAG_ACTIVATION_OFFSETS}
@@ -67,7 +77,7 @@ export function ExpandableMapPanel({
           {children}
         </BottomSheetScrollView>
       </BottomSheet>
-      <View style={{ backgroundColor: colors.surface }} onLayout={handleFooterLayout}>
+      <View style={footerStyle} onLayout={handleFooterLayout}>
         <PanelFooter>{footer}</PanelFooter>
       </View>
     </>

@@ -12,7 +12,7 @@ export interface MapPanelProps extends PropsWithChildren {
   onHeightChange: (height: number) => void;
 }
 
-export const PANEL_CONTENT_STYLE = { gap: 12, paddingHorizontal: GUTTER, paddingBottom: 4 };
+export const PANEL_CONTENT_STYLE = { gap: 12, paddingHorizontal: GUTTER, paddingBottom: 8 };
 
 export function PanelHeader({ children }: PropsWithChildren): ReactElement | null {
   return children ? <View style={styles.header}>{children}</View> : null;

@@ -147,6 +147,7 @@ export function MapScreen({
             {...panelProps}
             collapsedHeight={collapsedPanelHeight}
             expandedHeight={expandedPanelHeight}
+            topInset={insets.top + GAP}
           />
         ) : (
           <MapPanel {...panelProps} sideWidth={sideWidth} isPrimary={isPanelPrimary} />

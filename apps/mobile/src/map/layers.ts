@@ -4,6 +4,8 @@ import type { MapExpression, MapLayer, ShapeSource } from "../services/map-view.
 import { MAP_COLORS } from "../ui/theme.ts";
 import { createFeatureSource, createPointFeature, createShapeSource } from "./shapes.ts";
 
+export const NOTE_MARKER_COLOR = "#46E0FF";
+
 /** A line over a dark casing, which keeps it visible on any imagery. */
 export function createCasedLineLayers(
   id: string,

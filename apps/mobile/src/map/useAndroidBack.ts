@@ -1,13 +1,13 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
-import { BackHandler } from "react-native";
+import { BackHandler, Platform } from "react-native";
 
 /** While `isEnabled`, Android's back button calls `onBack` instead of leaving the screen. */
 export function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
   const isFocused = useIsFocused();
   const handleBack = useEffectEvent(onBack);
   useEffect(() => {
-    if (!isEnabled || !isFocused) return;
+    if (Platform.OS !== "android" || !isEnabled || !isFocused) return;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
       handleBack();
       return true;

@@ -63,7 +63,7 @@ function createFakeServer(stateOverrides) {
   return server;
 }
 
-async function openSheet(stateOverrides = {}) {
+async function openSheet(stateOverrides = {}, { lowZoneCount = 2 } = {}) {
   const server = createFakeServer(stateOverrides);
   const app = await createTestApp({ fetch: server.fetch });
   await saveField(app.database, field);
@@ -71,7 +71,7 @@ async function openSheet(stateOverrides = {}) {
   await render(
     <AppProviders services={app.services}>
       <AccountProvider account={app.account}>
-        <ExportButton field={field} flight={flight} />
+        <ExportButton field={field} flight={flight} lowZoneCount={lowZoneCount} />
       </AccountProvider>
     </AppProviders>,
   );
@@ -101,7 +101,35 @@ test("offers only content that has a result", async () => {
   options.forEach((option, index) => expect(option).toHaveTextContent(expectedNames[index]));
 });
 
-test("hands the downloaded file to the share sheet", async () => {
+test("omits low zones if the index has none", async () => {
+  await openSheet({}, { lowZoneCount: 0 });
+
+  expect(screen.queryByText("Low zones")).toBeNull();
+});
+
+test("shares the last file again without a second export", async () => {
+  const app = await openSheet();
+  await pressButton("Export PDF");
+  await waitForSharedFile(app);
+  await pressButton("Export");
+
+  await pressButton(/^Share again/);
+
+  expect(app.services.sharing.shareFiles).toHaveBeenCalledTimes(2);
+  expect(app.server.exports).toHaveLength(1);
+});
+
+test("asks before closing the sheet stops a running export", async () => {
+  await openSheet({ status: "preparing", progressPct: 40 });
+  await pressButton("Export PDF");
+  await screen.findByText("40%");
+
+  await pressButton("Close");
+
+  expect(screen.getByText("Stop this export?")).toBeOnTheScreen();
+});
+
+test("passes the downloaded file to the share sheet", async () => {
   const app = await openSheet();
 
   await pressButton("Export PDF");

@@ -1,5 +1,7 @@
+import { randomUUID } from "node:crypto";
 import type { ScoutNote } from "@cropmap/contracts/scout-note";
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { range } from "es-toolkit";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createField, createNote } from "../../../server/test/support/records.ts";
 import { deleteNote, saveField, saveNote } from "../../src/database/records.ts";
 import { scoutNotes } from "../../src/database/schema/scout-notes.ts";
@@ -81,18 +83,30 @@ test("denied photo access is explained", async () => {
   expect(await screen.findByText("Photo access is off")).toBeVisible();
 });
 
-test("a failed save is shown and keeps the text", async () => {
-  const app = await createNotesApp();
-  app.services.pickers.pickPhoto = async () => ({ uri: "/missing", name: "a.jpg", byteCount: 1 });
-  await app.openNewNote();
-  await enterText("Note", "Hail damage");
-  await pressButton("Take photo");
-  await screen.findByLabelText("Note photo");
+describe("a save whose photo cannot be copied", () => {
+  async function failToSave() {
+    const app = await createNotesApp();
+    app.services.pickers.pickPhoto = async () => ({ uri: "/missing", name: "a.jpg", byteCount: 1 });
+    await app.openNewNote();
+    await enterText("Note", "Hail damage");
+    await pressButton("Take photo");
+    await screen.findByLabelText("Note photo");
+    await pressButton("Save");
+    await screen.findByText("Couldn't save the note");
+    return app;
+  }
 
-  await pressButton("Save");
+  test("keeps the text in the form", async () => {
+    await failToSave();
 
-  expect(await screen.findByText("Couldn't save the note")).toBeVisible();
-  expect(screen.getByLabelText("Note")).toHaveDisplayValue("Hail damage");
+    expect(screen.getByLabelText("Note")).toHaveDisplayValue("Hail damage");
+  });
+
+  test("stores no partial note", async () => {
+    const app = await failToSave();
+
+    await app.waitForNotes([]);
+  });
 });
 
 test("leaving typed text asks first", async () => {
@@ -117,6 +131,30 @@ test("text typed into a note that another device deletes is saved as a new note"
   await app.waitForNotes([{ text: "Spray on Friday" }]);
 });
 
+test("a photo-only note that another device deletes is not saved empty", async () => {
+  const app = await createNotesApp([{ text: "", photoId: randomUUID() }]);
+  await app.openScreen("NoteEditor", { noteId: app.notes[0].id });
+  await screen.findByLabelText("Note");
+  await act(() => deleteNote(app.account, app.notes[0].id));
+  await screen.findByText("This note was deleted");
+
+  await pressButton("Save");
+
+  expect(await screen.findByText("Write what you see, or add a photo.")).toBeVisible();
+});
+
+test("a list of 2,000 notes mounts only its first rows", async () => {
+  const app = await createNotesApp();
+  await app.database
+    .insert(scoutNotes)
+    .values(range(2000).map(() => createNote({ id: app.fieldId })));
+
+  await app.openScreen("Tabs", { screen: "Notes" });
+
+  await screen.findByText("2,000 notes");
+  expect(screen.getAllByText("Waterhemp patch").length).toBeLessThan(50);
+});
+
 test("a field's list leaves out the notes of other fields", async () => {
   const app = await createNotesApp([{}]);
   const otherField = createField({ name: "Creek Bottom" });
@@ -125,7 +163,7 @@ test("a field's list leaves out the notes of other fields", async () => {
 
   await app.openScreen("FieldNotes", { fieldId: app.fieldId });
 
-  expect(await screen.findByText("North 40 · 1 note")).toBeVisible();
+  expect(await screen.findByText("1 note · North 40")).toBeVisible();
 });
 
 test("a conflict copy is marked in the Notes tab", async () => {
@@ -140,8 +178,22 @@ test("a note opened from a list is selected on the map", async () => {
   const app = await createNotesApp([{}]);
   await app.openScreen("Tabs", { screen: "Notes" });
 
-  await pressButton("Show on map");
+  await pressButton("Show on map: Waterhemp patch");
   await getMapProps();
+  const callout = await screen.findByLabelText("Edit note: Waterhemp patch");
+  await fireEvent(callout, "layout", { nativeEvent: { layout: { width: 200, height: 100 } } });
 
-  expect(await screen.findByLabelText("Edit note: Waterhemp patch")).toBeVisible();
+  expect(callout).toBeVisible();
+});
+
+test("a note opened from the viewer's list replaces that viewer", async () => {
+  const app = await createNotesApp([{}]);
+  await app.openScreen("MapViewer", { fieldId: app.fieldId });
+  await pressButton(/^Scout notes/);
+
+  await pressButton("Show on map: Waterhemp patch");
+
+  await getMapProps();
+  await screen.findByLabelText("Edit note: Waterhemp patch");
+  expect(screen.getAllByTestId("map", { includeHiddenElements: true })).toHaveLength(1);
 });

@@ -144,13 +144,14 @@ export function createSyntheticFlight(
   };
 }
 
-/** A `fetch` that serves the flights' files. Every other request fails. */
+/** A `fetch` that serves the flights' files. A missing file gets 404; other requests fail. */
 export function createProductFetch(flights: SyntheticFlight[]) {
   return async (url: string): Promise<Response> => {
     const { pathname } = new URL(url);
     const bytes = flights.find(({ files }) => files.has(pathname))?.files.get(pathname);
-    if (!bytes) throw new TypeError("Network request failed");
-    return new Response(Buffer.from(bytes));
+    if (bytes) return new Response(Buffer.from(bytes));
+    if (/^\/(products|notes)\//.test(pathname)) return new Response(null, { status: 404 });
+    throw new TypeError("Network request failed");
   };
 }
 

@@ -1,7 +1,8 @@
 import type { ProductType } from "@cropmap/contracts/product";
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { BackHandler, Platform } from "react-native";
 import type { DeviceConditions } from "../../dev/simulated-device/simulated-device.ts";
-import { createTestApp } from "../support/test-app.tsx";
+import { createTestApp, getMapProps } from "../support/test-app.tsx";
 import { createProductFetch, createSyntheticFlight, storeFlight } from "./synthetic-flight.ts";
 
 /** An app that has synchronized `flights`, which belong to one field. */
@@ -29,4 +30,20 @@ export async function openLayer(productType: ProductType, flight = createSynthet
 
 export async function pressRadio(name: string | RegExp) {
   await fireEvent.press(await screen.findByRole("radio", { name }));
+}
+
+export async function listTileUrls() {
+  const { sources } = await getMapProps();
+  return sources.flatMap((source) => (source.type === "raster" ? source.tileUrlTemplate : []));
+}
+
+/** Runs the rest of the test as Android. The returned function presses the back button. */
+export function simulateAndroidBack() {
+  const listeners = new Set<() => unknown>();
+  jest.replaceProperty(Platform, "OS", "android");
+  jest.spyOn(BackHandler, "addEventListener").mockImplementation((_eventName, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  return () => act(() => void [...listeners].findLast((listener) => listener()));
 }

@@ -24,7 +24,6 @@ const EXPORT_PATH = "/exports/:exportId";
 
 const exportParamsSchema = z.object({ exportId: idSchema });
 
-/** The app omits other empty content from its list, but does not know the count of low zones. */
 async function requireLowZones(source: ExportSource): Promise<void> {
   const { lowZones } = await readIndexSummary(requireProductStore(source, "ndvi"));
   if (lowZones.length > 0) return;

@@ -6,7 +6,7 @@ import type { ArtifactStore } from "@cropmap/photogrammetry/store";
 import { type ExportSource, requireProductStore } from "./export-source.ts";
 
 /** The rest of the progress is for storing the file. */
-const WRITING_SHARE_PCT = 90;
+const MAX_WRITE_PROGRESS_PCT = 90;
 
 /** A rejection stops the export. */
 export type ReportProgress = (progressPct: number) => Promise<void>;
@@ -23,7 +23,7 @@ async function trackTileReads(
     ...store,
     async read(key) {
       readCount++;
-      const progressPct = Math.floor(WRITING_SHARE_PCT * Math.min(1, readCount / tileCount));
+      const progressPct = Math.floor(MAX_WRITE_PROGRESS_PCT * Math.min(1, readCount / tileCount));
       if (progressPct > reportedPct) {
         reportedPct = progressPct;
         await reportProgress(progressPct);

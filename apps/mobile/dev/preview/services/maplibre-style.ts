@@ -53,15 +53,7 @@ function convertLayers(source: MapSource): LayerSpecification[] {
 }
 
 function convertSource(source: MapSource): SourceSpecification {
-  if (source.type === "shape") {
-    const { shape, cluster } = source;
-    const clusterOptions = cluster && {
-      cluster: true,
-      clusterRadius: cluster.radius,
-      clusterMaxZoom: cluster.maxZoom,
-    };
-    return { type: "geojson", data: shape, maxzoom: 22, ...clusterOptions };
-  }
+  if (source.type === "shape") return { type: "geojson", data: source.shape, maxzoom: 22 };
   return {
     type: "raster",
     tiles: [source.tileUrlTemplate],

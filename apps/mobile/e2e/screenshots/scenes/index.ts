@@ -11,13 +11,17 @@ import {
 import { captureFieldEditor, captureNewField } from "./field-editor.ts";
 import { captureEmptyFieldList, captureFieldList } from "./field-list.ts";
 import { FLIGHT_SCENES } from "./flight/index.ts";
+import { captureGuidance } from "./guidance.ts";
 import {
+  captureApproximateMaps,
+  captureColorCameraMaps,
   captureCropHealth,
   captureMapViewer,
+  captureSamplePointMaps,
   captureSenecaMosaic,
-  captureUnfinishedMaps,
 } from "./map-viewer.ts";
-import { captureNotes } from "./notes.ts";
+import { captureNoteEditor, captureNotes } from "./notes.ts";
+import { captureOfflineDownload, captureUnsavedMaps } from "./offline-maps.ts";
 import { captureCardScan, captureImportReview } from "./photo-import.ts";
 import { captureMissionExport } from "./mission-export.ts";
 import { captureHomePoint, capturePlannerWarnings } from "./planner-notices.ts";
@@ -25,6 +29,7 @@ import { captureLargePlan, capturePlanner, captureSamplingPlan } from "./planner
 import { captureQueryStates } from "./query-states.ts";
 import { captureSettings, captureStorageStates, captureSyncProblems } from "./settings.ts";
 import { captureIncompleteImport, captureUploadQueue } from "./upload-problems.ts";
+import { captureUnfinishedMaps } from "./unfinished-maps.ts";
 import { captureUploads } from "./uploads.ts";
 
 export const SCENES: Record<string, Scene> = {
@@ -54,6 +59,7 @@ export const SCENES: Record<string, Scene> = {
   "upload-queue": captureUploadQueue,
   "unfinished-maps": captureUnfinishedMaps,
   notes: captureNotes,
+  "note-editor": captureNoteEditor,
   settings: captureSettings,
   storage: captureStorageStates,
   "sync-problems": captureSyncProblems,
@@ -61,6 +67,12 @@ export const SCENES: Record<string, Scene> = {
   "app-error": captureErrorBoundary,
   "crop-health": captureCropHealth,
   "map-viewer": captureMapViewer,
+  guidance: captureGuidance,
+  "color-camera": captureColorCameraMaps,
+  "sample-points": captureSamplePointMaps,
+  "approximate-maps": captureApproximateMaps,
+  "offline-download": captureOfflineDownload,
+  "unsaved-maps": captureUnsavedMaps,
   exports: captureExports,
   ...(process.env.DATASET_DIRECTORY && { seneca: captureSenecaMosaic }),
 };

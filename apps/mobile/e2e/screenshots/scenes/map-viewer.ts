@@ -1,40 +1,27 @@
-import { getFarmPosition } from "../../../../../test/uploads/memory-card.ts";
-import { createMission, createProduct } from "../../../../server/test/support/records.ts";
-import { collapsePanel, denyPermission, expandPanel, selectOption } from "../support/actions.ts";
-import {
-  FAILURE_REASON,
-  LONG_FIELD_NAME,
-  RENDERING_PROGRESS,
-  saveField,
-  writeMissionState,
-} from "../support/farm-records.ts";
+import { collapsePanel, expandPanel, selectOption } from "../support/actions.ts";
+import { LONG_FIELD_NAME } from "../support/farm-records.ts";
+import { moveScout, openField, tapFarmPosition } from "../support/map-viewer.ts";
 import {
   createClosedCanopyClient,
+  createColorCameraClient,
+  createSamplePointClient,
   createSenecaClient,
+  createUnmatchedPhotoClient,
   createYoungCornClient,
 } from "../support/processed-flights.ts";
-import type { SceneContext, ScenePhone } from "../support/scene.ts";
-
-const DOWNLOAD_TIMEOUT_MILLIS = 300_000;
-
-function waitForOfflineMaps(phone: ScenePhone) {
-  return phone.getText("Saved for offline").waitFor({ timeout: DOWNLOAD_TIMEOUT_MILLIS });
-}
+import type { SceneContext } from "../support/scene.ts";
 
 export async function captureCropHealth({ system, openPhone }: SceneContext) {
   const phone = await openPhone(await createClosedCanopyClient(system));
   await phone.pressButton(/North 40/);
-  await phone.setConditions({
-    locationFix: { ...getFarmPosition(-90, -210), accuracyM: 3 },
-    headingDeg: 330,
-  });
-  await waitForOfflineMaps(phone);
+  await moveScout(phone, -90, -210);
+  await phone.readText("Saved for offline");
   await phone.captureState("field-detail");
 
   await phone.pressButton(/^NDVI/);
   await phone.readText("Opacity");
   await phone.captureState("ndvi");
-  await phone.tapMap(getFarmPosition(20, -60));
+  await tapFarmPosition(phone, 20, -60);
   await phone.readText("NDVI ·");
   await phone.captureAllSizes("reading");
 
@@ -47,91 +34,113 @@ export async function captureCropHealth({ system, openPhone }: SceneContext) {
   await phone.captureState("stretched-scale");
 
   await phone.pressButton(/^North 40/);
+  await phone.readText("Flight date");
   await phone.captureState("flight-dates");
+
+  await phone.page.reload();
+  await phone.pressTab("Settings");
+  await phone.page.getByRole("switch", { name: /color-blind/i }).click();
+  await phone.pressTab("Fields");
+  await phone.pressButton(/North 40/);
+  await phone.pressButton(/^NDVI/);
+  await phone.readText("Opacity");
+  await phone.captureState("color-blind");
 }
 
-export async function captureMapViewer({ system, openPhone }: SceneContext) {
-  const phone = await openPhone(await createYoungCornClient(system));
-  await phone.pressButton(/Seed Trial/);
-  await phone.setConditions({
-    locationFix: { ...getFarmPosition(-22, -4), accuracyM: 3 },
-    headingDeg: 330,
-  });
-  await phone.pressButton(/^(Saving|Saved for offline)/);
-  await phone.captureState("offline-download");
-  await phone.pressButton("Close");
-
-  await waitForOfflineMaps(phone);
+export async function captureMapViewer(context: SceneContext) {
+  const phone = await openField(context, await createYoungCornClient(context.system), "Seed Trial");
+  await moveScout(phone, -22, -4);
+  await phone.readText("Waiting for Wi-Fi");
   await phone.captureAllSizes("field-detail");
 
   await phone.pressButton(/^Orthomosaic/);
   await phone.readText("Opacity");
   await phone.captureState("photo");
 
-  await selectOption(phone, "Plants");
-  await phone.captureAllSizes("plants");
-  await phone.pressButton("See the plants");
-  await phone.readText("Mark counted plants");
-  await phone.captureState("counted-plants");
-  await phone.pressButton("Close");
-
   await selectOption(phone, "Weeds");
-  await phone.captureState("weeds");
-  await phone.pressButton("Nearest patch");
-  await phone.captureAllSizes("guidance");
-  await phone.pressButton("Stop navigating");
-
-  await phone.setConditions({ networkStatus: "offline" });
-  await phone.captureState("offline");
+  await phone.readText("Weed patch 1");
+  await phone.captureAllSizes("weeds");
   await expandPanel(phone);
   await phone.captureState("weed-patches");
-}
+  await phone.pressButton(/^Show all/);
+  await phone.readText("Weed patch 8");
+  await phone.captureState("all-weed-patches");
+  await phone.pressButton("Close");
 
-export async function captureUnfinishedMaps({ system, openPhone }: SceneContext) {
-  const client = await system.createClient();
-  const field = await saveField(client, { name: LONG_FIELD_NAME });
-  const mission = await client.saveRecord("mission", createMission(field));
-  await writeMissionState(system, client, { ...mission, status: "processing" }, [
-    createProduct(mission, { status: "processing", progress: RENDERING_PROGRESS }),
-    createProduct(mission, { type: "ndvi", status: "queued" }),
-    createProduct(mission, {
-      type: "plant_count",
-      status: "ready",
-      stats: { noResultReason: "closed_canopy" },
-    }),
-    createProduct(mission, { type: "weeds", status: "failed", failureReason: FAILURE_REASON }),
-  ]);
-  const phone = await openPhone(client);
-  await phone.getText(LONG_FIELD_NAME).click();
-  await phone.waitForMap();
-  await phone.captureAllSizes("field-detail");
-
-  await phone.pressButton("More actions");
-  await phone.pressButton("Open map");
-  await selectOption(phone, "Photo");
-  await phone.captureState("processing");
-  await selectOption(phone, "NDVI");
-  await phone.captureState("queued");
   await selectOption(phone, "Plants");
-  await phone.captureState("no-result");
-  await selectOption(phone, "Weeds");
-  await phone.captureState("failed");
+  await phone.readText("emerged");
+  await phone.captureAllSizes("plants");
+  await tapFarmPosition(phone, 20, 10);
+  await phone.readText(/^plants\/ac$/);
+  await phone.captureState("plant-reading");
+  await phone.pressButton("See the plants");
+  await phone.readText("in this photo");
+  await phone.captureAllSizes("counted-plants");
 
-  await denyPermission(phone, "location");
-  await phone.captureState("location-denied");
-
-  await client.deleteRecord("field", field.id);
-  await phone.readText("This field was deleted");
-  await phone.captureState("field-deleted");
+  await phone.setConditions({ networkStatus: "offline" });
+  await phone.pressButton("Thicker stand");
+  await phone.readText("Not saved on this phone");
+  await phone.captureState("counted-plants-offline");
 }
 
-export async function captureSenecaMosaic({ system, openPhone }: SceneContext) {
-  const phone = await openPhone(await createSenecaClient(system));
-  await phone.pressButton(/Seneca/);
-  await waitForOfflineMaps(phone);
+export async function captureColorCameraMaps(context: SceneContext) {
+  const client = await createColorCameraClient(context.system);
+  const phone = await openField(context, client, LONG_FIELD_NAME);
+  await phone.pressButton(/^Greenness/);
+  await phone.readText("Mean VARI");
+  await tapFarmPosition(phone, -60, -70);
+  await phone.readText("Greenness (VARI) ·");
+  await phone.captureAllSizes("greenness");
+  await phone.pressButton("Clear selection");
+  await expandPanel(phone);
+  await phone.captureState("greenness-details");
+
+  await selectOption(phone, "Photo");
+  await phone.readText("Outlined areas are approximate");
+  await phone.captureState("approximate-areas");
+
+  await selectOption(phone, "Plants");
+  await phone.readText("not from this flight");
+  await phone.captureState("missing-product");
+}
+
+export async function captureSamplePointMaps(context: SceneContext) {
+  const client = await createSamplePointClient(context.system);
+  const phone = await openField(context, client, LONG_FIELD_NAME);
+  await phone.pressButton(/^Plant count/);
+  await phone.readText("emerged");
+  await phone.captureState("plants");
+  await expandPanel(phone);
+  await phone.captureState("plant-details");
+
+  await selectOption(phone, "Weeds");
+  await phone.readText("No weeds found");
+  await phone.captureState("no-weeds");
+}
+
+export async function captureApproximateMaps(context: SceneContext) {
+  const client = await createUnmatchedPhotoClient(context.system);
+  const phone = await openField(context, client, LONG_FIELD_NAME);
+  await phone.pressButton(/^Weeds/);
+  await phone.readText("Positions are approximate");
+  await phone.captureState("weeds");
+  await tapFarmPosition(phone, 0, 0);
+  await phone.readText("No usable photo");
+  await phone.captureState("not-checked");
+}
+
+export async function captureSenecaMosaic(context: SceneContext) {
+  const phone = await openField(context, await createSenecaClient(context.system), "Seneca");
+  await phone.readText("Waiting for Wi-Fi");
   await phone.captureState("field-detail");
 
   await phone.pressButton(/^Orthomosaic/);
   await phone.readText("Opacity");
   await phone.captureAllSizes("photo");
+
+  for (let stepIndex = 0; stepIndex < 2; stepIndex++) {
+    await phone.waitForMap();
+    await phone.pressButton("Zoom in");
+  }
+  await phone.captureState("zoomed-in");
 }

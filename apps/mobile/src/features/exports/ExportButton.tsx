@@ -5,16 +5,17 @@ import { useServices } from "../../services/ServicesContext.ts";
 import { IconButton } from "../../ui/IconButton.tsx";
 import { useToast } from "../../ui/Toast.tsx";
 import type { Flight } from "../fields/useFlights.ts";
+import type { ExportedFile } from "./download-export.ts";
 import { ExportSheet } from "./ExportSheet.tsx";
-import type { ExportedFile } from "./useFileExport.ts";
 
 interface ExportButtonProps {
   field: Field;
   /** Without a flight, the field's boundary and notes can still be exported. */
   flight: Flight | null;
+  lowZoneCount: number;
 }
 
-export function ExportButton({ field, flight }: ExportButtonProps): ReactElement {
+export function ExportButton(props: ExportButtonProps): ReactElement {
   const { sharing } = useServices();
   const showToast = useToast();
   const [isOpen, setIsOpen] = useState(false);
@@ -34,7 +35,8 @@ export function ExportButton({ field, flight }: ExportButtonProps): ReactElement
 
   function shareFile(file: ExportedFile): void {
     setIsOpen(false);
-    setExportedFile(file);
+    // A copy, so that the effect also runs when the same file is shared again.
+    setExportedFile({ ...file });
   }
 
   return (
@@ -42,9 +44,10 @@ export function ExportButton({ field, flight }: ExportButtonProps): ReactElement
       <IconButton icon={Share} label="Export" onPress={() => setIsOpen(true)} />
       {isOpen && (
         <ExportSheet
-          field={field}
-          flight={flight}
-          onExported={shareFile}
+          {...props}
+          previousFile={exportedFile}
+          onStart={() => setExportedFile(null)}
+          onShare={shareFile}
           onClose={() => setIsOpen(false)}
         />
       )}

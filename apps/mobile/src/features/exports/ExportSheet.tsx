@@ -1,49 +1,56 @@
 import { EXPORT_RULES, type ExportContent, type ExportFormat } from "@cropmap/contracts/export";
 import type { Field } from "@cropmap/contracts/field";
-import Circle from "lucide-react-native/icons/circle";
-import CircleCheck from "lucide-react-native/icons/circle-check";
+import { formatByteCount } from "@cropmap/contracts/formatting";
+import RotateCw from "lucide-react-native/icons/rotate-cw";
 import Share from "lucide-react-native/icons/share";
 import { Fragment, type ReactElement, useState } from "react";
 import { useNetworkStatus } from "../../services/ServicesContext.ts";
 import { AppText } from "../../ui/AppText.tsx";
 import { Banner } from "../../ui/Banner.tsx";
 import { Button, ButtonRow } from "../../ui/Button.tsx";
-import { ListCard } from "../../ui/Card.tsx";
+import { useConfirmation } from "../../ui/Confirmation.tsx";
 import { formatLongDate } from "../../ui/dates.ts";
-import { ListRow } from "../../ui/ListRow.tsx";
 import { ModalSheet } from "../../ui/ModalSheet.tsx";
 import { SegmentedControl } from "../../ui/SegmentedControl.tsx";
-import { Column } from "../../ui/Stack.tsx";
-import { useColors } from "../../ui/theme.ts";
 import { useIsLandscape } from "../../ui/useIsLandscape.ts";
 import type { Flight } from "../fields/useFlights.ts";
 import { useNotes } from "../notes/note-queries.ts";
-import { type ExportOption, FORMAT_NAMES, listExportOptions } from "./export-options.ts";
+import type { ExportedFile } from "./download-export.ts";
+import { FORMAT_NAMES, listExportOptions } from "./export-options.ts";
+import { ExportOptionList } from "./ExportOptionList.tsx";
 import { ExportProgressCard } from "./ExportProgressCard.tsx";
-import { type ExportedFile, useFileExport } from "./useFileExport.ts";
+import { useFileExport } from "./useFileExport.ts";
 
 const OFFLINE_REASON = "You're offline. Connect to export.";
 
 interface ExportSheetProps {
   field: Field;
   flight: Flight | null;
-  onExported: (file: ExportedFile) => void;
+  lowZoneCount: number;
+  /** Exists until the next export starts. */
+  previousFile: ExportedFile | null;
+  onStart: () => void;
+  onShare: (file: ExportedFile) => void;
   onClose: () => void;
 }
 
 export function ExportSheet({
   field,
   flight,
-  onExported,
+  lowZoneCount,
+  previousFile,
+  onStart,
+  onShare,
   onClose,
 }: ExportSheetProps): ReactElement {
-  const colors = useColors();
   const Actions = useIsLandscape() ? ButtonRow : Fragment;
+  const requestConfirmation = useConfirmation();
   const isOffline = useNetworkStatus() === "offline";
-  const options = listExportOptions(flight?.products ?? [], useNotes(field.id).data?.length ?? 0);
+  const noteCount = useNotes(field.id).data?.length ?? 0;
+  const options = listExportOptions(flight?.products ?? [], { noteCount, lowZoneCount });
   const { progress, errorMessage, startExport, cancelExport, dismissError } = useFileExport(
     field.id,
-    onExported,
+    onShare,
   );
   const [chosenContent, setChosenContent] = useState<ExportContent>("report");
   const [chosenFormat, setChosenFormat] = useState<ExportFormat>("shapefile");
@@ -53,30 +60,25 @@ export function ExportSheet({
   const format = formats.includes(chosenFormat) ? chosenFormat : formats[0];
 
   function exportSelection(): void {
+    onStart();
     void startExport({ content, format, missionId: flight?.missionId ?? null });
   }
 
-  function renderOption(option: ExportOption): ReactElement {
-    const isSelected = option === selectedOption;
-    const Indicator = isSelected ? CircleCheck : Circle;
-    return (
-      <ListRow
-        key={option.content}
-        role="radio"
-        aria-checked={isSelected}
-        icon={option.icon}
-        title={option.title}
-        subtitle={option.subtitle}
-        trailing={<Indicator size={22} color={isSelected ? colors.primary : colors.borderStrong} />}
-        onPress={() => setChosenContent(option.content)}
-      />
-    );
+  async function confirmClose(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: "Stop this export?",
+      message: "It would have to start again from the beginning.",
+      confirmLabel: "Stop export",
+      cancelLabel: "Keep exporting",
+      isDestructive: true,
+    });
+    if (isConfirmed) onClose();
   }
 
   if (progress) {
     const cancelButton = <Button variant="secondary" label="Cancel" onPress={cancelExport} />;
     return (
-      <ModalSheet title="Export" onClose={onClose} footer={cancelButton}>
+      <ModalSheet title="Export" onClose={confirmClose} footer={cancelButton}>
         <ExportProgressCard option={selectedOption} progress={progress} />
       </ModalSheet>
     );
@@ -86,7 +88,7 @@ export function ExportSheet({
     const errorButtons = (
       <ButtonRow>
         <Button variant="secondary" label="Back" onPress={dismissError} />
-        <Button label="Try again" onPress={exportSelection} />
+        <Button label="Try again" icon={RotateCw} onPress={exportSelection} />
       </ButtonRow>
     );
     return (
@@ -119,9 +121,19 @@ export function ExportSheet({
       <AppText variant="subtitle" color="textSecondary">
         {flight ? `${field.name} · Flight of ${formatLongDate(flight.flownAt)}` : field.name}
       </AppText>
-      <Column role="radiogroup" aria-label="What to export">
-        <ListCard>{options.map(renderOption)}</ListCard>
-      </Column>
+      {previousFile && (
+        <Banner
+          tone="success"
+          title={`Share again (${formatByteCount(previousFile.byteCount)})`}
+          message={previousFile.fileName}
+          onPress={() => onShare(previousFile)}
+        />
+      )}
+      <ExportOptionList
+        options={options}
+        selectedOption={selectedOption}
+        onSelect={setChosenContent}
+      />
     </ModalSheet>
   );
 }

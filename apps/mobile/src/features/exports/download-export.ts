@@ -1,4 +1,9 @@
-import { type ExportRequest, type ExportState, exportStateSchema } from "@cropmap/contracts/export";
+import {
+  EXPORT_FILE_TYPES,
+  type ExportRequest,
+  type ExportState,
+  exportStateSchema,
+} from "@cropmap/contracts/export";
 import { formatByteCount } from "@cropmap/contracts/formatting";
 import { retry } from "es-toolkit";
 import type { Account } from "../../account/account.ts";
@@ -7,6 +12,7 @@ import { downloadServerFile } from "../../api/download-file.ts";
 import type { Services } from "../../services/services.ts";
 import { countUnsentWork } from "../../sync/unsent-work.ts";
 import type { ConfirmationRequest } from "../../ui/Confirmation.tsx";
+import { requireFreeSpace } from "../offline-maps/free-space.ts";
 import { waitUnlessAborted } from "../uploads/wait-unless-aborted.ts";
 import { deleteExportFiles, getExportDirectory } from "./export-files.ts";
 
@@ -23,6 +29,12 @@ export type ExportProgress =
   | { stage: "preparing"; progressPct: number }
   | { stage: "downloading"; progressPct: number; byteCount: number };
 
+export interface ExportedFile extends Pick<ExportState, "fileName" | "byteCount"> {
+  /** A `FileSystem` path. */
+  path: string;
+  mimeType: string;
+}
+
 export interface ExportContext extends Pick<Services, "fileTransfer" | "network"> {
   account: Account;
   isWifiOnly: boolean;
@@ -30,15 +42,6 @@ export interface ExportContext extends Pick<Services, "fileTransfer" | "network"
   onProgress: (progress: ExportProgress) => void;
   /** Aborts `signal` and rejects if the user declines. */
   requireConfirmation: (request: ConfirmationRequest) => Promise<void>;
-}
-
-export class InsufficientSpaceError extends Error {
-  readonly missingByteCount: number;
-
-  constructor(missingByteCount: number) {
-    super(`The export exceeds the free space by missingByteCount=${missingByteCount}`);
-    this.missingByteCount = missingByteCount;
-  }
 }
 
 /** The upload queue sends the photos; this only waits for it. */
@@ -58,11 +61,6 @@ async function waitForNotePhotos(context: ExportContext, fieldId: string): Promi
   }
 }
 
-async function requireFreeSpace({ fileSystem }: Account, byteCount: number): Promise<void> {
-  const missingByteCount = byteCount + RESERVED_BYTE_COUNT - (await fileSystem.getFreeByteCount());
-  if (missingByteCount > 0) throw new InsufficientSpaceError(missingByteCount);
-}
-
 /** Retries, so that a short loss of signal does not discard a long preparation. */
 function fetchExportState(
   { account, signal }: ExportContext,
@@ -79,7 +77,6 @@ function fetchExportState(
 async function waitUntilReady(context: ExportContext, exportId: string): Promise<ExportState> {
   const { signal, onProgress } = context;
   for (;;) {
-    await waitUnlessAborted(POLL_INTERVAL_MILLIS, signal);
     const state = await fetchExportState(context, exportId);
     if (state.status === "ready") return state;
     if (state.status === "failed") {
@@ -90,6 +87,7 @@ async function waitUntilReady(context: ExportContext, exportId: string): Promise
       });
     }
     onProgress({ stage: "preparing", progressPct: state.progressPct });
+    await waitUnlessAborted(POLL_INTERVAL_MILLIS, signal);
   }
 }
 
@@ -125,12 +123,12 @@ async function downloadFile(context: ExportContext, state: ExportState): Promise
   return path;
 }
 
-/** Has the server prepare the file, and resolves with the `FileSystem` path of its download. */
+/** Requests the file from the server, waits until it is prepared, and downloads it. */
 export async function downloadExport(
   context: ExportContext,
   fieldId: string,
   request: ExportRequest,
-): Promise<string> {
+): Promise<ExportedFile> {
   const { account, signal, onProgress } = context;
   onProgress({ stage: "syncing" });
   await deleteExportFiles(account);
@@ -146,11 +144,13 @@ export async function downloadExport(
     signal,
   });
   try {
-    await requireFreeSpace(account, estimatedByteCount);
+    await requireFreeSpace(account.fileSystem, estimatedByteCount, RESERVED_BYTE_COUNT);
     const state = await waitUntilReady(context, id);
-    await requireFreeSpace(account, state.byteCount);
+    await requireFreeSpace(account.fileSystem, state.byteCount, RESERVED_BYTE_COUNT);
     await confirmCellularDownload(context, state.byteCount);
-    return await downloadFile(context, state);
+    const path = await downloadFile(context, state);
+    const { mimeType } = EXPORT_FILE_TYPES[request.format];
+    return { path, mimeType, fileName: state.fileName, byteCount: state.byteCount };
   } finally {
     // If this request fails, the export expires on the server.
     account.api.request({ method: "DELETE", path: `/exports/${id}` }).catch(() => {});

@@ -34,7 +34,10 @@ export interface ExportOption {
 }
 
 /** What a field with these products and notes can export. The report is always first. */
-export function listExportOptions(products: Product[], noteCount: number): ExportOption[] {
+export function listExportOptions(
+  products: Product[],
+  { noteCount, lowZoneCount }: { noteCount: number; lowZoneCount: number },
+): ExportOption[] {
   const indexProduct = findExportableProduct(products, "ndvi");
   const { weedCount = 0, weedPatchCount = 0 } =
     findExportableProduct(products, "weeds")?.stats ?? {};
@@ -61,7 +64,8 @@ export function listExportOptions(products: Product[], noteCount: number): Expor
       content: "low_zones",
       icon: TrendingDown,
       title: "Low zones",
-      subtitle: "Outlines of the weakest ground",
+      subtitle: `${formatCount(lowZoneCount, "outline")} of the weakest ground`,
+      isEmpty: lowZoneCount === 0,
     },
     {
       content: "plant_count",

@@ -1,4 +1,4 @@
-import { EXPORT_FILE_TYPES, type ExportRequest } from "@cropmap/contracts/export";
+import type { ExportRequest } from "@cropmap/contracts/export";
 import { formatByteCount } from "@cropmap/contracts/formatting";
 import { useEffect, useRef, useState } from "react";
 import { useAccount, useSettings } from "../../account/AccountContext.ts";
@@ -6,17 +6,13 @@ import { getUserMessage } from "../../api/api-error.ts";
 import { useColorRamp } from "../../map/useColorRamp.ts";
 import { useServices } from "../../services/ServicesContext.ts";
 import { useConfirmation } from "../../ui/Confirmation.tsx";
+import { StorageFullError } from "../offline-maps/free-space.ts";
 import {
   downloadExport,
   type ExportContext,
   type ExportProgress,
-  InsufficientSpaceError,
+  type ExportedFile,
 } from "./download-export.ts";
-
-export interface ExportedFile {
-  path: string;
-  mimeType: string;
-}
 
 type ExportChoice = Pick<ExportRequest, "content" | "format" | "missionId">;
 
@@ -30,7 +26,7 @@ interface FileExport {
 }
 
 function describeError(error: unknown): string {
-  return error instanceof InsufficientSpaceError
+  return error instanceof StorageFullError
     ? `This phone is too full. Free up ${formatByteCount(error.missingByteCount)} and try again.`
     : getUserMessage(error);
 }
@@ -82,9 +78,8 @@ export function useFileExport(
     setErrorMessage(null);
     try {
       const request = { ...choice, units, ramp, timeZone };
-      const path = await downloadExport(createContext(signal), fieldId, request);
-      if (!signal.aborted)
-        onExported({ path, mimeType: EXPORT_FILE_TYPES[choice.format].mimeType });
+      const file = await downloadExport(createContext(signal), fieldId, request);
+      if (!signal.aborted) onExported(file);
     } catch (error) {
       if (!signal.aborted) setErrorMessage(describeError(error));
     } finally {

@@ -8,7 +8,7 @@ import { Row } from "../../ui/Stack.tsx";
 import { FLOATING_SHADOW, RADIUS, useColors } from "../../ui/theme.ts";
 import { IconButton } from "../../ui/IconButton.tsx";
 import { isNearField } from "./location/guidance.ts";
-import { LOCATION_PURPOSE } from "./MapNotices.tsx";
+import { LOCATION_PURPOSE } from "./location/LocationPermissionBanner.tsx";
 import type { Viewer } from "./useViewer.ts";
 
 export function ViewerControls({ viewer }: { viewer: Viewer }): ReactElement {

@@ -1,60 +1,36 @@
-import { formatCount } from "@cropmap/contracts/formatting";
-import Check from "lucide-react-native/icons/check";
-import { type ReactElement, useState } from "react";
+import { formatDistance } from "@cropmap/contracts/formatting";
+import type { ReactElement } from "react";
+import { useSnapshot } from "valtio";
+import { useSettings } from "../../account/AccountContext.ts";
 import { MapHeader } from "../../map/MapHeader.tsx";
-import { ListCard } from "../../ui/Card.tsx";
-import { formatLongDate, formatTime } from "../../ui/dates.ts";
-import { ListRow } from "../../ui/ListRow.tsx";
-import { ModalSheet } from "../../ui/ModalSheet.tsx";
-import { useColors } from "../../ui/theme.ts";
+import { formatLongDate } from "../../ui/dates.ts";
 import { ExportButton } from "../exports/ExportButton.tsx";
-import type { Flight } from "../fields/useFlights.ts";
-import { hasMap } from "../offline-maps/offline-store.ts";
+import { listTargets } from "./layers/layer-data.ts";
+import { calculateDistanceToBoundsM, isNearField } from "./location/guidance.ts";
+import { LocationPermissionBanner } from "./location/LocationPermissionBanner.tsx";
 import type { Viewer } from "./useViewer.ts";
 
-function describeFlight({ flownAt, products }: Flight): string {
-  const isProcessing = products.some(
-    ({ status }) => status === "queued" || status === "processing",
-  );
-  const maps = isProcessing ? "Processing" : formatCount(products.filter(hasMap).length, "map");
-  return `${formatTime(flownAt)} · ${maps}`;
+function useSubtitle({ flight, bounds, location }: Viewer): string {
+  const { units } = useSettings();
+  const { fix } = useSnapshot(location);
+  const date = flight ? formatLongDate(flight.flownAt) : "Satellite view";
+  if (!fix || isNearField(fix, bounds)) return date;
+  return `${date} · ${formatDistance(calculateDistanceToBoundsM(fix, bounds), units)} away`;
 }
 
 export function ViewerHeader({ viewer }: { viewer: Viewer }): ReactElement {
-  const colors = useColors();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { field, flight, flights, actions } = viewer;
-
-  function renderFlight(option: Flight): ReactElement {
-    return (
-      <ListRow
-        key={option.missionId}
-        role="radio"
-        aria-checked={option === flight}
-        title={formatLongDate(option.flownAt)}
-        subtitle={describeFlight(option)}
-        trailing={option === flight && <Check size={22} color={colors.primary} />}
-        onPress={() => {
-          setIsPickerOpen(false);
-          actions.showFlight(option.missionId);
-        }}
-      />
-    );
-  }
-
+  const { field, flight, layerQueries, actions } = viewer;
+  const subtitle = useSubtitle(viewer);
+  const lowZoneCount = listTargets(layerQueries.ndvi?.data).length;
   return (
     <>
       <MapHeader
         title={field.name}
-        subtitle={flight ? formatLongDate(flight.flownAt) : "Satellite view"}
-        onTitlePress={flight && (() => setIsPickerOpen(true))}
-        action={<ExportButton field={field} flight={flight ?? null} />}
+        subtitle={subtitle}
+        onTitlePress={flight && (() => actions.openSheet("flights"))}
+        action={<ExportButton field={field} flight={flight ?? null} lowZoneCount={lowZoneCount} />}
       />
-      {isPickerOpen && (
-        <ModalSheet title="Flight date" onClose={() => setIsPickerOpen(false)}>
-          <ListCard>{flights.map(renderFlight)}</ListCard>
-        </ModalSheet>
-      )}
+      <LocationPermissionBanner />
     </>
   );
 }

@@ -3,14 +3,13 @@ import type { Product, ProductType } from "@cropmap/contracts/product";
 import type { ScoutNote } from "@cropmap/contracts/scout-note";
 import { type Bounds, getPolygonBounds } from "@cropmap/geo";
 import { useNavigation } from "@react-navigation/native";
-import type { UseQueryResult } from "@tanstack/react-query";
 import { useMemo, useState } from "react";
 import type { StackParams } from "../../app/routes.ts";
 import { type MapController, useMapController } from "../../map/map-controller.ts";
 import type { Flight } from "../fields/useFlights.ts";
 import { hasMap } from "../offline-maps/offline-store.ts";
 import type { LayerData } from "./layers/layer-data.ts";
-import { useLayerQuery } from "./layers/useLayerQuery.ts";
+import { type LayerQueries, useLayerQueries } from "./layers/useLayerQueries.ts";
 import { type ScoutLocation, useScoutLocation } from "./location/useScoutLocation.ts";
 import { createViewerActions, type ViewerActions } from "./viewer-actions.ts";
 import {
@@ -35,8 +34,8 @@ export interface ViewerModel extends ViewerRecords {
   productType: ProductType;
   /** Undefined where the flight has no product of `productType`. */
   product: Product | undefined;
-  /** Undefined unless `product` has a map. */
-  layerQuery: UseQueryResult<LayerData> | undefined;
+  layerQueries: LayerQueries;
+  /** Undefined until `product` has a map that is loaded. */
   layer: LayerData | undefined;
   opacity: number;
   controller: MapController;
@@ -50,7 +49,7 @@ export interface Viewer extends ViewerModel {
 export function useViewer(records: ViewerRecords, params: StackParams["MapViewer"]): Viewer {
   const { field, flights } = records;
   const navigation = useNavigation();
-  const [state, setState] = useState(() => createViewerState(params));
+  const [state, setState] = useState(() => createViewerState(params, records));
   const updateState = (changes: Partial<ViewerState>): void =>
     setState((previous) => ({ ...previous, ...changes }));
 
@@ -63,7 +62,7 @@ export function useViewer(records: ViewerRecords, params: StackParams["MapViewer
   }
   const productType = chosenType ?? findFirstType(products) ?? "orthomosaic";
   const product = products.find(({ type }) => type === productType);
-  const layerQuery = useLayerQuery(products, product);
+  const layerQueries = useLayerQueries(products);
 
   const model: ViewerModel = {
     ...records,
@@ -72,8 +71,8 @@ export function useViewer(records: ViewerRecords, params: StackParams["MapViewer
     flight,
     productType,
     product,
-    layerQuery,
-    layer: layerQuery?.data,
+    layerQueries,
+    layer: layerQueries[productType]?.data,
     opacity: state.opacities[productType],
     controller: useMapController(),
     location: useScoutLocation(),

@@ -12,9 +12,11 @@ import {
 } from "./location/guidance.ts";
 import { getSelectedPosition, resolveTap } from "./selection/selection.ts";
 import type { ViewerModel } from "./useViewer.ts";
-import type { ViewerState } from "./viewer-state.ts";
+import type { SheetName, ViewerState } from "./viewer-state.ts";
 
 export interface ViewerActions {
+  openSheet: (sheet: SheetName) => void;
+  closeSheet: () => void;
   showFlight: (missionId: string) => void;
   showLayer: (productType: ProductType) => void;
   setOpacity: (opacity: number) => void;
@@ -36,7 +38,6 @@ interface ViewerEffects {
 }
 
 const TAP_RADIUS_DP = 22;
-const CLUSTER_ZOOM_STEP = 2;
 const MIN_TARGET_MARGIN_M = 10;
 
 export function createViewerActions(
@@ -44,9 +45,13 @@ export function createViewerActions(
   { updateState, openNoteEditor }: ViewerEffects,
 ): ViewerActions {
   const targets = listTargets(layer);
-  const panelResetKey = state.panelResetKey + 1;
   // A point stays selected, so that its value can be compared between layers and dates.
-  const lastingSelection = state.selection?.type === "target" ? null : state.selection;
+  const retainedSelection = state.selection?.type === "target" ? null : state.selection;
+
+  /** Also closes the modal sheet and collapses the panel. */
+  function updateAndRevealMap(changes: Partial<ViewerState>): void {
+    updateState({ ...changes, sheet: null, panelResetKey: state.panelResetKey + 1 });
+  }
 
   function getPositionNearField(): LatLng | null {
     return location.fix && isNearField(location.fix, bounds) ? location.fix : null;
@@ -54,12 +59,11 @@ export function createViewerActions(
 
   function fitTarget(target: Target, position: LatLng | null): void {
     const marginM = Math.max(MIN_TARGET_MARGIN_M, Math.sqrt(target.areaM2));
-    controller.stopAutoFit();
     controller.fitBounds(expandBounds(getBounds([target, position ?? target]), marginM));
   }
 
   function setGuidance(guidance: Guidance | null): void {
-    updateState({ guidance, selection: null, panelResetKey });
+    updateAndRevealMap({ guidance, selection: null });
     if (guidance) fitTarget(guidance.target, getPositionNearField());
   }
 
@@ -80,23 +84,23 @@ export function createViewerActions(
     const zoom = controller.state.viewport?.camera.zoom;
     if (zoom === undefined) return;
     const radiusM = TAP_RADIUS_DP * calculateMetersPerPixel(position.lat, zoom);
-    const result = resolveTap({ position, radiusM }, layer, notes);
-    if (result.type === "cluster") controller.centerOn(position, zoom + CLUSTER_ZOOM_STEP);
-    else updateState({ selection: result });
+    updateState({ selection: resolveTap({ position, radiusM }, layer, notes) });
   }
 
   return {
     handleMapPress,
     navigateToNearest,
+    openSheet: (sheet) => updateState({ sheet }),
+    closeSheet: () => updateState({ sheet: null }),
     showFlight: (missionId) =>
-      updateState({ missionId, selection: lastingSelection, guidance: null }),
-    showLayer: (type) => updateState({ productType: type, selection: lastingSelection }),
+      updateAndRevealMap({ missionId, selection: retainedSelection, guidance: null }),
+    showLayer: (type) => updateAndRevealMap({ productType: type, selection: retainedSelection }),
     setOpacity: (opacity) =>
       updateState({ opacities: { ...state.opacities, [productType]: opacity } }),
     setScale: (scale) => updateState({ scale }),
     clearSelection: () => updateState({ selection: null }),
     showTarget(target) {
-      updateState({ selection: { type: "target", target }, panelResetKey });
+      updateAndRevealMap({ selection: { type: "target", target } });
       fitTarget(target, null);
     },
     navigateTo: (target) => setGuidance(startGuidance(target, targets)),
@@ -104,7 +108,7 @@ export function createViewerActions(
     addNote() {
       const position = getSelectedPosition(state.selection) ?? getPositionNearField();
       if (position) addNoteAt(position);
-      else updateState({ isPlacingNote: true, selection: null, panelResetKey });
+      else updateAndRevealMap({ isPlacingNote: true, selection: null });
     },
     cancelNotePlacement: () => updateState({ isPlacingNote: false }),
   };

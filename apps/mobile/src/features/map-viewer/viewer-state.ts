@@ -5,6 +5,9 @@ import type { Flight } from "../fields/useFlights.ts";
 import { hasMap } from "../offline-maps/offline-store.ts";
 import type { Guidance } from "./location/guidance.ts";
 import type { Selection } from "./selection/selection.ts";
+import type { ViewerRecords } from "./useViewer.ts";
+
+export type SheetName = "flights" | "targets" | "offline" | "evidence";
 
 export interface ViewerState {
   /** Undefined until a flight has been shown. */
@@ -15,21 +18,30 @@ export interface ViewerState {
   scale: IndexScale;
   selection: Selection | null;
   guidance: Guidance | null;
+  sheet: SheetName | null;
   /** The next tap on the map opens the note editor. */
   isPlacingNote: boolean;
   /** Incremented to collapse the panel. */
   panelResetKey: number;
 }
 
-export function createViewerState(params: StackParams["MapViewer"]): ViewerState {
-  const { missionId, productType, noteId } = params;
+/** A note opens on the map on which it was written. */
+export function createViewerState(
+  { missionId, productType, noteId }: StackParams["MapViewer"],
+  { flights, notes }: ViewerRecords,
+): ViewerState {
+  const note = notes.find(({ id }) => id === noteId);
+  const noteProduct = flights
+    .flatMap((flight) => flight.products)
+    .find(({ id }) => id === note?.productId);
   return {
-    missionId,
-    productType,
+    missionId: missionId ?? noteProduct?.missionId,
+    productType: productType ?? noteProduct?.type,
     opacities: { orthomosaic: 1, ndvi: 1, plant_count: 0.9, weeds: 1 },
     scale: "fixed",
     selection: noteId ? { type: "note", noteId } : null,
     guidance: null,
+    sheet: null,
     isPlacingNote: false,
     panelResetKey: 0,
   };

@@ -1,15 +1,15 @@
 import type { ScoutNote } from "@cropmap/contracts/scout-note";
 import { type ReactElement, useState } from "react";
-import { v4 as createUuid } from "uuid";
 import { useAccount } from "../../account/AccountContext.ts";
 import type { ScreenProps } from "../../app/routes.ts";
 import { deleteNote } from "../../database/records.ts";
 import { Banner } from "../../ui/Banner.tsx";
+import { formatDateTime } from "../../ui/dates.ts";
 import { RecordScreen } from "../../ui/RecordScreen.tsx";
 import {
   EMPTY_NOTE_VALUES,
   getNoteFormValues,
-  type NoteIdentity,
+  type NoteLocation,
   saveNewNote,
   saveNoteChanges,
 } from "./note-form.ts";
@@ -22,15 +22,14 @@ export function NoteEditorScreen({ route: { params } }: ScreenProps<"NoteEditor"
   return <NewNote fieldId={fieldId} productId={productId} lat={position.lat} lng={position.lng} />;
 }
 
-function NewNote(location: Omit<NoteIdentity, "id">): ReactElement {
+function NewNote(location: NoteLocation): ReactElement {
   const account = useAccount();
-  const [id] = useState(() => createUuid());
   return (
     <NoteForm
       title="New note"
       location={location}
       initialValues={EMPTY_NOTE_VALUES}
-      onSave={(values) => saveNewNote(account, { ...location, id }, values)}
+      onSave={(values) => saveNewNote(account, location, values)}
     />
   );
 }
@@ -50,16 +49,17 @@ function NoteLoader({ noteId }: { noteId: string }): ReactElement {
 
 function ExistingNote({ note, isDeleted }: { note: ScoutNote; isDeleted: boolean }): ReactElement {
   const account = useAccount();
-  const [replacementId] = useState(() => createUuid());
   const initialValues = getNoteFormValues(note);
   return (
     <NoteForm
       title="Edit note"
+      subtitle={formatDateTime(note.createdAt)}
+      isDeleted={isDeleted}
       location={note}
       initialValues={initialValues}
       onSave={(values) =>
         isDeleted
-          ? saveNewNote(account, { ...note, id: replacementId }, values)
+          ? saveNewNote(account, note, values)
           : saveNoteChanges(account, note.id, initialValues, values)
       }
       onDelete={isDeleted ? undefined : () => deleteNote(account, note.id)}

@@ -1,26 +1,32 @@
-import { formatCoordinates } from "@cropmap/contracts/formatting";
 import { MAX_NOTE_LENGTH } from "@cropmap/contracts/scout-note";
-import type { LatLng } from "@cropmap/geo";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import Trash from "lucide-react-native/icons/trash-2";
-import type { PropsWithChildren, ReactElement } from "react";
+import { type PropsWithChildren, type ReactElement, useEffect } from "react";
 import { useForm, useWatch } from "react-hook-form";
+import { StyleSheet } from "react-native";
 import { Banner } from "../../ui/Banner.tsx";
 import { Button } from "../../ui/Button.tsx";
 import { useConfirmation } from "../../ui/Confirmation.tsx";
 import { FormTextField } from "../../ui/FormTextField.tsx";
 import { IconButton } from "../../ui/IconButton.tsx";
 import { Screen } from "../../ui/Screen.tsx";
+import { Column } from "../../ui/Stack.tsx";
+import { useToast } from "../../ui/Toast.tsx";
+import { useIsLandscape } from "../../ui/useIsLandscape.ts";
 import { useUnsavedChangesGuard } from "../../ui/useUnsavedChangesGuard.ts";
 import { useField } from "../fields/useField.ts";
-import { noteFormSchema, type NoteFormValues } from "./note-form.ts";
+import { noteFormSchema, type NoteFormValues, type NoteLocation } from "./note-form.ts";
 import { NotePhotoField } from "./NotePhotoField.tsx";
+import { NotePositionCard } from "./NotePositionCard.tsx";
 
 interface NoteFormProps extends PropsWithChildren {
   title: string;
-  location: LatLng & { fieldId: string };
+  subtitle?: string;
+  /** The note that the form was opened with no longer exists. */
+  isDeleted?: boolean;
+  location: NoteLocation;
   initialValues: NoteFormValues;
   onSave: (values: NoteFormValues) => Promise<void>;
   onDelete?: () => Promise<void>;
@@ -29,6 +35,8 @@ interface NoteFormProps extends PropsWithChildren {
 /** `children` are banners above the inputs. */
 export function NoteForm({
   title,
+  subtitle,
+  isDeleted,
   location,
   initialValues,
   onSave,
@@ -37,18 +45,32 @@ export function NoteForm({
 }: NoteFormProps): ReactElement {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
+  const showToast = useToast();
+  const isLandscape = useIsLandscape();
   const { data: field } = useField(location.fieldId);
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, handleSubmit, getValues, setValue } = useForm({
     resolver: zodResolver(noteFormSchema),
     defaultValues: initialValues,
     mode: "onChange",
   });
   const text = useWatch({ control, name: "text" });
   const disableGuard = useUnsavedChangesGuard(formState.isDirty);
-  const saving = useMutation({ mutationFn: onSave, onSuccess: closeEditor });
-  const deletion = useMutation({ mutationFn: onDelete, onSuccess: closeEditor });
+  const saveMutation = useMutation({
+    mutationFn: onSave,
+    onSuccess: () => closeEditor("Note saved"),
+  });
+  const deleteMutation = useMutation({
+    mutationFn: onDelete,
+    onSuccess: () => closeEditor("Note deleted"),
+  });
 
-  function closeEditor(): void {
+  // A saved photo is deleted with its note.
+  useEffect(() => {
+    if (isDeleted && getValues("photo")?.source === "saved") setValue("photo", null);
+  }, [isDeleted, getValues, setValue]);
+
+  function closeEditor(toastTitle: string): void {
+    showToast({ tone: "success", title: toastTitle });
     disableGuard();
     navigation.goBack();
   }
@@ -60,13 +82,13 @@ export function NoteForm({
       confirmLabel: "Delete",
       isDestructive: true,
     });
-    if (isConfirmed) deletion.mutate();
+    if (isConfirmed) deleteMutation.mutate();
   }
 
   return (
     <Screen
       title={title}
-      subtitle={[formatCoordinates(location), field?.name].filter(Boolean).join(" · ")}
+      subtitle={subtitle}
       hasBackButton
       headerAction={
         onDelete && (
@@ -80,36 +102,45 @@ export function NoteForm({
       }
       footer={
         <>
-          {saving.isError && (
+          {saveMutation.isError && (
             <Banner
               tone="danger"
               title="Couldn't save the note"
               message="Your text is still here. Check the phone's free space, then try again."
             />
           )}
-          {deletion.isError && (
+          {deleteMutation.isError && (
             <Banner tone="danger" title="Couldn't delete the note. Try again." />
           )}
           <Button
             label="Save"
-            isLoading={saving.isPending}
+            isLoading={saveMutation.isPending}
             disabledReason={field === null ? "This note's field was deleted." : null}
-            onPress={handleSubmit((values) => saving.mutate(values))}
+            onPress={handleSubmit((values) => saveMutation.mutate(values))}
           />
         </>
       }
     >
-      {deletion.isIdle && children}
-      <FormTextField
-        control={control}
-        name="text"
-        label="Note"
-        placeholder="What do you see here?"
-        hint={`${text.length} of ${MAX_NOTE_LENGTH} characters`}
-        autoFocus={initialValues.text === ""}
-        multiline
-      />
-      <NotePhotoField control={control} />
+      {deleteMutation.isIdle && children}
+      <Column gap={12} style={isLandscape && styles.landscape}>
+        <Column isFlexible={isLandscape}>
+          <FormTextField
+            control={control}
+            name="text"
+            label="Note"
+            placeholder="What do you see here?"
+            hint={`${text.length} of ${MAX_NOTE_LENGTH} characters`}
+            autoFocus={initialValues.text === "" && !initialValues.photo}
+            multiline
+          />
+        </Column>
+        <Column gap={12} isFlexible={isLandscape}>
+          <NotePhotoField control={control} />
+        </Column>
+      </Column>
+      {field && <NotePositionCard field={field} position={location} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ landscape: { flexDirection: "row" } });

@@ -4,14 +4,16 @@ import ImagePlus from "lucide-react-native/icons/image-plus";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { type Control, useController } from "react-hook-form";
-import { Image, Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { useServices } from "../../services/ServicesContext.ts";
 import { Banner } from "../../ui/Banner.tsx";
 import { Button, ButtonRow } from "../../ui/Button.tsx";
 import { IconButton } from "../../ui/IconButton.tsx";
 import { PermissionExplanation } from "../../ui/PermissionExplanation.tsx";
 import { RADIUS, useColors } from "../../ui/theme.ts";
+import { useIsLandscape } from "../../ui/useIsLandscape.ts";
 import type { NoteFormValues } from "./note-form.ts";
+import { NoteImage } from "./NoteImage.tsx";
 import { SavedPhoto } from "./SavedPhoto.tsx";
 
 const PHOTO_SOURCES = {
@@ -28,10 +30,11 @@ const PHOTO_SOURCES = {
 
 export function NotePhotoField({ control }: { control: Control<NoteFormValues> }): ReactElement {
   const colors = useColors();
+  const isLandscape = useIsLandscape();
   const { permissions, pickers } = useServices();
   const { field, fieldState } = useController({ control, name: "photo", rules: { deps: "text" } });
   const choice = field.value;
-  const picking = useMutation({
+  const pickMutation = useMutation({
     async mutationFn(source: keyof typeof PHOTO_SOURCES) {
       Keyboard.dismiss();
       const status = await permissions.requestPermission(PHOTO_SOURCES[source].permission);
@@ -44,17 +47,17 @@ export function NotePhotoField({ control }: { control: Control<NoteFormValues> }
   return (
     <>
       {choice && (
-        <View style={[styles.frame, { backgroundColor: colors.neutralFill }]}>
+        <View
+          style={[
+            styles.frame,
+            isLandscape ? styles.landscapeFrame : styles.portraitFrame,
+            { backgroundColor: colors.neutralFill },
+          ]}
+        >
           {choice.source === "saved" ? (
             <SavedPhoto photo={choice.photo} variant="full" />
           ) : (
-            <Image
-              accessible
-              aria-label="Note photo"
-              source={{ uri: choice.file.uri }}
-              resizeMode="contain"
-              style={StyleSheet.absoluteFill}
-            />
+            <NoteImage uri={choice.file.uri} variant="full" />
           )}
           <View style={styles.removeButton}>
             <IconButton icon={X} label="Remove photo" onPress={() => field.onChange(null)} />
@@ -62,26 +65,28 @@ export function NotePhotoField({ control }: { control: Control<NoteFormValues> }
         </View>
       )}
       {fieldState.error?.message && <Banner tone="danger" title={fieldState.error.message} />}
-      {picking.isError && <Banner tone="danger" title="Couldn't add that photo. Try again." />}
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label="Take photo"
-          icon={Camera}
-          onPress={() => picking.mutate("camera")}
-        />
-        <Button
-          variant="secondary"
-          label="Choose photo"
-          icon={ImagePlus}
-          onPress={() => picking.mutate("library")}
-        />
-      </ButtonRow>
-      {picking.data === "denied" && (
+      {pickMutation.isError && <Banner tone="danger" title="Couldn't add that photo. Try again." />}
+      {!choice && (
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label="Take photo"
+            icon={Camera}
+            onPress={() => pickMutation.mutate("camera")}
+          />
+          <Button
+            variant="secondary"
+            label="Choose photo"
+            icon={ImagePlus}
+            onPress={() => pickMutation.mutate("library")}
+          />
+        </ButtonRow>
+      )}
+      {pickMutation.data === "denied" && (
         <PermissionExplanation
-          {...PHOTO_SOURCES[picking.variables]}
+          {...PHOTO_SOURCES[pickMutation.variables]}
           dismissLabel="Continue without"
-          onDismiss={picking.reset}
+          onDismiss={pickMutation.reset}
         />
       )}
     </>
@@ -89,6 +94,9 @@ export function NotePhotoField({ control }: { control: Control<NoteFormValues> }
 }
 
 const styles = StyleSheet.create({
-  frame: { width: "100%", aspectRatio: 4 / 3, borderRadius: RADIUS.card, overflow: "hidden" },
+  frame: { width: "100%", borderRadius: RADIUS.card, overflow: "hidden" },
+  portraitFrame: { aspectRatio: 4 / 3 },
+  // As high as the text input beside it.
+  landscapeFrame: { flex: 1 },
   removeButton: { position: "absolute", top: 8, right: 8 },
 });

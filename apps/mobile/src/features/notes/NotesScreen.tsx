@@ -13,6 +13,7 @@ import { Screen } from "../../ui/Screen.tsx";
 import { useField } from "../fields/useField.ts";
 import { useNotes } from "./note-queries.ts";
 import { NoteList } from "./NoteList.tsx";
+import { useOpenMap } from "./useOpenMap.ts";
 
 export function AllNotesScreen(): ReactElement {
   return <NotesScreen />;
@@ -29,7 +30,7 @@ export function FieldNotesScreen({ route }: ScreenProps<"FieldNotes">): ReactEle
 function NotesScreen({ field }: { field?: Field }): ReactElement {
   const query = useNotes(field?.id);
   const noteCount = query.data?.length ?? 0;
-  const subtitleParts = [field?.name, noteCount > 0 && formatCount(noteCount, "note")];
+  const subtitleParts = [noteCount > 0 && formatCount(noteCount, "note"), field?.name];
   return (
     <Screen
       title={field ? "Scout notes" : "Notes"}
@@ -38,7 +39,13 @@ function NotesScreen({ field }: { field?: Field }): ReactElement {
       isList={noteCount > 0}
     >
       <QueryView query={query} subject="your notes" skeletonHeights={[52, 90, 90, 90]}>
-        {(entries) => (noteCount > 0 ? <NoteList entries={entries} /> : <NoNotes field={field} />)}
+        {(entries) =>
+          noteCount > 0 ? (
+            <NoteList entries={entries} hasFieldNames={!field} />
+          ) : (
+            <NoNotes field={field} />
+          )
+        }
       </QueryView>
     </Screen>
   );
@@ -46,18 +53,15 @@ function NotesScreen({ field }: { field?: Field }): ReactElement {
 
 function NoNotes({ field }: { field?: Field }): ReactElement {
   const navigation = useNavigation();
+  const openMap = useOpenMap();
   return (
     <EmptyState
       illustration={<IconIllustration icon={NotebookPen} />}
       title="No notes yet"
-      message="Open a field's map and tap Add note to pin what you find. It works without a signal."
+      message="Tap Add note on a field's map to pin what you find, even without a signal."
     >
       {field ? (
-        <Button
-          label="Open map"
-          icon={MapIcon}
-          onPress={() => navigation.navigate("MapViewer", { fieldId: field.id })}
-        />
+        <Button label="Open map" icon={MapIcon} onPress={() => openMap({ fieldId: field.id })} />
       ) : (
         <Button
           label="Choose a field"

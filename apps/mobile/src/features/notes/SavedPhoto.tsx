@@ -1,40 +1,38 @@
+import ImageIcon from "lucide-react-native/icons/image";
 import ImageOff from "lucide-react-native/icons/image-off";
 import type { ReactElement } from "react";
-import { Image, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { getUserMessage } from "../../api/api-error.ts";
+import { useNetworkStatus } from "../../services/ServicesContext.ts";
 import { AppText } from "../../ui/AppText.tsx";
 import { Column } from "../../ui/Stack.tsx";
 import { useColors } from "../../ui/theme.ts";
 import type { NotePhoto } from "../photos/note-photos.ts";
 import { useNotePhotoUri } from "../photos/useNotePhotoUri.ts";
+import { NoteImage, type NoteImageVariant } from "./NoteImage.tsx";
 
 interface SavedPhotoProps {
   photo: NotePhoto;
-  variant: "thumbnail" | "full";
+  variant: NoteImageVariant;
 }
 
-/** Fills its parent, whose background shows while the photo loads. */
-export function SavedPhoto({ photo, variant }: SavedPhotoProps): ReactElement | null {
+/** Fills its parent. */
+export function SavedPhoto({ photo, variant }: SavedPhotoProps): ReactElement {
   const colors = useColors();
+  const isOffline = useNetworkStatus() === "offline";
   const { data: uri, error } = useNotePhotoUri(photo);
-  if (uri) {
-    return (
-      <Image
-        accessible
-        aria-label="Note photo"
-        source={{ uri }}
-        resizeMode={variant === "full" ? "contain" : "cover"}
-        style={StyleSheet.absoluteFill}
-      />
-    );
-  }
-  if (!error) return null;
+  if (uri) return <NoteImage uri={uri} variant={variant} />;
+
+  const Icon = error ? ImageOff : ImageIcon;
+  const errorMessage = isOffline
+    ? "This photo appears as soon as you have a signal."
+    : getUserMessage(error);
   return (
-    <Column gap={8} style={[StyleSheet.absoluteFill, styles.failure]}>
-      <ImageOff size={24} color={colors.textSecondary} />
+    <Column gap={8} style={[StyleSheet.absoluteFill, styles.placeholder]}>
+      <Icon size={variant === "full" ? 36 : 24} color={colors.textSecondary} />
       {variant === "full" && (
         <AppText variant="subtitle" color="textSecondary" isCentered>
-          {getUserMessage(error)}
+          {error ? errorMessage : "Loading the photo…"}
         </AppText>
       )}
     </Column>
@@ -42,5 +40,5 @@ export function SavedPhoto({ photo, variant }: SavedPhotoProps): ReactElement | 
 }
 
 const styles = StyleSheet.create({
-  failure: { alignItems: "center", justifyContent: "center", padding: 12 },
+  placeholder: { alignItems: "center", justifyContent: "center", padding: 12 },
 });

@@ -1,12 +1,13 @@
 import { type ScoutNote, scoutNoteSchema } from "@cropmap/contracts/scout-note";
 import { MAX_NOTE_PHOTO_BYTE_COUNT } from "@cropmap/contracts/upload";
+import { v4 as createUuid } from "uuid";
 import { z } from "zod";
 import type { AccountStorage } from "../../database/account-storage.ts";
-import { saveNote, updateNoteText } from "../../database/records.ts";
+import { deleteNote, saveNote, updateNoteText } from "../../database/records.ts";
 import type { ExternalFile } from "../../services/file-system.ts";
 import { type NotePhoto, setNotePhoto } from "../photos/note-photos.ts";
 
-export type PhotoChoice =
+type PhotoChoice =
   { source: "saved"; photo: NotePhoto } | { source: "picked"; file: ExternalFile } | null;
 
 export const noteFormSchema = z
@@ -26,7 +27,7 @@ export const noteFormSchema = z
 export type NoteFormValues = z.infer<typeof noteFormSchema>;
 
 /** What is fixed when the editor opens. */
-export type NoteIdentity = Pick<ScoutNote, "id" | "fieldId" | "productId" | "lat" | "lng">;
+export type NoteLocation = Pick<ScoutNote, "fieldId" | "productId" | "lat" | "lng">;
 
 export const EMPTY_NOTE_VALUES: NoteFormValues = { text: "", photo: null };
 
@@ -39,12 +40,13 @@ export function getNoteTitle({ text }: ScoutNote): string {
   return text || "Photo";
 }
 
-/** May be repeated after a failure: the note keeps its ID. */
+/** Leaves no note if the photo cannot be stored, so it may be repeated after a failure. */
 export async function saveNewNote(
   storage: AccountStorage,
-  { id, fieldId, productId, lat, lng }: NoteIdentity,
+  { fieldId, productId, lat, lng }: NoteLocation,
   { text, photo }: NoteFormValues,
 ): Promise<void> {
+  const id = createUuid();
   const createdAt = new Date().toISOString();
   await saveNote(storage.database, {
     id,
@@ -58,7 +60,13 @@ export async function saveNewNote(
     createdAt,
     updatedAt: createdAt,
   });
-  if (photo?.source === "picked") await setNotePhoto(storage, id, photo.file);
+  if (photo?.source !== "picked") return;
+  try {
+    await setNotePhoto(storage, id, photo.file);
+  } catch (error) {
+    await deleteNote(storage, id);
+    throw error;
+  }
 }
 
 /** Writes only what differs from `initialValues`, which keeps another device's other changes. */

@@ -2,6 +2,7 @@ import { formatByteCount } from "@cropmap/contracts/formatting";
 import { useMutation } from "@tanstack/react-query";
 import Download from "lucide-react-native/icons/download";
 import Pin from "lucide-react-native/icons/pin";
+import RotateCw from "lucide-react-native/icons/rotate-cw";
 import Trash from "lucide-react-native/icons/trash-2";
 import type { ReactElement } from "react";
 import { useAccount } from "../../account/AccountContext.ts";
@@ -12,6 +13,7 @@ import { Button, ButtonRow } from "../../ui/Button.tsx";
 import { useConfirmation } from "../../ui/Confirmation.tsx";
 import type { OfflineStatus } from "./offline-status.ts";
 import { saveOfflineRequest } from "./offline-store.ts";
+import { useOfflineQueue } from "./OfflineMapsProvider.tsx";
 
 interface OfflineActionsProps {
   missionId: string;
@@ -27,6 +29,7 @@ function getDownloadLabel(status: OfflineStatus, isCellular: boolean): string {
 
 export function OfflineActions({ missionId, status }: OfflineActionsProps): ReactElement {
   const { database } = useAccount();
+  const { retryDownloads } = useOfflineQueue();
   const requestConfirmation = useConfirmation();
   const isCellular = useNetworkStatus() === "cellular";
   const request = useMutation({
@@ -35,7 +38,7 @@ export function OfflineActions({ missionId, status }: OfflineActionsProps): Reac
   });
   const { phase, maps, isPending, savedByteCount, plannedByteCount, totalByteCount } = status;
   const isRequested = maps[0].request?.extent === "complete";
-  const isMeasuring = phase === "downloading" && totalByteCount === null;
+  const isMeasuring = isPending && totalByteCount === null;
   const isAllPlanned = isRequested || isMeasuring || plannedByteCount === totalByteCount;
 
   async function confirmRemoval(): Promise<void> {
@@ -59,6 +62,9 @@ export function OfflineActions({ missionId, status }: OfflineActionsProps): Reac
             onPress={() => request.mutate("complete")}
           />
         )}
+        {(phase === "interrupted" || phase === "storage_full") && (
+          <Button label="Try again" icon={RotateCw} onPress={retryDownloads} />
+        )}
         {phase === "saved" && !isRequested && (
           <Button
             variant="secondary"
@@ -67,12 +73,19 @@ export function OfflineActions({ missionId, status }: OfflineActionsProps): Reac
             onPress={() => request.mutate("complete")}
           />
         )}
-        {(savedByteCount > 0 || isPending) && (
+        {savedByteCount > 0 && (
           <Button
             variant="danger"
             label="Remove from this phone"
             icon={Trash}
             onPress={confirmRemoval}
+          />
+        )}
+        {savedByteCount === 0 && isPending && (
+          <Button
+            variant="secondary"
+            label="Cancel download"
+            onPress={() => request.mutate("none")}
           />
         )}
       </ButtonRow>

@@ -16,39 +16,42 @@ import { ListRow } from "../../ui/ListRow.tsx";
 import { ModalSheet } from "../../ui/ModalSheet.tsx";
 import { ProgressBar } from "../../ui/ProgressBar.tsx";
 import { Column } from "../../ui/Stack.tsx";
+import { useColors } from "../../ui/theme.ts";
 import { useField } from "../fields/useField.ts";
 import type { Flight } from "../fields/useFlights.ts";
 import { getPackName } from "./basemap-downloader.ts";
 import { measureMaps } from "./map-downloader.ts";
 import { describeOfflineStatus, formatSavedSize } from "./offline-description.ts";
-import type { OfflineStatus } from "./offline-status.ts";
 import { getTotalByteCount, type OfflineMap } from "./offline-store.ts";
 import { OfflineActions } from "./OfflineActions.tsx";
 import { useOfflineQueue } from "./OfflineMapsProvider.tsx";
+import { useOfflineStatus } from "./useOfflineStatus.ts";
 
 const PACK_POLL_INTERVAL_MILLIS = 1000;
 
 interface OfflineSheetProps {
   flight: Flight;
-  status: OfflineStatus;
   onClose: () => void;
 }
 
-export function OfflineSheet({ flight, status, onClose }: OfflineSheetProps): ReactElement {
+export function OfflineSheet({ flight, onClose }: OfflineSheetProps): ReactElement | null {
   const account = useAccount();
   const { files } = useOfflineQueue();
-  const { label, ...bannerProps } = describeOfflineStatus(status);
-  const maps = sortBy(status.maps, [
+  const status = useOfflineStatus(flight);
+  const maps = sortBy(status?.maps ?? [], [
     ({ product }) => productTypeSchema.options.indexOf(product.type),
   ]);
   // The queue measures only what it downloads, and the user needs the size to decide.
   useQuery({
     queryKey: ["map-measurement", flight.missionId],
     queryFn: () => measureMaps({ account, files }, maps).then(() => null),
+    enabled: status !== null,
     retry: false,
     gcTime: 0,
   });
+  if (!status) return null;
 
+  const { label, ...bannerProps } = describeOfflineStatus(status);
   return (
     <ModalSheet
       title={`Maps of ${formatLongDate(flight.flownAt)}`}
@@ -75,12 +78,16 @@ export function OfflineSheet({ flight, status, onClose }: OfflineSheetProps): Re
 }
 
 function MapRow({ map }: { map: OfflineMap }): ReactElement {
+  const { product, savedByteCount } = map;
+  const title = getProductName(product);
   const totalByteCount = getTotalByteCount(map);
+  if (savedByteCount === 0 || totalByteCount === null)
+    return <SizeRow title={title} isSaved={false} size={null} />;
   return (
     <SizeRow
-      title={getProductName(map.product)}
-      isSaved={map.savedByteCount === totalByteCount}
-      size={totalByteCount === null ? null : formatSavedSize(map.savedByteCount, totalByteCount)}
+      title={title}
+      isSaved={savedByteCount === totalByteCount}
+      size={formatSavedSize(savedByteCount, totalByteCount)}
     />
   );
 }
@@ -115,9 +122,12 @@ interface SizeRowProps {
 }
 
 function SizeRow({ title, isSaved, size }: SizeRowProps): ReactElement {
+  const colors = useColors();
+  const Icon = isSaved ? CircleCheck : CircleDashed;
   return (
     <ListRow
-      icon={isSaved ? CircleCheck : CircleDashed}
+      accessible
+      leading={<Icon size={22} color={isSaved ? colors.success : colors.placeholder} />}
       title={title}
       trailing={
         <AppText variant="subtitle" color="textSecondary" isTabular>

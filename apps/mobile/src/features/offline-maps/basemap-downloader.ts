@@ -6,7 +6,7 @@ import { orderBy, partition } from "es-toolkit";
 import { getPackNamePrefix } from "../../account/basemap-packs.ts";
 import { fields } from "../../database/schema/fields.ts";
 import { readUploadConditions } from "../uploads/upload-blocker.ts";
-import { type OfflineContext } from "./offline-context.ts";
+import type { OfflineContext } from "./offline-context.ts";
 
 /** Mapbox refuses a download that would store more unique tile packs on one device. */
 const MAX_TILE_PACK_COUNT = 750;

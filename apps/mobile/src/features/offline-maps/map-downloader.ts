@@ -9,6 +9,7 @@ import {
   type PlannedLevel,
   selectMapsToSave,
 } from "./download-plan.ts";
+import { requireFreeSpace } from "./free-space.ts";
 import { findDownloadBlocker, type OfflineContext } from "./offline-context.ts";
 import {
   hasProduct,
@@ -20,10 +21,6 @@ import {
 import { getProductFileDirectory } from "./product-files.ts";
 
 const CONCURRENT_DOWNLOAD_COUNT = 8;
-/** Left free for notes, flight progress and the operating system. */
-const RESERVED_BYTE_COUNT = 200e6;
-
-export class StorageFullError extends Error {}
 
 /** Reads the manifests of the maps whose size is not known yet. */
 export async function measureMaps(
@@ -68,12 +65,7 @@ async function downloadLevel(
   const { database, fileSystem } = context.account;
   const unsavedFiles = listUnsavedFiles(listLevelFiles(manifest, level), { map, level });
   let remainingByteCount = sumBy(unsavedFiles, ({ byteCount }) => byteCount);
-  const freeByteCount = await fileSystem.getFreeByteCount();
-  if (freeByteCount < remainingByteCount + RESERVED_BYTE_COUNT) {
-    throw new StorageFullError(
-      `Cannot save byteCount=${remainingByteCount} with freeByteCount=${freeByteCount}`,
-    );
-  }
+  await requireFreeSpace(fileSystem, remainingByteCount);
   for (const batch of chunk(unsavedFiles, CONCURRENT_DOWNLOAD_COUNT)) {
     if (signal.aborted) return;
     await downloadBatch(context, map.product.id, batch);

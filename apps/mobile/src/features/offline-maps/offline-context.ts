@@ -8,7 +8,7 @@ import {
 import type { OfflineMap } from "./offline-store.ts";
 import type { ProductFiles } from "./product-files.ts";
 
-export interface OfflineContext extends Pick<Services, "basemap" | "network"> {
+export interface OfflineContext extends Pick<Services, "basemap" | "fileTransfer" | "network"> {
   account: Account;
   files: ProductFiles;
 }

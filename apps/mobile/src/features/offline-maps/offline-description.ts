@@ -25,7 +25,7 @@ const DESCRIPTIONS: Record<OfflinePhase, OfflineDescription> = {
     label: "Partly saved",
     icon: CloudDownload,
     tone: "neutral",
-    message: `A field's newest maps are saved by themselves, up to ${formatByteCount(AUTOMATIC_FIELD_BYTE_COUNT)}. The rest needs a signal until you download it.`,
+    message: `A field's newest maps are saved automatically, up to ${formatByteCount(AUTOMATIC_FIELD_BYTE_COUNT)}. The rest needs a signal until you download it.`,
   },
   not_saved: {
     label: "Save for offline",
@@ -61,7 +61,7 @@ const DESCRIPTIONS: Record<OfflinePhase, OfflineDescription> = {
     label: "Saving interrupted",
     icon: CloudOff,
     tone: "warning",
-    message: "The server didn't send the maps. The download continues by itself where it stopped.",
+    message: "The server didn't answer. The app keeps trying from where it stopped.",
   },
   storage_full: {
     label: "Phone is full",

@@ -4,16 +4,14 @@ import type { Account } from "../../account/account.ts";
 import { fields } from "../../database/schema/fields.ts";
 import { offlineRequests } from "../../database/schema/offline-maps.ts";
 import { products } from "../../database/schema/products.ts";
+import { scoutNotes } from "../../database/schema/scout-notes.ts";
 import { settings } from "../../database/schema/settings.ts";
 import type { Services } from "../../services/services.ts";
 import { createQueueWorker } from "../uploads/queue-worker.ts";
 import { synchronizePacks } from "./basemap-downloader.ts";
-import {
-  deleteSavedFiles,
-  hasPendingWork,
-  saveFieldMaps,
-  StorageFullError,
-} from "./map-downloader.ts";
+import { deleteSavedFiles, hasPendingWork, saveFieldMaps } from "./map-downloader.ts";
+import { StorageFullError } from "./free-space.ts";
+import { createNotePhotoStep } from "./note-photo-downloader.ts";
 import { readOfflineMaps } from "./offline-store.ts";
 import { createProductFiles, type ProductFiles } from "./product-files.ts";
 
@@ -25,23 +23,27 @@ export interface OfflineQueue {
   files: ProductFiles;
   /** A valtio proxy. An entry lasts until the next attempt starts. */
   failuresByFieldId: Partial<Record<string, DownloadFailure>>;
+  /** Repeats the failed downloads without the retry delay. */
+  retryDownloads: () => void;
   /** Aborts the map downloads, which resume at the next start. */
   stop: () => Promise<void>;
 }
 
-/** Keeps the device's maps and basemap packs in step with the account's fields and products. */
+/** Downloads the maps, basemap packs and note photos that the account's records refer to. */
 export function startOfflineQueue(
   account: Account,
   { basemap, fileTransfer, network }: Pick<Services, "basemap" | "fileTransfer" | "network">,
 ): OfflineQueue {
   const transferController = new AbortController();
   const files = createProductFiles(account, fileTransfer, transferController.signal);
-  const context = { account, basemap, network, files };
+  const context = { account, basemap, fileTransfer, network, files };
   const failuresByFieldId = proxy<OfflineQueue["failuresByFieldId"]>({});
   const mapWorker = createQueueWorker(saveMaps);
   const packWorker = createQueueWorker(async (signal) =>
     (await synchronizePacks(context, signal)) > 0 ? RETRY_DELAY_MILLIS : null,
   );
+  const notePhotoWorker = createQueueWorker(createNotePhotoStep(context));
+  const workers = [mapWorker, packWorker, notePhotoWorker];
   let passController = new AbortController();
 
   async function saveMaps(): Promise<number | null> {
@@ -70,8 +72,7 @@ export function startOfflineQueue(
   /** Ends the current pass after its batch of files, and plans again. */
   function restartWorkers(): void {
     passController.abort();
-    mapWorker.wake();
-    packWorker.wake();
+    for (const worker of workers) worker.wake();
   }
 
   const unsubscribers = [
@@ -81,6 +82,7 @@ export function startOfflineQueue(
       // A field is also written when one of its products becomes ready.
       if ([settings, offlineRequests, fields].some(isTableWritten)) restartWorkers();
       else if (isTableWritten(products)) mapWorker.wake();
+      if (isTableWritten(scoutNotes)) notePhotoWorker.wake();
     }),
   ];
   restartWorkers();
@@ -89,8 +91,8 @@ export function startOfflineQueue(
     for (const unsubscribe of unsubscribers) unsubscribe();
     passController.abort();
     transferController.abort();
-    await Promise.all([mapWorker.stop(), packWorker.stop()]);
+    await Promise.all(workers.map((worker) => worker.stop()));
   }
 
-  return { files, failuresByFieldId, stop };
+  return { files, failuresByFieldId, retryDownloads: restartWorkers, stop };
 }

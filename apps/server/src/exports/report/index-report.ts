@@ -42,7 +42,7 @@ function createHistogram(statistics: IndexStatistics, style: IndexStyle): Block 
     title: "Color scale",
     bars: intervals.map(({ color, areaM2 }) => ({
       color: formatHexColor(color),
-      share: areaM2 / maxAreaM2,
+      fraction: areaM2 / maxAreaM2,
     })),
     ticks: [min, (min + max) / 2, max].map((value) => formatNumber(value, 2)),
   };

@@ -70,5 +70,5 @@ export async function createNoteSection(basemap: Basemap): Promise<Section | nul
     notes.length > blocks.length
       ? `The newest ${blocks.length} of ${formatNumber(notes.length)}`
       : formatCount(notes.length, "note");
-  return { title: "Notes", aside: `${count}, numbered as on page 1`, startsPage: true, blocks };
+  return { title: "Notes", subtitle: `${count}, numbered as on page 1`, startsPage: true, blocks };
 }

@@ -61,7 +61,7 @@ function createQualityTable(products: Product[], units: Units): TableBlock {
   return {
     kind: "table",
     title: "Maps of this flight",
-    headers: ["Map", "Photos used", "Field covered", "Positions within"],
+    headers: ["Map", "Photos used", "Field covered", "GPS accuracy"],
     rows,
     caption: gsdCm
       ? `The orthomosaic's resolution is ${formatQuantity(getGsdQuantity(gsdCm))}.`
@@ -96,5 +96,5 @@ export function createQualitySection(products: Product[], units: Units): Section
       message: advice,
     })),
   ];
-  return { title: "Quality", aside: "", startsPage: false, blocks };
+  return { title: "Quality", subtitle: "", startsPage: false, blocks };
 }

@@ -12,7 +12,7 @@ export function createClassBlock(title: string, classes: ClassArea[], units: Uni
   const rows = classes.toReversed().map((classArea) => ({
     label: formatClassRange(classArea),
     color: classArea.color,
-    share: maxAreaHa > 0 ? classArea.areaHa / maxAreaHa : 0,
+    fraction: maxAreaHa > 0 ? classArea.areaHa / maxAreaHa : 0,
     area: formatArea(classArea.areaHa, units),
   }));
   return { kind: "classes", title, rows };
@@ -26,5 +26,5 @@ export function describeRanking(totalCount: number): string {
 
 export function createProductSection(finding: Finding, blocks: Block[]): Section {
   const { label, value, unit, detail } = finding;
-  return { title: label, aside: `${value} ${unit} · ${detail}`, startsPage: true, blocks };
+  return { title: label, subtitle: `${value} ${unit} · ${detail}`, startsPage: true, blocks };
 }

@@ -29,7 +29,7 @@ import type { ReportMap } from "./report-model.ts";
 const ASPECT_RATIO = 1.5;
 /** About 200 dpi across the page. */
 const IMAGE_WIDTH_PX = 1500;
-const MAX_SCALE_BAR_SHARE = 0.2;
+const MAX_SCALE_BAR_WIDTH_RATIO = 0.2;
 
 /** What all maps of one report share. */
 export interface Basemap {
@@ -92,11 +92,14 @@ function createScaleBar({ source, bounds }: Basemap): ReportMap["scaleBar"] {
   const center = getBoundsCenter(bounds);
   const [, , east] = bounds;
   const widthM = 2 * createLocalProjection(center).toLocal({ lat: center.lat, lng: east }).eastM;
-  const { label, lengthM } = chooseScale(MAX_SCALE_BAR_SHARE * widthM, source.request.units);
+  const { label, lengthM } = chooseScale(MAX_SCALE_BAR_WIDTH_RATIO * widthM, source.request.units);
   return { label, width: lengthM / widthM };
 }
 
-function placeMarkers({ bounds, canvas }: Basemap, { markers }: MapContent): ReportMap["markers"] {
+function projectMarkers(
+  { bounds, canvas }: Basemap,
+  { markers }: MapContent,
+): ReportMap["markers"] {
   if (!markers) return [];
   return markers.positions.flatMap((position, index) => {
     if (!isInBounds(position, bounds)) return [];
@@ -133,7 +136,7 @@ export async function createMapBlock(basemap: Basemap, content: MapContent): Pro
     image: await flattenLayers(canvas, compact(layers)),
     aspectRatio: canvas.width / canvas.height,
     scaleBar: createScaleBar(basemap),
-    markers: placeMarkers(basemap, content),
+    markers: projectMarkers(basemap, content),
     key,
   };
 }

@@ -39,10 +39,15 @@ export type Block =
   | {
       kind: "classes";
       title: string;
-      /** `share` is relative to the largest class. */
-      rows: { label: string; color: string; share: number; area: string }[];
+      /** `fraction` is relative to the largest class. */
+      rows: { label: string; color: string; fraction: number; area: string }[];
     }
-  | { kind: "histogram"; title: string; bars: { color: string; share: number }[]; ticks: string[] }
+  | {
+      kind: "histogram";
+      title: string;
+      bars: { color: string; fraction: number }[];
+      ticks: string[];
+    }
   | {
       kind: "photos";
       title: string;
@@ -60,7 +65,7 @@ export type Block =
 
 export interface Section {
   title: string;
-  aside: string;
+  subtitle: string;
   startsPage: boolean;
   blocks: Block[];
 }

@@ -80,7 +80,7 @@ function describeSearch(
       kind: "notice",
       tone: "neutral",
       title: "What this map can miss",
-      message: `These photos show weeds from ${diameter} across. Smaller ones, and those under the crop, are missed.`,
+      message: `Weeds under ${diameter} across, or hidden by the crop, don't show.`,
     },
   ];
 }

@@ -3,9 +3,9 @@ import type { MultiPolygon, Point, Polygon, Position } from "geojson";
 export type LayerGeometry = Point | Polygon | MultiPolygon;
 
 /** "text", or the count of a numeric column's decimal places. */
-export type ColumnType = "text" | number;
+type ColumnType = "text" | number;
 
-export interface LayerFeature {
+interface LayerFeature {
   geometry: LayerGeometry;
   properties: Record<string, string | number>;
 }

@@ -20,13 +20,13 @@ import type { ProductFiles } from "../../offline-maps/product-files.ts";
 import { getMultiPolygonBounds } from "./geometry.ts";
 import { listPatchTargets, listZoneTargets, type Target } from "./targets.ts";
 
-/** The largest targets keep their own marker at every zoom level. The others are clustered. */
-export const UNCLUSTERED_TARGET_COUNT = 10;
+/** The largest targets have a marker with their rank. The others have a dot. */
+export const NUMBERED_TARGET_COUNT = 10;
 
 interface TargetData {
   targets: Target[];
-  unclusteredMarkers: FeatureCollection;
-  clusteredMarkers: FeatureCollection;
+  numberedMarkers: FeatureCollection;
+  dotMarkers: FeatureCollection;
 }
 
 export interface OrthomosaicLayer {
@@ -66,8 +66,9 @@ function createTargetData(targets: Target[]): TargetData {
   const markers = targets.map((target) => createPointFeature(target, { rank: target.rank }));
   return {
     targets,
-    unclusteredMarkers: createCollection(markers.slice(0, UNCLUSTERED_TARGET_COUNT)),
-    clusteredMarkers: createCollection(markers.slice(UNCLUSTERED_TARGET_COUNT)),
+    // Reversed, so that rank 1 is drawn last.
+    numberedMarkers: createCollection(markers.slice(0, NUMBERED_TARGET_COUNT).reverse()),
+    dotMarkers: createCollection(markers.slice(NUMBERED_TARGET_COUNT)),
   };
 }
 

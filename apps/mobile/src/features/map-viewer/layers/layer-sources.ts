@@ -27,9 +27,6 @@ export const TARGET_COLORS: Record<Target["kind"], string> = {
 /** Independent of the layer's opacity, so that unexamined ground never looks examined. */
 const UNEXAMINED_OPACITY = 0.6;
 
-const TARGET_CLUSTER = { radius: 40, maxZoom: 20 };
-const IS_CLUSTER: MapExpression = ["has", "point_count"];
-
 function createFillLayer(
   id: string,
   fillColor: string | MapExpression,
@@ -52,32 +49,23 @@ function createCoverageSources({ examinedGround, unexaminedGround }: Coverage): 
 
 function createTargetSources(layer: IndexLayer | WeedLayer, kind: Target["kind"]): ShapeSource[] {
   const color = TARGET_COLORS[kind];
-  const rankStyle = {
+  const dotStyle = {
+    circleColor: color,
+    circleRadius: ["interpolate", ["linear"], ["zoom"], 12, 1.5, 16, 3.5],
+    circleStrokeColor: MAP_COLORS.label,
+    circleStrokeWidth: ["interpolate", ["linear"], ["zoom"], 12, 0.5, 16, 1.25],
+  } as const;
+  const numberedLayers = createMarkerLayers(`${kind}-numbered`, {
     color,
-    radius: ["step", ["get", "rank"], 13, 100, 16, 1000, 20],
+    radius: 12,
     text: ["to-string", ["get", "rank"]],
     textColor: MAP_COLORS.label,
-  } as const;
-  const clusterLayers = createMarkerLayers(`${kind}-cluster`, {
-    color: MAP_COLORS.label,
-    radius: ["step", ["get", "point_count"], 11, 10, 14, 100, 18],
-    text: ["concat", "+", ["to-string", ["get", "point_count_abbreviated"]]],
-    textColor: color,
   });
-  const clusteredSource = createShapeSource(`${kind}-clustered`, layer.clusteredMarkers, [
-    ...clusterLayers.map((mapLayer) => ({ ...mapLayer, filter: IS_CLUSTER })),
-    ...createMarkerLayers(`${kind}-single`, rankStyle).map((mapLayer) => ({
-      ...mapLayer,
-      filter: ["!", IS_CLUSTER] as const,
-    })),
-  ]);
   return [
-    { ...clusteredSource, cluster: TARGET_CLUSTER },
-    createShapeSource(
-      `${kind}-largest`,
-      layer.unclusteredMarkers,
-      createMarkerLayers(`${kind}-largest`, rankStyle),
-    ),
+    createShapeSource(`${kind}-dots`, layer.dotMarkers, [
+      { id: `${kind}-dots-circle`, type: "circle", style: dotStyle },
+    ]),
+    createShapeSource(`${kind}-numbered`, layer.numberedMarkers, numberedLayers),
   ];
 }
 

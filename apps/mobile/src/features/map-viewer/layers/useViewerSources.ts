@@ -5,7 +5,11 @@ import {
 import type { LatLng } from "@cropmap/geo";
 import { partition } from "es-toolkit";
 import { useMemo } from "react";
-import { createBoundarySource, createMarkerLayers } from "../../../map/layers.ts";
+import {
+  createBoundarySource,
+  createMarkerLayers,
+  NOTE_MARKER_COLOR,
+} from "../../../map/layers.ts";
 import { createFeatureSource, createPointFeature } from "../../../map/shapes.ts";
 import { useColorRamp } from "../../../map/useColorRamp.ts";
 import type { MapLayer, MapSource, ShapeSource } from "../../../services/map-view.ts";
@@ -15,9 +19,9 @@ import type { Viewer } from "../useViewer.ts";
 import { createLayerSources } from "./layer-sources.ts";
 
 const NOTE_LAYERS = createMarkerLayers("notes", {
-  color: MAP_COLORS.homePoint,
+  color: NOTE_MARKER_COLOR,
   radius: 13,
-  text: "N",
+  text: "!",
   textColor: MAP_COLORS.casing,
 });
 

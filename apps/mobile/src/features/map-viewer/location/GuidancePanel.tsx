@@ -17,7 +17,7 @@ import { usePermission } from "../../../services/usePermission.ts";
 import { AppText } from "../../../ui/AppText.tsx";
 import { IconButton } from "../../../ui/IconButton.tsx";
 import { Column, Row } from "../../../ui/Stack.tsx";
-import { RADIUS, useColors } from "../../../ui/theme.ts";
+import { RADIUS, TEXT_STYLES, useColors } from "../../../ui/theme.ts";
 import { getTargetName, type Target } from "../layers/targets.ts";
 import { calculateCourse, type Course, type Guidance } from "./guidance.ts";
 import type { ScoutLocation } from "./useScoutLocation.ts";
@@ -28,6 +28,7 @@ interface GuidancePanelProps {
   onStop: () => void;
 }
 
+export const MAX_GUIDANCE_FONT_SCALE = 1.3;
 const ICON_SIZE = 40;
 
 /** Once per target, although GPS noise crosses the arrival radius repeatedly. */
@@ -57,11 +58,26 @@ export function GuidancePanel({ guidance, location, onStop }: GuidancePanelProps
     <Row gap={0}>
       <CourseIndicator course={course} location={location} />
       <Column isFlexible>
-        {course ? <CourseText course={course} /> : <MissingFixText />}
+        <View style={styles.course}>
+          {course ? <CourseText course={course} /> : <MissingFixText />}
+        </View>
         <Row gap={0}>
           <Column isFlexible>
-            <AppText variant="bodyStrong">{title}</AppText>
-            <AppText variant="caption" color="textSecondary">
+            <AppText
+              variant="bodyStrong"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_GUIDANCE_FONT_SCALE}
+            >
+              {title}
+            </AppText>
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_GUIDANCE_FONT_SCALE}
+            >
               {formatPatchArea(target.areaM2, units) + accuracy}
             </AppText>
           </Column>
@@ -126,7 +142,12 @@ function CourseIndicator({ course, location }: CourseIndicatorProps): ReactEleme
         </AppText>
       )}
       <View testID="course-arrow" style={{ transform: [{ rotate: `${turnDeg}deg` }] }}>
-        <Navigation size={ICON_SIZE} color={colors.onPrimary} fill={colors.onPrimary} />
+        <Navigation
+          size={ICON_SIZE}
+          strokeWidth={0.75}
+          color={colors.onPrimary}
+          fill={colors.onPrimary}
+        />
       </View>
     </View>
   );
@@ -134,12 +155,13 @@ function CourseIndicator({ course, location }: CourseIndicatorProps): ReactEleme
 
 const styles = StyleSheet.create({
   indicator: {
-    width: 76,
-    height: 76,
+    width: 72,
+    height: 72,
     marginRight: 12,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADIUS.pill,
   },
+  course: { minHeight: TEXT_STYLES.display.lineHeight, justifyContent: "flex-end" },
   north: { position: "absolute", top: 1 },
 });

@@ -1,5 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useRef, useState } from "react";
+import { focusManager } from "@tanstack/react-query";
+import { useEffect, useRef, useState, useSyncExternalStore } from "react";
 import { proxy, ref } from "valtio";
 import type { LocationFix, LocationService } from "../../../services/location.ts";
 import { useServices } from "../../../services/ServicesContext.ts";
@@ -41,10 +42,14 @@ function trackLocation(service: LocationService, location: ScoutLocation): Unsub
   };
 }
 
-/** Asks for the permission once, and follows the phone while the screen is focused. */
+/**
+ * Requests the permission once, and tracks the phone while the screen is visible. The fix is
+ * discarded in the background, so that a note is never placed where the phone was last unlocked.
+ */
 export function useScoutLocation(): ScoutLocation {
   const service = useServices().location;
   const isFocused = useIsFocused();
+  const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   const { status, requestPermission } = usePermission("location");
   const [location] = useState(() => proxy<ScoutLocation>({ fix: null, headingDeg: null }));
   const hasRequested = useRef(false);
@@ -56,8 +61,8 @@ export function useScoutLocation(): ScoutLocation {
   }, [status, requestPermission]);
 
   useEffect(() => {
-    if (status === "granted" && isFocused) return trackLocation(service, location);
-  }, [status, isFocused, service, location]);
+    if (status === "granted" && isFocused && isAppActive) return trackLocation(service, location);
+  }, [status, isFocused, isAppActive, service, location]);
 
   return location;
 }

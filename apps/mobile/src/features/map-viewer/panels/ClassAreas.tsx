@@ -6,6 +6,7 @@ import { useSettings } from "../../../account/AccountContext.ts";
 import { AppText } from "../../../ui/AppText.tsx";
 import { Column, Row } from "../../../ui/Stack.tsx";
 import { useColors } from "../../../ui/theme.ts";
+import { Swatch } from "./Swatch.tsx";
 
 /** A bar per class. `classes` start with the lowest, which is drawn last. */
 export function ClassAreas({ classes }: { classes: ClassArea[] }): ReactElement {
@@ -16,14 +17,14 @@ export function ClassAreas({ classes }: { classes: ClassArea[] }): ReactElement 
     <Column gap={4}>
       {[...classes].reverse().map((row) => (
         <Row key={row.color} accessible>
+          <Swatch color={row.color} />
           <AppText variant="subtitle" style={styles.label}>
             {formatClassRange(row)}
           </AppText>
-          <View style={styles.track}>
+          <View style={[styles.track, { backgroundColor: colors.border }]}>
             <View
               style={[
                 styles.bar,
-                { borderColor: colors.borderStrong },
                 { width: `${(100 * row.areaHa) / maxAreaHa}%`, backgroundColor: row.color },
               ]}
             />
@@ -38,8 +39,8 @@ export function ClassAreas({ classes }: { classes: ClassArea[] }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 10 },
-  track: { flex: 8 },
-  bar: { height: 12, minWidth: 6, borderRadius: 4, borderWidth: StyleSheet.hairlineWidth },
+  label: { flex: 11 },
+  track: { flex: 7, borderRadius: 4 },
+  bar: { height: 12, borderRadius: 4 },
   area: { flex: 5, textAlign: "right" },
 });

@@ -13,9 +13,11 @@ import { Banner } from "../../../ui/Banner.tsx";
 import { SegmentedControl } from "../../../ui/SegmentedControl.tsx";
 import type { IndexLayer } from "../layers/layer-data.ts";
 import type { Viewer } from "../useViewer.ts";
+import { ApproximateBanner } from "./ApproximateBanner.tsx";
 import { ClassAreas } from "./ClassAreas.tsx";
 import { IndexHistogram } from "./IndexHistogram.tsx";
-import { Finding, OpacityRow } from "./PanelParts.tsx";
+import { Finding } from "./Finding.tsx";
+import { OpacityRow } from "./OpacityRow.tsx";
 import { TargetList } from "./TargetList.tsx";
 
 const SCALE_OPTIONS = [
@@ -24,7 +26,7 @@ const SCALE_OPTIONS = [
 ] as const;
 
 const SCALE_HINTS: Record<IndexScale, string> = {
-  fixed: "A color means the same value in every field and on every date.",
+  fixed: "A color means the same value on every map.",
   field: "The colors span this flight's values, which brings out small differences.",
 };
 
@@ -42,11 +44,12 @@ export function IndexPanel({ viewer, layer }: { viewer: Viewer; layer: IndexLaye
   return (
     <>
       <Finding
-        title={`Mean ${statistics.mean.toFixed(2)}`}
-        aside={`${lowArea} below ${lowZoneThreshold.toFixed(2)}`}
+        title={`${vegetationIndex === "vari" ? "Mean VARI" : "Mean"} ${statistics.mean.toFixed(2)}`}
+        detail={`${lowArea} below ${lowZoneThreshold.toFixed(2)}`}
       />
       <IndexHistogram statistics={statistics} indexStyle={indexStyle} />
       <OpacityRow viewer={viewer} />
+      <ApproximateBanner product={viewer.product} />
       <SegmentedControl
         label="Color scale"
         options={SCALE_OPTIONS}

@@ -9,7 +9,9 @@ import { Stat } from "../../../ui/Stat.tsx";
 import { MAP_COLORS } from "../../../ui/theme.ts";
 import type { OrthomosaicLayer } from "../layers/layer-data.ts";
 import type { Viewer } from "../useViewer.ts";
-import { Finding, LegendNote, OpacityRow } from "./PanelParts.tsx";
+import { Finding } from "./Finding.tsx";
+import { LegendNote } from "./LegendNote.tsx";
+import { OpacityRow } from "./OpacityRow.tsx";
 
 interface OrthomosaicPanelProps {
   viewer: Viewer;
@@ -24,20 +26,20 @@ export function OrthomosaicPanel({ viewer, layer }: OrthomosaicPanelProps): Reac
     <>
       <Finding
         title="Orthomosaic"
-        aside={coveragePct === null ? "" : `Covers ${formatCoverage(coveragePct)} of the field`}
+        detail={coveragePct === null ? "" : `Covers ${formatCoverage(coveragePct)} of the field`}
       />
       {approximateAreas.length > 0 && (
         <LegendNote
           color={MAP_COLORS.homePoint}
-          text="Outlined areas are approximate: their photos are placed by the drone's GPS alone."
+          text="Outlined areas are approximate, placed by GPS alone."
         />
       )}
-      <Row isSpread isWrapping style={styles.stats}>
+      <Row isSpread isWrapping style={approximateAreas.length === 0 && styles.stats}>
         <Stat label="Detail" {...getGsdQuantity(gsdCm)} />
         {quality && <Stat label="Photos" value={formatNumber(quality.usedPhotoCount)} />}
         {quality && (
           <Stat
-            label="Position within"
+            label="GPS accuracy"
             {...getHeightQuantity(Math.ceil(quality.positionAccuracyM), units)}
           />
         )}

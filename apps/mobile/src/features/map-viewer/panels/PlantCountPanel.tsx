@@ -13,8 +13,11 @@ import { ListCard } from "../../../ui/Card.tsx";
 import { ListRow } from "../../../ui/ListRow.tsx";
 import type { PlantCountLayer } from "../layers/layer-data.ts";
 import type { Viewer } from "../useViewer.ts";
+import { ApproximateBanner } from "./ApproximateBanner.tsx";
 import { ClassAreas } from "./ClassAreas.tsx";
-import { CoverageNote, Finding, OpacityRow } from "./PanelParts.tsx";
+import { Finding } from "./Finding.tsx";
+import { CoverageNote } from "./LegendNote.tsx";
+import { OpacityRow } from "./OpacityRow.tsx";
 
 interface PlantCountPanelProps {
   viewer: Viewer;
@@ -35,11 +38,12 @@ export function PlantCountPanel({ viewer, layer }: PlantCountPanelProps): ReactE
     <>
       <Finding
         title={formatPopulation(plantCount.plantsPerAcre, units)}
-        aside={emergencePct === null ? "" : `${formatNumber(emergencePct)}% emerged`}
+        detail={emergencePct === null ? "" : `${formatNumber(emergencePct)}% emerged`}
       />
       {layout === "samples" && <CoverageNote coverage={coverage} />}
       <ClassAreas classes={listPopulationClassAreas(plantCount, ramp, units)} />
       <OpacityRow viewer={viewer} />
+      <ApproximateBanner product={viewer.product} />
       {layout === "grid" && <CoverageNote coverage={coverage} />}
       {emergencePct === null && (
         <Banner tone="info" title="Add the seeding rate to see emergence" onPress={editField} />

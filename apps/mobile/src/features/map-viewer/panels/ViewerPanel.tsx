@@ -1,32 +1,21 @@
 import { formatNumber } from "@cropmap/contracts/formatting";
-import type { ProductType } from "@cropmap/contracts/product";
 import { useNavigation } from "@react-navigation/native";
 import Layers from "lucide-react-native/icons/layers";
+import MapPinPlus from "lucide-react-native/icons/map-pin-plus";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import type { ReactElement } from "react";
 import { ListCard } from "../../../ui/Card.tsx";
 import { ListRow } from "../../../ui/ListRow.tsx";
-import { SegmentedControl } from "../../../ui/SegmentedControl.tsx";
-import { Row } from "../../../ui/Stack.tsx";
 import type { Flight } from "../../fields/useFlights.ts";
-import { OfflineBadge } from "../../offline-maps/OfflineBadge.tsx";
-import { GuidancePanel } from "../location/GuidancePanel.tsx";
+import { hasMap } from "../../offline-maps/offline-store.ts";
+import { OfflineRow } from "../../offline-maps/OfflineRow.tsx";
 import type { Viewer } from "../useViewer.ts";
 import { IndexPanel } from "./IndexPanel.tsx";
-import { LayerStatus, StatusMessage } from "./LayerStatus.tsx";
+import { LayerStatus } from "./LayerStatus.tsx";
 import { OrthomosaicPanel } from "./OrthomosaicPanel.tsx";
 import { PlantCountPanel } from "./PlantCountPanel.tsx";
+import { StatusMessage } from "./StatusMessage.tsx";
 import { WeedPanel } from "./WeedPanel.tsx";
-
-function listLayerOptions({ products }: Flight): { value: ProductType; label: string }[] {
-  const indexProduct = products.find(({ type }) => type === "ndvi");
-  return [
-    { value: "orthomosaic", label: "Photo" },
-    { value: "ndvi", label: indexProduct?.stats.vegetationIndex === "vari" ? "Greenness" : "NDVI" },
-    { value: "plant_count", label: "Plants" },
-    { value: "weeds", label: "Weeds" },
-  ];
-}
 
 function LayerPanel({ viewer, flight }: { viewer: Viewer; flight: Flight }): ReactElement {
   const { layer } = viewer;
@@ -46,33 +35,29 @@ function LayerPanel({ viewer, flight }: { viewer: Viewer; flight: Flight }): Rea
 
 export function ViewerPanel({ viewer }: { viewer: Viewer }): ReactElement {
   const navigation = useNavigation();
-  const { field, flight, notes, productType, location, state, actions } = viewer;
-  if (!flight) {
+  const { field, flight, notes, actions } = viewer;
+  if (viewer.state.isPlacingNote) {
     return (
       <StatusMessage
-        icon={Layers}
-        tone="success"
-        title="No maps yet"
-        message="They appear here after a flight. You can already walk the field and add notes."
+        icon={MapPinPlus}
+        tone="info"
+        title="Where is it?"
+        message="Tap the map where the note belongs."
       />
     );
   }
   return (
     <>
-      <SegmentedControl
-        label="Map layer"
-        options={listLayerOptions(flight)}
-        value={productType}
-        onChange={actions.showLayer}
-      />
-      {state.guidance && (
-        <GuidancePanel
-          guidance={state.guidance}
-          location={location}
-          onStop={actions.stopGuidance}
+      {flight ? (
+        <LayerPanel viewer={viewer} flight={flight} />
+      ) : (
+        <StatusMessage
+          icon={Layers}
+          tone="success"
+          title="No maps yet"
+          message="They appear here after a flight. You can already walk the field and add notes."
         />
       )}
-      <LayerPanel viewer={viewer} flight={flight} />
       <ListCard>
         <ListRow
           icon={NotebookPen}
@@ -80,10 +65,10 @@ export function ViewerPanel({ viewer }: { viewer: Viewer }): ReactElement {
           value={formatNumber(notes.length)}
           onPress={() => navigation.navigate("FieldNotes", { fieldId: field.id })}
         />
+        {flight?.products.some(hasMap) && (
+          <OfflineRow flight={flight} onPress={() => actions.openSheet("offline")} />
+        )}
       </ListCard>
-      <Row>
-        <OfflineBadge flight={flight} />
-      </Row>
     </>
   );
 }

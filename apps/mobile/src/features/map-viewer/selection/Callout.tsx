@@ -15,7 +15,9 @@ interface CalloutProps extends PropsWithChildren {
 }
 
 const MARKER_CLEARANCE = 20;
-const EDGE_MARGIN = 8;
+const EDGE_MARGIN = 12;
+const MAX_WIDTH = 320;
+const ARROW_SIZE = 10;
 
 /** A card above `position`, or below it where the header would cover it. */
 export function Callout({
@@ -33,17 +35,27 @@ export function Callout({
 
   const minLeft = viewport.insets.left + EDGE_MARGIN;
   const maxRight = viewport.width - viewport.insets.right - EDGE_MARGIN;
-  const topAbove = point.y - MARKER_CLEARANCE - height;
+  const heightAbove = point.y - viewport.insets.top;
+  const heightBelow = viewport.height - viewport.insets.bottom - point.y;
+  const isAbove = heightAbove >= Math.min(MARKER_CLEARANCE + height, heightBelow);
   const translateX = clamp(point.x - width / 2, minLeft, Math.max(minLeft, maxRight - width));
-  const translateY =
-    topAbove > viewport.insets.top + EDGE_MARGIN ? topAbove : point.y + MARKER_CLEARANCE;
-  const placement = { transform: [{ translateX }, { translateY }], maxWidth: maxRight - minLeft };
+  const translateY = isAbove ? point.y - MARKER_CLEARANCE - height : point.y + MARKER_CLEARANCE;
+  const placement = {
+    transform: [{ translateX }, { translateY }],
+    maxWidth: Math.min(MAX_WIDTH, maxRight - minLeft),
+    // The position depends on the size, which the first layout measures.
+    opacity: width === 0 ? 0 : 1,
+  };
+  const arrowPlacement = {
+    left: clamp(point.x - translateX, RADIUS.button, width - RADIUS.button) - ARROW_SIZE / 2,
+    top: (isAbove ? height : 0) - ARROW_SIZE / 2,
+  };
   return (
     <View
-      aria-live="polite"
       style={[styles.callout, placement, { backgroundColor: colors.surface }]}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
     >
+      <View style={[styles.arrow, arrowPlacement, { backgroundColor: colors.surface }]} />
       <View style={styles.content}>{children}</View>
       <IconButton variant="plain" icon={X} label="Clear selection" onPress={onClose} />
     </View>
@@ -56,6 +68,12 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     borderRadius: RADIUS.button,
     boxShadow: FLOATING_SHADOW,
+  },
+  arrow: {
+    position: "absolute",
+    width: ARROW_SIZE,
+    height: ARROW_SIZE,
+    transform: [{ rotate: "45deg" }],
   },
   content: { flexShrink: 1, paddingLeft: 12, paddingVertical: 10 },
 });

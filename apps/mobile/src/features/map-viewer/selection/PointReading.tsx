@@ -1,14 +1,18 @@
 import { formatCoordinates } from "@cropmap/contracts/formatting";
 import { INDEX_TILE_BYTE_COUNT } from "@cropmap/contracts/index-raster";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { compact } from "es-toolkit";
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { useAccount, useSettings } from "../../../account/AccountContext.ts";
 import { useColorRamp } from "../../../map/useColorRamp.ts";
-import { AppText } from "../../../ui/AppText.tsx";
 import { Row } from "../../../ui/Stack.tsx";
+import { useAnnouncement } from "../../../ui/useAnnouncement.ts";
 import { useOfflineQueue } from "../../offline-maps/OfflineMapsProvider.tsx";
+import { PRODUCT_FILE_QUERY_OPTIONS } from "../layers/product-file-query.ts";
 import { Swatch } from "../panels/Swatch.tsx";
 import type { Viewer } from "../useViewer.ts";
+import { CalloutText } from "./CalloutText.tsx";
 import { type Reading, readLayerAt } from "./readings.ts";
 import type { Tap } from "./selection.ts";
 
@@ -23,6 +27,7 @@ function useReading({ product, layer, state }: Viewer, tap: Tap): UseQueryResult
   const { files } = useOfflineQueue();
   const style = { units: useSettings().units, ramp: useColorRamp(), scale: state.scale };
   return useQuery({
+    ...PRODUCT_FILE_QUERY_OPTIONS,
     queryKey: ["reading", layer && product?.id, tap, style],
     queryFn() {
       if (!product || !layer) return { label: "Selected spot" };
@@ -34,25 +39,27 @@ function useReading({ product, layer, state }: Viewer, tap: Tap): UseQueryResult
         },
       });
     },
-    retry: false,
-    gcTime: 0,
   });
 }
 
 export function PointReading({ viewer, tap }: { viewer: Viewer; tap: Tap }): ReactElement {
-  const { data, isError } = useReading(viewer, tap);
-  const { value, label, detail } = data ?? (isError ? FAILED_READING : PENDING_READING);
+  const { data, errorUpdateCount } = useReading(viewer, tap);
+  const { value, label, detail } =
+    data ?? (errorUpdateCount > 0 ? FAILED_READING : PENDING_READING);
+  useAnnouncement(data && compact([value?.text, label, detail]).join(" "));
   return (
     <>
-      <Row gap={6} isWrapping>
+      <Row gap={6} isWrapping style={styles.value}>
         {value && <Swatch testID="reading-color" color={value.color} />}
-        {value && <AppText variant="title">{value.text}</AppText>}
-        <AppText variant={value ? "captionStrong" : "bodyStrong"}>{label}</AppText>
+        {value && <CalloutText variant="title">{value.text}</CalloutText>}
+        <CalloutText variant={value ? "captionStrong" : "bodyStrong"}>{label}</CalloutText>
       </Row>
-      {detail ? <AppText variant="caption">{detail}</AppText> : null}
-      <AppText variant="caption" color="textSecondary" selectable>
+      {detail ? <CalloutText variant="caption">{detail}</CalloutText> : null}
+      <CalloutText variant="caption" color="textSecondary" selectable>
         {formatCoordinates(tap.position)}
-      </AppText>
+      </CalloutText>
     </>
   );
 }
+
+const styles = StyleSheet.create({ value: { rowGap: 0 } });

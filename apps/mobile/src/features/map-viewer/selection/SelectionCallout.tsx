@@ -6,16 +6,17 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useSettings } from "../../../account/AccountContext.ts";
-import { AppText } from "../../../ui/AppText.tsx";
 import { formatDateTime } from "../../../ui/dates.ts";
 import { Row } from "../../../ui/Stack.tsx";
 import { RADIUS, useColors } from "../../../ui/theme.ts";
 import { Touchable } from "../../../ui/Touchable.tsx";
+import { useAnnouncement } from "../../../ui/useAnnouncement.ts";
 import { ConflictBadge } from "../../notes/ConflictBadge.tsx";
 import { getNoteTitle } from "../../notes/note-form.ts";
 import { describeTarget, getTargetName, type Target } from "../layers/targets.ts";
 import type { Viewer } from "../useViewer.ts";
 import { Callout } from "./Callout.tsx";
+import { CalloutText } from "./CalloutText.tsx";
 import { PointReading } from "./PointReading.tsx";
 import { getSelectedPosition } from "./selection.ts";
 
@@ -38,17 +39,18 @@ export function SelectionCallout({ viewer }: { viewer: Viewer }): ReactElement |
 
 function NoteSummary({ note }: { note: ScoutNote }): ReactElement {
   const navigation = useNavigation();
+  useAnnouncement(getNoteTitle(note));
   return (
     <Touchable
       aria-label={`Edit note: ${getNoteTitle(note)}`}
       onPress={() => navigation.navigate("NoteEditor", { noteId: note.id })}
     >
-      <AppText variant="bodyStrong" numberOfLines={3}>
+      <CalloutText variant="bodyStrong" numberOfLines={2}>
         {getNoteTitle(note)}
-      </AppText>
-      <AppText variant="caption" color="textSecondary">
+      </CalloutText>
+      <CalloutText variant="caption" color="textSecondary">
         {formatDateTime(note.createdAt) + (note.photoId ? " · With photo" : "")}
-      </AppText>
+      </CalloutText>
       {note.isConflictCopy && <ConflictBadge />}
       <ActionLabel icon={Pencil} label="Edit note" />
     </Touchable>
@@ -62,12 +64,13 @@ interface TargetSummaryProps {
 
 function TargetSummary({ target, onNavigate }: TargetSummaryProps): ReactElement {
   const { units } = useSettings();
+  useAnnouncement(getTargetName(target));
   return (
     <Touchable onPress={() => onNavigate(target)}>
-      <AppText variant="bodyStrong">{getTargetName(target)}</AppText>
-      <AppText variant="caption" color="textSecondary">
+      <CalloutText variant="bodyStrong">{getTargetName(target)}</CalloutText>
+      <CalloutText variant="caption" color="textSecondary">
         {describeTarget(target, units)}
-      </AppText>
+      </CalloutText>
       <ActionLabel icon={Navigation} label="Navigate to" />
     </Touchable>
   );
@@ -79,9 +82,9 @@ function ActionLabel({ icon: Icon, label }: { icon: LucideIcon; label: string })
   return (
     <Row gap={6} style={[styles.action, { backgroundColor: colors.primary }]}>
       <Icon size={15} color={colors.onPrimary} />
-      <AppText variant="captionStrong" color="onPrimary">
+      <CalloutText variant="captionStrong" color="onPrimary">
         {label}
-      </AppText>
+      </CalloutText>
     </Row>
   );
 }

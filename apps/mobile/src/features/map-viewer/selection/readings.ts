@@ -74,7 +74,7 @@ async function readIndex(
   };
 }
 
-/** A sample is smaller than a fingertip, so the nearest one takes the tap. */
+/** A sample is smaller than a touch target, so the nearest within `tap.radiusM` matches. */
 export function findTappedCell(plantCount: PlantCount, tap: Tap): PopulationCell | null {
   const cell = findPopulationCell(plantCount, tap.position);
   if (cell || plantCount.layout === "grid") return cell;

@@ -36,7 +36,7 @@
   heading(level: 2, title)
   set text(size: 8.5pt, number-width: "tabular")
   let draw-bar(row) = rect(
-    width: 8pt + row.share * (100% - 8pt), height: 8pt, radius: 2pt,
+    width: 8pt + row.fraction * (100% - 8pt), height: 8pt, radius: 2pt,
     fill: rgb(row.color), stroke: 0.4pt + rgb(row.color).darken(20%),
   )
   grid(
@@ -48,7 +48,7 @@
 
 #let draw-histogram((title, bars, ticks)) = {
   heading(level: 2, title)
-  let draw-bar(bar) = rect(width: 80%, height: 0.5pt + bar.share * 38pt, fill: colors.histogram)
+  let draw-bar(bar) = rect(width: 80%, height: 0.5pt + bar.fraction * 38pt, fill: colors.histogram)
   stack(
     grid(columns: (1fr,) * bars.len(), align: bottom + center, ..bars.map(draw-bar)),
     1pt,

@@ -46,7 +46,7 @@
   if section.startsPage or index == 0 { pagebreak() }
   block(sticky: true, above: 28pt, below: block-gap, grid(
     columns: (auto, 1fr), align: (bottom, bottom + right),
-    heading(section.title), text(size: 10.5pt, fill: colors.secondary, section.aside),
+    heading(section.title), text(size: 10.5pt, fill: colors.secondary, section.subtitle),
   ))
   draw-blocks(section.blocks)
 }

@@ -8,11 +8,9 @@ import type { PlantCount, PopulationCell } from "@cropmap/contracts/plant-count"
 import { sortBy } from "es-toolkit";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import ScanSearch from "lucide-react-native/icons/scan-search";
 import { type ReactElement, useMemo, useState } from "react";
 import { useSettings } from "../../../account/AccountContext.ts";
 import { AppText } from "../../../ui/AppText.tsx";
-import { Button } from "../../../ui/Button.tsx";
 import { IconButton } from "../../../ui/IconButton.tsx";
 import { ModalSheet } from "../../../ui/ModalSheet.tsx";
 import { Column, Row } from "../../../ui/Stack.tsx";
@@ -20,35 +18,21 @@ import { findTappedCell } from "../selection/readings.ts";
 import type { Tap } from "../selection/selection.ts";
 import { EvidencePhoto } from "./EvidencePhoto.tsx";
 
-interface EvidenceProps {
+interface EvidenceSheetProps {
   productId: string;
+  /** Must have a cell. */
   plantCount: PlantCount;
   tap: Tap | null;
+  onClose: () => void;
 }
 
-/** Opens the photo behind the tapped cell, or else behind the cell with the median population. */
-export function EvidenceButton(props: EvidenceProps): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Button
-        variant="secondary"
-        label="See the plants"
-        icon={ScanSearch}
-        isDisabled={props.plantCount.cells.length === 0}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <EvidenceSheet {...props} onClose={() => setIsOpen(false)} />}
-    </>
-  );
-}
-
-function EvidenceSheet({
+/** Starts at the photo of the tapped cell, or else of the cell with the median population. */
+export function EvidenceSheet({
   productId,
   plantCount,
   tap,
   onClose,
-}: EvidenceProps & { onClose: () => void }): ReactElement {
+}: EvidenceSheetProps): ReactElement {
   const cells = useMemo(() => sortBy(plantCount.cells, ["plantsPerAcre"]), [plantCount]);
   const [cellIndex, setCellIndex] = useState(() => {
     const tappedCell = tap && findTappedCell(plantCount, tap);
