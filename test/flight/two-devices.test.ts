@@ -14,7 +14,8 @@ import {
   createMission,
 } from "../../apps/server/test/support/records.ts";
 import { startTestServer } from "../../apps/server/test/support/test-server.ts";
-import { openPhone, synchronizeInOrder } from "../sync/support.ts";
+import { openPhone } from "../support/test-phone.ts";
+import { synchronizeInOrder } from "../sync/support.ts";
 import { startMapping, waitForLanding } from "./support.ts";
 
 const server = await startTestServer();
