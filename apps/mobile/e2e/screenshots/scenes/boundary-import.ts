@@ -1,21 +1,12 @@
 import { DEFAULT_FIELD } from "@cropmap/farm-simulator/landscape";
 import { range } from "es-toolkit";
-import type { Geometry } from "geojson";
 import { createSquare } from "../../../../../packages/geo/test/shapes.ts";
 import { pickTextFile } from "../support/actions.ts";
+import { createGeoJson } from "../support/boundary-file.ts";
 import { LONG_FIELD_NAME, saveField } from "../support/farm-records.ts";
 import { injectQueryFault } from "../support/faults.ts";
 import { FIELD_SHAPES } from "../support/field-shapes.ts";
 import type { SceneContext } from "../support/scene.ts";
-
-function createGeoJson(entries: { name: string; crop?: string; geometry: Geometry }[]) {
-  const features = entries.map(({ geometry, ...properties }) => ({
-    type: "Feature",
-    properties,
-    geometry,
-  }));
-  return JSON.stringify({ type: "FeatureCollection", features });
-}
 
 const GARDEN = { name: "Garden", geometry: createSquare(0.01) };
 const FARM_FILE = createGeoJson([

@@ -31,6 +31,7 @@ import { captureSettings, captureStorageStates, captureSyncProblems } from "./se
 import { captureIncompleteImport, captureUploadQueue } from "./upload-problems.ts";
 import { captureUnfinishedMaps } from "./unfinished-maps.ts";
 import { captureUploads } from "./uploads.ts";
+import { captureWholeWorkflow } from "./whole-workflow.ts";
 
 export const SCENES: Record<string, Scene> = {
   "sign-in": captureSignIn,
@@ -65,6 +66,7 @@ export const SCENES: Record<string, Scene> = {
   "sync-problems": captureSyncProblems,
   "query-states": captureQueryStates,
   "app-error": captureErrorBoundary,
+  "whole-workflow": captureWholeWorkflow,
   "crop-health": captureCropHealth,
   "map-viewer": captureMapViewer,
   guidance: captureGuidance,
