@@ -16,12 +16,17 @@ function isHiddenPath(relativePath: string): boolean {
   return relativePath.split(sep).some((segment) => segment.startsWith("."));
 }
 
-export async function listInputFiles(inputDirectory: string): Promise<InputFile[]> {
-  const status = await stat(inputDirectory).catch(() => null);
-  if (!status?.isDirectory())
+/** `excludedPaths` are absolute. */
+export async function listInputFiles(
+  inputDirectory: string,
+  excludedPaths: string[],
+): Promise<InputFile[]> {
+  const stats = await stat(inputDirectory).catch(() => null);
+  if (!stats?.isDirectory())
     throw new Error(`--input-directory ${inputDirectory} is not a directory`);
   const fileNames = (await readdir(inputDirectory, { recursive: true }))
     .filter((fileName) => PHOTO_EXTENSION_PATTERN.test(fileName) && !isHiddenPath(fileName))
+    .filter((fileName) => !excludedPaths.includes(resolve(inputDirectory, fileName)))
     .sort();
   if (fileNames.length === 0)
     throw new Error(`--input-directory ${inputDirectory} holds no JPEG or TIFF file`);

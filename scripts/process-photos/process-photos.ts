@@ -1,6 +1,6 @@
 import { existsSync } from "node:fs";
 import { mkdir, mkdtemp, rename, rm, writeFile } from "node:fs/promises";
-import { join } from "node:path";
+import { join, resolve } from "node:path";
 import { type InputFile, listInputFiles } from "./input-files.ts";
 import { type PhotoSetResult, processPhotoSet } from "./photo-set.ts";
 import { createReport, type Report } from "./report.ts";
@@ -72,7 +72,8 @@ async function moveOutput(stagingDirectory: string, outputDirectory: string): Pr
 /** Works in a temporary directory, so that a failed run leaves the earlier output unchanged. */
 export async function processPhotos(options: ProcessOptions): Promise<Report> {
   const { inputDirectory, outputDirectory, geotiff, workerCount } = options;
-  const files = await listInputFiles(inputDirectory);
+  const outputPaths = OUTPUT_NAMES.map((name) => resolve(outputDirectory, name));
+  const files = await listInputFiles(inputDirectory, outputPaths);
   assertReplaceableOutput(outputDirectory);
   await mkdir(outputDirectory, { recursive: true });
   const temporaryDirectory = await mkdtemp(join(outputDirectory, ".processing-"));

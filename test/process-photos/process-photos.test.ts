@@ -1,4 +1,4 @@
-import { mkdirSync, readdirSync, writeFileSync } from "node:fs";
+import { copyFileSync, mkdirSync, readdirSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import {
   CAMERAS,
@@ -25,10 +25,14 @@ test("registers the photos in the subdirectories of a memory card", () => {
   expect(report.registeredPhotoCount).toBe(photos.length);
 });
 
-test("names each rejected file with its reason, and ignores hidden files", () => {
+test("names each rejected file with its reason", () => {
   expect(report.rejectedPhotos).toEqual([
     { fileName: "notes.jpg", reason: "This file isn't a JPEG or TIFF photo." },
   ]);
+});
+
+test("does not count hidden files", () => {
+  expect(report.photoCount).toBe(photos.length + 1);
 });
 
 test("reports no NDVI for color photos", () => {
@@ -75,4 +79,13 @@ test("refuses to replace a tiles directory that it did not write", () => {
   mkdirSync(join(occupiedDirectory, "tiles"));
 
   expect(runProcessPhotos(cardDirectory, occupiedDirectory).stderr).toContain("holds tiles");
+});
+
+test("does not read its own GeoTIFF as a photo", () => {
+  const directory = createDirectory();
+  for (const name of ["report.json", "orthomosaic.tif"]) {
+    copyFileSync(join(outputDirectory, name), join(directory, name));
+  }
+
+  expect(runProcessPhotos(directory, directory).stderr).toContain("holds no JPEG or TIFF file");
 });
