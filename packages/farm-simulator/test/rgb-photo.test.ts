@@ -1,4 +1,4 @@
-import { calculateDistanceM } from "@cropmap/geo";
+import { measureDistanceM } from "@cropmap/geo";
 import { createByteSource, readPhotoMetadata } from "@cropmap/photo-metadata";
 import { mean } from "es-toolkit/math";
 import sharp from "sharp";
@@ -13,7 +13,7 @@ import {
   projectToGround,
   resizeCamera,
 } from "../src/index.ts";
-import { createExactCapture, readRegion } from "./support.ts";
+import { createExactCapture, farmProjection, readRegion } from "./support.ts";
 
 const camera = resizeCamera(CAMERAS["mini-4-pro"], 400);
 const lake = createLandscape({ pond: { center: FARM_CENTER, radiusM: 200 } });
@@ -50,7 +50,9 @@ test("every green pixel projects onto a true plant", async () => {
   const landscape = createLandscape({ plantScale: 0.3, hasWeeds: false, reliefM: 30 });
   const capture = createExactCapture({ altitudeM: 3, yawDeg: 33 });
   capture.pose.rightTiltDeg = 5;
-  const plants = landscape.listPlants(createRectangle(FARM_CENTER, 8, 8));
+  const plants = landscape
+    .listPlants(createRectangle(FARM_CENTER, 8, 8))
+    .map(farmProjection.toLocal);
 
   const pixels = await sharp(await renderPhoto(capture, landscape))
     .raw()
@@ -63,8 +65,8 @@ test("every green pixel projects onto a true plant", async () => {
       x: (index % camera.widthPx) + 0.5,
       y: Math.floor(index / camera.widthPx) + 0.5,
     };
-    const ground = projectToGround(landscape, camera, capture.pose, pixel);
-    distancesM.push(Math.min(...plants.map((position) => calculateDistanceM(position, ground))));
+    const ground = farmProjection.toLocal(projectToGround(landscape, camera, capture.pose, pixel));
+    distancesM.push(Math.min(...plants.map((position) => measureDistanceM(position, ground))));
   }
   expect(distancesM.length).toBeGreaterThan(500);
   expect(Math.max(...distancesM)).toBeLessThan(0.08);

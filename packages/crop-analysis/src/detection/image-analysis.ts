@@ -11,7 +11,8 @@ import { isBlurred } from "../vegetation/blur.ts";
 import { calculateCover, findVegetation, type Vegetation } from "../vegetation/vegetation.ts";
 import { classifyBlobs, listFallowWeedBlobs } from "../weeds/classification.ts";
 import { detectWeeds } from "../weeds/weed-detection.ts";
-import type { Calibration, RowCalibration, ScaledImage } from "./calibration.ts";
+import type { Calibration, ScaledImage } from "./calibration.ts";
+import type { RowCalibration } from "./row-calibration.ts";
 
 const SQUARE_CENTIMETERS_PER_SQUARE_METER = 10_000;
 /** Under more weeds than this, the rows hold weeds that would be counted as crop. */

@@ -5,11 +5,11 @@ import {
   calibrateDetection,
   CALIBRATION_SAMPLE_COUNT,
   CALIBRATION_SAMPLE_SIZE_CM,
-  type CropSettings,
   extractCalibrationSample,
   type ScaledImage,
 } from "./calibration.ts";
 import { analyzeImage, type ImageAnalysis } from "./image-analysis.ts";
+import type { CropSettings } from "./row-calibration.ts";
 
 const MIN_IMAGE_SIZE_CM = 30;
 

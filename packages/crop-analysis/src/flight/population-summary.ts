@@ -1,13 +1,7 @@
-import {
-  PLANT_COUNT_VERSION,
-  type PlantCount,
-  type PlantCountResult,
-  type PopulationCell,
-} from "@cropmap/contracts/plant-count";
-import { createLocalProjection, getBounds, SQUARE_METERS_PER_ACRE, toLatLng } from "@cropmap/geo";
-import { bisectRight, sort, sum } from "d3-array";
+import { PLANT_COUNT_VERSION, type PlantCountResult } from "@cropmap/contracts/plant-count";
+import { sort, sum } from "d3-array";
 import { round } from "es-toolkit/math";
-import { type CellAccumulator, mergeSlivers } from "./cell-accumulator.ts";
+import type { CellAccumulator } from "./cell-accumulator.ts";
 import {
   addCoverage,
   type CoverageAccumulator,
@@ -16,27 +10,17 @@ import {
   summarizeCoverage,
 } from "./coverage.ts";
 import type { CellCount, CropAnalysisPlan, PhotoCount, PhotoResult } from "./crop-flight.ts";
-import { calculateClassBreaks, summarizeClasses } from "./population-classes.ts";
+import { calculatePlantsPerAcre, summarizeCells } from "./population-cells.ts";
 import { getGridCell } from "./population-grid.ts";
-import {
-  calculateAreaM2,
-  getCenter,
-  intersectRegions,
-  toMultiPolygon,
-  toRoundedLatLng,
-} from "./region.ts";
+import { intersectRegions } from "./region.ts";
 import { calculateSamplingMargin } from "./sampling-margin.ts";
 import {
   addArea,
   addSpacing,
   calculateScaledAreaM2,
   chooseScale,
-  type Scale,
   type SpacingAccumulator,
 } from "./scale-correction.ts";
-
-/** On less ground, a few skips change the class of a cell. */
-const MIN_CELL_AREA_M2 = 40;
 
 export interface PopulationAccumulator {
   coverage: CoverageAccumulator;
@@ -87,44 +71,6 @@ export function addPhotoCount(
   }
 }
 
-function calculatePlantsPerAcre(plantCount: number, areaM2: number): number {
-  return Math.round((plantCount * SQUARE_METERS_PER_ACRE) / areaM2);
-}
-
-function describeCells(
-  allCells: CellAccumulator[],
-  scale: Scale,
-  plan: CropAnalysisPlan,
-): Pick<PlantCount, "cells" | "classes"> {
-  const projection = createLocalProjection(plan.origin);
-  const mergedCells = plan.grid ? mergeSlivers(allCells, plan.grid, scale) : allCells;
-  const accumulators = mergedCells.filter(
-    ({ area }) => calculateScaledAreaM2(area, scale) >= MIN_CELL_AREA_M2,
-  );
-  const populations = accumulators.map(({ weightedPlantCount, area }) =>
-    calculatePlantsPerAcre(weightedPlantCount, calculateScaledAreaM2(area, scale)),
-  );
-  const breaks = calculateClassBreaks(populations, plan.planting.seedingRatePerAcre);
-  const cells = accumulators.map((cell, index): PopulationCell => {
-    const outline = toMultiPolygon(cell.outline, projection);
-    return {
-      id: cell.largestPart.evidenceId,
-      ...toRoundedLatLng(getCenter(cell.outline), projection),
-      plantsPerAcre: populations[index],
-      plantCount: cell.plantCount,
-      examinedAreaM2: round(calculateScaledAreaM2(cell.area, scale), 1),
-      classIndex: bisectRight(breaks, populations[index]),
-      bounds: getBounds(outline.coordinates.flat(2).map(toLatLng)),
-      outline,
-    };
-  });
-  const areaPerSampleM2 = calculateAreaM2(plan.field) / cells.length;
-  const areasM2 = accumulators.map(({ outline }) =>
-    plan.grid ? calculateAreaM2(outline) : areaPerSampleM2,
-  );
-  return { cells, classes: summarizeClasses(breaks, cells, areasM2) };
-}
-
 export function summarizePopulation(
   accumulator: PopulationAccumulator,
   plan: CropAnalysisPlan,
@@ -140,7 +86,7 @@ export function summarizePopulation(
   const plantCount = sum(accumulators, (cell) => cell.plantCount);
   const areaM2 = sum(accumulators, ({ area }) => calculateScaledAreaM2(area, scale));
   const plantsPerAcre = calculatePlantsPerAcre(plantCount, areaM2);
-  const { cells, classes } = describeCells(accumulators, scale, plan);
+  const { cells, classes } = summarizeCells(accumulators, scale, plan);
   return {
     version,
     status: "counted",

@@ -117,7 +117,7 @@ export function findPatches(survey: WeedSurvey): Patch[] {
     .sort((a, b) => Math.round(b.areaM2) - Math.round(a.areaM2) || b.leafAreaM2 - a.leafAreaM2);
 }
 
-export function describePatch(
+export function summarizePatch(
   { groups, ground, areaM2, leafAreaM2 }: Patch,
   rank: number,
   projection: LocalProjection,

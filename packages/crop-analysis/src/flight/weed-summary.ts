@@ -18,7 +18,7 @@ import {
 } from "./coverage.ts";
 import type { CropAnalysisPlan, PhotoResult, WeedGroup } from "./crop-flight.ts";
 import { toRoundedLatLng } from "./region.ts";
-import { describePatch, findPatches } from "./weed-patches.ts";
+import { summarizePatch, findPatches } from "./weed-patches.ts";
 
 const INITIAL_GROUP_SIZE_M = 0.04;
 
@@ -101,7 +101,7 @@ export function summarizeWeeds(
     }),
     patches: patches
       .slice(0, MAX_WEED_PATCH_COUNT)
-      .map((patch, index) => describePatch(patch, index + 1, projection)),
+      .map((patch, index) => summarizePatch(patch, index + 1, projection)),
     patchCount: patches.length,
     patchAreaHa: toHectares(sum(patches, ({ areaM2 }) => areaM2)),
   };

@@ -72,7 +72,7 @@ function estimatePlantShape(
 /** Sorting a typed array is several times faster than d3's `median` at this size. */
 function calculateMedianMass(plants: Plant[]): number {
   const sortedMasses = new Float64Array(plants.map(({ mass }) => mass)).sort();
-  return quantileSorted(sortedMasses, 0.5) ?? 1;
+  return quantileSorted([...sortedMasses], 0.5) ?? 1;
 }
 
 function estimateTileMasses(segments: Plant[], rows: RowField): number[] {

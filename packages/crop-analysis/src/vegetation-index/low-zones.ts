@@ -83,42 +83,49 @@ function listCellIndices(polygon: Polygon, region: PixelRegion): number[] {
   return indices;
 }
 
+function getGridPosition({ z, left, top }: PixelRegion, x: number, y: number): LatLng {
+  return unprojectWorldPixel({ x: left + x, y: top + y }, z);
+}
+
+/** `position` is the minimum of `smoothed` inside `polygon`. */
+function measureZone(
+  polygon: Polygon,
+  { region, valueSums, valueCounts }: ValueGrid,
+  smoothed: Float32Array,
+): Pick<LowIndexZone, "position" | "meanValue"> {
+  const indices = listCellIndices(polygon, region);
+  const lowestIndex = least(indices, (index) => smoothed[index])!;
+  const column = lowestIndex % region.width;
+  const row = Math.floor(lowestIndex / region.width);
+  return {
+    position: getGridPosition(region, column + 0.5, row + 0.5),
+    meanValue:
+      sum(indices, (index) => valueSums[index]) / sum(indices, (index) => valueCounts[index]),
+  };
+}
+
 /** Outlines the areas where the smoothed index is clearly below the rest of the field. */
 export function findLowZones(
   grid: ValueGrid,
   vegetationIndex: VegetationIndex,
 ): Pick<IndexSummary, "lowZoneThreshold" | "lowZones"> {
-  const { z, left, top, width, height } = grid.region;
   const smoothed = smoothValues(grid);
   const lowZoneThreshold = calculateThreshold(smoothed, vegetationIndex);
   // Beside NaN, an outline would run through the centers of the zone's outer cells and omit them.
   const deficits = smoothed.map((value) =>
     Number.isNaN(value) ? -MIN_DEFICITS[vegetationIndex] : lowZoneThreshold - value,
   );
-  const toLatLng = (x: number, y: number): LatLng =>
-    unprojectWorldPixel({ x: left + x, y: top + y }, z);
-
-  function describeZone({
-    polygon,
-    areaM2,
-  }: Pick<LowIndexZone, "polygon" | "areaM2">): LowIndexZone {
-    const indices = listCellIndices(polygon, grid.region);
-    const lowestIndex = least(indices, (index) => smoothed[index])!;
-    const position = toLatLng((lowestIndex % width) + 0.5, Math.floor(lowestIndex / width) + 0.5);
-    const meanValue =
-      sum(indices, (index) => grid.valueSums[index]) /
-      sum(indices, (index) => grid.valueCounts[index]);
-    return { polygon, position, areaM2, meanValue };
-  }
-
-  const lowZones = traceContours(
-    { values: deficits, columnCount: width, rowCount: height, toLatLng },
-    0,
-  )
+  const contourGrid = {
+    values: deficits,
+    columnCount: grid.region.width,
+    rowCount: grid.region.height,
+    toLatLng: (x: number, y: number) => getGridPosition(grid.region, x, y),
+  };
+  const lowZones = traceContours(contourGrid, 0)
     .map((polygon) => ({ polygon, areaM2: calculateAreaHa(polygon) * SQUARE_METERS_PER_HECTARE }))
     .filter(({ areaM2 }) => areaM2 >= MIN_ZONE_AREA_M2)
     .sort((a, b) => b.areaM2 - a.areaM2)
     .slice(0, MAX_ZONE_COUNT)
-    .map(describeZone);
+    .map((zone) => ({ ...zone, ...measureZone(zone.polygon, grid, smoothed) }));
   return { lowZoneThreshold, lowZones };
 }

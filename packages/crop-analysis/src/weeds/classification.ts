@@ -1,10 +1,10 @@
 import { clamp } from "es-toolkit/math";
 import { calculateDistanceCm, type FindNearby, indexPoints } from "../numeric/point-grid.ts";
 import { calculateWeightedMedianMass } from "../numeric/statistics.ts";
+import { getRowOffsetCm } from "../rows/row-field.ts";
 import type { RowScene } from "../rows/row-scene.ts";
 import { type Blob, isCompound, isOnBorder } from "../vegetation/blobs.ts";
 import type { Vegetation } from "../vegetation/vegetation.ts";
-import { getRowOffsetCm } from "../rows/row-field.ts";
 import { type AppearanceModel, calculateAppearanceLogit, measureAppearance } from "./appearance.ts";
 import { type ClassifiedBlobs, splitCompoundBlob, splitIntoWeeds } from "./compound-blobs.ts";
 import { calculatePositionLogit } from "./row-position.ts";

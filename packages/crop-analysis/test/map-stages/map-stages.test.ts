@@ -6,13 +6,21 @@ import {
   FARM_CENTER,
   planCaptures,
 } from "@cropmap/farm-simulator";
-import { calculateDistanceM, createLocalProjection, isInPolygon } from "@cropmap/geo";
-import { alignFlight } from "@cropmap/photogrammetry/alignment";
+import {
+  calculateDistanceM,
+  createLocalProjection,
+  getPolygonBounds,
+  isInPolygon,
+} from "@cropmap/geo";
+import { renderOrthomosaicPreview } from "@cropmap/photogrammetry/mosaic";
 import { cross, least, mean, range } from "d3-array";
-import { expect, test } from "vitest";
+import sharp from "sharp";
+import { beforeAll, describe, expect, test } from "vitest";
+import { alignFlight } from "../../../photogrammetry/test/support/align-flight.ts";
 import { createMemoryStore } from "../../../photogrammetry/test/support/memory-store.ts";
 import {
   finishIndexRaster,
+  finishOrthomosaic,
   getPhotoSetStore,
   planMaps,
   renderMapBlock,
@@ -28,7 +36,10 @@ const STRESS_ZONE = least(DEFAULT_FIELD.stressZones, ({ center }) =>
 const FLOWN_AREA = createRectangle(FARM_CENTER, 50, 80);
 const ROW_SPACING_M = DEFAULT_FIELD.rowSpacingCm / 100;
 
-async function createIndexProduct(landscape, { bands = ["red", "nir"], area = FLOWN_AREA } = {}) {
+async function createIndexProduct(
+  landscape,
+  { bands = ["red", "nir"], area = FLOWN_AREA, orthomosaicStore = null } = {},
+) {
   const pattern = { type: "grid", frontOverlapPct: 60, sideOverlapPct: 60 };
   const captures = planCaptures({
     landscape,
@@ -41,7 +52,7 @@ async function createIndexProduct(landscape, { bands = ["red", "nir"], area = FL
   const grouping = await prepareAndGroup(files);
   const [photoSet] = grouping.photoSets;
   const store = getPhotoSetStore(grouping.store, photoSet.source);
-  const [orthomosaicStore, indexStore] = [createMemoryStore(), createMemoryStore()];
+  const indexStore = createMemoryStore();
   await alignFlight({ photoIds: photoSet.photoIds, store });
   const { blockCount } = await planMaps({ photoSet, boundary: DEMO_AREA, workerCount: 2, store });
   for (const blockIndex of range(blockCount)) {
@@ -53,7 +64,7 @@ async function createIndexProduct(landscape, { bands = ["red", "nir"], area = FL
     });
   }
   const summary = await finishIndexRaster({ store, indexStore });
-  return { summary, readValue: await createValueReader(summary, indexStore) };
+  return { store, summary, readValue: await createValueReader(summary, indexStore) };
 }
 
 function listGridPositions(center, eastOffsetsM, northOffsetsM) {
@@ -95,12 +106,28 @@ test("measures the NDVI of young corn within 0.02, over squares of three rows", 
   ).toBeLessThanOrEqual(0.02);
 });
 
-test("measures NDVI within 0.02 from a single capture", async () => {
-  const product = await createIndexProduct(CLOSED_CANOPY, {
-    area: createRectangle(FARM_CENTER, 1, 1),
+describe("a single capture of a closed canopy", () => {
+  const orthomosaicStore = createMemoryStore();
+  let product;
+
+  beforeAll(async () => {
+    const area = createRectangle(FARM_CENTER, 1, 1);
+    product = await createIndexProduct(CLOSED_CANOPY, { area, orthomosaicStore });
   });
 
-  expect(await calculateMeanAbsoluteError(product, CLOSED_CANOPY)).toBeLessThanOrEqual(0.02);
+  test("gives NDVI within 0.02", async () => {
+    expect(await calculateMeanAbsoluteError(product, CLOSED_CANOPY)).toBeLessThanOrEqual(0.02);
+  });
+
+  test("gives a false-color orthomosaic in which the leaves are red", async () => {
+    await finishOrthomosaic({ store: product.store, orthomosaicStore });
+    const options = { bounds: getPolygonBounds(DEMO_AREA), maxSizePx: 16, format: "png" };
+
+    const preview = await renderOrthomosaicPreview(orthomosaicStore, options);
+
+    const [red, green] = (await sharp(preview).stats()).channels;
+    expect(red.mean).toBeGreaterThan(2 * green.mean);
+  });
 });
 
 test("reports the stressed crop as the largest low-NDVI zone", () => {

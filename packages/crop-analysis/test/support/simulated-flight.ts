@@ -3,11 +3,12 @@ import { join } from "node:path";
 import type { PlantEvidence } from "@cropmap/contracts/plant-count";
 import { type FlightOptions, type Landscape, writeFlight } from "@cropmap/farm-simulator";
 import { ACRES_PER_HECTARE, calculateAreaHa } from "@cropmap/geo";
-import { alignFlight, type Alignment } from "@cropmap/photogrammetry/alignment";
+import type { Alignment } from "@cropmap/photogrammetry/alignment";
 import { extractPhotoFeatures } from "@cropmap/photogrammetry/features";
 import { createDirectoryStore, type ReadPhoto } from "@cropmap/photogrammetry/store";
 import { sum } from "d3-array";
 import type { MultiPolygon, Polygon } from "geojson";
+import { alignFlight } from "../../../photogrammetry/test/support/align-flight.ts";
 import {
   analyzePhotoBatch,
   type BatchResult,

@@ -1,5 +1,4 @@
 export * from "./align-block.ts";
-export * from "./align-flight.ts";
 export * from "./alignment.ts";
 export * from "./merge-blocks.ts";
 export * from "./plan-alignment.ts";

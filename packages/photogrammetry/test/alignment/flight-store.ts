@@ -1,8 +1,8 @@
 import { readdir, readFile } from "node:fs/promises";
 import { join } from "node:path";
-import { alignFlight } from "../../src/alignment/index.ts";
 import { extractPhotoFeatures } from "../../src/features/index.ts";
 import { summaryArtifact } from "../../src/features/photo-artifacts.ts";
+import { alignFlight } from "../support/align-flight.ts";
 import { createMemoryStore } from "../support/memory-store.ts";
 
 export async function readFiles(directory, namePattern = /\.jpg$/i) {

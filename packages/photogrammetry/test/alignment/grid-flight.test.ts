@@ -1,7 +1,6 @@
 import { beforeAll, expect, test } from "vitest";
 import {
   alignBlock,
-  alignFlight,
   mergeBlocks,
   planAlignment,
   readAlignment,
@@ -10,7 +9,8 @@ import { extractFlight } from "./flight-store.ts";
 import { measureTrueErrors } from "./ground-truth.ts";
 import { simulateFlight } from "./simulated-flight.ts";
 
-const fractions = [];
+const blockFractions = [];
+const mergeFractions = [];
 let truth;
 let flight;
 let alignment;
@@ -20,8 +20,11 @@ beforeAll(async () => {
   const simulated = await simulateFlight({ widthM: 260, lengthM: 220, altitudeM: 120, pattern });
   truth = simulated.truth;
   flight = await extractFlight(simulated.files);
-  await alignFlight({ ...flight, onProgress: (fraction) => fractions.push(fraction) });
-  alignment = await readAlignment(flight.store);
+  const { store } = flight;
+  await planAlignment(flight);
+  await alignBlock({ blockIndex: 0, store, onProgress: (value) => blockFractions.push(value) });
+  await mergeBlocks({ store, onProgress: (value) => mergeFractions.push(value) });
+  alignment = await readAlignment(store);
 });
 
 test("joins every photo into one map", () => {
@@ -42,7 +45,10 @@ test("has a position error below its positionAccuracyM", () => {
   );
 });
 
-test("reports progress that rises to 1", () => {
+test.each([
+  ["alignBlock", blockFractions],
+  ["mergeBlocks", mergeFractions],
+])("%s reports progress that rises to 1", (_, fractions) => {
   expect(fractions).toEqual(fractions.toSorted((left, right) => left - right));
   expect(fractions.at(-1)).toBe(1);
 });

@@ -2,8 +2,8 @@ import { createLocalProjection } from "@cropmap/geo";
 import { median } from "d3-array";
 import { beforeAll, describe, expect, test } from "vitest";
 import { getDatasetPath } from "../../../../test/dataset-directory.ts";
-import { alignFlight } from "../../src/alignment/index.ts";
 import { backProjectPixel } from "../../src/camera/index.ts";
+import { alignFlight } from "../support/align-flight.ts";
 import { extractFlight, alignWithTags, readFiles } from "./flight-store.ts";
 
 const scaleFocalLength =
@@ -77,8 +77,11 @@ describe.each([
     });
   });
 
-  test("keeps the seam error of held-out points within its limits", () => {
+  test("keeps the median seam error of held-out points within its limit", () => {
     expect(reference.quality.seamErrorMedianPx).toBeLessThanOrEqual(maxSeamMedianPx);
+  });
+
+  test("keeps the 95th percentile of the seam error within its limit", () => {
     expect(reference.quality.seamErrorP95Px).toBeLessThanOrEqual(maxSeamP95Px);
   });
 

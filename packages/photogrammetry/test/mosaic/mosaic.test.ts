@@ -17,6 +17,11 @@ const gridMosaic = await renderFlight(
   cross([-30, 0, 30], [-30, 0, 30], (eastM, northM) => ({ eastM, northM, yawDeg: 20 + eastM })),
 );
 
+/** Two photos that do not overlap. The first covers the western 30 m of the boundary's 100 m. */
+const sparseMosaic = await renderFlight([{ eastM: 0 }, { eastM: -100, placement: "approximate" }], {
+  boundary: createLocalRectangle(2, -20, 102, 20),
+});
+
 /** A shift of half a photo pixel along either axis makes this at least 2.2. */
 function calculateColorError(pixels) {
   return mean(pixels, ({ point, color }) => Math.abs(color[1] - getWaveColor(point)[1]));
@@ -49,9 +54,7 @@ test("has tiles at every zoom level of the summary", () => {
 });
 
 test("ends exactly at the edge of the photo", async () => {
-  const mosaic = await renderFlight([{ eastM: 0 }]);
-
-  const pixels = await readPixelRow(mosaic, { eastM: 25, northM: 0 }, 200);
+  const pixels = await readPixelRow(sparseMosaic, { eastM: 25, northM: 0 }, 200);
 
   expect(pixels.find(({ alpha }) => alpha === 0).point.eastM).toBeCloseTo(32, 0.5);
 });
@@ -107,18 +110,14 @@ test("decodes every second photo of a line with 75 % overlap", async () => {
   expect([...mosaic.decodedPhotoIds].sort()).toEqual(["0", "2", "4", "6"]);
 });
 
-test("outlines the ground that only an approximately placed photo shows", async () => {
-  const { summary } = await renderFlight([{ eastM: 0 }, { eastM: 100, placement: "approximate" }]);
-
-  expect(summary.approximateAreas.map(calculateAreaHa)).toEqual([expect.closeTo(0.307, 1)]);
+test("outlines the ground that only an approximately placed photo shows", () => {
+  expect(sparseMosaic.summary.approximateAreas.map(calculateAreaHa)).toEqual([
+    expect.closeTo(0.307, 1),
+  ]);
 });
 
-test("reports the share of the boundary that the photos cover", async () => {
-  const boundary = createLocalRectangle(2, -20, 102, 20);
-
-  const { summary } = await renderFlight([{ eastM: 0 }], { boundary });
-
-  expect(summary.coveragePct).toBeCloseTo(30, 0);
+test("reports the share of the boundary that the photos cover", () => {
+  expect(sparseMosaic.summary.coveragePct).toBeCloseTo(30, 0);
 });
 
 test("renders a preview with the aspect ratio of its bounds", async () => {
