@@ -1,6 +1,8 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { type ReactElement, useEffect, useMemo, useRef, useState } from "react";
 import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
+import { useAnimatedReaction, useSharedValue } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
 import { RADIUS, useColors } from "../ui/theme.ts";
 import { type MapPanelProps, PANEL_CONTENT_STYLE, PanelFooter, PanelHeader } from "./MapPanel.tsx";
 import { useAndroidBack } from "./useAndroidBack.ts";
@@ -35,8 +37,16 @@ export function ExpandableMapPanel({
     [collapsedHeight, expandedHeight],
   );
   const sheetRef = useRef<BottomSheet>(null);
+  const animatedIndex = useSharedValue(0);
   const reservedHeight = isExpanded && expandedHeight ? expandedHeight : collapsedHeight;
 
+  // The sheet does not call `onChange` after a drag that ends exactly on a snap point.
+  useAnimatedReaction(
+    () => animatedIndex.get() > 0.5,
+    (isNowExpanded, wasExpanded) => {
+      if (isNowExpanded !== wasExpanded) scheduleOnRN(setIsExpanded, isNowExpanded);
+    },
+  );
   useAndroidBack(isExpanded, () => sheetRef.current?.collapse());
   useEffect(() => sheetRef.current?.collapse(), [resetKey]);
   useEffect(
@@ -70,7 +80,7 @@ export function ExpandableMapPanel({
         failOffsetX={DRAG_ACTIVATION_OFFSETS}
         backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
         handleIndicatorStyle={[styles.handle, { backgroundColor: colors.borderStrong }]}
-        onChange={(index) => setIsExpanded(index > 0)}
+        animatedIndex={animatedIndex}
       >
         <PanelHeader>{header}</PanelHeader>
         <BottomSheetScrollView key={resetKey} contentContainerStyle={PANEL_CONTENT_STYLE}>
