@@ -16,6 +16,14 @@ test("an empty account is invited to draw its first field", async () => {
   expect(await screen.findByText("No fields yet — draw your first field.")).toBeVisible();
 });
 
+test("a device whose first sync failed does not claim that the account is empty", async () => {
+  await app.account.sync.synchronize().catch(() => {});
+
+  await app.openScreen("Tabs");
+
+  expect(await screen.findByText("Couldn't load your fields")).toBeVisible();
+});
+
 test("a field shows its crop and its area in both units", async () => {
   await saveField(app.database, createField({ areaHa: 40 }));
 
@@ -64,16 +72,14 @@ test("a product without a result is not counted as a map", async () => {
   const mission = createMission(field, { status: "done" });
   await saveField(app.database, field);
   await saveMission(app.database, mission);
-  await app.database
-    .insert(products)
-    .values([
-      createProduct(mission, { status: "ready" }),
-      createProduct(mission, {
-        type: "weeds",
-        status: "ready",
-        stats: { noResultReason: "blurred" },
-      }),
-    ]);
+  await app.database.insert(products).values([
+    createProduct(mission, { status: "ready" }),
+    createProduct(mission, {
+      type: "weeds",
+      status: "ready",
+      stats: { noResultReason: "blurred" },
+    }),
+  ]);
 
   await app.openScreen("Tabs");
 

@@ -14,10 +14,13 @@ import { useDatabaseQuery } from "../../../database/useDatabaseQuery.ts";
 import { Banner } from "../../../ui/Banner.tsx";
 import { Button } from "../../../ui/Button.tsx";
 import { EmptyState } from "../../../ui/EmptyState.tsx";
+import { ErrorState } from "../../../ui/ErrorState.tsx";
 import { QueryFallback } from "../../../ui/QueryView.tsx";
 import { Screen } from "../../../ui/Screen.tsx";
 import { SearchableList } from "../../../ui/SearchableList.tsx";
+import { Skeleton } from "../../../ui/Skeleton.tsx";
 import { SyncProblemBanner } from "../../sync/SyncProblemBanner.tsx";
+import { useInitialSync } from "../../sync/useSyncStatus.ts";
 import { useReadOnlyReason } from "../useReadOnlyReason.ts";
 import { BoundaryIllustration } from "./BoundaryIllustration.tsx";
 import { type FieldSummary, readFieldSummaries } from "./field-summaries.ts";
@@ -25,6 +28,7 @@ import { FieldCard } from "./FieldCard.tsx";
 
 /** In a longer list, the import button precedes the fields, where it needs no scrolling. */
 const MAX_SHORT_LIST_LENGTH = 12;
+const SKELETON_HEIGHTS = [52, 122, 122, 122];
 
 export function FieldListScreen(): ReactElement {
   const query = useDatabaseQuery({
@@ -35,7 +39,7 @@ export function FieldListScreen(): ReactElement {
   if (!query.data) {
     return (
       <Screen title="Fields">
-        <QueryFallback query={query} subject="your fields" skeletonHeights={[52, 122, 122, 122]} />
+        <QueryFallback query={query} subject="your fields" skeletonHeights={SKELETON_HEIGHTS} />
       </Screen>
     );
   }
@@ -44,15 +48,28 @@ export function FieldListScreen(): ReactElement {
     <Screen title="Fields">
       <OfflineBanner />
       <SyncProblemBanner />
-      <EmptyState
-        illustration={<BoundaryIllustration />}
-        title="No fields yet — draw your first field."
-        message="Tap its corners on the satellite map, or bring the boundaries you already have."
-      >
-        <NewFieldButton />
-        <ImportBoundariesButton />
-      </EmptyState>
+      <EmptyFieldList />
     </Screen>
+  );
+}
+
+function EmptyFieldList(): ReactElement {
+  const { status, failureMessage, retry } = useInitialSync();
+  if (status === "running") return <Skeleton blockHeights={SKELETON_HEIGHTS} />;
+  if (status === "failed" && failureMessage) {
+    return (
+      <ErrorState title="Couldn't load your fields" message={failureMessage} onRetry={retry} />
+    );
+  }
+  return (
+    <EmptyState
+      illustration={<BoundaryIllustration />}
+      title="No fields yet — draw your first field."
+      message="Tap its corners on the satellite map, or bring the boundaries you already have."
+    >
+      <NewFieldButton />
+      <ImportBoundariesButton />
+    </EmptyState>
   );
 }
 
