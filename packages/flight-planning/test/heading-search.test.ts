@@ -1,4 +1,5 @@
 import { createPolygon, toRadians } from "@cropmap/geo";
+import { range } from "es-toolkit";
 import { expect, test } from "vitest";
 import { createRing, createSquare } from "../../geo/test/shapes.ts";
 import { calculateHeadingExcessPct, planTestMission, U_SHAPE } from "./support.ts";
@@ -12,6 +13,17 @@ test.each([
   const { plan } = planTestMission({ boundary: createSquare(areaHa), ...settings });
 
   expect(plan.headingDeg).toBeOneOf([0, 90]);
+});
+
+test("a square gets no slight skew even where that saves a battery", () => {
+  const { plan } = planTestMission({
+    boundary: createSquare(500),
+    droneModelId: "mini-4-pro",
+    altitudeM: 120,
+  });
+
+  const skewDeg = Math.min(plan.headingDeg % 90, 90 - (plan.headingDeg % 90));
+  expect(skewDeg).not.toBeOneOf(range(1, 10));
 });
 
 test("a small field with many vertices gets the shortest of all headings", () => {

@@ -62,6 +62,18 @@ test("a boundary that crosses itself is reported before Save", async () => {
   expect(await screen.findByText("The boundary crosses itself.")).toBeVisible();
 });
 
+test("a boundary that crosses itself keeps its outline", async () => {
+  const corners = [CORNERS[0], CORNERS[2], CORNERS[1], CORNERS[3]];
+  await drawNewField(corners);
+
+  const outline = (await getMapProps()).sources.find(({ id }) => id === "draft-outline");
+
+  expect(outline.shape.features[0].geometry).toEqual({
+    ...createPolygon(corners),
+    type: "MultiLineString",
+  });
+});
+
 test("a blank name is reported beside its input", async () => {
   await drawNewField(CORNERS);
   await enterText("Name", "  ");

@@ -39,7 +39,7 @@ test("far from the field, home is its nearest corner", async () => {
 test("lines that are out of range do not block the mission", async () => {
   await openNewPlan({ fieldValues: { boundary: createSquare(15_000) } });
 
-  await screen.findByText("The red lines are too far from home");
+  await screen.findByText("The red lines reach too far from home");
 
   expect(screen.getByRole("button", { name: /^Export/ })).toBeEnabled();
 });

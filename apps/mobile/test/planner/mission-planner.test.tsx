@@ -171,7 +171,7 @@ describe("obstacles", () => {
   test("a taller obstacle raises the flight for review", async () => {
     const app = await exportLowFlight("Trees");
 
-    await pressButton("Save height");
+    await pressButton("Save and fly at 115 ft");
 
     expect(await screen.findByText("35 m · 115 ft")).toBeOnTheScreen();
     expect(await app.readMissions()).toEqual([]);

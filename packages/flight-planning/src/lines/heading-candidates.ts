@@ -9,6 +9,12 @@ const MIN_EDGE_FRACTION = 1 / 60;
 /** Parallel edges that total this share of the perimeter are a side of the field. */
 const MIN_SIDE_FRACTION = 0.2;
 
+/** A boundary whose sides total this share of the perimeter is rectilinear. */
+const MIN_RECTILINEAR_FRACTION = 0.99;
+
+/** On a rectilinear boundary, a smaller skew is indistinguishable from an alignment error. */
+const MIN_RECTILINEAR_SKEW_DEG = 10;
+
 const SINES = Array.from({ length: HEADING_COUNT }, (_, degrees) => Math.sin(toRadians(degrees)));
 
 interface HeadingCandidates {
@@ -47,6 +53,12 @@ function rankHeadings(edgeLengthsM: Map<number, number>): number[] {
   return [...crossedLengthsM.keys()].sort((a, b) => crossedLengthsM[a] - crossedLengthsM[b]);
 }
 
+function isNearlyParallel(headingDeg: number, sideHeadingsDeg: number[]): boolean {
+  return sideHeadingsDeg.some(
+    (sideDeg) => SINES[Math.abs(headingDeg - sideDeg)] < SINES[MIN_RECTILINEAR_SKEW_DEG],
+  );
+}
+
 /**
  * Up to `candidateCount` headings for the closed `outerRing`: its sides, then half of the count
  * evenly spaced, then those with the fewest lines.
@@ -67,6 +79,14 @@ export function listHeadingCandidates(
     (_, index) =>
       (rankedDeg[0] + Math.round((index * HEADING_COUNT) / spacedCount)) % HEADING_COUNT,
   );
-  const headingsDeg = [...new Set([...sideHeadingsDeg, ...spacedDeg, ...rankedDeg])];
+  const sidesM = sideHeadingsDeg.reduce(
+    (sumM, sideDeg) => sumM + (edgeLengthsM.get(sideDeg) ?? 0),
+    0,
+  );
+  const isRectilinear = sidesM >= perimeterM * MIN_RECTILINEAR_FRACTION;
+  const otherHeadingsDeg = [...spacedDeg, ...rankedDeg].filter(
+    (headingDeg) => !isRectilinear || !isNearlyParallel(headingDeg, sideHeadingsDeg),
+  );
+  const headingsDeg = [...new Set([...sideHeadingsDeg, ...otherHeadingsDeg])];
   return { headingsDeg: headingsDeg.slice(0, candidateCount), sideHeadingsDeg };
 }

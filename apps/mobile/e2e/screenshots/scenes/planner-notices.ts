@@ -85,6 +85,6 @@ export async function capturePlannerWarnings({ system, openPhone }: SceneContext
   await phone.getButton(/^Wind/).waitFor();
   await phone.captureState("export-only");
   await phone.pressButton("Decrease altitude");
-  await phone.readText("The camera can't keep up");
+  await phone.readText("The camera can't shoot this fast");
   await phone.captureAllSizes("unflyable");
 }

@@ -67,7 +67,7 @@ export async function captureSamplingPlan({ system, openPhone }: SceneContext) {
   await phone.pressButton("Corn");
 
   await phone.pressButton("Preflight");
-  await phone.readText("will be raised");
+  await phone.readText("is too low");
   await phone.captureAllSizes("obstacle-question");
   await phone.pressButton("Pivot");
   await phone.readText("clears it");

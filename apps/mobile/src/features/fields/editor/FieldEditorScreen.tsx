@@ -1,5 +1,11 @@
 import type { Field } from "@cropmap/contracts/field";
-import { type Bounds, getPolygonBounds, type LatLng } from "@cropmap/geo";
+import {
+  BOUNDARY_ERROR_MESSAGES,
+  type BoundaryError,
+  type Bounds,
+  getPolygonBounds,
+  type LatLng,
+} from "@cropmap/geo";
 import MapPinX from "lucide-react-native/icons/map-pin-x";
 import Undo from "lucide-react-native/icons/undo-2";
 import { type ReactElement, useMemo } from "react";
@@ -21,13 +27,19 @@ import { useField } from "../useField.ts";
 import { useReadOnlyReason } from "../useReadOnlyReason.ts";
 import { AreaLabel } from "./AreaLabel.tsx";
 import { listHandles } from "./boundary-handles.ts";
-import { BoundaryErrorBanner } from "./BoundaryErrorBanner.tsx";
 import { BoundaryHandles } from "./BoundaryHandles.tsx";
 import { CoordinatesButton } from "./CoordinatesButton.tsx";
 import { CropPicker } from "./CropPicker.tsx";
 import { createEditorSources } from "./editor-sources.ts";
 import { useFieldEditor } from "./useFieldEditor.ts";
 import { getSurroundingBounds, useStartBounds } from "./useStartBounds.ts";
+
+const INSTRUCTIONS: Partial<Record<BoundaryError, string>> = {
+  too_few_vertices: "Tap each corner",
+  self_intersection: "Drag a corner or undo",
+  hole_outside: "Drag a corner or undo",
+  area_too_small: "Drag corners apart",
+};
 
 export function FieldEditorScreen({ route }: ScreenProps<"FieldEditor">): ReactElement {
   const { fieldId } = route.params;
@@ -52,15 +64,17 @@ function FieldEditor({ field, bounds }: { field?: Field; bounds: Bounds }): Reac
   const editor = useFieldEditor(field);
   const { draft, dispatch, boundaryError, shownBoundaryError, form } = editor;
   const isInvalid = shownBoundaryError !== null;
-  const instruction = useIsLandscape()
-    ? "Tap or drag corners"
-    : "Tap to add a corner, drag to move";
+  const isLandscape = useIsLandscape();
   const handles = useMemo(() => listHandles(draft), [draft]);
   const sources = useMemo(
     () => createEditorSources(draft.rings, handles, { isInvalid }),
     [draft.rings, handles, isInvalid],
   );
   const hasArea = boundaryError === null || boundaryError === "area_too_small";
+
+  const errorBanner = shownBoundaryError && (
+    <Banner tone="danger" title={BOUNDARY_ERROR_MESSAGES[shownBoundaryError]} />
+  );
 
   function addCorner(position: LatLng): void {
     if (Keyboard.isVisible()) return Keyboard.dismiss();
@@ -79,29 +93,20 @@ function FieldEditor({ field, bounds }: { field?: Field; bounds: Bounds }): Reac
       sources={sources}
       onMapPress={addCorner}
       header={
-        <>
-          <MapHeader
-            title={field ? "Edit boundary" : "New field"}
-            subtitle={instruction}
-            action={
-              <IconButton
-                icon={Undo}
-                label="Undo"
-                isDisabled={!draft.previous}
-                onPress={() => dispatch({ type: "undo" })}
-              />
-            }
-          />
-          {shownBoundaryError && <BoundaryErrorBanner error={shownBoundaryError} />}
-          {editor.hasSaveFailed && (
-            <Banner
-              tone="danger"
-              title="Couldn't save the field"
-              message="Free some space on this phone and try again."
+        <MapHeader
+          title={field ? "Edit boundary" : "New field"}
+          subtitle={(boundaryError && INSTRUCTIONS[boundaryError]) ?? "Tap or drag corners"}
+          action={
+            <IconButton
+              icon={Undo}
+              label="Undo"
+              isDisabled={!draft.previous}
+              onPress={() => dispatch({ type: "undo" })}
             />
-          )}
-        </>
+          }
+        />
       }
+      notices={!isLandscape && errorBanner}
       overlays={
         <>
           {hasArea && <AreaLabel controller={controller} boundary={editor.boundary} />}
@@ -138,6 +143,14 @@ function FieldEditor({ field, bounds }: { field?: Field; bounds: Bounds }): Reac
         </ButtonRow>
       }
     >
+      {isLandscape && errorBanner}
+      {editor.hasSaveFailed && (
+        <Banner
+          tone="danger"
+          title="Couldn't save the field"
+          message="Free some space on this phone and try again."
+        />
+      )}
       <FormTextField
         control={form.control}
         name="name"

@@ -1,4 +1,4 @@
-import { type LatLng, toPosition } from "@cropmap/geo";
+import type { LatLng } from "@cropmap/geo";
 import type { Feature } from "geojson";
 import { createCasedLineLayers } from "../../../map/layers.ts";
 import { createFeature, createFeatureSource, createPointFeature } from "../../../map/shapes.ts";
@@ -20,14 +20,14 @@ const INVALID_FILL = { fillColor: MAP_COLORS.alert, fillOpacity: 0.5 };
 const DENSE_HANDLE_COUNT = 80;
 const DENSE_HANDLE_SCALE = 0.4;
 
+/** Lines, because the map omits a polygon whose signed area is zero, such as a symmetric crossing. */
 function listOutlineFeatures(rings: LatLng[][]): Feature[] {
-  const [outerRing] = rings;
-  if (outerRing.length < 2) return [];
-  const geometry =
-    outerRing.length === 2
-      ? { type: "LineString" as const, coordinates: outerRing.map(toPosition) }
-      : getDraftPolygon(rings);
-  return [createFeature(geometry)];
+  const { coordinates } = getDraftPolygon(rings);
+  return rings[0].length < 2 ? [] : [createFeature({ type: "MultiLineString", coordinates })];
+}
+
+function listInteriorFeatures(rings: LatLng[][]): Feature[] {
+  return rings[0].length < 3 ? [] : [createFeature(getDraftPolygon(rings))];
 }
 
 function listHandleFeatures(handles: BoundaryHandle[]): Feature[] {
@@ -49,14 +49,18 @@ export function createEditorSources(
   { isInvalid }: { isInvalid: boolean },
 ): MapSource[] {
   return [
-    createFeatureSource("draft", listOutlineFeatures(rings), [
+    createFeatureSource("draft-interior", listInteriorFeatures(rings), [
       {
         id: "draft-fill",
         type: "fill",
         style: isInvalid ? INVALID_FILL : VALID_FILL,
       },
-      ...createCasedLineLayers("draft", MAP_COLORS.boundary, 2.5),
     ]),
+    createFeatureSource(
+      "draft-outline",
+      listOutlineFeatures(rings),
+      createCasedLineLayers("draft", MAP_COLORS.boundary, 2.5),
+    ),
     createFeatureSource("handles", listHandleFeatures(handles), [
       {
         id: "handles",

@@ -15,9 +15,9 @@ import { useIsLandscape } from "../../../ui/useIsLandscape.ts";
 
 const MAX_SHOWN_MINUTES = 180;
 /** Values with more characters in total do not fit one row at full size. */
-const MAX_FULL_SIZE_CHARACTER_COUNT = 14;
-/** In a narrower window, the side panel fits only the four estimates that the settings change. */
-const MIN_LANDSCAPE_WIDTH_FOR_AREA = 720;
+const MAX_FULL_SIZE_CHARACTER_COUNT = 11;
+/** A narrower window fits only the four estimates that the settings change. */
+const MIN_WIDTH_FOR_AREA = { landscape: 720, longValues: 375 };
 
 function getFlightTimeQuantity(minutes: number): Quantity {
   return minutes <= MAX_SHOWN_MINUTES
@@ -35,8 +35,8 @@ interface EstimatesPanelProps {
 
 export function EstimatesPanel({ plan, areaHa }: EstimatesPanelProps): ReactElement {
   const { units } = useSettings();
-  const { width } = useWindowDimensions();
-  const hasRoomForArea = !useIsLandscape() || width >= MIN_LANDSCAPE_WIDTH_FOR_AREA;
+  const { width, fontScale } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const estimates = [
     { label: "Flight time", ...(plan ? getFlightTimeQuantity(plan.estFlightMin) : UNKNOWN) },
     { label: "Photos", value: plan ? formatNumber(plan.estPhotos) : UNKNOWN.value },
@@ -45,14 +45,20 @@ export function EstimatesPanel({ plan, areaHa }: EstimatesPanelProps): ReactElem
       value: plan ? formatNumber(plan.estBatteries) : UNKNOWN.value,
     },
     { label: "Detail", ...(plan ? getGsdQuantity(plan.gsdCm) : UNKNOWN) },
-    ...(hasRoomForArea ? [{ label: "Area", ...getAreaQuantity(areaHa, units) }] : []),
   ];
-  const isCompact = sumBy(estimates, ({ value }) => value.length) > MAX_FULL_SIZE_CHARACTER_COUNT;
+  const hasLongValues =
+    sumBy(estimates, ({ value }) => value.length) > MAX_FULL_SIZE_CHARACTER_COUNT;
+  const hasRoomForArea = isLandscape
+    ? width >= MIN_WIDTH_FOR_AREA.landscape
+    : !hasLongValues || width >= MIN_WIDTH_FOR_AREA.longValues;
   return (
-    <Row isSpread isWrapping gap={4}>
+    <Row isSpread isWrapping gap={fontScale > 1 ? 16 : 4}>
       {estimates.map((estimate) => (
-        <Stat key={estimate.label} {...estimate} isCompact={isCompact} />
+        <Stat key={estimate.label} {...estimate} isCompact={hasLongValues} />
       ))}
+      {hasRoomForArea && (
+        <Stat label="Area" {...getAreaQuantity(areaHa, units)} isCompact={hasLongValues} />
+      )}
     </Row>
   );
 }

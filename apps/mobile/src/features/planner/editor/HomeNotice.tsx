@@ -54,8 +54,8 @@ export function HomeNotice({
     return (
       <Banner
         tone="warning"
-        title="The red lines are too far from home"
-        message="Drag H closer, or move to a new take-off point when the drone gets there."
+        title="The red lines reach too far from home"
+        message="Drag H closer, or take off from a new spot when their turn comes."
       />
     );
   }
@@ -64,7 +64,8 @@ export function HomeNotice({
       <Banner
         tone="info"
         icon={MapPin}
-        title="You're not at the field. Drag H to your take-off spot."
+        title="Drag H to where you'll take off"
+        message="You're not at the field, so it starts at a corner."
       />
     );
   }

@@ -9,16 +9,20 @@ import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
 import { MapHeader } from "../../../map/MapHeader.tsx";
 import { useServices } from "../../../services/ServicesContext.ts";
 import { ActionMenu } from "../../../ui/ActionMenu.tsx";
+import { Banner } from "../../../ui/Banner.tsx";
+import { Button } from "../../../ui/Button.tsx";
+import { useIsLandscape } from "../../../ui/useIsLandscape.ts";
 import { getFlightOptions } from "../flight-options.ts";
 import { type FieldSite, needsObstacleHeight } from "../missions/mission-store.ts";
 import { CAPTURE_TYPE_NAMES } from "./CaptureSettings.tsx";
 import { DronePicker } from "./DronePicker.tsx";
 import { EstimatesPanel } from "./EstimatesPanel.tsx";
+import { HomeNotice } from "./HomeNotice.tsx";
 import { ObstacleQuestion } from "./ObstacleQuestion.tsx";
 import { listPlannerActions } from "./planner-actions.ts";
-import { PlannerFooter } from "./PlannerFooter.tsx";
 import { PlannerMap } from "./PlannerMap.tsx";
 import { PlannerPanel } from "./PlannerPanel.tsx";
+import { UnflyableNotice } from "./UnflyableNotice.tsx";
 import { useHomePoint } from "./useHomePoint.ts";
 import { type PlanSources, usePlanDraft } from "./usePlanDraft.ts";
 import { type FlightScreenName, usePlanSaving } from "./usePlanSaving.ts";
@@ -37,6 +41,7 @@ export function MissionPlanner({
   const { field, savedPlan } = sources;
   const { boundary, obstacleHeightM } = field;
   const [sheet, setSheet] = useState<Sheet | null>(null);
+  const isLandscape = useIsLandscape();
   const home = useHomePoint(field, savedPlan?.homePoint ?? null);
   const draft = usePlanDraft(sources);
   const { settings } = draft;
@@ -73,6 +78,7 @@ export function MissionPlanner({
     onExport: () => continueToScreen("MissionExport"),
     onSave: () => saveAndOpen(null),
   });
+  const droneName = getDroneModel(settings.droneModelId).name;
   const openDronePicker = (): void => setSheet({ name: "drone" });
   const closeSheet = (): void => setSheet(null);
   const pendingScreen = sheet?.name === "obstacle" ? sheet.nextScreen : undefined;
@@ -86,24 +92,30 @@ export function MissionPlanner({
         header={
           <MapHeader
             title={field.name}
-            subtitle={`${getDroneModel(settings.droneModelId).name} · ${CAPTURE_TYPE_NAMES[settings.captureType]}`}
+            subtitle={
+              isLandscape ? droneName : `${droneName} · ${CAPTURE_TYPE_NAMES[settings.captureType]}`
+            }
             onTitlePress={openDronePicker}
             action={<ActionMenu title="Mission" actions={menuActions} />}
           />
         }
         estimates={<EstimatesPanel plan={mission?.plan} areaHa={field.areaHa} />}
         footer={
-          <PlannerFooter
-            draft={draft}
-            home={home}
-            mission={mission}
-            primaryAction={primaryAction}
-            isSaving={isSaving}
-            isDroneSupported={canFlyLive || exportAppName !== null}
-            onDronePress={openDronePicker}
-          />
+          isFlyable(settings) ? (
+            <Button {...primaryAction} isLoading={isSaving} />
+          ) : (
+            <UnflyableNotice draft={draft} />
+          )
         }
       >
+        {!canFlyLive && !exportAppName && (
+          <Banner
+            tone="warning"
+            title="This drone and controller can't fly a plan from this phone."
+            onPress={openDronePicker}
+          />
+        )}
+        <HomeNotice home={home} mission={mission} />
         <PlannerPanel
           field={field}
           elevationGrid={elevationGrid}

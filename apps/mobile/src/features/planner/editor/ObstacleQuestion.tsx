@@ -15,7 +15,14 @@ import { SliderField } from "../../../ui/Slider.tsx";
 import { Row } from "../../../ui/Stack.tsx";
 import { formatDualHeight } from "./altitude-text.ts";
 
-const TYPICAL_HEIGHTS_M = { None: 0, Pivot: 6, Poles: 15, Trees: 25, Pylons: 55 };
+const TYPICAL_HEIGHTS_M = {
+  None: 0,
+  Pivot: 6,
+  "Power poles": 15,
+  Trees: 25,
+  "Grain leg": 40,
+  Pylons: 55,
+};
 
 interface ObstacleQuestionProps {
   field: Field;
@@ -38,6 +45,7 @@ export function ObstacleQuestion({
   const [heightM, setHeightM] = useState(field.obstacleHeightM ?? TYPICAL_HEIGHTS_M.Trees);
   const minAltitudeM = getMinAltitudeM(heightM);
   const isCleared = altitudeM >= minAltitudeM;
+  const clearedLabel = onCleared ? "Save and continue" : "Save height";
   const saving = useMutation({
     mutationFn: () => updateField(database, field.id, { obstacleHeightM: heightM }),
     onSuccess() {
@@ -54,7 +62,9 @@ export function ObstacleQuestion({
         <>
           {saving.isError && <Banner tone="danger" title="Couldn't save the height. Try again." />}
           <Button
-            label={isCleared && onCleared ? "Save and continue" : "Save height"}
+            label={
+              isCleared ? clearedLabel : `Save and fly at ${formatHeight(minAltitudeM, units)}`
+            }
             isLoading={saving.isPending}
             onPress={saving.mutate}
           />
@@ -91,7 +101,7 @@ export function ObstacleQuestion({
       ) : (
         <Banner
           tone="warning"
-          title={`Your flight will be raised to ${formatHeight(minAltitudeM, units)}.`}
+          title={`Your flight at ${formatHeight(altitudeM, units)} is too low.`}
         />
       )}
     </ModalSheet>

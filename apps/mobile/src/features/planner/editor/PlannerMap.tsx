@@ -18,7 +18,7 @@ import { MapScreen } from "../../../map/MapScreen.tsx";
 import { createPlanSources } from "./plan-sources.ts";
 import type { HomePoint } from "./useHomePoint.ts";
 
-const COLLAPSED_PANEL_HEIGHT = { min: 196, max: 400 };
+const COLLAPSED_PANEL_HEIGHT = { min: 196, max: 390 };
 /** For the header, the visible map and the footer. */
 const RESERVED_HEIGHT = { collapsed: 444, expandedWithinSafeArea: 264 };
 const MIN_PANEL_EXPANSION = 48;

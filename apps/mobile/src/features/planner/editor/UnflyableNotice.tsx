@@ -1,5 +1,4 @@
-import { formatHeight, formatSpeed } from "@cropmap/contracts/formatting";
-import { MISSION_LIMITS } from "@cropmap/contracts/mission-plan";
+import { formatHeight } from "@cropmap/contracts/formatting";
 import { findFlyableAlternatives } from "@cropmap/flight-planning";
 import type { ReactElement } from "react";
 import { useSettings } from "../../../account/AccountContext.ts";
@@ -15,8 +14,8 @@ export function UnflyableNotice({ draft }: { draft: PlanDraft }): ReactElement {
     <>
       <Banner
         tone="danger"
-        title="The camera can't keep up"
-        message={`The photos are too close together, even at the slowest speed of ${formatSpeed(MISSION_LIMITS.speedMs.min, units)}.`}
+        title="The camera can't shoot this fast"
+        message="Fly higher, or use less overlap."
       />
       <ButtonRow>
         <Button

@@ -17,7 +17,7 @@ interface PlannerActionOptions extends FlightOptions {
 }
 
 function findSaveBlocker(settings: MissionSettings, home: HomePoint): string | null {
-  if (!isFlyable(settings)) return "The camera can't keep up with these settings.";
+  if (!isFlyable(settings)) return "The camera can't shoot this fast.";
   if (home.status === "locating") return "Finding your location. Or tap the map to place home.";
   return home.position ? null : "Place the home point first.";
 }

@@ -74,7 +74,7 @@ function MissionExportView({ missionExport }: { missionExport: MissionExport }):
   return (
     <Screen
       title={`Fly with ${exportAppName ?? "DJI's app"}`}
-      subtitle={`${fieldName} · ${findDroneModel(plan.droneModelId)?.name ?? plan.droneModelId}`}
+      subtitle={`${findDroneModel(plan.droneModelId)?.name ?? plan.droneModelId} · ${fieldName}`}
       hasBackButton
       footer={footer}
     >

@@ -30,6 +30,6 @@ export function listWindHours(records: WindRecord[], altitudeM: number): WindHou
 export function describeWind([now, ...later]: WindHour[], units: Units): string {
   const wind = `${formatSpeed(now.speedMs, units)} ${formatCompassPoint(now.record.directionDeg)}`;
   const change = later.find((hour) => hour.isStrong !== now.isStrong);
-  if (now.isStrong) return `Strong wind, ${wind}.${change ? ` Calmer after ${change.label}.` : ""}`;
+  if (now.isStrong) return `Strong wind, ${wind}${change ? `, until ${change.label}` : ""}.`;
   return `Wind ${wind}.${change ? ` Strong from ${change.label}.` : ""}`;
 }
