@@ -1,18 +1,14 @@
 import { formatFieldArea } from "@cropmap/contracts/formatting";
-import { calculateAreaHa, getBoundsCenter, getPolygonBounds } from "@cropmap/geo";
+import { calculateAreaHa, getOpenRings } from "@cropmap/geo";
 import type { Polygon } from "geojson";
 import { type ReactElement, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { type MapController, useViewport } from "../../../map/map-controller.ts";
 import { MapAnchor } from "../../../map/MapAnchor.tsx";
-import { projectToScreen } from "../../../map/viewport.ts";
 import { AppText } from "../../../ui/AppText.tsx";
 import { MAP_COLORS, RADIUS } from "../../../ui/theme.ts";
+import { findLabelPosition } from "./label-position.ts";
 
-/** On screen, a smaller boundary would have its handles covered by the label. */
-const MIN_LABELED_SIZE = { width: 120, height: 70 };
-
-/** In the middle of the boundary, or above one that is small on screen. */
 export function AreaLabel({
   controller,
   boundary,
@@ -21,23 +17,12 @@ export function AreaLabel({
   boundary: Polygon;
 }): ReactElement | null {
   const viewport = useViewport(controller);
-  const bounds = useMemo(() => getPolygonBounds(boundary), [boundary]);
+  const vertices = useMemo(() => getOpenRings(boundary).flat(), [boundary]);
   const areaText = useMemo(() => formatFieldArea(calculateAreaHa(boundary)), [boundary]);
   if (!viewport) return null;
-  const [west, south, east, north] = bounds;
-  const topLeft = projectToScreen({ lat: north, lng: west }, viewport);
-  const bottomRight = projectToScreen({ lat: south, lng: east }, viewport);
-  const isAbove =
-    bottomRight.x - topLeft.x < MIN_LABELED_SIZE.width ||
-    bottomRight.y - topLeft.y < MIN_LABELED_SIZE.height;
-  const center = getBoundsCenter(bounds);
   return (
-    <MapAnchor
-      controller={controller}
-      position={isAbove ? { ...center, lat: north } : center}
-      anchor={isAbove ? "bottom" : "center"}
-    >
-      <View style={[styles.label, isAbove && styles.above]}>
+    <MapAnchor controller={controller} position={findLabelPosition(vertices, viewport.camera.zoom)}>
+      <View style={styles.label}>
         <AppText variant="bodyStrong" maxFontSizeMultiplier={1.3} isTabular style={styles.text}>
           {areaText}
         </AppText>
@@ -54,6 +39,5 @@ const styles = StyleSheet.create({
     backgroundColor: MAP_COLORS.casing,
     pointerEvents: "none",
   },
-  above: { marginBottom: 20 },
   text: { color: MAP_COLORS.label },
 });

@@ -9,14 +9,14 @@ import {
 import MapPinX from "lucide-react-native/icons/map-pin-x";
 import Undo from "lucide-react-native/icons/undo-2";
 import { type ReactElement, useMemo } from "react";
-import { Keyboard } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import type { ScreenProps } from "../../../app/routes.ts";
 import { useMapController } from "../../../map/map-controller.ts";
 import { LocateButton } from "../../../map/LocateButton.tsx";
 import { MapHeader } from "../../../map/MapHeader.tsx";
 import { MapScreen } from "../../../map/MapScreen.tsx";
 import { Banner } from "../../../ui/Banner.tsx";
-import { Button, ButtonRow } from "../../../ui/Button.tsx";
+import { Button } from "../../../ui/Button.tsx";
 import { FormTextField } from "../../../ui/FormTextField.tsx";
 import { IconButton } from "../../../ui/IconButton.tsx";
 import { RecordScreen } from "../../../ui/RecordScreen.tsx";
@@ -130,17 +130,19 @@ function FieldEditor({ field, bounds }: { field?: Field; bounds: Bounds }): Reac
         </Row>
       }
       footer={
-        <ButtonRow>
+        <Row isWrapping style={styles.footer}>
           {field && !readOnlyReason && (
             <DeleteButton field={field} onDeleted={editor.disableGuard} />
           )}
-          <Button
-            label="Save"
-            isLoading={editor.isSaving}
-            disabledReason={readOnlyReason}
-            onPress={editor.submitField}
-          />
-        </ButtonRow>
+          <View style={styles.save}>
+            <Button
+              label="Save"
+              isLoading={editor.isSaving}
+              disabledReason={readOnlyReason}
+              onPress={editor.submitField}
+            />
+          </View>
+        </Row>
       }
     >
       {isLandscape && errorBanner}
@@ -171,3 +173,8 @@ function DeleteButton({ field, onDeleted }: { field: Field; onDeleted: () => voi
     <Button variant="danger" label={label} disabledReason={disabledReason} onPress={onPress} />
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { alignItems: "flex-end" },
+  save: { flex: 1, minWidth: 120 },
+});
