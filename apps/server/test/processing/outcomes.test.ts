@@ -22,13 +22,11 @@ import { readPhotoFile, uploadPhotoContent, uploadPhotoFiles } from "../support/
 import { createPhoto } from "../support/records.ts";
 import { startTestServer } from "../support/test-server.ts";
 import {
-  ALL_FILE_PATHS,
-  flightDirectory,
   removePhotoObjects,
-  RGB_FILE_PATHS,
   uploadSmallFlight,
   waitForEmptyQueue,
   waitUntilPassing,
+  writeSmallFlight,
 } from "./small-flight.ts";
 
 const server = await startTestServer({
@@ -39,8 +37,9 @@ afterAll(() => server.stop());
 const { queue } = server.context;
 await queue.updateQueue(PROCESSING_QUEUE, { retryLimit: 0 });
 
+const { flightDirectory, allFilePaths, rgbFilePaths } = await writeSmallFlight();
 const TRUNCATED_FILE_PATH = join(flightDirectory, "TRUNCATED.JPG");
-await writeFile(TRUNCATED_FILE_PATH, (await readFile(RGB_FILE_PATHS[0])).subarray(0, -5000));
+await writeFile(TRUNCATED_FILE_PATH, (await readFile(rgbFilePaths[0])).subarray(0, -5000));
 
 /** Removes the objects of the first `unreadablePhotoCount` photos before any job can read them. */
 async function uploadUnreadableFlight(filePaths, unreadablePhotoCount) {
@@ -55,7 +54,7 @@ async function uploadUnreadableFlight(filePaths, unreadablePhotoCount) {
 describe("coarse RGB photos, of which one is truncated and one is unreadable", () => {
   let flight, products;
   beforeAll(async () => {
-    flight = await uploadUnreadableFlight([...RGB_FILE_PATHS, TRUNCATED_FILE_PATH], 1);
+    flight = await uploadUnreadableFlight([...rgbFilePaths, TRUNCATED_FILE_PATH], 1);
     products = await flight.processMission();
   });
 
@@ -89,7 +88,7 @@ describe("coarse RGB photos, of which one is truncated and one is unreadable", (
 describe("a rendering job of the bands that keeps failing", () => {
   let failed, retried;
   beforeAll(async () => {
-    const flight = await uploadSmallFlight(server, ALL_FILE_PATHS.slice(0, 3));
+    const flight = await uploadSmallFlight(server, allFilePaths.slice(0, 3));
     const processFlight = async () => ({
       ...(await flight.processMission()),
       missionStatus: await flight.readMissionStatus(),
@@ -120,7 +119,7 @@ describe("a rendering job of the bands that keeps failing", () => {
 });
 
 test("extracts features before processing is requested", async () => {
-  const flight = await uploadSmallFlight(server, RGB_FILE_PATHS.slice(0, 1));
+  const flight = await uploadSmallFlight(server, rgbFilePaths.slice(0, 1));
 
   await waitForEmptyQueue(server);
 
@@ -165,7 +164,7 @@ test("fails a map whose photos show unrelated ground", async () => {
   const { photos } = await writeFlight({
     outputDirectory: join(flightDirectory, "unrelated"),
     area: createRectangle(FARM_CENTER, 20, 30),
-    camera: resizeCamera(CAMERAS["mavic-3m"], 800),
+    camera: resizeCamera(CAMERAS["mavic-3m"], 400),
     editCapture: ({ pose, ...capture }, index) => ({
       ...capture,
       pose: { ...pose, position: { ...FARM_CENTER, lat: FARM_CENTER.lat + (index - 3) / 1200 } },
@@ -184,7 +183,7 @@ test("fails a map whose photos show unrelated ground", async () => {
 
 test("an index whose photos miss the field is ready with a reason and no value", async () => {
   const boundary = createRectangle({ ...FARM_CENTER, lat: FARM_CENTER.lat + 0.01 }, 50, 50);
-  const flight = await uploadSmallFlight(server, [RGB_FILE_PATHS[0]], { boundary });
+  const flight = await uploadSmallFlight(server, [rgbFilePaths[0]], { boundary });
 
   const { ndvi } = await flight.processMission();
 
@@ -193,7 +192,7 @@ test("an index whose photos miss the field is ready with a reason and no value",
 });
 
 test("a sampling flight that is too coarse gets ready products with a reason", async () => {
-  const flight = await uploadSmallFlight(server, [RGB_FILE_PATHS[0]]);
+  const flight = await uploadSmallFlight(server, [rgbFilePaths[0]]);
   await server.context.database
     .update(missions)
     .set({ plan: { pattern: "point_sampling" } })
@@ -225,7 +224,7 @@ describe("a rebuild that fails", () => {
     );
 
   beforeAll(async () => {
-    flight = await uploadSmallFlight(server, [RGB_FILE_PATHS[0]]);
+    flight = await uploadSmallFlight(server, [rgbFilePaths[0]]);
     oldProduct = (await flight.processMission()).orthomosaic;
     await uploadPhotoFiles(server, flight.client, flight.mission, [TRUNCATED_FILE_PATH]);
     const restoreObjects = await removePhotoObjects(server, flight.photos);
@@ -257,9 +256,9 @@ describe("a rebuild that fails", () => {
 });
 
 test("a rebuild leaves no objects of the old products or of either run", async () => {
-  const flight = await uploadSmallFlight(server, [RGB_FILE_PATHS[0]]);
+  const flight = await uploadSmallFlight(server, [rgbFilePaths[0]]);
   const { orthomosaic: oldProduct } = await flight.processMission();
-  await uploadPhotoFiles(server, flight.client, flight.mission, [RGB_FILE_PATHS[1]]);
+  await uploadPhotoFiles(server, flight.client, flight.mission, [rgbFilePaths[1]]);
 
   const { orthomosaic } = await flight.processMission();
 

@@ -1,7 +1,7 @@
 import { execFileSync } from "node:child_process";
 import { mkdtemp, open, rename, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
-import { join } from "node:path";
+import { dirname, join } from "node:path";
 import {
   CAMERAS,
   createRectangle,
@@ -20,19 +20,20 @@ import {
 } from "../support/processed-flight.ts";
 import { createTestClient } from "../support/test-client.ts";
 
-export const flightDirectory = await mkdtemp(join(tmpdir(), "cropmap-flight-"));
-afterAll(() => rm(flightDirectory, { recursive: true }));
-
-/** Four small captures, too coarse for a plant count. */
-const { photos: files } = await writeFlight({
-  outputDirectory: flightDirectory,
-  area: createRectangle(FARM_CENTER, 20, 14),
-  camera: resizeCamera(CAMERAS["mavic-3m"], 400),
-  bandCamera: resizeCamera(CAMERAS["mavic-3m-bands"], 320),
-});
-
-export const ALL_FILE_PATHS = files.map(({ filePath }) => filePath);
-export const RGB_FILE_PATHS = ALL_FILE_PATHS.filter((filePath) => filePath.endsWith(".JPG"));
+/** Four small captures, too coarse for a plant count. They are deleted after the calling file. */
+export async function writeSmallFlight() {
+  const flightDirectory = await mkdtemp(join(tmpdir(), "cropmap-flight-"));
+  afterAll(() => rm(flightDirectory, { recursive: true }));
+  const { photos } = await writeFlight({
+    outputDirectory: flightDirectory,
+    area: createRectangle(FARM_CENTER, 20, 14),
+    camera: resizeCamera(CAMERAS["mavic-3m"], 400),
+    bandCamera: resizeCamera(CAMERAS["mavic-3m-bands"], 320),
+  });
+  const allFilePaths = photos.map(({ filePath }) => filePath);
+  const rgbFilePaths = allFilePaths.filter((filePath) => filePath.endsWith(".JPG"));
+  return { flightDirectory, allFilePaths, rgbFilePaths };
+}
 
 export function waitUntilPassing(assertion) {
   return vi.waitFor(assertion, { timeout: 240_000, interval: 100 });
@@ -68,7 +69,8 @@ function getPhotoPath({ context }, photo) {
 
 /** Makes each job that reads one of the photos fail. Returns a function that restores them. */
 export async function removePhotoObjects(server, photos) {
-  const getBackupPath = (photo) => join(flightDirectory, photo.id);
+  const dataDirectory = dirname(server.context.config.storage.directory);
+  const getBackupPath = (photo) => join(dataDirectory, photo.id);
   for (const photo of photos) await rename(getPhotoPath(server, photo), getBackupPath(photo));
   return async () => {
     for (const photo of photos) await rename(getBackupPath(photo), getPhotoPath(server, photo));

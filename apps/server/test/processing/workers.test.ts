@@ -1,5 +1,5 @@
 import { spawn } from "node:child_process";
-import { subscribe } from "node:diagnostics_channel";
+import { subscribe, unsubscribe } from "node:diagnostics_channel";
 import { once } from "node:events";
 import { join } from "node:path";
 import { sql } from "drizzle-orm";
@@ -11,11 +11,11 @@ import { createPhoto } from "../support/records.ts";
 import { startTestServer } from "../support/test-server.ts";
 import { createUploadClient } from "../uploads/upload-client.ts";
 import {
-  ALL_FILE_PATHS,
   blockPhotoObject,
   uploadSmallFlight,
   waitForEmptyQueue,
   waitUntilPassing,
+  writeSmallFlight,
 } from "./small-flight.ts";
 
 const server = await startTestServer({
@@ -27,10 +27,12 @@ await queue.updateQueue(PROCESSING_QUEUE, { retryDelay: 0, retryBackoff: false }
 beforeEach(() => queue.deleteAllJobs(PROCESSING_QUEUE));
 
 /** With one capture, each rendering job reads a known photo. */
-const [RGB_PATH, RED_PATH, NIR_PATH] = ALL_FILE_PATHS;
+const [RGB_PATH, RED_PATH, NIR_PATH] = (await writeSmallFlight()).allFilePaths;
 
 const childProcesses = [];
-subscribe("child_process", (message) => childProcesses.push(message.process));
+const recordChildProcess = (message) => childProcesses.push(message.process);
+subscribe("child_process", recordChildProcess);
+afterAll(() => unsubscribe("child_process", recordChildProcess));
 
 async function startWorker() {
   const context = await openServerContext(config);
