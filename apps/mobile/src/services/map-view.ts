@@ -45,8 +45,6 @@ export interface ShapeSource {
   /** Sent to the map whenever its identity changes, so memoize large shapes. */
   shape: Geometry | Feature | FeatureCollection;
   layers: MapLayer[];
-  /** Merges points within `radius` dp into features with `point_count`. Fixed for a given `id`. */
-  cluster?: { radius: number; maxZoom: number };
 }
 
 /** Only `opacity` may change for a given `id`. */

@@ -31,14 +31,9 @@ function renderLayer({ id, type, style, filter }: MapLayer): ReactElement {
   }
 }
 
-function renderShapeSource({ id, shape, layers, cluster }: ShapeSource): ReactElement {
-  const clusterProps = cluster && {
-    cluster: true,
-    clusterRadius: cluster.radius,
-    clusterMaxZoomLevel: cluster.maxZoom,
-  };
+function renderShapeSource({ id, shape, layers }: ShapeSource): ReactElement {
   return (
-    <Mapbox.ShapeSource id={id} shape={shape} maxZoomLevel={MAX_SHAPE_ZOOM} {...clusterProps}>
+    <Mapbox.ShapeSource id={id} shape={shape} maxZoomLevel={MAX_SHAPE_ZOOM}>
       {layers.map(renderLayer)}
     </Mapbox.ShapeSource>
   );
