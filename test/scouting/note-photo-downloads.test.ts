@@ -9,7 +9,7 @@ import { openOfflinePhone } from "./offline-phone.ts";
 
 /** Stores another device's note, as a synchronization would. */
 async function receiveNote({ account, serverFiles }, { isPhotoUploaded = true, ...values } = {}) {
-  const field = createField();
+  const field = createField({ updatedAt: new Date().toISOString() });
   const note = createNote(field, { photoId: randomUUID(), ...values });
   const photo = { noteId: note.id, photoId: note.photoId };
   if (isPhotoUploaded)
@@ -42,6 +42,7 @@ test("Wi-Fi only defers the download until Wi-Fi returns", async () => {
   phone.hooks.onRequest = async () => requestNetworks.push(phone.services.network.getStatus());
   phone.device.setConditions({ networkStatus: "cellular" });
   const { isPhotoSaved } = await receiveNote(phone);
+  // A new field's basemap uses mobile data, so its pack shows that the queue has run.
   await expect.poll(phone.services.basemap.listPacks, POLL_OPTIONS).toHaveLength(1);
   await phone.restartQueue();
 

@@ -22,6 +22,8 @@ interface MapScreenProps extends MapContentProps, PropsWithChildren {
   controls?: ReactNode;
   /** `MapAnchor`s and `DragHandle`s. */
   overlays?: ReactNode;
+  /** Positioned like `overlays`, but drawn above the controls. */
+  callout?: ReactNode;
   /** Stays above the panel's scrolling content. */
   panelHeader?: ReactNode;
   /** The panel's buttons, which never scroll away. */
@@ -36,33 +38,22 @@ interface MapScreenProps extends MapContentProps, PropsWithChildren {
   isPanelPrimary?: boolean;
 }
 
-interface Size {
-  width: number;
-  height: number;
-}
-
 const ATTRIBUTION_SIZE = { width: 112, height: 22 };
 const EDGE_MARGIN = 12;
 const GAP = 8;
 const MAX_SIDE_PANEL_WIDTH = 380;
 
-function createOverlay(side: CornerOverlay["side"], { width, height }: Size): CornerOverlay {
-  return { side, width: EDGE_MARGIN + width + GAP, height: EDGE_MARGIN + height + GAP };
+function addMargins({ width, height }: CornerOverlay): CornerOverlay {
+  return { width: EDGE_MARGIN + width + GAP, height: EDGE_MARGIN + height + GAP };
 }
 
-function listCornerOverlays(controlsSize: Size): CornerOverlay[] {
-  const scaleHeight = ATTRIBUTION_SIZE.height + SCALE_BAR_SIZE.height;
-  return [
-    createOverlay("left", ATTRIBUTION_SIZE),
-    createOverlay("left", { ...SCALE_BAR_SIZE, height: scaleHeight }),
-    createOverlay("right", controlsSize),
-  ];
-}
+const LEFT_OVERLAYS = [
+  ATTRIBUTION_SIZE,
+  { width: SCALE_BAR_SIZE.width, height: ATTRIBUTION_SIZE.height + SCALE_BAR_SIZE.height },
+];
 
 /** A strip is too low for bounds below its header, so they are fitted between the two buttons. */
-const STRIP_OVERLAYS = (["left", "right"] as const).map((side) =>
-  createOverlay(side, { width: TOUCH_TARGET.minimum, height: Infinity }),
-);
+const STRIP_OVERLAYS = [{ width: TOUCH_TARGET.minimum, height: Infinity }];
 
 /** An edge-to-edge map under a header and a panel. `children` are the panel's content. */
 export function MapScreen({
@@ -70,6 +61,7 @@ export function MapScreen({
   notices,
   controls,
   overlays,
+  callout,
   panelHeader,
   footer,
   collapsedPanelHeight,
@@ -85,8 +77,9 @@ export function MapScreen({
   const isLandscape = useIsLandscape();
   const [panelHeight, setPanelHeight] = useState(0);
   const [headerHeight, setHeaderHeight] = useState(TOUCH_TARGET.minimum);
-  const [controlsSize, setControlsSize] = useState<Size>({ width: 0, height: 0 });
+  const [controlsSize, setControlsSize] = useState({ width: 0, height: 0 });
   const isStrip = isPanelPrimary && !isLandscape;
+  const cornerOverlays = isStrip ? STRIP_OVERLAYS : [...LEFT_OVERLAYS, controlsSize];
   const sideWidth = isLandscape ? Math.min(MAX_SIDE_PANEL_WIDTH + safeArea.right, width / 2) : null;
   const insets = {
     top: safeArea.top + (isStrip ? 0 : GAP + headerHeight),
@@ -109,11 +102,7 @@ export function MapScreen({
 
   return (
     <View style={styles.screen}>
-      <MapCanvas
-        {...mapProps}
-        insets={insets}
-        cornerOverlays={isStrip ? STRIP_OVERLAYS : listCornerOverlays(controlsSize)}
-      >
+      <MapCanvas {...mapProps} insets={insets} cornerOverlays={cornerOverlays.map(addMargins)}>
         {overlays}
       </MapCanvas>
       <KeyboardSafeView
@@ -142,6 +131,7 @@ export function MapScreen({
             </View>
           </View>
         </View>
+        <View style={[StyleSheet.absoluteFill, styles.passThrough]}>{callout}</View>
         {collapsedPanelHeight && !isLandscape ? (
           <ExpandableMapPanel
             {...panelProps}

@@ -10,7 +10,6 @@ export interface ScreenPoint {
 
 /** Controls that cover a bottom corner of the visible map. The size is measured from that corner. */
 export interface CornerOverlay {
-  side: "left" | "right";
   width: number;
   height: number;
 }
@@ -27,10 +26,10 @@ export interface Viewport extends MapLayout {
   camera: MapCamera;
 }
 
+/** Centered horizontally in the visible map. */
 interface Rectangle {
-  left: number;
+  width: number;
   top: number;
-  right: number;
   bottom: number;
 }
 
@@ -78,25 +77,23 @@ function listFreeRectangles({
   insets,
   cornerOverlays = [],
 }: MapLayout): Rectangle[] {
-  const marginX = FIT_MARGIN_RATIO * (width - insets.left - insets.right);
+  const visibleWidth = width - insets.left - insets.right;
+  const marginX = FIT_MARGIN_RATIO * visibleWidth;
   const marginY = FIT_MARGIN_RATIO * (height - insets.top - insets.bottom);
   const bottomMargins = [
     marginY,
     ...cornerOverlays.map((overlay) => Math.max(marginY, overlay.height)),
   ];
 
-  function getSideMargin(side: CornerOverlay["side"], bottomMargin: number): number {
-    const adjacentOverlays = cornerOverlays.filter(
-      (overlay) => overlay.side === side && overlay.height > bottomMargin,
-    );
+  function getSideMargin(bottomMargin: number): number {
+    const adjacentOverlays = cornerOverlays.filter((overlay) => overlay.height > bottomMargin);
     return Math.max(marginX, ...adjacentOverlays.map((overlay) => overlay.width));
   }
 
   // The top margin gives up to half of its height to a larger bottom margin.
   return bottomMargins.map((bottomMargin) => ({
-    left: insets.left + getSideMargin("left", bottomMargin),
+    width: visibleWidth - 2 * getSideMargin(bottomMargin),
     top: insets.top + Math.max(marginY / 2, 2 * marginY - bottomMargin),
-    right: width - insets.right - getSideMargin("right", bottomMargin),
     bottom: height - insets.bottom - bottomMargin,
   }));
 }
@@ -111,19 +108,18 @@ export function calculateFittedCamera(
   const southEast = projectToWorldPixel({ lat: south, lng: east }, 0);
   const size = { x: southEast.x - northWest.x, y: southEast.y - northWest.y };
 
-  function calculateScale({ left, top, right, bottom }: Rectangle): number {
+  function calculateScale(rectangle: Rectangle): number {
     return Math.min(
-      Math.max(MIN_FIT_SIZE, right - left) / size.x,
-      Math.max(MIN_FIT_SIZE, bottom - top) / size.y,
+      Math.max(MIN_FIT_SIZE, rectangle.width) / size.x,
+      Math.max(MIN_FIT_SIZE, rectangle.bottom - rectangle.top) / size.y,
       2 ** MAX_FIT_ZOOM,
     );
   }
 
   const rectangle = maxBy(listFreeRectangles(layout), calculateScale)!;
   const scale = calculateScale(rectangle);
-  const centeredLeft = (width + insets.left - insets.right - size.x * scale) / 2;
+  const left = (width + insets.left - insets.right - size.x * scale) / 2;
   const centeredTop = (height + insets.top - insets.bottom - size.y * scale) / 2;
-  const left = clamp(centeredLeft, rectangle.left, rectangle.right - size.x * scale);
   const top = clamp(centeredTop, rectangle.top, rectangle.bottom - size.y * scale);
   const zoom = Math.log2(scale);
   const offset = { x: width / 2 - left, y: height / 2 - top };

@@ -1,7 +1,7 @@
 import type { Product } from "@cropmap/contracts/product";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { eq } from "drizzle-orm";
-import { Dimensions } from "react-native";
+import { Dimensions, StyleSheet } from "react-native";
 import { updateSettings } from "../../src/database/records.ts";
 import { products } from "../../src/database/schema/products.ts";
 import { getMapProps, pressButton, pressMap } from "../support/test-app.tsx";
@@ -25,6 +25,19 @@ describe("layers", () => {
 
     expect(await screen.findByText("0.34")).toBeOnTheScreen();
     expect(screen.getByText("NDVI · low")).toBeOnTheScreen();
+  });
+
+  test("the tapped value has its color at that value of the legend", async () => {
+    const getColor = ({ props }) => StyleSheet.flatten(props.style).backgroundColor;
+    await openLayer("ndvi");
+
+    await pressMap(THINNEST_CELL);
+
+    // The legend spans 0 to 1.
+    const legendColors = screen.getByTestId("legend-colors").children.map(getColor);
+    expect(getColor(await screen.findByTestId("reading-color"))).toBe(
+      legendColors[Math.floor(0.34 * legendColors.length)],
+    );
   });
 
   test("a tap outside the data says so", async () => {

@@ -86,12 +86,8 @@ function MapViewer({ records, params }: MapViewerProps): ReactElement {
         controls={<ViewerControls viewer={viewer} />}
         panelHeader={panelFlight && <ViewerPanelHeader viewer={viewer} flight={panelFlight} />}
         footer={<ViewerFooter viewer={viewer} />}
-        overlays={
-          <>
-            <HeadingCone viewer={viewer} />
-            <SelectionCallout viewer={viewer} />
-          </>
-        }
+        overlays={<HeadingCone viewer={viewer} />}
+        callout={<SelectionCallout viewer={viewer} />}
       >
         <ViewerPanel viewer={viewer} />
       </LocatedMapScreen>

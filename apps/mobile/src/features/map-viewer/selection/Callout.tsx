@@ -31,7 +31,7 @@ export function Callout({
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   if (!viewport) return null;
   const point = projectToScreen(position, viewport);
-  if (!isOnScreen(point, viewport)) return null;
+  if (!isOnScreen(point, viewport) || point.y < viewport.insets.top) return null;
 
   const minLeft = viewport.insets.left + EDGE_MARGIN;
   const maxRight = viewport.width - viewport.insets.right - EDGE_MARGIN;
