@@ -65,9 +65,10 @@ export function ModalSheet({
           </Column>
         ) : null}
       </View>
-      <View aria-hidden style={[StyleSheet.absoluteFill, styles.toastLayer]}>
-        <CurrentToast position={{ top: insets.top, right: insets.right, left: insets.left }} />
-      </View>
+      <CurrentToast
+        isInSheet
+        position={{ top: insets.top, right: insets.right, left: insets.left }}
+      />
     </KeyboardSafeView>
   );
   // iOS presents one Modal at a time, so a confirmation could not follow or cover another sheet.
@@ -94,7 +95,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
-  toastLayer: { pointerEvents: "none" },
   header: { paddingHorizontal: GUTTER, paddingTop: GUTTER, paddingBottom: 8 },
   content: { gap: 12, paddingHorizontal: GUTTER },
   footer: { paddingHorizontal: GUTTER, paddingTop: GUTTER },

@@ -1,7 +1,9 @@
 import {
   createContext,
+  type Dispatch,
   type PropsWithChildren,
   type ReactElement,
+  type SetStateAction,
   useContext,
   useEffect,
   useState,
@@ -15,23 +17,39 @@ const TOAST_DURATION_MILLIS = 5000;
 type Toast = Pick<BannerProps, "tone" | "title" | "message">;
 type ShowToast = (toast: Toast) => void;
 
-const ToastContext = createContext<ShowToast | null>(null);
-const CurrentToastContext = createContext<Toast | null>(null);
+interface ToastState {
+  toast: Toast | null;
+  openSheetCount: number;
+  setOpenSheetCount: Dispatch<SetStateAction<number>>;
+}
+
+const ShowToastContext = createContext<ShowToast | null>(null);
+const ToastStateContext = createContext<ToastState | null>(null);
 
 export function useToast(): ShowToast {
-  const showToast = useContext(ToastContext);
+  const showToast = useContext(ShowToastContext);
   if (!showToast) throw new Error("useToast requires a ToastProvider ancestor");
   return showToast;
 }
 
-/** Each frame renders it at a `position` that leaves the frame's own controls visible. */
-export function CurrentToast({
-  position,
-}: {
+interface CurrentToastProps {
   position: Pick<ViewStyle, "top" | "right" | "bottom" | "left">;
-}): ReactElement | null {
-  const toast = useContext(CurrentToastContext);
-  if (!toast) return null;
+  /** A sheet's instance replaces that of the screen under it. */
+  isInSheet?: boolean;
+}
+
+/** Each frame renders it at a `position` that leaves the frame's own controls visible. */
+export function CurrentToast({ position, isInSheet }: CurrentToastProps): ReactElement | null {
+  // The outermost error screen has no provider.
+  const { toast, openSheetCount, setOpenSheetCount } = useContext(ToastStateContext) ?? {};
+
+  useEffect(() => {
+    if (!isInSheet || !setOpenSheetCount) return;
+    setOpenSheetCount((count) => count + 1);
+    return () => setOpenSheetCount((count) => count - 1);
+  }, [isInSheet, setOpenSheetCount]);
+
+  if (!toast || (openSheetCount && !isInSheet)) return null;
   return (
     <View style={[styles.toast, position]}>
       <Banner {...toast} isAnnounced={false} />
@@ -41,6 +59,7 @@ export function CurrentToast({
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
+  const [openSheetCount, setOpenSheetCount] = useState(0);
 
   useEffect(() => {
     if (!toast) return;
@@ -50,9 +69,11 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   }, [toast]);
 
   return (
-    <ToastContext value={setToast}>
-      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
-    </ToastContext>
+    <ShowToastContext value={setToast}>
+      <ToastStateContext value={{ toast, openSheetCount, setOpenSheetCount }}>
+        {children}
+      </ToastStateContext>
+    </ShowToastContext>
   );
 }
 

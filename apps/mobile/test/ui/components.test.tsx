@@ -2,7 +2,10 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, DeviceEventEmitter, Text, View } from "react-native";
 import { Banner } from "../../src/ui/Banner.tsx";
 import { KeyboardSafeView } from "../../src/ui/KeyboardSafeView.tsx";
+import { ModalSheet } from "../../src/ui/ModalSheet.tsx";
+import { Screen } from "../../src/ui/Screen.tsx";
 import { TextField } from "../../src/ui/TextField.tsx";
+import { ToastProvider, useToast } from "../../src/ui/Toast.tsx";
 
 describe("KeyboardSafeView, from y=100 to y=844", () => {
   function emitKeyboardEvent(name: string, screenY: number) {
@@ -73,4 +76,26 @@ describe("screen readers", () => {
 
     expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
   });
+});
+
+test("a toast appears once while a sheet covers the screen", async () => {
+  function SaveSheet() {
+    const showToast = useToast();
+    return (
+      <ModalSheet title="Field" onClose={() => {}}>
+        <Text onPress={() => showToast({ tone: "success", title: "Saved" })}>Save</Text>
+      </ModalSheet>
+    );
+  }
+  await render(
+    <ToastProvider>
+      <Screen>
+        <SaveSheet />
+      </Screen>
+    </ToastProvider>,
+  );
+
+  await fireEvent.press(screen.getByText("Save"));
+
+  expect(screen.getAllByText("Saved", { includeHiddenElements: true })).toHaveLength(1);
 });

@@ -24,7 +24,19 @@ const DISPLAYS = {
 const ANIMATION_MILLIS = 450;
 const THEME_CHANGE_MILLIS = 100;
 
+/** Runs in the page. Chromium drops a query's change event if a render reads `matches` first. */
+function preserveMediaQueryEvents() {
+  const { get } = Object.getOwnPropertyDescriptor(MediaQueryList.prototype, "matches")!;
+  Object.defineProperty(MediaQueryList.prototype, "matches", {
+    get() {
+      return get!.call(matchMedia(this.media));
+    },
+  });
+}
+
 export async function createScreenCapture(page: Page, pathPrefix: string) {
+  await page.addInitScript(preserveMediaQueryEvents);
+  await page.evaluate(preserveMediaQueryEvents);
   const session = await page.context().newCDPSession(page);
 
   async function setDisplay(name: keyof typeof DISPLAYS) {
