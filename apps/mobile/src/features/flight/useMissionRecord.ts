@@ -35,6 +35,11 @@ export function canFlyMission({ missionStatus, progress }: MissionRecord): boole
   return !hasFlightEnded(missionStatus) && progress.unconfirmedRanges.length > 0;
 }
 
+/** The latest session's device never saved its landing, so the card may have unreported photos. */
+export function isLandingUnreported(record: MissionRecord): boolean {
+  return !record.hasActiveFlight && record.sessions.at(-1)?.endedAt === null;
+}
+
 export function useMissionRecord(missionId: string): UseQueryResult<MissionRecord | null> {
   const { storage } = useFlightServices();
   return useDatabaseQuery({
@@ -50,7 +55,10 @@ export function useMissionRecord(missionId: string): UseQueryResult<MissionRecor
         mission,
         missionStatus: state.status,
         updatedAt: state.updatedAt,
-        hasActiveFlight: await hasActiveFlight(database, { entityType: "mission", entityId: missionId }),
+        hasActiveFlight: await hasActiveFlight(database, {
+          entityType: "mission",
+          entityId: missionId,
+        }),
         isFlyingOnOtherDevice: isFlyingOnOtherDevice(state, storage.deviceId),
         progress: await readMissionProgress(storage, mission),
         sessions: await database

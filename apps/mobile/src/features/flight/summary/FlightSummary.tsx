@@ -1,10 +1,11 @@
+import { hasFlightEnded } from "@cropmap/contracts/mission-status";
 import type { ReactElement } from "react";
 import { LandedMapScreen } from "../map/LandedMapScreen.tsx";
 import { RemainingFlightStats } from "../RemainingFlightStats.tsx";
 import { DownloadButton } from "../transfer/DownloadButton.tsx";
 import { TransferCard } from "../transfer/TransferCard.tsx";
 import { usePhotoTransfer } from "../transfer/usePhotoTransfer.ts";
-import { canFlyMission, type MissionRecord } from "../useMissionRecord.ts";
+import type { MissionRecord } from "../useMissionRecord.ts";
 import { EndedMissionAction } from "./EndedMissionAction.tsx";
 import { FlownStats } from "./FlownStats.tsx";
 import { OpenMissionActions } from "./OpenMissionActions.tsx";
@@ -17,7 +18,11 @@ interface SummaryProps {
 
 function OtherDeviceSummary({ record }: SummaryProps): ReactElement {
   return (
-    <LandedMapScreen {...describeOutcome(record)} record={record} footer={<TakeoverButton record={record} />}>
+    <LandedMapScreen
+      {...describeOutcome(record)}
+      record={record}
+      footer={<TakeoverButton record={record} />}
+    >
       <RemainingFlightStats record={record} />
     </LandedMapScreen>
   );
@@ -26,10 +31,17 @@ function OtherDeviceSummary({ record }: SummaryProps): ReactElement {
 function OpenMissionSummary({ record }: SummaryProps): ReactElement {
   const transfer = usePhotoTransfer(record.mission);
   return (
-    <LandedMapScreen {...describeOutcome(record)} record={record} footer={<OpenMissionActions record={record} />}>
+    <LandedMapScreen
+      {...describeOutcome(record)}
+      record={record}
+      footer={<OpenMissionActions record={record} />}
+    >
       {!record.progress.hasReachedEnd && <RemainingFlightStats record={record} />}
       {transfer && (
-        <TransferCard transfer={transfer} hasImportRow={!transfer.isDownloadComplete || transfer.otherDevicePhotoCount > 0}>
+        <TransferCard
+          transfer={transfer}
+          hasImportRow={!transfer.isDownloadComplete || transfer.otherDevicePhotoCount > 0}
+        >
           <DownloadButton transfer={transfer} variant="secondary" />
         </TransferCard>
       )}
@@ -53,5 +65,6 @@ function EndedMissionSummary({ record }: SummaryProps): ReactElement {
 
 export function FlightSummary({ record }: SummaryProps): ReactElement {
   if (record.isFlyingOnOtherDevice) return <OtherDeviceSummary record={record} />;
-  return canFlyMission(record) ? <OpenMissionSummary record={record} /> : <EndedMissionSummary record={record} />;
+  if (hasFlightEnded(record.missionStatus)) return <EndedMissionSummary record={record} />;
+  return <OpenMissionSummary record={record} />;
 }

@@ -7,7 +7,7 @@ import { countConfirmedPhotos } from "../../../drone/mission-progress.ts";
 import { Button, ButtonRow } from "../../../ui/Button.tsx";
 import { useConfirmation } from "../../../ui/Confirmation.tsx";
 import { useToast } from "../../../ui/Toast.tsx";
-import type { MissionRecord } from "../useMissionRecord.ts";
+import { isLandingUnreported, type MissionRecord } from "../useMissionRecord.ts";
 import { describeEarlyCompletion } from "./summary-description.ts";
 
 /** Flies the rest of a mission, or completes it with the photos that it has. */
@@ -26,18 +26,23 @@ export function OpenMissionActions({ record }: { record: MissionRecord }): React
     );
   }
 
-  async function completeMission(): Promise<void> {
+  function completeMission(): void {
+    updateMission(database, mission.id, { status: "completed", flyingDeviceId: deviceId }).catch(
+      () => showToast({ tone: "danger", title: "Couldn't save the mission. Try again." }),
+    );
+  }
+
+  async function confirmEarlyCompletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       ...describeEarlyCompletion(record),
       confirmLabel: "Finish mission",
     });
-    if (!isConfirmed) return;
-    await updateMission(database, mission.id, {
-      status: "completed",
-      flyingDeviceId: deviceId,
-    }).catch(() => showToast({ tone: "danger", title: "Couldn't save the mission. Try again." }));
+    if (isConfirmed) completeMission();
   }
 
+  // Every photo was reported, but the landing was not.
+  if (progress.unconfirmedRanges.length === 0)
+    return <Button label="Finish mission" onPress={completeMission} />;
   return (
     <ButtonRow>
       <Button
@@ -45,11 +50,11 @@ export function OpenMissionActions({ record }: { record: MissionRecord }): React
         icon={Play}
         onPress={openChecklist}
       />
-      {countConfirmedPhotos(progress) > 0 && (
+      {(countConfirmedPhotos(progress) > 0 || isLandingUnreported(record)) && (
         <Button
           variant="secondary"
           label={progress.hasReachedEnd ? "Skip" : "End here"}
-          onPress={completeMission}
+          onPress={confirmEarlyCompletion}
         />
       )}
     </ButtonRow>

@@ -1,33 +1,36 @@
 import { formatCount, formatNumber } from "@cropmap/contracts/formatting";
 import { countConfirmedPhotos, countPhotos } from "../../../drone/mission-progress.ts";
 import { formatShortDate, formatTime } from "../../../ui/dates.ts";
-import { canFlyMission, type MissionRecord } from "../useMissionRecord.ts";
+import { canFlyMission, isLandingUnreported, type MissionRecord } from "../useMissionRecord.ts";
+
+const NO_BREAK_SPACE = "\u00A0";
 
 interface Description {
   title: string;
   message: string;
 }
 
-/** The device that flew the latest session never saved its landing. */
-function isLandingUnreported({ sessions }: MissionRecord): boolean {
-  return sessions.at(-1)?.endedAt === null;
+function describeResumePosition({ mission: { plan, sequence }, progress }: MissionRecord): string {
+  return plan.pattern === "mapping"
+    ? `line${NO_BREAK_SPACE}${formatNumber(sequence.getLineIndex(progress.resumeIndex) + 1)}`
+    : `stop${NO_BREAK_SPACE}${formatNumber(progress.resumeIndex + 1)}`;
 }
 
-export function describeResumePoint({ mission: { plan, sequence }, progress }: MissionRecord): string {
-  if (progress.hasReachedEnd) return "It will go on with the spots that it missed.";
-  if (progress.resumeIndex === 0) return "It will start from the beginning.";
-  const position =
-    plan.pattern === "mapping"
-      ? `line\u00A0${formatNumber(sequence.getLineIndex(progress.resumeIndex) + 1)}`
-      : `stop\u00A0${formatNumber(progress.resumeIndex + 1)}`;
-  return `It will pick up at ${position}, right where it stopped.`;
+export function describeResumePoint(record: MissionRecord): string {
+  if (record.progress.hasReachedEnd) return "It will go on with the spots that it missed.";
+  if (record.progress.resumeIndex === 0) return "It will start from the beginning.";
+  return `It will pick up at ${describeResumePosition(record)}, right where it stopped.`;
 }
 
-function describeEndedMission({ progress, sessions }: MissionRecord): Description {
+function describeEndedMission(record: MissionRecord): Description {
+  const { progress, sessions } = record;
   const finishedTitle = progress.hasReachedEnd ? "Flight complete" : "Mission ended early";
   const title = sessions.at(-1)?.endReason === "abort" ? "Mission aborted" : finishedTitle;
+  if (progress.unconfirmedRanges.length === 0)
+    return { title, message: "Every planned photo was taken." };
+  if (isLandingUnreported(record))
+    return { title, message: "The map will be made from the photos on the drone's card." };
   if (countConfirmedPhotos(progress) === 0) return { title, message: "No photos were taken." };
-  if (progress.unconfirmedRanges.length === 0) return { title, message: "Every planned photo was taken." };
   return { title, message: "The map will cover the part marked in blue." };
 }
 
@@ -39,7 +42,10 @@ function describeOpenMission(record: MissionRecord): Description {
       message: "The red dots show the gaps. Fly just those spots, or skip them.",
     };
   if (isLandingUnreported(record))
-    return { title: "Flight interrupted", message: `The drone's last report is saved. ${describeResumePoint(record)}` };
+    return {
+      title: "Flight interrupted",
+      message: `Resume from ${describeResumePosition(record)}, or end here if the drone's card has enough photos.`,
+    };
   return {
     title: sessions.at(-1)?.endReason === "signal_loss" ? "The signal was lost" : "Mission paused",
     message: `The drone has landed. ${describeResumePoint(record)}`,
@@ -59,8 +65,10 @@ export function describeOutcome(record: MissionRecord): Description {
 export function describeEarlyCompletion(record: MissionRecord): Description {
   const missingPhotoCount = countPhotos(record.progress.unconfirmedRanges);
   return {
-    // After its last report, the drone may have flown on without the app.
-    title: isLandingUnreported(record) ? "Finish with the photos on the card?" : `Finish without ${formatCount(missingPhotoCount, "photo")}?`,
-    message: "The map will be made from the photos you have, and may have gaps. You can't resume this mission afterward.",
+    title: isLandingUnreported(record)
+      ? "Finish with the photos on the card?"
+      : `Finish without ${formatCount(missingPhotoCount, "photo")}?`,
+    message:
+      "The map will be made from the photos you have, and may have gaps. You can't resume this mission afterward.",
   };
 }

@@ -19,11 +19,14 @@ export async function takeOverMission(
   { missionId, expectedResumeIndex }: TakeoverRequest,
 ): Promise<TakeoverResult> {
   await sync.synchronize();
-  return database.transaction(async (transaction) => {
+  const result = await database.transaction(async (transaction): Promise<TakeoverResult> => {
     const state = await readMissionState(transaction, missionId);
     if (!isFlyingOnOtherDevice(state, deviceId)) return "already_landed";
     if (state.resumeIndex !== expectedResumeIndex) return "still_flying";
     await updateMission(transaction, missionId, { status: "ready", flyingDeviceId: deviceId });
     return "taken_over";
   });
+  // The server accepts a takeover only with status `ready`, so no later change may join this one.
+  await sync.synchronize();
+  return result;
 }
