@@ -64,6 +64,8 @@ export async function captureBoundaryImport({ system, openPhone }: SceneContext)
   await phone.readText("3 fields");
   await phone.captureState("imported");
 
+  await phone.page.reload();
+  await phone.readText("3 fields");
   await injectQueryFault(phone, "fields", "stall");
   await pickTextFile(phone, "Import boundaries", "fields.geojson", FARM_FILE);
   await phone.page.getByLabel("Loading").waitFor();

@@ -53,6 +53,7 @@ export function BoundaryImportScreen(): ReactElement {
     },
   });
   const error = picking.error ?? reading.error;
+  const chooseLabel = error ? "Choose another file" : "Choose a file";
   const [opensPicker] = useState(readOnlyReason === null);
 
   useEffect(() => {
@@ -66,7 +67,7 @@ export function BoundaryImportScreen(): ReactElement {
       hasBackButton
       footer={
         <Button
-          label={error ? "Choose another file" : "Choose a file"}
+          label={reading.isPending ? "Reading the file" : chooseLabel}
           icon={FolderOpen}
           isLoading={picking.isPending || reading.isPending}
           disabledReason={readOnlyReason}

@@ -67,7 +67,7 @@ function OlderFlight({ flight, title }: FlightSectionProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
   return (
-    <Column gap={10}>
+    <Column gap={10} style={styles.olderFlight}>
       <Touchable
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
@@ -103,11 +103,12 @@ function FlightOutcome({ flight: { products } }: { flight: Flight }): ReactEleme
 }
 
 const styles = StyleSheet.create({
+  // The toggle's touch target already separates the rows, so this cancels the panel's gap.
+  olderFlight: { marginTop: -12 },
   toggle: {
     minHeight: TOUCH_TARGET.minimum,
     flexDirection: "row",
     alignItems: "center",
     gap: 4,
-    marginVertical: -6,
   },
 });

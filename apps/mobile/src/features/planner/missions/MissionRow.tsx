@@ -1,3 +1,4 @@
+import { isThisYear } from "date-fns/isThisYear";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
@@ -5,7 +6,7 @@ import { useSettings } from "../../../account/AccountContext.ts";
 import { ActionMenu } from "../../../ui/ActionMenu.tsx";
 import { AppText } from "../../../ui/AppText.tsx";
 import { Badge } from "../../../ui/Badge.tsx";
-import { formatDateTime } from "../../../ui/dates.ts";
+import { formatDateTime, formatShortDate } from "../../../ui/dates.ts";
 import { Row } from "../../../ui/Stack.tsx";
 import { useColors } from "../../../ui/theme.ts";
 import { Touchable } from "../../../ui/Touchable.tsx";
@@ -19,7 +20,8 @@ export function MissionRow({ mission }: { mission: MissionSummary }): ReactEleme
   const { units } = useSettings();
   const actions = useMissionActions(mission);
   const [primaryAction] = actions;
-  const title = formatDateTime(mission.flownAt ?? mission.createdAt);
+  const timestamp = mission.flownAt ?? mission.createdAt;
+  const title = isThisYear(timestamp) ? formatDateTime(timestamp) : formatShortDate(timestamp);
   return (
     <Row gap={0} style={styles.row}>
       <Touchable

@@ -52,7 +52,8 @@ export function useMissionActions(mission: MissionSummary): MenuAction[] {
       return { ...resume, onPress: () => navigate("BatterySwap", { missionId }) };
     }
     const hasLanded = status === "completed" || status === "aborted";
-    if (isFlownHere && (hasLanded || isInterrupted(mission))) return summaryAction;
+    if (isFlownHere && hasLanded) return summaryAction;
+    if (isFlownHere && isInterrupted(mission)) return { ...summaryAction, label: "Resume or end" };
     if (status === "ready" && options?.canFlyLive) {
       return { ...resume, onPress: () => navigate("Preflight", { missionId }) };
     }
@@ -73,7 +74,11 @@ export function useMissionActions(mission: MissionSummary): MenuAction[] {
   }
 
   const actions = [getPrimaryAction()];
-  if ((isFlownHere || isInterrupted(mission)) && !isAirborne && actions[0] !== summaryAction)
+  if (
+    (isFlownHere || isInterrupted(mission)) &&
+    !isAirborne &&
+    actions[0].onPress !== summaryAction.onPress
+  )
     actions.push(summaryAction);
   if (plan && !isPlanEditable(mission))
     actions.push({ label: "Fly again", icon: Repeat, onPress: openPlanner });
