@@ -106,6 +106,7 @@ describe("KML", () => {
       "farm.kml",
       createKml(`<Folder xsi:schemaLocation="a b">${KML_PLACEMARK}</Folder>`),
     ],
+    ["with spaces after the commas", "farm.kml", createKml(KML_PLACEMARK).replaceAll(",", ", ")],
     ["zipped", "farm.kmz", zipSync({ "doc.kml": Buffer.from(createKml(KML_PLACEMARK)) })],
   ])("a placemark is read %s", async (_variant, name, content) => {
     expect((await importFile(name, content)).fields).toMatchObject([
@@ -227,6 +228,8 @@ test.each([
   ["farm.json", "isn't UTF-8", Buffer.from(createGeoJson(["Süd", square]), "latin1")],
   ["farm.geojson", "no field boundaries", createGeoJson()],
   ["task.zip", "ISOXML", zipSync({ "TASKDATA.XML": new Uint8Array(1) })],
+  ["TASKDATA.XML", "ISOXML", "<ISO11783_TaskData/>"],
+  ["farm.kml", "is empty", ""],
   ["large.json", "larger than 20 MB", new Uint8Array(20_000_001)],
   ["many.json", "more than 5000 fields", createGeoJson(...Array(5001).fill(["Pin", null]))],
 ])("%s is refused with '%s'", async (name, expectedMessage, content) => {

@@ -5,7 +5,9 @@ import { read as readShapefileBytes } from "shapefile/dist/shapefile.js";
 import {
   type BoundaryFile,
   BoundaryFileError,
+  createIsoXmlError,
   getExtension,
+  isIsoXmlPath,
   removeExtension,
   type SourceLayer,
 } from "./source-layer.ts";
@@ -23,7 +25,7 @@ function extractFiles(archive: BoundaryFile): BoundaryFile[] {
   let hasIsoXml = false;
   const entries = unzipSync(archive.bytes, {
     filter: ({ name, originalSize }) => {
-      hasIsoXml ||= /TASKDATA\.XML$/i.test(name);
+      hasIsoXml ||= isIsoXmlPath(name);
       if (!EXTRACTED_EXTENSIONS.includes(getExtension(name))) return false;
       extractedByteCount += originalSize;
       if (extractedByteCount > MAX_EXTRACTED_BYTE_COUNT) {
@@ -35,11 +37,7 @@ function extractFiles(archive: BoundaryFile): BoundaryFile[] {
     },
   });
   const files = Object.entries(entries).map(([name, bytes]) => ({ name, bytes }));
-  if (files.length === 0 && hasIsoXml) {
-    throw new BoundaryFileError(
-      `${archive.name} holds ISOXML task data. Export the boundaries as a shapefile or KML instead.`,
-    );
-  }
+  if (files.length === 0 && hasIsoXml) throw createIsoXmlError(archive.name);
   return files;
 }
 

@@ -8,7 +8,9 @@ import { createReprojection, listPolygonParts, normalizePolygon } from "./polygo
 import {
   type BoundaryFile,
   BoundaryFileError,
+  createIsoXmlError,
   getExtension,
+  isIsoXmlPath,
   type SourceLayer,
 } from "./source-layer.ts";
 import { readGeoJson, readKml } from "./text-formats.ts";
@@ -45,6 +47,9 @@ export function assertBoundaryFileSize(name: string, byteCount: number): void {
 }
 
 async function readLayers(file: BoundaryFile): Promise<SourceLayer[]> {
+  if (file.bytes.length === 0)
+    throw new BoundaryFileError(`${file.name} is empty. Export or download it again.`);
+  if (isIsoXmlPath(file.name)) throw createIsoXmlError(file.name);
   const extension = getExtension(file.name);
   if (extension === "zip" || extension === "kmz") return readArchive(file);
   if (extension === "geojson" || extension === "json") return [readGeoJson(file)];

@@ -28,3 +28,13 @@ export function getExtension(path: string): string {
 export function removeExtension(path: string): string {
   return path.replace(/\.[^./]+$/, "");
 }
+
+export function isIsoXmlPath(path: string): boolean {
+  return /TASKDATA\.XML$/i.test(path);
+}
+
+export function createIsoXmlError(fileName: string): BoundaryFileError {
+  return new BoundaryFileError(
+    `${fileName} holds ISOXML task data. Export the boundaries as a shapefile or KML instead.`,
+  );
+}

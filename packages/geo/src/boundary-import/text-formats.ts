@@ -54,7 +54,12 @@ export function readGeoJson(file: BoundaryFile): SourceLayer {
 export function readKml(file: BoundaryFile): SourceLayer {
   // The parser throws on a fatal error; without `onError` it would also log to the console.
   const parser = new DOMParser({ xmlns: IMPLIED_NAMESPACES, onError: () => undefined });
-  const { features } = kml(parser.parseFromString(decodeText(file), "text/xml"));
+  const document = parser.parseFromString(decodeText(file), "text/xml");
+  // Whitespace separates KML's tuples, but typed files also have it after the commas within one.
+  for (const element of Array.from(document.getElementsByTagName("coordinates"))) {
+    element.textContent = (element.textContent ?? "").replace(/,[ \t]+/g, ",");
+  }
+  const { features } = kml(document);
   return {
     fileName: file.name,
     // Image overlays and network links are converted to their bounding rectangles.

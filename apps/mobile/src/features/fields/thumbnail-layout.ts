@@ -37,6 +37,10 @@ const LAYOUT = {
   insets: { top: 4, right: 4, bottom: 4, left: 4 },
 };
 
+export function createThumbnailViewport(bounds: Bounds): Viewport {
+  return { ...LAYOUT, camera: calculateFittedCamera(bounds, LAYOUT) };
+}
+
 export function projectBounds([west, south, east, north]: Bounds, viewport: Viewport): Rectangle {
   const { x, y } = projectToScreen({ lat: north, lng: west }, viewport);
   const southEast = projectToScreen({ lat: south, lng: east }, viewport);
@@ -51,8 +55,8 @@ function createRingPath(ring: Position[], viewport: Viewport): string {
 /** The view includes `homePoint`, which may lie outside `boundary`. */
 export function calculateThumbnailLayout(boundary: Polygon, homePoint?: LatLng): ThumbnailLayout {
   const bounds = getBounds(boundary.coordinates[0].map(toLatLng).concat(homePoint ?? []));
-  const camera = calculateFittedCamera(bounds, LAYOUT);
-  const viewport = { ...LAYOUT, camera };
+  const viewport = createThumbnailViewport(bounds);
+  const { camera } = viewport;
   const halfSize = THUMBNAIL_SIZE / 2;
   const northWest = offsetByPixels(camera.center, { x: -halfSize, y: -halfSize }, camera.zoom);
   const southEast = offsetByPixels(camera.center, { x: halfSize, y: halfSize }, camera.zoom);

@@ -1,22 +1,17 @@
 import type { Product } from "@cropmap/contracts/product";
 import { getProductName } from "@cropmap/contracts/product-name";
 import { useNavigation } from "@react-navigation/native";
-import Flower from "lucide-react-native/icons/flower-2";
-import ImageIcon from "lucide-react-native/icons/image";
-import Leaf from "lucide-react-native/icons/leaf";
-import Sprout from "lucide-react-native/icons/sprout";
 import type { ReactElement } from "react";
-import { Image, StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSettings } from "../../../account/AccountContext.ts";
 import { AppText } from "../../../ui/AppText.tsx";
 import { Badge } from "../../../ui/Badge.tsx";
 import { Card } from "../../../ui/Card.tsx";
 import { Column, Row } from "../../../ui/Stack.tsx";
 import { useColors } from "../../../ui/theme.ts";
-import { useProductPreviewUri } from "../useProductPreviewUri.ts";
 import { describeFinding, getProductBadge } from "./product-description.ts";
+import { ProductPreview } from "./ProductPreview.tsx";
 
-const PRODUCT_ICONS = { orthomosaic: ImageIcon, ndvi: Leaf, plant_count: Sprout, weeds: Flower };
 const MIN_CARD_WIDTH = 136;
 
 export function ProductCard({ product }: { product: Product }): ReactElement {
@@ -24,10 +19,8 @@ export function ProductCard({ product }: { product: Product }): ReactElement {
   const navigation = useNavigation();
   const { units } = useSettings();
   const { fontScale } = useWindowDimensions();
-  const previewUri = useProductPreviewUri(product);
   const { fieldId, missionId, type: productType } = product;
   const isReady = product.status === "ready";
-  const Icon = PRODUCT_ICONS[productType];
   return (
     <Card
       style={[styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }]}
@@ -38,11 +31,7 @@ export function ProductCard({ product }: { product: Product }): ReactElement {
       }
     >
       <View style={[styles.preview, { backgroundColor: colors.primaryMuted }]}>
-        {previewUri ? (
-          <Image source={{ uri: previewUri }} style={StyleSheet.absoluteFill} />
-        ) : (
-          <Icon size={28} color={colors.placeholder} />
-        )}
+        <ProductPreview product={product} />
       </View>
       <Column accessible={!isReady} gap={4} style={styles.details}>
         <AppText variant="bodyStrong">{getProductName(product)}</AppText>
