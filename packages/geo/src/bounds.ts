@@ -36,3 +36,12 @@ export function expandBounds(bounds: Bounds, marginM: number): Bounds {
 export function isInBounds({ lat, lng }: LatLng, [west, south, east, north]: Bounds): boolean {
   return lng >= west && lng <= east && lat >= south && lat <= north;
 }
+
+/** Null if the bounds are disjoint. */
+export function intersectBounds(first: Bounds, second: Bounds): Bounds | null {
+  const west = Math.max(first[0], second[0]);
+  const south = Math.max(first[1], second[1]);
+  const east = Math.min(first[2], second[2]);
+  const north = Math.min(first[3], second[3]);
+  return west < east && south < north ? [west, south, east, north] : null;
+}

@@ -115,7 +115,7 @@ describe("flight history", () => {
   test("an older flight expands on a tap", async () => {
     await openFieldWithFlights(TWO_DATES);
 
-    await fireEvent.press(screen.getByText("May 21, 2024"));
+    await fireEvent.press(screen.getByRole("button", { expanded: false }));
 
     expect(await screen.findAllByText("Orthomosaic")).toHaveLength(2);
   });

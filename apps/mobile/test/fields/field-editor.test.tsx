@@ -94,7 +94,7 @@ test("Undo removes the last corner", async () => {
 test("a selected corner can be removed", async () => {
   await editStoredField();
 
-  await fireEvent(await screen.findByLabelText("Corner 2"), "accessibilityTap");
+  await fireEvent(await screen.findByLabelText("Corner 2"), "accessibilityAction");
   await pressButton("Remove corner");
 
   expect((await saveAndReadField())?.boundary).toEqual(
@@ -106,7 +106,7 @@ test("a hole that is left outside the boundary is reported", async () => {
   const [northWestCenter] = createRing([[-200, 200]]);
   await editStoredField([createSquareRing(1, northWestCenter).slice(0, 3)]);
 
-  await fireEvent(await screen.findByLabelText("Corner 4"), "accessibilityTap");
+  await fireEvent(await screen.findByLabelText("Corner 4"), "accessibilityAction");
   await pressButton("Remove corner");
 
   expect(await screen.findByText("A hole lies outside the boundary.")).toBeVisible();
@@ -137,7 +137,10 @@ test("a failed save is shown", async () => {
 test("a midpoint handle inserts a corner", async () => {
   await editStoredField();
 
-  await fireEvent(await screen.findByLabelText("Add a corner after corner 1"), "accessibilityTap");
+  await fireEvent(
+    await screen.findByLabelText("Add a corner after corner 1"),
+    "accessibilityAction",
+  );
 
   expect(await screen.findByLabelText("Corner 5")).toBeVisible();
 });

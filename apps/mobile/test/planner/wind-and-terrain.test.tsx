@@ -3,7 +3,12 @@ import { createSquare } from "../../../../packages/geo/test/shapes.ts";
 import { updateField } from "../../src/database/records.ts";
 import { readElevationGrid } from "../../src/features/planner/elevation/elevation-store.ts";
 import { pressButton } from "../support/test-app.tsx";
-import { createFakeServer, createFakeWindForecast, openNewPlan } from "./planner-app.ts";
+import {
+  createFakeServer,
+  createFakeWindForecast,
+  moveSlider,
+  openNewPlan,
+} from "./planner-app.ts";
 
 describe("wind", () => {
   function openInWind(...speedsMs: number[]) {

@@ -1,5 +1,5 @@
 import type { VegetationIndex } from "@cropmap/contracts/index-raster";
-import { type Bounds, getPolygonBounds } from "@cropmap/geo";
+import { type Bounds, getPolygonBounds, intersectBounds } from "@cropmap/geo";
 import type { MosaicPlan } from "@cropmap/photogrammetry/mosaic";
 import { getBoundsRegion, listRegionTiles } from "@cropmap/photogrammetry/pyramid";
 import type { Polygon } from "geojson";
@@ -17,14 +17,6 @@ export interface IndexPlan {
   bounds: Bounds;
   minZoom: number;
   maxZoom: number;
-}
-
-function intersectBounds(first: Bounds, second: Bounds): Bounds | null {
-  const west = Math.max(first[0], second[0]);
-  const south = Math.max(first[1], second[1]);
-  const east = Math.min(first[2], second[2]);
-  const north = Math.min(first[3], second[3]);
-  return west < east && south < north ? [west, south, east, north] : null;
 }
 
 /** Chooses the finest raster within the size limit. Null if the mosaic misses the boundary. */

@@ -1,5 +1,5 @@
 import type { Product } from "@cropmap/contracts/product";
-import { type Bounds, getPolygonBounds } from "@cropmap/geo";
+import { getPolygonBounds, intersectBounds } from "@cropmap/geo";
 import Flower from "lucide-react-native/icons/flower-2";
 import ImageIcon from "lucide-react-native/icons/image";
 import Leaf from "lucide-react-native/icons/leaf";
@@ -12,15 +12,6 @@ import { useField } from "../useField.ts";
 import { useProductPreviewUri } from "../useProductPreviewUri.ts";
 
 const PRODUCT_ICONS = { orthomosaic: ImageIcon, ndvi: Leaf, plant_count: Sprout, weeds: Flower };
-
-/** Null if the bounds are disjoint. */
-function intersectBounds(first: Bounds, second: Bounds): Bounds | null {
-  const west = Math.max(first[0], second[0]);
-  const south = Math.max(first[1], second[1]);
-  const east = Math.min(first[2], second[2]);
-  const north = Math.min(first[3], second[3]);
-  return west < east && south < north ? [west, south, east, north] : null;
-}
 
 /** Fills its parent with the product's map, cropped to the field. An icon until there is one. */
 export function ProductPreview({ product }: { product: Product }): ReactElement {
