@@ -10,7 +10,11 @@ import type { DroneContext } from "./drone-context.ts";
 import { type FlightMission, readFlightMission, readMissionState } from "./flight-mission.ts";
 import { isRgbPhoto, isUsedFile, type MemoryCard } from "./memory-card.ts";
 import { locatePhoto } from "./photo-locator.ts";
-import { readMissionProgress, saveConfirmedPhotos, type SessionReference } from "./progress-store.ts";
+import {
+  readMissionProgress,
+  saveConfirmedPhotos,
+  type SessionReference,
+} from "./progress-store.ts";
 import { DroneError } from "./sdk-client.ts";
 
 /** Covers the longest JPEG header that DJI cameras are known to write. */

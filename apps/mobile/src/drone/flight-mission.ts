@@ -55,9 +55,15 @@ export async function readFlightMission(
 }
 
 /** The values of a mission that change during its flights. */
-export type MissionState = Pick<Mission, "status" | "resumeIndex" | "flownAt" | "flyingDeviceId" | "updatedAt">;
+export type MissionState = Pick<
+  Mission,
+  "status" | "resumeIndex" | "flownAt" | "flyingDeviceId" | "updatedAt"
+>;
 
-export async function readMissionState(executor: Executor, missionId: string): Promise<MissionState> {
+export async function readMissionState(
+  executor: Executor,
+  missionId: string,
+): Promise<MissionState> {
   const { status, resumeIndex, flownAt, flyingDeviceId, updatedAt } = missions;
   const [row] = await executor
     .select({ status, resumeIndex, flownAt, flyingDeviceId, updatedAt })
@@ -67,6 +73,9 @@ export async function readMissionState(executor: Executor, missionId: string): P
   return row;
 }
 
-export function isFlyingOnOtherDevice({ status, flyingDeviceId }: MissionState, deviceId: string): boolean {
+export function isFlyingOnOtherDevice(
+  { status, flyingDeviceId }: MissionState,
+  deviceId: string,
+): boolean {
   return status === "flying" && flyingDeviceId !== deviceId;
 }

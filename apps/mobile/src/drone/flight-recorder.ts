@@ -1,10 +1,7 @@
 import { isEqual } from "es-toolkit";
 import type { DroneContext } from "./drone-context.ts";
 import { type FlightEvent, reduceFlightState } from "./flight-state.ts";
-import {
-  saveFlightState,
-  saveFlightValues,
-} from "./flight-store.ts";
+import { saveFlightState, saveFlightValues } from "./flight-store.ts";
 import { type Flight, type LiveFlight, publishFlight } from "./live-state.ts";
 import { confirmPhoto } from "./mission-progress.ts";
 import { type ConfirmedPhoto, saveConfirmedPhotos } from "./progress-store.ts";

@@ -6,12 +6,8 @@ import {
   updateFlightSession,
   updateMission,
 } from "../database/records.ts";
-import {
-  activeFlights,
-  sessionMedia,
-} from "../database/schema/flight-progress.ts";
+import { activeFlights, sessionMedia } from "../database/schema/flight-progress.ts";
 import { flightSessions } from "../database/schema/flight-sessions.ts";
-import { missions } from "../database/schema/missions.ts";
 import { getTimestamp } from "./clock.ts";
 import type { DroneContext, FlightStorage } from "./drone-context.ts";
 import { readFlightMission, readMissionState } from "./flight-mission.ts";

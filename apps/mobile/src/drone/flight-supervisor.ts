@@ -86,7 +86,8 @@ export function createFlightSupervisor(
       updateFlight({
         photoIndex:
           photoTracker.trackPosition(status, step.waypointIndex) ?? getFlight().photoIndex,
-        hasCameraStalled: photoTracker.countPositionsWithoutFile() > MAX_POSITION_COUNT_WITHOUT_FILE,
+        hasCameraStalled:
+          photoTracker.countPositionsWithoutFile() > MAX_POSITION_COUNT_WITHOUT_FILE,
       });
     }
     if (step.type === "finished" || photoTracker.hasPassedLastPhoto())

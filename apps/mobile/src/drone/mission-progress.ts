@@ -35,7 +35,10 @@ export function clipRanges(
     .filter((range) => range.startIndex < range.endIndex);
 }
 
-export function excludeRange(ranges: readonly PhotoRange[], { startIndex, endIndex }: PhotoRange): PhotoRange[] {
+export function excludeRange(
+  ranges: readonly PhotoRange[],
+  { startIndex, endIndex }: PhotoRange,
+): PhotoRange[] {
   return [...clipRanges(ranges, 0, startIndex), ...clipRanges(ranges, endIndex)];
 }
 
@@ -44,7 +47,10 @@ export function confirmPhoto(progress: MissionProgress, photoIndex: number): Mis
   const resumeIndex = Math.max(progress.resumeIndex, photoIndex + 1);
   return {
     plannedPhotoCount,
-    unconfirmedRanges: excludeRange(unconfirmedRanges, { startIndex: photoIndex, endIndex: photoIndex + 1 }),
+    unconfirmedRanges: excludeRange(unconfirmedRanges, {
+      startIndex: photoIndex,
+      endIndex: photoIndex + 1,
+    }),
     resumeIndex,
     hasReachedEnd: progress.hasReachedEnd || resumeIndex === plannedPhotoCount,
   };

@@ -44,9 +44,13 @@ function readSessionProgress(executor: Executor, missionId: string): Promise<Ses
 function listOtherDeviceRanges(sessions: SessionProgress[], resumeIndex: number): PhotoRange[] {
   return sessions.flatMap(({ firstPhotoIndex }, sessionIndex) => {
     if (firstPhotoIndex !== null) return [];
-    const earlierIndices = sessions.slice(0, sessionIndex).flatMap((session) => session.lastPhotoIndex ?? []);
+    const earlierIndices = sessions
+      .slice(0, sessionIndex)
+      .flatMap((session) => session.lastPhotoIndex ?? []);
     const startIndex = Math.max(-1, ...earlierIndices) + 1;
-    const laterIndices = sessions.slice(sessionIndex).flatMap((session) => session.firstPhotoIndex ?? []);
+    const laterIndices = sessions
+      .slice(sessionIndex)
+      .flatMap((session) => session.firstPhotoIndex ?? []);
     const endIndex = laterIndices.find((photoIndex) => photoIndex >= startIndex) ?? resumeIndex;
     return startIndex < endIndex ? [{ startIndex, endIndex }] : [];
   });
@@ -66,14 +70,20 @@ export async function readMissionProgress(
     .where(eq(flightSessions.missionId, id))
     .orderBy(confirmedPhotos.photoIndex);
 
-  const startIndex = Math.min(resumeIndex, ...sessions.flatMap((session) => session.firstPhotoIndex ?? []));
+  const startIndex = Math.min(
+    resumeIndex,
+    ...sessions.flatMap((session) => session.firstPhotoIndex ?? []),
+  );
   const locallyUnconfirmedRanges = listUnconfirmedRanges(
     { startIndex, endIndex: sequence.photoCount },
     photos.map((photo) => photo.photoIndex),
   );
   return {
     plannedPhotoCount: sequence.photoCount,
-    unconfirmedRanges: listOtherDeviceRanges(sessions, resumeIndex).reduce(excludeRange, locallyUnconfirmedRanges),
+    unconfirmedRanges: listOtherDeviceRanges(sessions, resumeIndex).reduce(
+      excludeRange,
+      locallyUnconfirmedRanges,
+    ),
     resumeIndex,
     hasReachedEnd:
       resumeIndex === sequence.photoCount ||
@@ -105,4 +115,3 @@ export function saveConfirmedPhotos(
     await updateMission(transaction, mission.id, { resumeIndex, resumePoint });
   });
 }
-

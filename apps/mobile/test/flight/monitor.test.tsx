@@ -96,6 +96,16 @@ test("Abort takes effect only after confirmation", async () => {
   expect(await screen.findByText("Aborted, hovering")).toBeVisible();
 });
 
+test("the Abort confirmation does not promise a hover while the pilot has control", async () => {
+  const app = await startMapping();
+  app.droneSimulator.takeManualControl({ east: 3, north: 0, up: 0 });
+  await app.runSeconds(1);
+
+  await pressButton("Abort");
+
+  expect(await screen.findByText(/^You stay in control/)).toBeVisible();
+});
+
 test("a drone that awaits the landing confirmation lands after Land now", async () => {
   const app = await startMapping(MINI_3);
   await app.runUntil(() => isAwaitingLandingConfirmation(app.droneSimulator.world));

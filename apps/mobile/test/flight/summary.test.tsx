@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { createFlightSession } from "../../../server/test/support/records.ts";
 import { saveFlightSession, updateMission } from "../../src/database/records.ts";
+import { missions } from "../../src/database/schema/missions.ts";
 import { pressButton } from "../support/test-app.tsx";
 import { createFlightApp, startMapping } from "./flight-app.ts";
 
@@ -44,18 +45,19 @@ test("a mission that is ended before its last line is not called complete", asyn
 });
 
 describe("a mission that another device is flying", () => {
-  async function openMission(screenName = "FlightSummary") {
+  async function openMission({ screenName = "FlightSummary", reportedFraction = 0.5 } = {}) {
     const app = await createFlightApp();
     const { database, mission } = app;
+    const resumeIndex = Math.floor(app.plan.estPhotos * reportedFraction);
     await updateMission(database, mission.id, {
       status: "flying",
       flyingDeviceId: randomUUID(),
-      resumeIndex: 3,
+      resumeIndex,
     });
-    await saveFlightSession(database, createFlightSession(mission, { photosTaken: 3 }));
+    await saveFlightSession(database, createFlightSession(mission, { photosTaken: resumeIndex }));
     jest.spyOn(app.account.sync, "synchronize").mockResolvedValue();
     await app.openScreen(screenName, { missionId: mission.id });
-    return app;
+    return { ...app, resumeIndex };
   }
 
   async function confirmTakeover() {
@@ -66,7 +68,7 @@ describe("a mission that another device is flying", () => {
   test.each(["Preflight", "FlightMonitor"])(
     "offers the takeover instead of %s",
     async (screenName) => {
-      await openMission(screenName);
+      await openMission({ screenName });
 
       expect(await screen.findByRole("button", { name: "Take over on this device" })).toBeEnabled();
     },
@@ -82,18 +84,32 @@ describe("a mission that another device is flying", () => {
     await app.confirmTakeoff();
     await app.runUntilLanded("Download from drone");
 
-    expect(app.drone.captures).toHaveLength(app.plan.estPhotos - 3);
+    expect(app.drone.captures).toHaveLength(app.plan.estPhotos - app.resumeIndex);
   });
 
-  test("asks for the memory card when it is ended after a takeover", async () => {
-    await openMission();
+  test.each([0, 0.5])(
+    "asks for the memory card when it is ended with reportedFraction=%d",
+    async (reportedFraction) => {
+      await openMission({ reportedFraction });
+      await confirmTakeover();
+
+      await pressButton("End here");
+      await pressButton("Finish mission");
+
+      await screen.findByText("Mission ended early");
+      expect(await screen.findByRole("button", { name: "Import from memory card" })).toBeEnabled();
+    },
+  );
+
+  test("can be completed when every photo was reported before the takeover", async () => {
+    const { database } = await openMission({ reportedFraction: 1 });
     await confirmTakeover();
 
-    await pressButton("End here");
     await pressButton("Finish mission");
 
-    await screen.findByText("Mission ended early");
-    expect(await screen.findByRole("button", { name: "Import from memory card" })).toBeEnabled();
+    await waitFor(async () =>
+      expect(await database.select().from(missions)).toMatchObject([{ status: "completed" }]),
+    );
   });
 
   test("reports a takeover that cannot reach the server", async () => {

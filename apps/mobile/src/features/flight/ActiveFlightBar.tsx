@@ -11,8 +11,7 @@ import { Touchable } from "../../ui/Touchable.tsx";
 import { useLiveState } from "./FlightContext.ts";
 import { getFlightAlert } from "./monitor/flight-alerts.ts";
 import { describeFlightState } from "./monitor/flight-description.ts";
-
-const MAX_FONT_SCALE = 1.3;
+import { MAX_FONT_SCALE } from "./monitor/font-scale.ts";
 
 /** Dark in both themes, because a map screen below the bar makes the status bar's icons white. */
 const BAR_COLORS = {

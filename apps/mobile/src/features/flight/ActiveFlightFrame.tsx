@@ -1,5 +1,12 @@
 import { NavigationContainerRefContext } from "@react-navigation/native";
-import { type PropsWithChildren, type ReactElement, useCallback, useContext, useMemo, useSyncExternalStore } from "react";
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  useCallback,
+  useContext,
+  useMemo,
+  useSyncExternalStore,
+} from "react";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { Column } from "../../ui/Stack.tsx";
 import { ActiveFlightBar } from "./ActiveFlightBar.tsx";

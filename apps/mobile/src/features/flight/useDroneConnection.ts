@@ -36,4 +36,3 @@ export function useDroneConnection(): void {
     return () => clearInterval(timer);
   }, [controller, isUnregistered, isOnline]);
 }
-

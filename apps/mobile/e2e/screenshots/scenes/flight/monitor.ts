@@ -37,7 +37,7 @@ export async function captureFlightMonitor(context: SceneContext) {
   await phone.readText("Connecting");
   await phone.captureState("restart-connecting");
   await flyUntil(phone, { seconds: 1 });
-  await phone.readText("Paused while the app was closed");
+  await phone.readText("Paused after an app restart");
   await phone.captureState("restart-hovering");
 
   await phone.pressButton("Abort");

@@ -17,7 +17,10 @@ export async function captureFlightTakeover({ system, openPhone }: SceneContext)
     flownAt: timestamp,
     updatedAt: timestamp,
   });
-  await lostClient.saveRecord("session", createFlightSession(mission, { startedAt: timestamp, photosTaken: FLOWN_PHOTO_COUNT }));
+  await lostClient.saveRecord(
+    "session",
+    createFlightSession(mission, { startedAt: timestamp, photosTaken: FLOWN_PHOTO_COUNT }),
+  );
   const phone = await openPhone(await system.createClient(lostClient.user.email));
   await phone.readText("North 40");
   await setDroneConditions(phone, { isSdkMissing: true });
@@ -36,7 +39,7 @@ export async function captureFlightTakeover({ system, openPhone }: SceneContext)
   await phone.captureState("confirmation");
 
   await phone.pressButton("Yes, take over");
-  await phone.readText("from another device's flight");
+  await phone.readText("photos from another device");
   await phone.captureAllSizes("taken-over");
 
   await phone.pressButton("Resume mission");

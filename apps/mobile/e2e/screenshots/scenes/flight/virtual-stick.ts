@@ -4,7 +4,9 @@ import { openChecklist } from "./setup.ts";
 
 /** A Mini 3 samples points, misses some, and waits for the landing confirmation. */
 export async function captureVirtualStickFlight(context: SceneContext) {
-  const phone = await openChecklist(context, 300, { settings: { droneModelId: "mini-3", pattern: "point_sampling", altitudeM: 20 } });
+  const phone = await openChecklist(context, 300, {
+    settings: { droneModelId: "mini-3", pattern: "point_sampling", altitudeM: 20 },
+  });
   await setDroneConditions(phone, { modelId: "mini-3" });
   await phone.readText("Ready to fly");
   await phone.captureAllSizes("preflight");

@@ -72,7 +72,9 @@ export function LandedMapScreen({
         <AppText role="heading" variant={isLandscape ? "title" : "display"}>
           {title}
         </AppText>
-        <AppText variant={isLandscape ? "subtitle" : "body"} color="textSecondary">{message}</AppText>
+        <AppText variant={isLandscape ? "subtitle" : "body"} color="textSecondary">
+          {message}
+        </AppText>
       </Column>
       {children}
     </MapScreen>

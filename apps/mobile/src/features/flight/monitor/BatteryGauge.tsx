@@ -6,6 +6,7 @@ import { Column, Row } from "../../../ui/Stack.tsx";
 import { MAP_COLORS, RADIUS, useColors } from "../../../ui/theme.ts";
 import { useLiveState } from "../FlightContext.ts";
 import { describeBatteryForecast } from "./flight-description.ts";
+import { MAX_FONT_SCALE } from "./font-scale.ts";
 
 const MARKER_SIZE = 22;
 const BAR_HEIGHT = 8;
@@ -25,10 +26,17 @@ export function BatteryGauge({
   return (
     <Column>
       <Row isSpread isWrapping>
-        <AppText variant="bodyStrong" color={isLow ? "danger" : "text"} isTabular>
+        <AppText
+          variant="bodyStrong"
+          color={isLow ? "danger" : "text"}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          isTabular
+        >
           Battery {batteryPct}%
         </AppText>
-        <AppText color="textSecondary">{forecast}</AppText>
+        <AppText color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {forecast}
+        </AppText>
       </Row>
       <View style={styles.gauge}>
         <ProgressBar

@@ -6,6 +6,7 @@ import Play from "lucide-react-native/icons/play";
 import { memo, type ReactElement } from "react";
 import { useWindowDimensions } from "react-native";
 import { NO_ROUTE_CODE } from "../../../drone/airborne-resume.ts";
+import type { FlightPhase } from "../../../drone/flight-state.ts";
 import { DroneError } from "../../../drone/sdk-client.ts";
 import { AppText } from "../../../ui/AppText.tsx";
 import { Button, ButtonRow } from "../../../ui/Button.tsx";
@@ -14,9 +15,16 @@ import { useToast } from "../../../ui/Toast.tsx";
 import { useIsLandscape } from "../../../ui/useIsLandscape.ts";
 import { useFlightServices, useLiveState } from "../FlightContext.ts";
 import { selectControlState } from "./control-state.ts";
+import { MAX_FONT_SCALE } from "./font-scale.ts";
 
 /** A narrower panel fits the three buttons in one row only without their icons. */
 const MIN_WIDTH_FOR_ICONS = 384;
+
+/** The phases in which an abort sends the drone no command. */
+const ABORT_EFFECTS: Partial<Record<FlightPhase, string>> = {
+  returning: "The drone keeps flying home.",
+  pilot_control: "You stay in control of the drone.",
+};
 
 export const FlightControls = memo(function FlightControls(): ReactElement | null {
   const { controller } = useFlightServices();
@@ -39,10 +47,7 @@ export const FlightControls = memo(function FlightControls(): ReactElement | nul
   }
 
   async function confirmAbort(): Promise<void> {
-    const effect =
-      phase === "returning"
-        ? "The drone keeps flying home."
-        : "The drone stops and hovers, and you fly it from there.";
+    const effect = ABORT_EFFECTS[phase] ?? "The drone stops and hovers, and you fly it from there.";
     const isConfirmed = await requestConfirmation({
       title: "Abort this mission?",
       message: `${effect} An aborted mission can't be resumed, but its photos can still be made into a map.`,
@@ -91,7 +96,12 @@ export const FlightControls = memo(function FlightControls(): ReactElement | nul
   return (
     <>
       {controls.hint && (
-        <AppText variant="caption" color="textSecondary" isCentered>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          isCentered
+        >
           {controls.hint}
         </AppText>
       )}

@@ -5,6 +5,7 @@ import { ProgressBar } from "../../../ui/ProgressBar.tsx";
 import { Column, Row } from "../../../ui/Stack.tsx";
 import { useLiveState } from "../FlightContext.ts";
 import { describeTimeLeft } from "./flight-description.ts";
+import { MAX_FONT_SCALE } from "./font-scale.ts";
 
 export function FlightProgress({
   progress,
@@ -23,10 +24,11 @@ export function FlightProgress({
         <AppText variant="display" isTabular>
           {progressPct}%
         </AppText>
-        <AppText color="textSecondary">{timeLeft}</AppText>
+        <AppText color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {timeLeft}
+        </AppText>
       </Row>
       <ProgressBar label="Mission progress" progressPct={progressPct} />
     </Column>
   );
 }
-

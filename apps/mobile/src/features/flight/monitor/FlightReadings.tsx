@@ -11,6 +11,7 @@ import { AppText } from "../../../ui/AppText.tsx";
 import { Column, Row } from "../../../ui/Stack.tsx";
 import { Stat } from "../../../ui/Stat.tsx";
 import { useLiveState } from "../FlightContext.ts";
+import { MAX_FONT_SCALE } from "./font-scale.ts";
 
 const UNKNOWN_READING = { value: "–" };
 
@@ -29,7 +30,7 @@ export function FlightReadings({ progress }: { progress: MissionProgress }): Rea
   return (
     <Column>
       {isOutdated && (
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           Last known
         </AppText>
       )}

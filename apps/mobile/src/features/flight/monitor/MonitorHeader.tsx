@@ -11,8 +11,7 @@ import { useIsLandscape } from "../../../ui/useIsLandscape.ts";
 import { useLiveState } from "../FlightContext.ts";
 import { type FlightAlert, getFlightAlert } from "./flight-alerts.ts";
 import { describeFlightState } from "./flight-description.ts";
-
-const MAX_FONT_SCALE = 1.3;
+import { MAX_FONT_SCALE } from "./font-scale.ts";
 
 function StatePill(): ReactElement {
   const colors = useColors();

@@ -35,7 +35,7 @@ const PAUSE_TEXTS: Record<Exclude<PauseCause, "user">, Pick<FlightAlert, "title"
     message: "Check the wind and the GPS signal before you resume.",
   },
   restart: {
-    title: "Paused while the app was closed",
+    title: "Paused after an app restart",
     message: "Your sticks are in control. Tap Resume or Return home.",
   },
   no_response: {

@@ -72,5 +72,9 @@ function BatterySwap({ record }: { record: MissionRecord }): ReactElement {
 }
 
 export function BatterySwapScreen({ route }: ScreenProps<"BatterySwap">): ReactElement {
-  return <TakeoffGuard missionId={route.params.missionId}>{(record) => <BatterySwap record={record} />}</TakeoffGuard>;
+  return (
+    <TakeoffGuard missionId={route.params.missionId}>
+      {(record) => <BatterySwap record={record} />}
+    </TakeoffGuard>
+  );
 }

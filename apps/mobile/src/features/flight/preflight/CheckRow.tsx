@@ -38,8 +38,8 @@ export function CheckRow({
         <Icon size={15} strokeWidth={3} color={colors.surface} />
       </View>
       <Column gap={2} isFlexible>
-        <Row isSpread isWrapping gap={0} style={styles.summary}>
-          <AppText>{label}</AppText>
+        <Row isSpread isWrapping gap={0}>
+          <AppText style={styles.label}>{label}</AppText>
           <AppText variant="bodyStrong" color={valueColor}>
             {value}
           </AppText>
@@ -56,7 +56,7 @@ export function CheckRow({
 
 const styles = StyleSheet.create({
   row: { alignItems: "flex-start", paddingHorizontal: 14, paddingVertical: 9 },
-  summary: { columnGap: 8 },
+  label: { marginRight: 8 },
   icon: {
     width: 22,
     height: 22,

@@ -51,24 +51,21 @@ export function FlightCard({
         <AppText variant="heading" color={textColor}>
           {model.name}
         </AppText>
-        <Row isWrapping gap={0} style={styles.details}>
-          <AppText variant="subtitle" color={textColor} numberOfLines={1}>
-            {fieldName}
+        <AppText variant="subtitle" color={textColor} numberOfLines={1}>
+          {fieldName}
+        </AppText>
+        {takeoffPlan && (
+          <AppText variant="subtitle" color={textColor}>
+            {describeNextFlight(record, takeoffPlan)}
           </AppText>
-          {takeoffPlan && (
-            <AppText variant="subtitle" color={textColor}>
-              {describeNextFlight(record, takeoffPlan)}
-            </AppText>
-          )}
-        </Row>
+        )}
       </Column>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 14, borderRadius: RADIUS.card },
-  details: { columnGap: 14 },
+  card: { paddingHorizontal: 14, paddingVertical: 10, borderRadius: RADIUS.card },
   icon: {
     width: 52,
     height: 52,

@@ -4,5 +4,9 @@ import { Checklist } from "./Checklist.tsx";
 import { TakeoffGuard } from "./TakeoffGuard.tsx";
 
 export function PreflightScreen({ route }: ScreenProps<"Preflight">): ReactElement {
-  return <TakeoffGuard missionId={route.params.missionId}>{(record) => <Checklist record={record} />}</TakeoffGuard>;
+  return (
+    <TakeoffGuard missionId={route.params.missionId}>
+      {(record) => <Checklist record={record} />}
+    </TakeoffGuard>
+  );
 }

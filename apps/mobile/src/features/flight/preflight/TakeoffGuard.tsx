@@ -16,7 +16,8 @@ export function TakeoffGuard({ missionId, children }: TakeoffGuardProps): ReactE
   return (
     <RecordScreen query={useMissionRecord(missionId)} recordName="mission">
       {(record) => {
-        if (record.isFlyingOnOtherDevice || !canFlyMission(record)) return <FlightSummary record={record} />;
+        if (record.isFlyingOnOtherDevice || !canFlyMission(record))
+          return <FlightSummary record={record} />;
         return controller ? children(record) : <LiveFlightUnavailable record={record} />;
       }}
     </RecordScreen>

@@ -8,11 +8,19 @@ import { Row } from "../../../ui/Stack.tsx";
 import { Stat } from "../../../ui/Stat.tsx";
 import type { MissionRecord } from "../useMissionRecord.ts";
 
-export function FlownStats({ record: { mission, progress, sessions } }: { record: MissionRecord }): ReactElement {
+export function FlownStats({
+  record: { mission, progress, sessions },
+}: {
+  record: MissionRecord;
+}): ReactElement {
   const { units } = useSettings();
   const hasEveryPhoto = progress.unconfirmedRanges.length === 0;
   const isDurationKnown = sessions.every((session) => session.endedAt !== null);
-  const flightMillis = sumBy(sessions, ({ startedAt, endedAt }) => Date.parse(endedAt ?? startedAt) - Date.parse(startedAt));
+  const flightMillis = sumBy(
+    sessions,
+    ({ startedAt, endedAt }) => Date.parse(endedAt ?? startedAt) - Date.parse(startedAt),
+  );
+  const duration = { value: formatNumber(Math.ceil(flightMillis / 60_000)), unit: "min" };
   return (
     <Row isSpread isWrapping>
       <Stat
@@ -20,9 +28,14 @@ export function FlownStats({ record: { mission, progress, sessions } }: { record
         value={formatNumber(countConfirmedPhotos(progress))}
         unit={hasEveryPhoto ? undefined : `of ${formatNumber(progress.plannedPhotoCount)}`}
       />
-      {isDurationKnown && <Stat label="Flight time" value={formatNumber(Math.ceil(flightMillis / 60_000))} unit="min" />}
-      <Stat label={sessions.length === 1 ? "Battery" : "Batteries"} value={formatNumber(sessions.length)} />
-{hasEveryPhoto && <Stat label="Area" {...getAreaQuantity(calculateAreaHa(mission.boundary), units)} />}
+      <Stat label="Flight time" {...(isDurationKnown ? duration : { value: "–" })} />
+      <Stat
+        label={sessions.length === 1 ? "Battery" : "Batteries"}
+        value={formatNumber(sessions.length)}
+      />
+      {hasEveryPhoto && (
+        <Stat label="Area" {...getAreaQuantity(calculateAreaHa(mission.boundary), units)} />
+      )}
     </Row>
   );
 }

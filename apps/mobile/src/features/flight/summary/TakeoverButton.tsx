@@ -25,7 +25,7 @@ export function TakeoverButton({ record }: { record: MissionRecord }): ReactElem
     const isConfirmed = await requestConfirmation({
       title: "Is the drone on the ground?",
       message:
-        "Take over only if the other device is lost or broken. It can't save progress afterward. This doesn't steer the drone: if it's in the air, press the controller's return button first.",
+        "If it's still in the air, press the controller's return button first. After you take over, the other device can't save progress for this mission.",
       confirmLabel: "Yes, take over",
     });
     if (isConfirmed) takeover.mutate(record.progress.resumeIndex);
@@ -34,10 +34,18 @@ export function TakeoverButton({ record }: { record: MissionRecord }): ReactElem
   return (
     <>
       {takeover.data === "still_flying" && (
-        <Banner tone="warning" title="The other device is still flying" message="It just reported new photos, so nothing was changed." />
+        <Banner
+          tone="warning"
+          title="The other device is still flying"
+          message="It just reported new photos, so nothing was changed."
+        />
       )}
       {takeover.isError && (
-        <Banner tone="danger" title="Couldn't take over" message="Nothing was changed. Check your connection, then try again." />
+        <Banner
+          tone="danger"
+          title="Couldn't take over"
+          message="Nothing was changed. Check your connection, then try again."
+        />
       )}
       <Button
         variant="secondary"

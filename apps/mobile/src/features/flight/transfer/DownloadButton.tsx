@@ -11,7 +11,14 @@ interface DownloadButtonProps {
 
 export function DownloadButton({ transfer, variant }: DownloadButtonProps): ReactElement {
   if (transfer.isRunning)
-    return <Button variant="secondary" label="Pause download" icon={Pause} onPress={transfer.stopDownload} />;
+    return (
+      <Button
+        variant="secondary"
+        label="Pause download"
+        icon={Pause}
+        onPress={transfer.stopDownload}
+      />
+    );
   return (
     <Button
       variant={variant}

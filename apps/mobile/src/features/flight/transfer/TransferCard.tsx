@@ -41,7 +41,7 @@ function describeRemainder({
   remainingByteCount,
 }: PhotoTransfer): string {
   if (isRunning && remainingSeconds) return `${formatDuration(remainingSeconds)} left`;
-  return remainingByteCount > 0 ? `${formatByteCount(remainingByteCount)} to go` : "";
+  return remainingByteCount > 0 ? `${formatByteCount(remainingByteCount)} left` : "";
 }
 
 type TransferProps = PropsWithChildren<{ transfer: PhotoTransfer }>;
@@ -80,7 +80,7 @@ function getNotice(transfer: PhotoTransfer): BannerProps | null {
   if (otherDevicePhotoCount > 0)
     return {
       tone: "info",
-      title: `${formatCount(otherDevicePhotoCount, "photo")} from another device's flight`,
+      title: `${formatCount(otherDevicePhotoCount, "photo")} from another device`,
       message: "Upload them from that device, or import them here from the drone's memory card.",
     };
   if (!isDownloadComplete || photoCount === 0) return null;

@@ -25,7 +25,12 @@ export interface DroneFiles {
 /** The files that a mission's flights from this device wrote to the drone's card. */
 export async function readDroneFiles(executor: Executor, missionId: string): Promise<DroneFiles> {
   const sessions = await executor
-    .select({ sessionId: flightSessions.id, photosTaken: flightSessions.photosTaken, firstFileIndex: sessionMedia.firstFileIndex, files: sessionMedia.files })
+    .select({
+      sessionId: flightSessions.id,
+      photosTaken: flightSessions.photosTaken,
+      firstFileIndex: sessionMedia.firstFileIndex,
+      files: sessionMedia.files,
+    })
     .from(flightSessions)
     .leftJoin(sessionMedia, eq(flightSessions.id, sessionMedia.sessionId))
     .where(eq(flightSessions.missionId, missionId))
@@ -52,13 +57,21 @@ export async function readDroneFiles(executor: Executor, missionId: string): Pro
     return { ...file, sessionId, isTransferred };
   }
 
-  const [ownSessions, otherSessions] = partition(sessions, ({ firstFileIndex }) => firstFileIndex !== null);
-  const files = ownSessions.flatMap((session) => (session.files ?? []).map((file) => toDroneFile(file, session.sessionId)));
+  const [ownSessions, otherSessions] = partition(
+    sessions,
+    ({ firstFileIndex }) => firstFileIndex !== null,
+  );
+  const files = ownSessions.flatMap((session) =>
+    (session.files ?? []).map((file) => toDroneFile(file, session.sessionId)),
+  );
   const ownAvailableCount = files.filter((file) => file.isTransferred && isRgbPhoto(file)).length;
   const otherAvailableCount = availablePhotos.filter(isRgbPhoto).length - ownAvailableCount;
   return {
     files,
     hasUncheckedSession: ownSessions.some((session) => session.files === null),
-    otherDevicePhotoCount: Math.max(0, sumBy(otherSessions, (session) => session.photosTaken) - otherAvailableCount),
+    otherDevicePhotoCount: Math.max(
+      0,
+      sumBy(otherSessions, (session) => session.photosTaken) - otherAvailableCount,
+    ),
   };
 }

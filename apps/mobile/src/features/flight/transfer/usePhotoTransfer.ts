@@ -33,7 +33,10 @@ export interface PhotoTransfer extends TransferCounts, Omit<DownloadState, "miss
 const IDLE_STATE = { isRunning: false, remainingSeconds: null, problem: null };
 
 async function readTransferCounts(database: Database, missionId: string): Promise<TransferCounts> {
-  const { files, hasUncheckedSession, otherDevicePhotoCount } = await readDroneFiles(database, missionId);
+  const { files, hasUncheckedSession, otherDevicePhotoCount } = await readDroneFiles(
+    database,
+    missionId,
+  );
   const rgbFiles = files.filter(isRgbPhoto);
   const remainingByteCount = sumBy(files, (file) => (file.isTransferred ? 0 : file.fileSize));
   return {
