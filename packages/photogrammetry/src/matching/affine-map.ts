@@ -1,4 +1,3 @@
-import { mean } from "d3-array";
 import type { ImagePoint } from "../camera/index.ts";
 import type { Match } from "./descriptor-matching.ts";
 
@@ -68,10 +67,17 @@ export function divideMaps(
 }
 
 function calculateCentroids(matches: Match[]): { from: ImagePoint; to: ImagePoint } {
-  const getMean = (key: keyof Match): number => mean(matches, (match) => match[key])!;
+  let [firstX, firstY, secondX, secondY] = [0, 0, 0, 0];
+  for (const match of matches) {
+    firstX += match.firstX;
+    firstY += match.firstY;
+    secondX += match.secondX;
+    secondY += match.secondY;
+  }
+  const count = matches.length;
   return {
-    from: { x: getMean("firstX"), y: getMean("firstY") },
-    to: { x: getMean("secondX"), y: getMean("secondY") },
+    from: { x: firstX / count, y: firstY / count },
+    to: { x: secondX / count, y: secondY / count },
   };
 }
 

@@ -13,10 +13,14 @@ function areCoherent(match: Match, other: Match, map: LinearMap, maxStrain: numb
   const y = other.firstY - match.firstY;
   const errorX = other.secondX - match.secondX - (map.xByX * x + map.xByY * y);
   const errorY = other.secondY - match.secondY - (map.yByX * x + map.yByY * y);
+  const squaredError = errorX * errorX + errorY * errorY;
+  // Most pairs exceed even the largest tolerance, which needs no square root.
+  const maxTolerancePx = POSITION_TOLERANCE_PX + maxStrain * MAX_NEIGHBOR_DISTANCE_PX;
+  if (squaredError > maxTolerancePx * maxTolerancePx) return false;
   const distancePx = Math.sqrt(x * x + y * y);
   const tolerancePx = POSITION_TOLERANCE_PX + maxStrain * distancePx;
   return (
-    errorX * errorX + errorY * errorY <= tolerancePx * tolerancePx &&
+    squaredError <= tolerancePx * tolerancePx &&
     distancePx >= MIN_NEIGHBOR_DISTANCE_PX &&
     distancePx <= MAX_NEIGHBOR_DISTANCE_PX
   );
