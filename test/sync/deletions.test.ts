@@ -106,15 +106,22 @@ describe("during a flight", () => {
     expect(await pilot.database.$count(missions)).toBe(1);
   });
 
-  test("a deletion is applied only after landing", async () => {
+  test("a deletion waits while the drone is airborne", async () => {
+    pilot.sync.setDroneAirborne(true);
+
+    await deleteFieldRemotely();
+
+    expect(await pilot.database.$count(missions)).toBe(1);
+  });
+
+  test("a deletion is applied after landing", async () => {
     pilot.sync.setDroneAirborne(true);
     await deleteFieldRemotely();
-    const airborneMissionCount = await pilot.database.$count(missions);
 
     pilot.sync.setDroneAirborne(false);
     await pilot.sync.synchronize();
 
-    expect([airborneMissionCount, await pilot.database.$count(missions)]).toEqual([1, 0]);
+    expect(await pilot.database.$count(missions)).toBe(0);
   });
 });
 
@@ -156,14 +163,20 @@ describe("with unsent work", () => {
     expect(await pilot.readRows(outbox)).toEqual([]);
   });
 
-  test("a copy has its photo files until it is deleted", async () => {
+  test("a copy has its photo files", async () => {
+    await keepCopyOfDeletedRecord(pilot, fieldReference);
+
+    const [{ localUri }] = await pilot.readRows(photos);
+    expect(await pilot.fileSystem.hasFile(localUri)).toBe(true);
+  });
+
+  test("deleting a copy deletes its photo files", async () => {
     await keepCopyOfDeletedRecord(pilot, fieldReference);
     const [{ missionId, localUri }] = await pilot.readRows(photos);
-    const hasFileAfterCopy = await pilot.fileSystem.hasFile(localUri);
 
     await records.deleteMission(pilot, missionId);
 
-    expect([hasFileAfterCopy, await pilot.fileSystem.hasFile(localUri)]).toEqual([true, false]);
+    expect(await pilot.fileSystem.hasFile(localUri)).toBe(false);
   });
 });
 

@@ -1,12 +1,10 @@
 import { DEFAULT_SETTINGS } from "@cropmap/contracts/settings";
-import { eq } from "drizzle-orm";
 import { range } from "es-toolkit";
 import { afterAll, beforeEach, describe, expect, test } from "vitest";
 import * as records from "../../apps/mobile/src/database/records.ts";
 import { fields } from "../../apps/mobile/src/database/schema/fields.ts";
 import { flightSessions } from "../../apps/mobile/src/database/schema/flight-sessions.ts";
 import { missions } from "../../apps/mobile/src/database/schema/missions.ts";
-import { outbox } from "../../apps/mobile/src/database/schema/outbox.ts";
 import { photos } from "../../apps/mobile/src/database/schema/photos.ts";
 import { scoutNotes } from "../../apps/mobile/src/database/schema/scout-notes.ts";
 import { readSettings } from "../../apps/mobile/src/database/settings.ts";
@@ -14,8 +12,6 @@ import {
   discardRejectedChange,
   listRejectedChanges,
 } from "../../apps/mobile/src/sync/rejected-changes.ts";
-import { missions as serverMissions } from "../../apps/server/src/database/schema/missions.ts";
-import { runAccountTransaction } from "../../apps/server/src/sync/change-feed.ts";
 import { PAGE_CHANGE_COUNT } from "../../apps/server/src/sync/pull.ts";
 import {
   createField,
@@ -233,126 +229,5 @@ describe("a rejected change", () => {
     await synchronizeInOrder(pilot, scout);
 
     expect(await readNoteTexts(scout)).toContain("Child");
-  });
-});
-
-describe("flight progress", () => {
-  beforeEach(async () => {
-    await editMission(pilot, { status: "flying", flyingDeviceId: pilot.deviceId });
-    await pilot.sync.synchronize();
-  });
-
-  test("is queued once however often it is saved", async () => {
-    for (const resumeIndex of range(1, 20)) await editMission(pilot, { resumeIndex });
-
-    expect(await pilot.database.$count(outbox)).toBe(1);
-  });
-
-  test("travels without the mission's geometry", async () => {
-    let traffic = "";
-    pilot.connection.fetch = async (url, init) => {
-      const response = await fetch(url, init);
-      traffic += init.body + (await response.clone().text());
-      return response;
-    };
-    await editMission(pilot, { resumeIndex: 7 });
-
-    await synchronizeInOrder(pilot, scout);
-
-    expect(traffic).not.toContain("coordinates");
-    expect(await scout.readRows(missions)).toMatchObject([
-      { resumeIndex: 7, boundary: mission.boundary },
-    ]);
-  });
-
-  test("does not hide an earlier change of geometry", async () => {
-    const boundary = {
-      type: "Polygon",
-      coordinates: [mission.boundary.coordinates[0].toReversed()],
-    };
-    await editMission(pilot, { boundary });
-    await pilot.sync.synchronize();
-    await editMission(pilot, { resumeIndex: 7 });
-
-    await synchronizeInOrder(pilot, scout);
-
-    expect(await scout.readRows(missions)).toMatchObject([{ resumeIndex: 7, boundary }]);
-  });
-
-  test("is refused from a device that is not flying", async () => {
-    await editMission(scout, { status: "draft", resumeIndex: 7 });
-
-    await synchronizeInOrder(scout, pilot);
-
-    expect(await pilot.readRows(missions)).toMatchObject([{ status: "flying", resumeIndex: 0 }]);
-  });
-
-  test("cannot be taken over in flight", async () => {
-    await editMission(scout, { status: "flying", flyingDeviceId: scout.deviceId });
-
-    await scout.sync.synchronize();
-
-    expect(await listRejectedChanges(scout.database)).toHaveLength(1);
-  });
-
-  test("can be taken over between batteries", async () => {
-    await editMission(pilot, { status: "paused_battery" });
-    await editMission(scout, { status: "flying", flyingDeviceId: scout.deviceId });
-
-    await synchronizeInOrder(pilot, scout, pilot);
-
-    expect(await pilot.readRows(missions)).toMatchObject([{ flyingDeviceId: scout.deviceId }]);
-  });
-
-  describe("of a lost device", () => {
-    beforeEach(async () => {
-      await scout.sync.synchronize();
-      await editMission(scout, { status: "ready", flyingDeviceId: scout.deviceId });
-      await scout.sync.synchronize();
-    });
-
-    test("is taken over by marking the mission interrupted", async () => {
-      await pilot.sync.synchronize();
-
-      expect(await pilot.readRows(missions)).toMatchObject([
-        { status: "ready", flyingDeviceId: scout.deviceId },
-      ]);
-    });
-
-    test("is rejected when that device reconnects", async () => {
-      await editMission(pilot, { status: "ready", resumeIndex: 7 });
-
-      await pilot.sync.synchronize();
-
-      expect(await listRejectedChanges(pilot.database)).toMatchObject([{ entityId: mission.id }]);
-    });
-
-    test("can be discarded without losing that device's photos", async () => {
-      const { localUri } = await storeLocalPhoto(pilot, mission);
-      await editMission(pilot, { status: "ready", resumeIndex: 7 });
-      await pilot.sync.synchronize();
-
-      await discardRejectedChange(pilot, mission.id);
-
-      expect(await pilot.readRows(photos)).toMatchObject([{ localUri, uploadState: "pending" }]);
-      expect(await pilot.fileSystem.hasFile(localUri)).toBe(true);
-    });
-  });
-
-  test("does not undo the server's status when it is sent again", async () => {
-    await editMission(pilot, { status: "completed" });
-    interceptNextResponse(pilot, "POST", rejectRequest);
-    await expect(pilot.sync.synchronize()).rejects.toThrow();
-    await runAccountTransaction(server.context.database, pilot.user.id, async (account) => {
-      await account.transaction
-        .update(serverMissions)
-        .set({ status: "processing" })
-        .where(eq(serverMissions.id, mission.id));
-      await account.recordChanges("mission", [mission.id]);
-    });
-
-    await pilot.sync.synchronize();
-
-    expect(await pilot.readRows(missions)).toMatchObject([{ status: "processing" }]);
   });
 });

@@ -39,6 +39,12 @@ async function signInAgain(email) {
 }
 
 describe("a session", () => {
+  test("is kept in secure storage", async () => {
+    const stored = JSON.parse(await phone.services.secureStorage.readValue("session"));
+
+    expect(stored).toMatchObject({ token: phone.credentials.token, user: phone.user });
+  });
+
   test("is restored without a connection", async () => {
     const session = createSessionController({ ...phone.services, fetch: rejectRequest });
 

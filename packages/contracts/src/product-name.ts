@@ -1,3 +1,4 @@
+import { VEGETATION_INDEX_LABELS } from "./index-raster.ts";
 import type { Product, ProductType } from "./product.ts";
 
 export const PRODUCT_NAMES: Record<ProductType, string> = {
@@ -8,7 +9,7 @@ export const PRODUCT_NAMES: Record<ProductType, string> = {
 };
 
 export function getProductName({ type, stats }: Pick<Product, "type" | "stats">): string {
-  return type === "ndvi" && stats.vegetationIndex === "vari"
-    ? "Greenness (VARI)"
+  return type === "ndvi" && stats.vegetationIndex
+    ? VEGETATION_INDEX_LABELS[stats.vegetationIndex]
     : PRODUCT_NAMES[type];
 }

@@ -30,7 +30,7 @@ test("rejects a text file with a reason for the user", async () => {
   });
 });
 
-test.each([0, 40, 300])("rejects a JPEG cut to %i bytes as damaged", async (byteCount) => {
+test.each([0, 40, 300])("rejects a JPEG truncated to %i bytes as damaged", async (byteCount) => {
   const jpeg = await createTaggedJpeg();
 
   const { rejection } = await readBytes(jpeg.subarray(0, byteCount));
@@ -58,7 +58,7 @@ test("rejects a 1 GB file without reading it", async () => {
   expect(rejection.code).toBe("too_large");
 });
 
-test("passes a read error on, since the file itself may be sound", async () => {
+test("propagates a read error, since the file itself may be valid", async () => {
   const result = readPhotoMetadata({
     byteCount: 1e6,
     readRange: () => Promise.reject(new Error("Card removed")),

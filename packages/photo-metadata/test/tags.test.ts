@@ -23,7 +23,7 @@ test("reads an altitude below sea level as negative", async () => {
   expect(metadata.absoluteAltitudeM).toBe(-12.5);
 });
 
-test("turns the yaw back when the gimbal reports roll 180", async () => {
+test("adds 180° to the yaw when the gimbal reports roll 180", async () => {
   const { metadata } = await readTaggedJpeg({
     dji: { GimbalYawDegree: "+90.00", GimbalPitchDegree: "-90.00", GimbalRollDegree: "+180.00" },
   });

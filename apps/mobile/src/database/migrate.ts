@@ -6,22 +6,22 @@ export async function migrateDatabase(
   connection: SqliteConnection,
   migrations: string[][] = MIGRATIONS,
 ): Promise<void> {
-  const execute = (sql: string): Promise<unknown[][]> => connection.executeSql(sql, []);
-  const appliedCount = Number((await execute("pragma user_version"))[0][0]);
+  const executeStatement = (sql: string): Promise<unknown[][]> => connection.executeSql(sql, []);
+  const appliedCount = Number((await executeStatement("pragma user_version"))[0][0]);
   if (appliedCount > migrations.length) {
     throw new Error(`Database has user_version=${appliedCount}; expected <= ${migrations.length}`);
   }
 
   // A migration may rebuild a table, and dropping the old one must not cascade.
-  await execute("pragma foreign_keys = off");
+  await executeStatement("pragma foreign_keys = off");
   for (let index = appliedCount; index < migrations.length; index++) {
-    await execute("begin");
+    await executeStatement("begin");
     try {
-      for (const statement of migrations[index]) await execute(statement);
-      await execute(`pragma user_version = ${index + 1}`);
-      await execute("commit");
+      for (const statement of migrations[index]) await executeStatement(statement);
+      await executeStatement(`pragma user_version = ${index + 1}`);
+      await executeStatement("commit");
     } catch (error) {
-      await execute("rollback");
+      await executeStatement("rollback");
       throw error;
     }
   }

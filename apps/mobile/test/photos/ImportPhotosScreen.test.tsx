@@ -167,3 +167,36 @@ test("a card that is already imported says so", async () => {
 
   expect(await screen.findByText("Every photo here is already imported")).toBeVisible();
 });
+
+test("a running import asks to keep the card connected", async () => {
+  app.services.fileSystem.copyExternalFile = () => new Promise(() => {});
+  await writeFlightLine(cardDirectory);
+  await pickCard();
+
+  await pressButton("Import 6 photos");
+
+  expect(await screen.findByText("Keep the card connected")).toBeVisible();
+});
+
+test("an interrupted import can be continued while its other photos wait to upload", async () => {
+  jest.spyOn(app.services.fileSystem, "copyExternalFile").mockRejectedValueOnce(new Error("EIO"));
+  await writeFlightLine(cardDirectory);
+  await pickCard();
+
+  await pressButton("Import 6 photos");
+
+  await screen.findByText("1 photo couldn't be read");
+  expect(screen.getByRole("button", { name: "Import the rest" })).toBeEnabled();
+});
+
+test("a scan shows its progress and time left", async () => {
+  const { fileSystem } = app.services;
+  const { readExternalBytes } = fileSystem;
+  const paths = await writeFlightLine(cardDirectory);
+  fileSystem.readExternalBytes = (file, range) =>
+    file.uri === paths.at(-1) ? new Promise(() => {}) : readExternalBytes(file, range);
+
+  await pickCard();
+
+  expect(await screen.findByText(/^4 of 6 files checked\s.* left$/)).toBeVisible();
+});

@@ -64,6 +64,8 @@ export async function captureSignUp({ openPhone }: SceneContext) {
   await phone.captureAllSizes("filled");
   await phone.captureWithKeyboard("filled");
 
+  // A fixed clock stops the countdown.
+  await phone.page.clock.setFixedTime(Date.now());
   await phone.pressButton("Create account");
   await phone.enterText("Code", "123");
   await phone.captureAllSizes("code");
@@ -73,7 +75,7 @@ export async function captureSignUp({ openPhone }: SceneContext) {
   await phone.readText("That code isn't right");
   await phone.captureState("wrong-code");
 
-  await phone.page.clock.setSystemTime(Date.now() + 60_000);
+  await phone.page.clock.setFixedTime(Date.now() + 60_000);
   await phone.getButton("Send a new code").waitFor();
   await phone.captureState("resend-available");
   await phone.pressButton("Send a new code");

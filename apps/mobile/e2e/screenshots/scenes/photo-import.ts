@@ -69,7 +69,7 @@ export async function captureImportReview({ system, openPhone }: SceneContext) {
   await phone.captureState("destinations");
   await phone.pressButton("Close");
 
-  await scrollToElement(phone.getText("IMG_2041.JPG"));
+  await phone.getText("IMG_2041.JPG").evaluate((element) => element.scrollIntoView());
   await phone.captureState("rejected-files");
   await phone.pressButton(/isn't a JPEG/);
   await phone.readText("DJI_0904.MP4");
@@ -89,7 +89,7 @@ export async function captureImportReview({ system, openPhone }: SceneContext) {
   await phone.readText("Every photo here is already imported");
   await phone.captureState("already-imported");
 
-  await writeFlightGrid(card.path, { startMinute: 7 * 24 * 60 });
+  await writeFlightGrid(card.path, { startMinute: 10_000 });
   await exhaustStorage(phone);
   await phone.pickPath("Choose another folder", card.path);
   await phone.readText("won't fit on this phone");

@@ -63,7 +63,7 @@ export async function captureStorageStates({ system, openPhone }: SceneContext) 
 }
 
 export async function captureSyncProblems({ system, openPhone }: SceneContext) {
-  const client = await system.createClient();
+  const client = await system.createClient("alex@example.com");
   const field = await saveField(client);
   const phone = await openPhone(client);
   await phone.pressButton(/North 40/);
@@ -82,6 +82,11 @@ export async function captureSyncProblems({ system, openPhone }: SceneContext) {
   await phone.pressTab("Settings");
   await phone.getText("Settings says why").waitFor({ state: "hidden" });
   await phone.captureState("rejected-change");
+
+  await phone.pressButton("Discard");
+  await phone.readText("Discard your change?");
+  await phone.captureState("discard-confirmation");
+  await phone.pressButton("Cancel");
 
   await client.deleteRecord("field", field.id);
   await phone.readText("Keep a copy");

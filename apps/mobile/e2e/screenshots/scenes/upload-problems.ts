@@ -42,7 +42,7 @@ export async function captureUploadQueue({ system, openPhone }: SceneContext) {
   await skipRetryDelays(phone);
   await phone.captureState("photos-failed");
 
-  await writeFlightGrid(card.path, { startMinute: 24 * 60 });
+  await writeFlightGrid(card.path, { startMinute: 1400 });
   await injectUploadFault(phone, { fault: "stall", successCount: 16 });
   await pickMemoryCard(phone, card.path);
   await phone.pressButton("Import 25 photos");
@@ -75,7 +75,7 @@ export async function captureIncompleteImport({ system, openPhone }: SceneContex
   await injectUploadFault(phone, { fault: "stall", successCount: 6 });
   await injectFileFault(phone, { operation: "write", fault: "stall", successCount: 2 * 18 });
   await importRemainingPhotos();
-  await phone.readText(": 7 photos left to copy");
+  await phone.readText(/^7 photos left to copy/);
   await phone.readText("6 of 25 photos");
   await phone.captureState("copying");
 

@@ -41,11 +41,18 @@ function useResendCountdown(): { remainingSeconds: number; restartCountdown: () 
 interface ResendCodeButtonProps {
   purpose: CodePurpose;
   email: string;
+  onSent: () => void;
 }
 
-export function ResendCodeButton({ purpose, email }: ResendCodeButtonProps): ReactElement {
+export function ResendCodeButton({ purpose, email, onSent }: ResendCodeButtonProps): ReactElement {
   const sendCode = useSendCodeMutation(purpose);
   const { remainingSeconds, restartCountdown } = useResendCountdown();
+
+  function handleSuccess(): void {
+    restartCountdown();
+    onSent();
+  }
+
   return (
     <>
       <RequestError error={sendCode.error} />
@@ -59,7 +66,7 @@ export function ResendCodeButton({ purpose, email }: ResendCodeButtonProps): Rea
           variant="secondary"
           label="Send a new code"
           isLoading={sendCode.isPending}
-          onPress={() => sendCode.mutate(email, { onSuccess: restartCountdown })}
+          onPress={() => sendCode.mutate(email, { onSuccess: handleSuccess })}
         />
       )}
     </>

@@ -1,10 +1,11 @@
 import { EMAIL_CODE_LENGTH } from "@cropmap/contracts/auth";
 import { range } from "es-toolkit";
-import { useState, type ReactElement } from "react";
+import { useState, type ReactElement, type Ref } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { AppText } from "../../ui/AppText.tsx";
 import { Column, Row } from "../../ui/Stack.tsx";
 import { RADIUS, TOUCH_TARGET, useColors } from "../../ui/theme.ts";
+import { useAnnouncement } from "../../ui/useAnnouncement.ts";
 
 export interface CodeFieldProps {
   value: string;
@@ -12,6 +13,7 @@ export interface CodeFieldProps {
   /** Called when an edit leaves all digits entered. */
   onComplete: () => void;
   errorMessage?: string;
+  ref?: Ref<TextInput>;
 }
 
 /** One box for each digit, under a single invisible input so that paste and autofill work. */
@@ -20,9 +22,11 @@ export function CodeField({
   onChange,
   onComplete,
   errorMessage,
+  ref,
 }: CodeFieldProps): ReactElement {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(errorMessage);
 
   function handleTextChange(text: string): void {
     const code = text.replace(/\D/g, "").slice(0, EMAIL_CODE_LENGTH);
@@ -59,6 +63,7 @@ export function CodeField({
           ))}
         </Row>
         <TextInput
+          ref={ref}
           aria-label="Code"
           value={value}
           onChangeText={handleTextChange}

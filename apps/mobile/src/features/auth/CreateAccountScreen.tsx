@@ -2,9 +2,12 @@ import { codeConfirmationSchema } from "@cropmap/contracts/auth";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "../../ui/AppText.tsx";
 import { Button } from "../../ui/Button.tsx";
 import { Screen } from "../../ui/Screen.tsx";
+import { Column } from "../../ui/Stack.tsx";
+import { useIsLandscape } from "../../ui/useIsLandscape.ts";
 import type { AuthScreenProps } from "./auth-routes.ts";
 import { EmailField, PasswordField } from "./AuthFields.tsx";
 import { RequestError } from "./RequestError.tsx";
@@ -20,6 +23,7 @@ export function CreateAccountScreen({
     resolver: zodResolver(formSchema),
     defaultValues: { email: route.params.email, password: "" },
   });
+  const isLandscape = useIsLandscape();
   const sendCode = useSendCodeMutation("sign-up");
   const submitForm = handleSubmit((values) => {
     if (sendCode.isPending) return;
@@ -38,16 +42,29 @@ export function CreateAccountScreen({
       }
     >
       <AppText color="textSecondary">
-        One account keeps your fields, maps and notes together on the pilot's phone and the scout's.
+        One account keeps your fields, maps and notes on all your phones.
       </AppText>
-      <EmailField
-        control={control}
-        name="email"
-        autoFocus
-        hint="We'll send a code to check that it's yours."
-        onSubmitEditing={() => setFocus("password")}
-      />
-      <PasswordField control={control} name="password" isNew onSubmitEditing={() => submitForm()} />
+      <View style={[styles.fields, isLandscape && styles.fieldRow]}>
+        <Column isFlexible={isLandscape}>
+          <EmailField
+            control={control}
+            name="email"
+            autoFocus
+            hint="We'll send a code to check that it's yours."
+            onSubmitEditing={() => setFocus("password")}
+          />
+        </Column>
+        <Column isFlexible={isLandscape}>
+          <PasswordField
+            control={control}
+            name="password"
+            isNew
+            onSubmitEditing={() => submitForm()}
+          />
+        </Column>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ fields: { gap: 12 }, fieldRow: { flexDirection: "row" } });

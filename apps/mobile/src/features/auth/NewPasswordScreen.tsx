@@ -38,7 +38,7 @@ export function NewPasswordScreen({ route }: AuthScreenProps<"NewPassword">): Re
         hint={`At least ${MIN_PASSWORD_LENGTH} characters. Your other phones will ask for it.`}
         onSubmitEditing={form.submitForm}
       />
-      <ResendCodeButton purpose="password-reset" email={email} />
+      <ResendCodeButton purpose="password-reset" email={email} onSent={form.resetCode} />
     </Screen>
   );
 }

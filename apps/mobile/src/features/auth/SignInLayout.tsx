@@ -23,6 +23,9 @@ export function SignInLayout({ children }: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
   const isFocused = useIsFocused();
+  const heroStyle = isLandscape
+    ? [styles.sideHero, { marginTop: insets.top + 8, marginLeft: insets.left + GUTTER }]
+    : { minHeight: insets.top + RADIUS.sheet };
   const panelStyle = isLandscape
     ? [styles.sidePanel, { paddingTop: insets.top, paddingRight: insets.right }]
     : styles.bottomPanel;
@@ -30,7 +33,7 @@ export function SignInLayout({ children }: PropsWithChildren): ReactElement {
     <KeyboardSafeView style={[styles.screen, { backgroundColor: colors.surface }]}>
       {isFocused && !isLandscape && <StatusBar barStyle="light-content" />}
       <View style={[styles.screen, isLandscape && styles.row]}>
-        <View style={[styles.hero, { minHeight: insets.top + RADIUS.sheet }]}>
+        <View style={[styles.hero, heroStyle]}>
           <Image
             aria-hidden
             source={heroImage as ImageSourcePropType}
@@ -43,7 +46,11 @@ export function SignInLayout({ children }: PropsWithChildren): ReactElement {
           <ScrollView
             keyboardShouldPersistTaps="handled"
             bounces={false}
-            contentContainerStyle={[styles.form, { paddingBottom: insets.bottom }]}
+            contentContainerStyle={[
+              styles.form,
+              isLandscape && styles.sideForm,
+              { paddingBottom: insets.bottom },
+            ]}
           >
             {children}
           </ScrollView>
@@ -56,15 +63,17 @@ export function SignInLayout({ children }: PropsWithChildren): ReactElement {
 /** Keeps the light status bar legible where a bright part of the image is behind it. */
 function StatusBarScrim({ height }: { height: number }): ReactElement {
   return (
-    <Svg width="100%" height={height}>
-      <Defs>
-        <LinearGradient id="statusBarScrim" x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0.4" stopColor={MAP_COLORS.casing} stopOpacity={0.7} />
-          <Stop offset="1" stopColor={MAP_COLORS.casing} stopOpacity={0} />
-        </LinearGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill="url(#statusBarScrim)" />
-    </Svg>
+    <View style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height={height}>
+        <Defs>
+          <LinearGradient id="statusBarScrim" x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0.4" stopColor={MAP_COLORS.casing} stopOpacity={0.7} />
+            <Stop offset="1" stopColor={MAP_COLORS.casing} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#statusBarScrim)" />
+      </Svg>
+    </View>
   );
 }
 
@@ -80,12 +89,9 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.sheet,
     overflow: "hidden",
   },
-  sidePanel: {
-    width: MAX_FORM_WIDTH,
-    marginLeft: -RADIUS.sheet,
-    borderTopLeftRadius: RADIUS.sheet,
-    borderBottomLeftRadius: RADIUS.sheet,
-  },
+  sideHero: { marginBottom: GUTTER, borderRadius: RADIUS.sheet },
+  sidePanel: { width: MAX_FORM_WIDTH },
+  sideForm: { gap: 8, paddingTop: 8 },
   form: {
     flexGrow: 1,
     justifyContent: "center",

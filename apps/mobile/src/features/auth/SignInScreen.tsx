@@ -2,17 +2,18 @@ import { signInRequestSchema } from "@cropmap/contracts/auth";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useFocusEffect } from "@react-navigation/native";
 import KeyRound from "lucide-react-native/icons/key-round";
-import { useCallback, type ReactElement } from "react";
+import { useCallback, type PropsWithChildren, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { BackHandler, Platform, StyleSheet, View } from "react-native";
 import type { z } from "zod";
 import type { Account } from "../../account/account.ts";
 import { useSession } from "../../account/SessionContext.ts";
 import { AppText } from "../../ui/AppText.tsx";
-import { Button } from "../../ui/Button.tsx";
+import { Button, ButtonRow } from "../../ui/Button.tsx";
 import { Column, Row } from "../../ui/Stack.tsx";
 import { TOUCH_TARGET } from "../../ui/theme.ts";
 import { Touchable } from "../../ui/Touchable.tsx";
+import { useIsLandscape } from "../../ui/useIsLandscape.ts";
 import { AppLogo } from "./AppLogo.tsx";
 import type { AuthScreenProps } from "./auth-routes.ts";
 import { EmailField, PasswordField } from "./AuthFields.tsx";
@@ -32,6 +33,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<"SignIn">): ReactEl
     client.signIn(values),
   );
   const signOn = useSignInMutation((client) => client.signOn());
+  const isLandscape = useIsLandscape();
   const latestAttempt = signOn.submittedAt > signIn.submittedAt ? signOn : signIn;
   const submitForm = handleSubmit((values) => {
     if (!signIn.isPending) signIn.mutate(values);
@@ -46,11 +48,13 @@ export function SignInScreen({ navigation }: AuthScreenProps<"SignIn">): ReactEl
             Drone Crop Mapping
           </AppText>
         </Row>
-        <AppText variant="subtitle" color="textSecondary">
-          {expiredAccount
-            ? "Sign in again to sync. Your work on this phone is safe."
-            : "Map your fields, then walk straight to the problem."}
-        </AppText>
+        {(expiredAccount || !isLandscape) && (
+          <AppText variant="subtitle" color="textSecondary">
+            {expiredAccount
+              ? "Sign in again to sync. Your work on this phone is safe."
+              : "Map your fields, then walk straight to the problem."}
+          </AppText>
+        )}
       </Column>
       <View>
         <EmailField control={control} name="email" onSubmitEditing={() => setFocus("password")} />
@@ -77,7 +81,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<"SignIn">): ReactEl
       </View>
       <RequestError error={latestAttempt.error} fallback={ACCOUNT_OPEN_FAILURE_MESSAGE} />
       <View style={styles.actions}>
-        <Column gap={8}>
+        <ButtonGroup>
           <Button label="Sign in" isLoading={signIn.isPending} onPress={submitForm} />
           <Button
             variant="secondary"
@@ -86,7 +90,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<"SignIn">): ReactEl
             isLoading={signOn.isPending}
             onPress={signOn.mutate}
           />
-        </Column>
+        </ButtonGroup>
         {expiredAccount ? (
           <PostponeButton credentials={expiredAccount.credentials} />
         ) : (
@@ -106,6 +110,10 @@ export function SignInScreen({ navigation }: AuthScreenProps<"SignIn">): ReactEl
       </View>
     </SignInLayout>
   );
+}
+
+function ButtonGroup({ children }: PropsWithChildren): ReactElement {
+  return useIsLandscape() ? <ButtonRow>{children}</ButtonRow> : <Column gap={8}>{children}</Column>;
 }
 
 /** Returns to the account's local data, as does Android's back button. */
@@ -128,7 +136,7 @@ function PostponeButton({ credentials }: Pick<Account, "credentials">): ReactEle
 const styles = StyleSheet.create({
   // The link's touch target overlaps the margin of the field above it.
   passwordHeader: { alignItems: "flex-end", marginTop: -8, pointerEvents: "box-none" },
-  passwordHeaderText: { paddingTop: 8, paddingBottom: 6 },
+  passwordHeaderText: { paddingTop: 20, paddingBottom: 6 },
   resetLink: { minHeight: TOUCH_TARGET.minimum, justifyContent: "flex-end" },
   actions: { paddingTop: 4 },
   signUpLink: { minHeight: TOUCH_TARGET.minimum, justifyContent: "center" },

@@ -24,7 +24,7 @@ export function VerifyEmailScreen({ route }: AuthScreenProps<"VerifyEmail">): Re
     >
       <CodeInstructions email={email} />
       <CodeField {...form.codeFieldProps} onComplete={form.submitForm} />
-      <ResendCodeButton purpose="sign-up" email={email} />
+      <ResendCodeButton purpose="sign-up" email={email} onSent={form.resetCode} />
     </Screen>
   );
 }

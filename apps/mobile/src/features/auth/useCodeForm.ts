@@ -13,6 +13,8 @@ type FormValues = z.infer<typeof formSchema>;
 interface CodeForm extends Pick<UseFormReturn<FormValues>, "control" | "setFocus"> {
   codeFieldProps: Omit<CodeFieldProps, "onComplete">;
   submitForm: () => void;
+  /** Clears the code and its error, for a newly sent one. */
+  resetCode: () => void;
   isSubmitting: boolean;
   /** Any failure but a rejected code, which the code field shows. */
   requestError: Error | null;
@@ -32,17 +34,22 @@ export function useCodeForm(
     defaultValues: { code: "", password },
   });
   const { field, fieldState } = useController({ control, name: "code" });
-  const { mutate, isPending, error } = useSignInMutation((client, values: FormValues) =>
+  const confirmation = useSignInMutation((client, values: FormValues) =>
     client.confirmCode(purpose, { email, ...values }),
   );
+  const { isPending, error } = confirmation;
   const codeRejection = getCodeRejection(error);
+
+  function clearCode(): void {
+    reset((values) => ({ ...values, code: "" }), { keepFieldsRef: true });
+    setFocus("code");
+  }
 
   function confirmCode(values: FormValues): void {
     if (isPending) return;
-    mutate(values, {
+    confirmation.mutate(values, {
       onError(failure) {
-        if (getCodeRejection(failure))
-          reset((current) => ({ ...current, code: "" }), { keepFieldsRef: true });
+        if (getCodeRejection(failure)) clearCode();
       },
     });
   }
@@ -51,11 +58,16 @@ export function useCodeForm(
     control,
     setFocus,
     codeFieldProps: {
+      ref: field.ref,
       value: field.value,
       onChange: field.onChange,
       errorMessage: fieldState.error?.message ?? (field.value ? undefined : codeRejection),
     },
     submitForm: () => void handleSubmit(confirmCode)(),
+    resetCode() {
+      confirmation.reset();
+      clearCode();
+    },
     isSubmitting: isPending,
     requestError: codeRejection ? null : error,
   };

@@ -35,6 +35,8 @@ export interface ScanResult {
 export interface ScanProgress {
   scannedCount: number;
   fileCount: number;
+  /** Null until the first files have been read. */
+  remainingSeconds: number | null;
 }
 
 export interface ScanOptions {
@@ -86,6 +88,8 @@ export async function scanFiles(
     }
   }
 
+  const fileCount = visibleFiles.length;
+  const startMillis = Date.now();
   for (const batch of chunk(visibleFiles, CONCURRENT_READ_COUNT)) {
     if (signal?.aborted) throw new Error("The file scan was aborted");
     const results = await Promise.all(batch.map((file) => readFileMetadata(fileSystem, file)));
@@ -94,7 +98,9 @@ export async function scanFiles(
       else rejectedFiles.push({ fileName: batch[index].name, ...result.rejection });
     });
     const scannedCount = photosByKey.size + rejectedFiles.length;
-    onProgress?.({ scannedCount, fileCount: visibleFiles.length });
+    const secondsPerFile = (Date.now() - startMillis) / 1000 / scannedCount;
+    const remainingSeconds = secondsPerFile * (fileCount - scannedCount);
+    onProgress?.({ scannedCount, fileCount, remainingSeconds });
   }
   return { photos: [...photosByKey.values()], rejectedFiles };
 }

@@ -1,7 +1,7 @@
 import { formatCount, formatNumber } from "@cropmap/contracts/formatting";
 import type { UploadSummary } from "./upload-summaries.ts";
 
-export type CaptureCounts = Pick<
+type CaptureCounts = Pick<
   UploadSummary,
   "totalCount" | "uploadedCount" | "queuedCount" | "failedCount" | "missingCount"
 >;

@@ -1,4 +1,5 @@
 import { formatCount, formatNumber } from "@cropmap/contracts/formatting";
+import { compact } from "es-toolkit";
 import FolderOpen from "lucide-react-native/icons/folder-open";
 import HardDriveDownload from "lucide-react-native/icons/hard-drive-download";
 import ImageOff from "lucide-react-native/icons/image-off";
@@ -11,6 +12,7 @@ import { EmptyState, IconIllustration } from "../../../ui/EmptyState.tsx";
 import { PermissionExplanation } from "../../../ui/PermissionExplanation.tsx";
 import { ProgressBar } from "../../../ui/ProgressBar.tsx";
 import { Screen } from "../../../ui/Screen.tsx";
+import { formatTimeLeft } from "../../uploads/remaining-time.ts";
 import type { ImportOrigin } from "../import-plan.ts";
 import type { ScanProgress } from "../scan-files.ts";
 import { IMPORT_TITLE, ImportReview, PICK_AGAIN_LABEL } from "./ImportReview.tsx";
@@ -72,20 +74,28 @@ function ImportStep({ scan, origin }: { scan: CardScan; origin: ImportOrigin }):
         <EmptyState
           illustration={<IconIllustration icon={HardDriveDownload} />}
           title="Connect the memory card"
-          message="Plug in a card reader and choose the DCIM folder. Flights are matched to your fields, and the card is never changed."
+          message="Plug in a card reader and choose the DCIM folder. Nothing is deleted from the card."
         />
       )}
     </Screen>
   );
 }
 
-function ScanProgressView({ scannedCount, fileCount }: ScanProgress): ReactElement {
+function ScanProgressView({
+  scannedCount,
+  fileCount,
+  remainingSeconds,
+}: ScanProgress): ReactElement {
+  const lines = [
+    `${formatNumber(scannedCount)} of ${formatCount(fileCount, "file")} checked`,
+    formatTimeLeft(remainingSeconds),
+  ];
   return (
     <Screen title={IMPORT_TITLE} hasBackButton>
       <EmptyState
         illustration={<IconIllustration icon={ScanSearch} />}
         title="Looking for flights"
-        message={`${formatNumber(scannedCount)} of ${formatCount(fileCount, "file")} checked`}
+        message={compact(lines).join("\n")}
       >
         <ProgressBar label="Files checked" progressPct={(100 * scannedCount) / (fileCount || 1)} />
       </EmptyState>

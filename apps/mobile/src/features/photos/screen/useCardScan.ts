@@ -53,7 +53,7 @@ export function useCardScan(origin: ImportOrigin): CardScan {
     const isGranted = await permission.requestPermission();
 
     setCard(null);
-    setProgress({ scannedCount: 0, fileCount: files.length });
+    setProgress({ scannedCount: 0, fileCount: files.length, remainingSeconds: null });
     const onProgress = throttle(setProgress, PROGRESS_INTERVAL_MILLIS);
     const scan = await scanFiles(fileSystem, files, { signal, onProgress }).finally(
       onProgress.flush,

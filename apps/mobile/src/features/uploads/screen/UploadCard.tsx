@@ -5,6 +5,7 @@ import { products } from "../../../database/schema/products.ts";
 import { useDatabaseQuery } from "../../../database/useDatabaseQuery.ts";
 import { AppText } from "../../../ui/AppText.tsx";
 import { Badge } from "../../../ui/Badge.tsx";
+import { Banner } from "../../../ui/Banner.tsx";
 import { Card } from "../../../ui/Card.tsx";
 import { formatDateTime } from "../../../ui/dates.ts";
 import { ProgressBar } from "../../../ui/ProgressBar.tsx";
@@ -41,7 +42,7 @@ export const UploadCard = memo(function UploadCard(status: UploadStatus): ReactE
         </View>
         <Row gap={4} isFlexible isSpread isWrapping>
           <Column style={styles.title}>
-            <AppText role="heading" variant="heading" numberOfLines={2}>
+            <AppText role="heading" variant="heading" numberOfLines={3}>
               {fieldName}
             </AppText>
             <AppText variant="caption" color="textSecondary">
@@ -71,6 +72,7 @@ export const UploadCard = memo(function UploadCard(status: UploadStatus): ReactE
           </AppText>
         ) : null}
       </Column>
+      {description.importNotice && <Banner {...description.importNotice} />}
       <UploadCardActions
         {...status}
         hasReadyProduct={missionProducts.some((product) => product.status === "ready")}
@@ -80,6 +82,6 @@ export const UploadCard = memo(function UploadCard(status: UploadStatus): ReactE
 });
 
 const styles = StyleSheet.create({
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, alignSelf: "flex-start" },
   title: { maxWidth: "100%" },
 });

@@ -65,10 +65,11 @@ function listActionNames(props: UploadCardActionsProps): ActionName[] {
   const { summary, importStatus, blocker, hasReadyProduct } = props;
   const isFlown = hasFlightEnded(summary.missionStatus);
   const isImporting = isImportRunning(importStatus);
+  const hasImportFailed = Boolean(importStatus) && !isImporting && summary.missingCount > 0;
   const isSignInExpired = blocker === "sign_in_expired";
   const fallback = isFlown && (summary.uploadedCount > 0 ? "processIncomplete" : "deleteFlight");
   const namesByPhase: Record<UploadPhase, (ActionName | false)[]> = {
-    uploading: [isSignInExpired ? "signIn" : "pause"],
+    uploading: [hasImportFailed && "importPhotos", isSignInExpired ? "signIn" : "pause"],
     paused: ["resume", isFlown && "deleteFlight"],
     photos_failed: ["retryPhotos", !isImporting && fallback],
     photos_missing: isImporting ? [] : ["importPhotos", fallback],

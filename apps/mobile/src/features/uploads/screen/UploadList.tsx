@@ -6,6 +6,7 @@ import { AppText } from "../../../ui/AppText.tsx";
 import { ListCard } from "../../../ui/Card.tsx";
 import { ListRow } from "../../../ui/ListRow.tsx";
 import { SCREEN_CONTENT_STYLE } from "../../../ui/Screen.tsx";
+import { useIsLandscape } from "../../../ui/useIsLandscape.ts";
 import { WifiOnlyRow } from "../../settings/WifiOnlyRow.tsx";
 import { getUploadPhase } from "../upload-phase.ts";
 import type { UploadSummary } from "../upload-summaries.ts";
@@ -21,12 +22,14 @@ interface UploadListProps {
 
 /** Unfinished missions in upload order, the import row, then finished missions from newest to oldest. */
 export function UploadList({ summaries, onImport }: UploadListProps): ReactElement {
+  const isLandscape = useIsLandscape();
   const [finished, unfinished] = partition(
     useUploadStatuses(summaries),
     ({ summary }) => getUploadPhase(summary) === "done",
   );
 
-  const unfinishedHeader = (
+  // In landscape, the switch would push the first mission out of view.
+  const unfinishedHeader = !isLandscape && (
     <ListCard>
       <WifiOnlyRow />
     </ListCard>
@@ -34,6 +37,7 @@ export function UploadList({ summaries, onImport }: UploadListProps): ReactEleme
   const finishedHeader = (
     <>
       <ListCard>
+        {isLandscape && <WifiOnlyRow />}
         <ListRow icon={HardDriveDownload} title={IMPORT_LABEL} onPress={onImport} />
       </ListCard>
       {finished.length > 0 && (
@@ -51,7 +55,9 @@ export function UploadList({ summaries, onImport }: UploadListProps): ReactEleme
         { key: "finished", header: finishedHeader, data: finished.reverse() },
       ]}
       keyExtractor={({ summary }) => summary.missionId}
-      renderSectionHeader={({ section }) => <View style={styles.cell}>{section.header}</View>}
+      renderSectionHeader={({ section }) =>
+        section.header ? <View style={styles.cell}>{section.header}</View> : null
+      }
       renderItem={({ item }) => (
         <View style={styles.cell}>
           <UploadCard {...item} />

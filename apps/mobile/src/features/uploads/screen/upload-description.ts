@@ -9,6 +9,7 @@ import Pause from "lucide-react-native/icons/pause";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { UploadFailureCode } from "../../../database/schema/uploads.ts";
 import type { BadgeProps } from "../../../ui/Badge.tsx";
+import type { BannerProps } from "../../../ui/Banner.tsx";
 import { listLatestProducts } from "../../fields/latest-products.ts";
 import { type ImportStatus, isImportRunning } from "../../photos/import-status.ts";
 import { formatPhotoProgress, getCaptureCounts } from "../capture-counts.ts";
@@ -33,6 +34,7 @@ export interface UploadDescription {
   headline: string;
   detail?: string;
   explanation?: string;
+  importNotice?: BannerProps;
 }
 
 type DescribePhase = (
@@ -58,17 +60,37 @@ function formatUploadedCount(summary: UploadSummary): string {
   return formatCount(getCaptureCounts(summary).uploadedCount, "photo");
 }
 
-function explainImport({ summary, importStatus }: UploadStatus): string | undefined {
+function describeImport({ summary, importStatus }: UploadStatus): BannerProps | undefined {
   if (!importStatus || summary.missingCount === 0 || summary.isIncompleteAccepted) return undefined;
   const photoCount = formatCount(getCaptureCounts(summary).missingCount, "photo");
-  const texts: Record<ImportStatus, string> = {
-    copying: `Keep the card connected: ${photoCount} left to copy.`,
-    downloading: `Keep the drone switched on: ${photoCount} left to download.`,
-    waiting_for_space: `This phone is full, so photos are cleared as they upload. Keep the card connected: ${photoCount} left to copy.`,
-    storage_full: `This phone has no room for ${photoCount}. Free some space, then import again.`,
-    unreadable: `${photoCount} couldn't be read. Reconnect the card and import again.`,
+  const notices: Record<ImportStatus, BannerProps> = {
+    copying: {
+      tone: "info",
+      title: "Keep the card connected",
+      message: `${photoCount} left to copy.`,
+    },
+    downloading: {
+      tone: "info",
+      title: "Keep the drone switched on",
+      message: `${photoCount} left to download.`,
+    },
+    waiting_for_space: {
+      tone: "info",
+      title: "Keep the card connected",
+      message: `${photoCount} left to copy. This phone is full, so photos are cleared as they upload.`,
+    },
+    storage_full: {
+      tone: "warning",
+      title: `This phone has no room for ${photoCount}`,
+      message: "Free some space, then import the rest.",
+    },
+    unreadable: {
+      tone: "warning",
+      title: `${photoCount} couldn't be read`,
+      message: "Reconnect the card, then import the rest.",
+    },
   };
-  return texts[importStatus];
+  return notices[importStatus];
 }
 
 const describeUploading: DescribePhase = ({ summary, blocker, remainingSeconds }) => {
@@ -91,9 +113,9 @@ const describeMissingPhotos: DescribePhase = (status) => {
   const { missingCount } = getCaptureCounts(status.summary);
   return {
     badge: { label: `${formatNumber(missingCount)} missing`, icon: TriangleAlert, tone: "warning" },
-    explanation:
-      explainImport(status) ??
-      `The maps are waiting for ${formatCount(missingCount, "photo")} from the drone's memory card.`,
+    explanation: describeImport(status)
+      ? undefined
+      : `The maps are waiting for ${formatCount(missingCount, "photo")} from the drone's memory card.`,
   };
 };
 
@@ -153,7 +175,7 @@ export function describeUpload(status: UploadStatus, products: Product[]): Uploa
   return {
     progressPct: (100 * uploadedCount) / Math.max(1, totalCount),
     headline: formatPhotoProgress(uploadedCount, totalCount),
-    explanation: explainImport(status),
+    importNotice: describeImport(status),
     ...PHASE_DESCRIBERS[getUploadPhase(status.summary)](status, listLatestProducts(products)),
   };
 }
