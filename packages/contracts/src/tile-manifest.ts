@@ -49,10 +49,6 @@ export function listTileEntries({ runs }: TileManifest): TileEntry[] {
   );
 }
 
-/** Total size of the tiles at zoom levels up to and including `maxZoom`. */
-export function sumTileByteCounts({ runs }: TileManifest, maxZoom = Infinity): number {
-  return runs
-    .filter((run) => run.z <= maxZoom)
-    .flatMap((run) => run.byteCounts)
-    .reduce((total, byteCount) => total + byteCount, 0);
+export function sumTileByteCounts({ runs }: TileManifest): number {
+  return runs.flatMap((run) => run.byteCounts).reduce((total, byteCount) => total + byteCount, 0);
 }

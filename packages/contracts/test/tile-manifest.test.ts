@@ -18,9 +18,6 @@ test("stores adjacent tiles in one run", () => {
   expect(byteCountsByRun).toEqual([[1], [10, 20], [40]]);
 });
 
-test.each([
-  [2, 1],
-  [undefined, 71],
-])("sums the bytes up to zoom level %s", (maxZoom, expected) => {
-  expect(sumTileByteCounts(createTileManifest(ENTRIES), maxZoom)).toBe(expected);
+test("sums the bytes of all tiles", () => {
+  expect(sumTileByteCounts(createTileManifest(ENTRIES))).toBe(71);
 });

@@ -193,10 +193,15 @@ test("a scan shows its progress and time left", async () => {
   const { fileSystem } = app.services;
   const { readExternalBytes } = fileSystem;
   const paths = await writeFlightLine(cardDirectory);
-  fileSystem.readExternalBytes = (file, range) =>
-    file.uri === paths.at(-1) ? new Promise(() => {}) : readExternalBytes(file, range);
+  const stall = Promise.withResolvers<void>();
+  fileSystem.readExternalBytes = async (file, range) => {
+    if (file.uri === paths.at(-1)) await stall.promise;
+    return readExternalBytes(file, range);
+  };
 
   await pickCard();
 
   expect(await screen.findByText(/^4 of 6 files checked\s.* left$/)).toBeVisible();
+  stall.resolve();
+  await screen.findByText("1 flight found");
 });

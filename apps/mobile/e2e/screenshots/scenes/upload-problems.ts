@@ -50,6 +50,7 @@ export async function captureUploadQueue({ system, openPhone }: SceneContext) {
   await phone.readText(/min left$/);
   // A fixed clock keeps the measured rate, although the transfers have stalled.
   await phone.page.clock.setFixedTime(await phone.page.evaluate(() => Date.now()));
+  await phone.getText("Keep the card connected").waitFor({ state: "hidden" });
   await phone.captureAllSizes("uploading");
 
   await revokeAllTokens(system.server.context.database, client.user.id);
