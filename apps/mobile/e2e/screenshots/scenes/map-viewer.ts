@@ -138,7 +138,7 @@ export async function captureSenecaMosaic(context: SceneContext) {
   await phone.readText("Opacity");
   await phone.captureAllSizes("photo");
 
-  for (let stepIndex = 0; stepIndex < 2; stepIndex++) {
+  for (let stepIndex = 0; stepIndex < 3; stepIndex++) {
     await phone.waitForMap();
     await phone.pressButton("Zoom in");
   }

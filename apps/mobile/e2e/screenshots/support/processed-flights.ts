@@ -126,8 +126,15 @@ export function createSamplePointClient(system: TestSystem) {
     obstacleHeightM: 0,
     elevationGrid: null,
   });
-  const flight = { ...SPACED_PHOTOS, area, landscape: createLandscape({ hasWeeds: false }) };
-  return createFlightClient(system, "samples@example.com", LONG_FIELD_NAME, flight, plan);
+  const landscape = createLandscape({ hasWeeds: false, plantScale: 0.7 });
+  const flight = {
+    ...SPACED_PHOTOS,
+    area,
+    landscape,
+    camera: resizeCamera(CAMERAS["mavic-3m"], 1600),
+    altitudeM: 7,
+  };
+  return createFlightClient(system, "weed-free@example.com", LONG_FIELD_NAME, flight, plan);
 }
 
 /** A device of the account whose photos do not overlap, so that every product is approximate. */

@@ -4,6 +4,7 @@ import { useSnapshot } from "valtio";
 import { useSettings } from "../../account/AccountContext.ts";
 import { MapHeader } from "../../map/MapHeader.tsx";
 import { formatLongDate } from "../../ui/dates.ts";
+import { useIsLandscape } from "../../ui/useIsLandscape.ts";
 import { ExportButton } from "../exports/ExportButton.tsx";
 import { listTargets } from "./layers/layer-data.ts";
 import { calculateDistanceToBoundsM, isNearField } from "./location/guidance.ts";
@@ -12,9 +13,11 @@ import type { Viewer } from "./useViewer.ts";
 
 function useSubtitle({ flight, bounds, location }: Viewer): string {
   const { units } = useSettings();
+  const isLandscape = useIsLandscape();
   const { fix } = useSnapshot(location);
   const date = flight ? formatLongDate(flight.flownAt) : "Satellite view";
-  if (!fix || isNearField(fix, bounds)) return date;
+  // Beside the side panel, the title is too narrow for the distance.
+  if (isLandscape || !fix || isNearField(fix, bounds)) return date;
   return `${date} · ${formatDistance(calculateDistanceToBoundsM(fix, bounds), units)} away`;
 }
 

@@ -8,6 +8,9 @@ import { Column, Row } from "../../../ui/Stack.tsx";
 import { useColors } from "../../../ui/theme.ts";
 import { Swatch } from "./Swatch.tsx";
 
+/** Larger text would wrap inside the columns. */
+const MAX_FONT_SCALE = 1.3;
+
 /** A bar per class. `classes` start with the lowest, which is drawn last. */
 export function ClassAreas({ classes }: { classes: ClassArea[] }): ReactElement {
   const colors = useColors();
@@ -18,7 +21,7 @@ export function ClassAreas({ classes }: { classes: ClassArea[] }): ReactElement 
       {[...classes].reverse().map((row) => (
         <Row key={row.color} accessible>
           <Swatch color={row.color} />
-          <AppText variant="subtitle" style={styles.label}>
+          <AppText variant="subtitle" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.label}>
             {formatClassRange(row)}
           </AppText>
           <View style={[styles.track, { backgroundColor: colors.border }]}>
@@ -29,7 +32,12 @@ export function ClassAreas({ classes }: { classes: ClassArea[] }): ReactElement 
               ]}
             />
           </View>
-          <AppText variant="captionStrong" isTabular style={styles.area}>
+          <AppText
+            variant="captionStrong"
+            isTabular
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.area}
+          >
             {formatArea(row.areaHa, units)}
           </AppText>
         </Row>
