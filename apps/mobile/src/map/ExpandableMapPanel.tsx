@@ -72,7 +72,6 @@ export function ExpandableMapPanel({
         accessible={false}
         snapPoints={snapPoints}
         enableDynamicSizing={false}
-        enableOverDrag={false}
         animateOnMount={false}
         topInset={topInset}
         bottomInset={footerHeight}

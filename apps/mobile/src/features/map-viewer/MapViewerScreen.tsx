@@ -24,7 +24,7 @@ import { ViewerSheet } from "./ViewerSheet.tsx";
 
 const MAX_COLLAPSED_PANEL_HEIGHT = 246;
 const GUIDANCE_PANEL_HEIGHT = { fixed: 100, text: 76 };
-const COLLAPSED_PANEL_SCREEN_RATIO = 0.3;
+const COLLAPSED_PANEL_SCREEN_RATIO = 0.315;
 
 export function MapViewerScreen({ route: { params } }: ScreenProps<"MapViewer">): ReactElement {
   const fieldQuery = useField(params.fieldId);
