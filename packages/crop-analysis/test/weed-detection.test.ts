@@ -1,7 +1,21 @@
+import {
+  CAMERAS,
+  createLandscape,
+  createPhotoRenderer,
+  getFocalLengthPx,
+  planCaptures,
+  resizeCamera,
+} from "@cropmap/farm-simulator";
 import { range, sum } from "d3-array";
 import { expect, test } from "vitest";
 import { calculateSmallestWeedDiameterCm } from "../src/weeds/weed-detection.ts";
-import { analyzeField, createPlant, createRows, createWeed } from "./support/drawn-field.ts";
+import {
+  analyzeField,
+  analyzeJpeg,
+  createPlant,
+  createRows,
+  createWeed,
+} from "./support/drawn-field.ts";
 import { matchPoints } from "./support/scoring.ts";
 
 const MATCH_RADIUS_CM = 4;
@@ -54,6 +68,20 @@ test.each([
   const debris = createWeedsBetweenRows(6).map((weed) => ({ ...weed, color }));
 
   const analysis = await analyzeField([...createRows(), ...debris], { soilColor: [150, 84, 62] });
+
+  expect(analysis).toMatchObject({ weeds: [], noWeedMapReason: null });
+});
+
+test("does not report JPEG ringing beside the leaves of corn at 0.96 cm/px", async () => {
+  const landscape = createLandscape({ hasWeeds: false });
+  const camera = resizeCamera(CAMERAS["mavic-3m"], 2400);
+  const gsdCm = 0.96;
+  const altitudeM = (gsdCm / 100) * getFocalLengthPx(camera);
+  const pattern = { type: "point_sampling", spacingM: 100 };
+  const [capture] = planCaptures({ landscape, camera, altitudeM, pattern });
+  const jpeg = await createPhotoRenderer(landscape).renderPhoto({ camera, capture, band: "rgb" });
+
+  const analysis = await analyzeJpeg(jpeg, gsdCm, { crop: "corn", rowSpacingCm: null });
 
   expect(analysis).toMatchObject({ weeds: [], noWeedMapReason: null });
 });

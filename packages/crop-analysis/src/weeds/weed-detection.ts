@@ -5,7 +5,7 @@ import { measureGreenSaturation, type Vegetation } from "../vegetation/vegetatio
 
 /** Blobs this close to a larger one are leaves of the same weed. */
 const LEAF_RADIUS_CM = 8;
-/** About 5 cm² of leaf. */
+/** Of a weed of `MIN_WEED_DIAMETER_CM`: about 5 cm² of leaf. */
 const MIN_WEED_MASS = 200;
 /** Excludes yellow straw. A crop plant may be fainter, because its row is evidence too. */
 const MIN_WEED_SATURATION = 0.07;
@@ -29,11 +29,18 @@ function mergeLeaves(blobs: Blob[], vegetation: Vegetation): Blob[] {
   return weeds;
 }
 
+/** JPEG ringing beside crop leaves makes green blobs, whose mass grows with the pixel area too. */
+function calculateMinWeedMass({ cellSizeCm, cellSizePx }: Vegetation): number {
+  const diameterCm = calculateSmallestWeedDiameterCm(cellSizeCm / cellSizePx);
+  return MIN_WEED_MASS * (diameterCm / MIN_WEED_DIAMETER_CM) ** 2;
+}
+
 export function detectWeeds(weedBlobs: Blob[], vegetation: Vegetation): Blob[] {
   const greenBlobs = weedBlobs.filter(
     (blob) => measureGreenSaturation(blob, vegetation) >= MIN_WEED_SATURATION,
   );
-  return mergeLeaves(greenBlobs, vegetation).filter(({ mass }) => mass >= MIN_WEED_MASS);
+  const minMass = calculateMinWeedMass(vegetation);
+  return mergeLeaves(greenBlobs, vegetation).filter(({ mass }) => mass >= minMass);
 }
 
 export function calculateSmallestWeedDiameterCm(gsdCm: number): number {

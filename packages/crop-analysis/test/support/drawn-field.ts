@@ -93,19 +93,19 @@ export function drawField(plants, { gsdCm = GSD_CM, soilColor = SOIL_COLOR, blur
     .toBuffer();
 }
 
+/** Calibrates on `jpeg`, and analyzes it. */
+export async function analyzeJpeg(jpeg, gsdCm, cropSettings) {
+  const sample = { image: await decodeRgbImage(jpeg), gsdCm };
+  return analyzeImage(sample, calibrateDetection([sample], cropSettings, gsdCm));
+}
+
 /** The analysis of a drawing of `plants`, with positions in cm. */
 export async function analyzeField(
   plants,
   { crop = "sunflower", rowSpacingCm = null, gsdCm = GSD_CM, ...drawing } = {},
 ) {
-  const sample = {
-    image: await decodeRgbImage(await drawField(plants, { gsdCm, ...drawing })),
-    gsdCm,
-  };
-  const analysis = analyzeImage(
-    sample,
-    calibrateDetection([sample], { crop, rowSpacingCm }, gsdCm),
-  );
+  const jpeg = await drawField(plants, { gsdCm, ...drawing });
+  const analysis = await analyzeJpeg(jpeg, gsdCm, { crop, rowSpacingCm });
   const toCentimeters = (point) => ({ ...point, x: point.x * gsdCm, y: point.y * gsdCm });
   return {
     ...analysis,
