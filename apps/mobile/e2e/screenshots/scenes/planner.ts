@@ -27,7 +27,7 @@ export async function capturePlanner({ system, openPhone }: SceneContext) {
   await phone.pressButton("Close");
 
   await expandPanel(phone);
-  await phone.captureAllSizes("settings");
+  await phone.captureState("settings");
   await scrollToElement(phone.page.getByRole("radio", { name: "RGB" }));
   await phone.captureState("settings-middle");
   await scrollToElement(phone.getText("Maps from this flight"));

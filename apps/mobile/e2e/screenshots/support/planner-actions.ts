@@ -14,6 +14,8 @@ export async function openPlanner(
   await phone.setConditions({ locationFix: position && { ...position, accuracyM: 3 } });
   await phone.pressButton("Plan mission");
   await phone.readText("Flight time");
+  if (position) await phone.getButton("Home point").waitFor();
+  await phone.waitForMap();
 }
 
 export function openDronePicker(phone: Phone) {

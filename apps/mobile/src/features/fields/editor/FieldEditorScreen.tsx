@@ -36,8 +36,8 @@ import { getSurroundingBounds, useStartBounds } from "./useStartBounds.ts";
 
 const INSTRUCTIONS: Partial<Record<BoundaryError, string>> = {
   too_few_vertices: "Tap each corner",
-  self_intersection: "Drag a corner or undo",
-  hole_outside: "Drag a corner or undo",
+  self_intersection: "Drag or undo",
+  hole_outside: "Drag or undo",
   area_too_small: "Drag corners apart",
 };
 

@@ -12,11 +12,7 @@ export function UnflyableNotice({ draft }: { draft: PlanDraft }): ReactElement {
   const { altitudeM, frontOverlapPct } = findFlyableAlternatives(draft.settings);
   return (
     <>
-      <Banner
-        tone="danger"
-        title="The camera can't shoot this fast"
-        message="Fly higher, or use less overlap."
-      />
+      <Banner tone="danger" title="The camera can't shoot this fast" />
       <ButtonRow>
         <Button
           variant="secondary"
