@@ -5,9 +5,12 @@ import { offsetByPixels } from "../../../map/viewport.ts";
 const CLEARANCE = { x: 88, y: 30 };
 
 /** Positions between the boundary's north and south, best first. */
-const CANDIDATE_FRACTIONS = [0.5, 0.4, 0.6, 0.3, 0.7, 0.2, 0.8, 0.1, 0.9, 0];
+const CANDIDATE_FRACTIONS = [0.5, 0.4, 0.6, 0.3, 0.7, 0.2, 0.8];
 
-/** A position within the bounds of `vertices` where the area label covers none, or else above them. */
+/** A lower boundary, in dp, has the label above it when no position inside is unobstructed. */
+const MIN_ENCLOSING_HEIGHT = 120;
+
+/** The position at which the area label covers none of `vertices`, where there is one. */
 export function findLabelPosition(vertices: LatLng[], zoom: number): LatLng {
   const bounds = getBounds(vertices);
   const [, south, , north] = bounds;
@@ -25,8 +28,8 @@ export function findLabelPosition(vertices: LatLng[], zoom: number): LatLng {
     lat: north + (south - north) * fraction,
     lng,
   }));
-  return (
-    candidates.find(isUnobstructed) ??
-    offsetByPixels({ lat: north, lng }, { x: 0, y: -CLEARANCE.y }, zoom)
-  );
+  const top = { lat: north, lng };
+  const isLow = offsetByPixels(top, { x: 0, y: MIN_ENCLOSING_HEIGHT }, zoom).lat < south;
+  const fallback = isLow ? offsetByPixels(top, { x: 0, y: -CLEARANCE.y }, zoom) : candidates[0];
+  return candidates.find(isUnobstructed) ?? fallback;
 }
