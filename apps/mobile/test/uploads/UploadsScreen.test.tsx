@@ -1,15 +1,17 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import {
   createField,
   createMission,
   createPhoto,
   createProduct,
 } from "../../../server/test/support/records.ts";
+import { HEADER_ONLY_PHOTO_SOURCE } from "../../dev/drone-simulator/jpeg-header.ts";
 import { insertPhotos, saveField, saveMission } from "../../src/database/records.ts";
 import { products } from "../../src/database/schema/products.ts";
 import { uploadFailures } from "../../src/database/schema/uploads.ts";
 import { readSettings } from "../../src/database/settings.ts";
 import { saveMissionUpload } from "../../src/features/uploads/upload-actions.ts";
+import { startMapping } from "../flight/flight-app.ts";
 import { createTestApp, pressButton } from "../support/test-app.tsx";
 
 /** Offline by default, so that the queue leaves the stored states unchanged. */
@@ -187,4 +189,24 @@ test("freeing a finished mission's photos removes it from the list", async () =>
   await pressButton("Free up 5 MB");
 
   expect(await screen.findByText("No photos waiting")).toBeVisible();
+});
+
+test("a running download asks to keep the drone switched on", async () => {
+  let readCount = 0;
+  const stall = Promise.withResolvers<void>();
+  async function readFile(file) {
+    if (++readCount === 2) await stall.promise;
+    return HEADER_ONLY_PHOTO_SOURCE.readFile(file);
+  }
+  const app = await startMapping({ photoSource: { ...HEADER_ONLY_PHOTO_SOURCE, readFile } });
+  await app.runUntilLanded("Flight complete");
+  await act(() => app.device.setConditions({ networkStatus: "offline" }));
+  await pressButton("Download from drone");
+
+  await pressButton("Back");
+  await fireEvent.press(await screen.findByRole("tab", { name: /Uploads/ }));
+
+  expect(await screen.findByText("Keep the drone switched on")).toBeVisible();
+  stall.resolve();
+  await screen.findByText(`${app.plan.estPhotos} pending`);
 });
