@@ -50,7 +50,6 @@ function useDroneSetup(
       state.data?.isCameraConfigured && state.data.nextFileIndex !== null
         ? SETUP_REFRESH_MILLIS
         : FAILED_SETUP_RETRY_MILLIS,
-    networkMode: "always",
     gcTime: 0,
     retry: false,
   });

@@ -49,9 +49,6 @@ export function useTakeoff(mission: FlightMission): Takeoff {
   const { mutate, isPending, isSuccess, error, reset } = useMutation({
     mutationFn: async (signal: AbortSignal) => controller?.takeOff(mission, signal),
     onError: () => void queryClient.invalidateQueries({ queryKey: [DRONE_SETUP_QUERY_KEY] }),
-    networkMode: "always",
-    gcTime: 0,
-    retry: false,
   });
   useEffect(() => () => abortController.current?.abort(), []);
 

@@ -16,9 +16,6 @@ export function TakeoverButton({ record }: { record: MissionRecord }): ReactElem
   const takeover = useMutation({
     mutationFn: (expectedResumeIndex: number) =>
       takeOverMission(account, { missionId: record.mission.id, expectedResumeIndex }),
-    networkMode: "always",
-    gcTime: 0,
-    retry: false,
   });
 
   async function confirmTakeover(): Promise<void> {
