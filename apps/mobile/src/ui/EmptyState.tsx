@@ -9,7 +9,7 @@ import { RADIUS, type Tone, useColors } from "./theme.ts";
 import { useIsLandscape } from "./useIsLandscape.ts";
 
 /** In a lower window, the illustration would push the actions out of view. */
-const MIN_ILLUSTRATED_HEIGHT = 560;
+const MIN_ILLUSTRATED_HEIGHTS = { portrait: 560, landscape: 320 };
 
 interface EmptyStateProps extends PropsWithChildren {
   illustration: ReactNode;
@@ -26,23 +26,30 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   const isLandscape = useIsLandscape();
   const { height, fontScale } = useWindowDimensions();
-  const hasIllustration = height / fontScale >= MIN_ILLUSTRATED_HEIGHT;
+  const hasIllustration =
+    height / fontScale >= MIN_ILLUSTRATED_HEIGHTS[isLandscape ? "landscape" : "portrait"];
   return (
-    <Column gap={20} style={styles.container}>
+    <Column gap={20} style={[styles.container, isLandscape && styles.landscape]}>
       {hasIllustration && (
         <View aria-hidden style={styles.centered}>
           {illustration}
         </View>
       )}
-      <Column gap={8} style={hasIllustration && styles.text}>
-        <AppText role="heading" variant="title" isCentered>
-          {title}
-        </AppText>
-        <AppText color="textSecondary" isCentered>
-          {message}
-        </AppText>
+      <Column gap={isLandscape ? 12 : 20} style={isLandscape && styles.landscapeContent}>
+        <Column gap={8} style={hasIllustration && !isLandscape && styles.text}>
+          <AppText
+            role="heading"
+            variant={isLandscape ? "heading" : "title"}
+            isCentered={!isLandscape}
+          >
+            {title}
+          </AppText>
+          <AppText color="textSecondary" isCentered={!isLandscape}>
+            {message}
+          </AppText>
+        </Column>
+        {isLandscape ? <ButtonRow>{children}</ButtonRow> : <Column gap={8}>{children}</Column>}
       </Column>
-      {isLandscape ? <ButtonRow>{children}</ButtonRow> : <Column gap={8}>{children}</Column>}
     </Column>
   );
 }
@@ -89,6 +96,14 @@ export function IconIllustration({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: "center", paddingVertical: 8 },
+  // It wraps in a side panel, which is too narrow for both columns.
+  landscape: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+  },
+  landscapeContent: { flexGrow: 1, flexBasis: 240 },
   centered: { alignItems: "center", justifyContent: "center" },
   text: { maxWidth: 300, alignSelf: "center" },
   illustration: { width: 180, height: 140, borderRadius: 32, overflow: "hidden" },

@@ -30,6 +30,7 @@ describe("layers", () => {
   test("the tapped value has its color at that value of the legend", async () => {
     const getColor = ({ props }) => StyleSheet.flatten(props.style).backgroundColor;
     await openLayer("ndvi");
+    await pressRadio("Fixed scale");
 
     await pressMap(THINNEST_CELL);
 
@@ -56,9 +57,15 @@ describe("layers", () => {
     await updateSettings(app.database, { hasColorBlindPalette: true });
     await app.openViewer("ndvi");
 
-    await pressRadio("Stretch to field");
+    await pressRadio("Fixed scale");
 
-    expect((await listTileUrls()).at(-1)).toContain("/colors/viridis/field/");
+    expect((await listTileUrls()).at(-1)).toContain("/colors/viridis/fixed/");
+  });
+
+  test("the index opens stretched to the field", async () => {
+    await openLayer("ndvi");
+
+    expect((await listTileUrls()).at(-1)).toContain("/colors/red-yellow-green/field/");
   });
 
   test("a tap on the plant count shows plants per acre", async () => {

@@ -29,9 +29,9 @@ export async function captureCropHealth({ system, openPhone }: SceneContext) {
   await expandPanel(phone);
   await phone.captureState("low-zones");
 
-  await selectOption(phone, "Stretch to field");
+  await selectOption(phone, "Fixed scale");
   await collapsePanel(phone);
-  await phone.captureState("stretched-scale");
+  await phone.captureState("fixed-scale");
 
   await phone.pressButton(/^North 40/);
   await phone.readText("Flight date");

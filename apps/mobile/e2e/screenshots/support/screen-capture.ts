@@ -1,4 +1,4 @@
-import type { Page } from "playwright-core";
+import type { Page, Request } from "playwright-core";
 
 const DISPLAYS = {
   regular: {
@@ -34,9 +34,22 @@ function preserveMediaQueryEvents() {
   });
 }
 
+/** Returns the set of basemap tile requests in progress, which the server renders on demand. */
+function trackBasemapRequests(page: Page) {
+  const requests = new Set<Request>();
+  page.on("request", (request) => {
+    if (request.url().includes("/dev/basemap/")) requests.add(request);
+  });
+  page.on("requestfinished", (request) => requests.delete(request));
+  page.on("requestfailed", (request) => requests.delete(request));
+  page.on("framenavigated", () => requests.clear());
+  return requests;
+}
+
 export async function createScreenCapture(page: Page, pathPrefix: string) {
   await page.addInitScript(preserveMediaQueryEvents);
   await page.evaluate(preserveMediaQueryEvents);
+  const basemapRequests = trackBasemapRequests(page);
   const session = await page.context().newCDPSession(page);
 
   async function setDisplay(name: keyof typeof DISPLAYS) {
@@ -50,6 +63,7 @@ export async function createScreenCapture(page: Page, pathPrefix: string) {
     await page.waitForTimeout(ANIMATION_MILLIS);
     const busyMap = page.locator('.map-canvas[aria-busy="true"]').filter({ visible: true });
     await busyMap.waitFor({ state: "hidden" });
+    while (basemapRequests.size > 0) await page.waitForTimeout(ANIMATION_MILLIS);
   }
 
   function saveScreenshot(stateName: string, variantName: string) {

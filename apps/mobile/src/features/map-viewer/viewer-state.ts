@@ -38,7 +38,7 @@ export function createViewerState(
     missionId: missionId ?? noteProduct?.missionId,
     productType: productType ?? noteProduct?.type,
     opacities: { orthomosaic: 1, ndvi: 1, plant_count: 0.9, weeds: 1 },
-    scale: "fixed",
+    scale: "field",
     selection: noteId ? { type: "note", noteId } : null,
     guidance: null,
     sheet: null,

@@ -47,7 +47,7 @@ async function writePreviews(productStore: ArtifactStore, product: FinishedProdu
   let preview: Uint8Array | undefined;
   for (const ramp of colorRampSchema.options) {
     if (!preview || dependsOnRamp) {
-      const options = { bounds, maxSizePx: PREVIEW_SIZE_PX, ramp };
+      const options = { bounds, maxSizePx: PREVIEW_SIZE_PX, ramp, scale: "field" as const };
       const image = await renderProductImage(productStore, product, options);
       preview = await sharp(image).png({ palette: true, effort: 1 }).toBuffer();
     }

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import Svg, { Circle, ClipPath, Defs, Path, Rect } from "react-native-svg";
 import { useColors } from "../../../ui/theme.ts";
+import { useIsLandscape } from "../../../ui/useIsLandscape.ts";
 
 const CORNERS = [
   [42, 136],
@@ -17,9 +18,10 @@ const CROP_ROWS_PATH = Array.from(
 /** A field whose last corner is being added. */
 export function BoundaryIllustration(): ReactElement {
   const colors = useColors();
+  const scale = useIsLandscape() ? 0.8 : 1;
   const outline = { stroke: colors.primary, strokeWidth: 3 };
   return (
-    <Svg width={220} height={180}>
+    <Svg viewBox="0 0 220 180" width={220 * scale} height={180 * scale}>
       <Defs>
         <ClipPath id="illustrated-field">
           <Path d={OUTLINE_PATH} />

@@ -46,7 +46,7 @@ export function FieldListScreen(): ReactElement {
   if (query.data.length > 0) return <FieldList summaries={query.data} />;
   return (
     <Screen title="Fields">
-      <OfflineBanner />
+      <OfflineBanner message="Connect to the internet to add your first field." />
       <SyncProblemBanner />
       <EmptyFieldList />
     </Screen>
@@ -94,7 +94,7 @@ function FieldList({ summaries }: { summaries: FieldSummary[] }): ReactElement {
         noMatchMessage="Try part of a field's name, or its crop."
         header={
           <>
-            <OfflineBanner />
+            <OfflineBanner message="You can still plan, fly and scout saved maps." />
             <SyncProblemBanner />
             {isLongList && <ImportBoundariesButton isCompact />}
           </>
@@ -105,17 +105,10 @@ function FieldList({ summaries }: { summaries: FieldSummary[] }): ReactElement {
   );
 }
 
-function OfflineBanner(): ReactElement | null {
+function OfflineBanner({ message }: { message: string }): ReactElement | null {
   const readOnlyReason = useReadOnlyReason();
   if (!readOnlyReason) return null;
-  return (
-    <Banner
-      tone="neutral"
-      icon={WifiOff}
-      title={readOnlyReason}
-      message="You can still plan, fly and scout saved maps."
-    />
-  );
+  return <Banner tone="neutral" icon={WifiOff} title={readOnlyReason} message={message} />;
 }
 
 function NewFieldButton({ isCompact }: { isCompact?: boolean }): ReactElement {

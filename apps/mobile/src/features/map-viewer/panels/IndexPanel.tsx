@@ -21,8 +21,8 @@ import { OpacityRow } from "./OpacityRow.tsx";
 import { TargetList } from "./TargetList.tsx";
 
 const SCALE_OPTIONS = [
-  { value: "fixed", label: "Fixed scale" },
   { value: "field", label: "Stretch to field" },
+  { value: "fixed", label: "Fixed scale" },
 ] as const;
 
 const SCALE_HINTS: Record<IndexScale, string> = {
