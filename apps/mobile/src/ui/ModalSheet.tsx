@@ -30,7 +30,7 @@ export function ModalSheet({
   const insets = useSafeAreaInsets();
   const content = (
     <KeyboardSafeView
-      style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop: insets.top + GUTTER }]}
+      style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop: insets.top + 8 }]}
     >
       <Pressable
         accessible={false}

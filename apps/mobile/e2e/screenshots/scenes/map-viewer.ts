@@ -50,7 +50,7 @@ export async function captureCropHealth({ system, openPhone }: SceneContext) {
 export async function captureMapViewer(context: SceneContext) {
   const phone = await openField(context, await createYoungCornClient(context.system), "Seed Trial");
   await moveScout(phone, -22, -4);
-  await phone.readText("Waiting for Wi-Fi");
+  await phone.readText("Will save on Wi-Fi");
   await phone.captureAllSizes("field-detail");
 
   await phone.pressButton(/^Orthomosaic/);
@@ -131,7 +131,7 @@ export async function captureApproximateMaps(context: SceneContext) {
 
 export async function captureSenecaMosaic(context: SceneContext) {
   const phone = await openField(context, await createSenecaClient(context.system), "Seneca");
-  await phone.readText("Waiting for Wi-Fi");
+  await phone.readText("Will save on Wi-Fi");
   await phone.captureState("field-detail");
 
   await phone.pressButton(/^Orthomosaic/);

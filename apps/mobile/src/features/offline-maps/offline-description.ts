@@ -40,13 +40,13 @@ const DESCRIPTIONS: Record<OfflinePhase, OfflineDescription> = {
     message: "Overviews come first. Keep the app open until the download ends.",
   },
   offline: {
-    label: "Waiting for signal",
+    label: "Will save when online",
     icon: CloudOff,
     tone: "warning",
     message: "The download continues when you're back online.",
   },
   wifi_required: {
-    label: "Waiting for Wi-Fi",
+    label: "Will save on Wi-Fi",
     icon: Wifi,
     tone: "warning",
     message: "The download continues on Wi-Fi, unless you use mobile data for this flight.",

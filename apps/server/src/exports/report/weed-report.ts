@@ -80,7 +80,7 @@ function describeSearch(
       kind: "notice",
       tone: "neutral",
       title: "What this map can miss",
-      message: `Weeds under ${diameter} across, or hidden by the crop, don't show.`,
+      message: `Weeds smaller than ${diameter}, or hidden by the crop, don't show.`,
     },
   ];
 }

@@ -19,7 +19,7 @@ export function WeedPanel({ viewer, layer }: { viewer: Viewer; layer: WeedLayer 
   const { weedCount, patchCount, patchAreaHa, coverage, smallestWeedDiameterCm } = layer.weedMap;
   const patchArea = formatPatchArea(patchAreaHa * SQUARE_METERS_PER_HECTARE, units);
   const patches = formatCount(patchCount, "patch", "patches");
-  const detectionLimit = `Weeds under ${formatShortLength(smallestWeedDiameterCm, units)} across, or hidden by the crop, don't show.`;
+  const detectionLimit = `Weeds smaller than ${formatShortLength(smallestWeedDiameterCm, units)}, or hidden by the crop, don't show.`;
   if (weedCount === 0) {
     return (
       <>
