@@ -9,7 +9,7 @@ import { RADIUS, type Tone, useColors } from "./theme.ts";
 import { useIsLandscape } from "./useIsLandscape.ts";
 
 /** In a lower window, the illustration would push the actions out of view. */
-const MIN_ILLUSTRATED_HEIGHTS = { portrait: 560, landscape: 320 };
+export const MIN_ILLUSTRATED_HEIGHTS = { portrait: 560, landscape: 320 };
 
 interface EmptyStateProps extends PropsWithChildren {
   illustration: ReactNode;

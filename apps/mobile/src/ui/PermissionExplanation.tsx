@@ -4,14 +4,13 @@ import ImageOff from "lucide-react-native/icons/image-off";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import Settings from "lucide-react-native/icons/settings";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { Permission } from "../services/permissions.ts";
 import { useServices } from "../services/ServicesContext.ts";
 import { AppText } from "./AppText.tsx";
 import { Button } from "./Button.tsx";
-import { IconIllustration } from "./EmptyState.tsx";
+import { IconIllustration, MIN_ILLUSTRATED_HEIGHTS } from "./EmptyState.tsx";
 import { ModalSheet } from "./ModalSheet.tsx";
-import { useIsLandscape } from "./useIsLandscape.ts";
 
 const PERMISSION_HEADINGS: Record<Permission, { title: string; icon: LucideIcon }> = {
   location: { title: "Location is turned off", icon: MapPinOff },
@@ -35,7 +34,7 @@ export function PermissionExplanation({
   onDismiss,
 }: PermissionExplanationProps): ReactElement {
   const { permissions } = useServices();
-  const isLandscape = useIsLandscape();
+  const { height, fontScale } = useWindowDimensions();
   const { title, icon } = PERMISSION_HEADINGS[permission];
   return (
     <ModalSheet
@@ -48,7 +47,7 @@ export function PermissionExplanation({
         </>
       }
     >
-      {!isLandscape && (
+      {height / fontScale >= MIN_ILLUSTRATED_HEIGHTS.portrait && (
         <View aria-hidden style={styles.illustration}>
           <IconIllustration icon={icon} tone="warning" />
         </View>

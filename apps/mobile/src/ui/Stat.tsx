@@ -13,15 +13,26 @@ interface StatProps {
 }
 
 const THIN_SPACE = "\u2009";
+/** Keeps four live values in one row, so that a panel does not resize as they change. */
+const MAX_VALUE_FONT_SCALE = 1.3;
 
 /** A large number with its unit, above its label. */
 export function Stat({ label, value, unit, color, isCompact }: StatProps): ReactElement {
   return (
     <View accessible aria-label={unit ? `${label}: ${value} ${unit}` : `${label}: ${value}`}>
-      <AppText variant={isCompact ? "heading" : "title"} color={color} isTabular>
+      <AppText
+        variant={isCompact ? "heading" : "title"}
+        color={color}
+        maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
+        isTabular
+      >
         {value}
         {unit ? (
-          <AppText variant="captionStrong" color="textSecondary">
+          <AppText
+            variant="captionStrong"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
+          >
             {THIN_SPACE + unit}
           </AppText>
         ) : null}
