@@ -6,6 +6,7 @@ import { scheduleOnRN } from "react-native-worklets";
 import { RADIUS, useColors } from "../ui/theme.ts";
 import { type MapPanelProps, PANEL_CONTENT_STYLE, PanelFooter, PanelHeader } from "./MapPanel.tsx";
 import { useAndroidBack } from "./useAndroidBack.ts";
+import { useSheetGestureHandlers } from "./useSheetGestureHandlers.ts";
 
 interface ExpandableMapPanelProps extends MapPanelProps {
   collapsedHeight: number;
@@ -80,6 +81,7 @@ export function ExpandableMapPanel({
         backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
         handleIndicatorStyle={[styles.handle, { backgroundColor: colors.borderStrong }]}
         animatedIndex={animatedIndex}
+        gestureEventsHandlersHook={useSheetGestureHandlers}
       >
         <PanelHeader>{header}</PanelHeader>
         <BottomSheetScrollView key={resetKey} contentContainerStyle={PANEL_CONTENT_STYLE}>

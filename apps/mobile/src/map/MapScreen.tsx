@@ -1,6 +1,7 @@
 import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSnapshot } from "valtio";
 import { useSettings } from "../account/AccountContext.ts";
 import { KeyboardSafeView } from "../ui/KeyboardSafeView.tsx";
 import { TOUCH_TARGET } from "../ui/theme.ts";
@@ -75,6 +76,7 @@ export function MapScreen({
   const { width } = useWindowDimensions();
   const { units } = useSettings();
   const isLandscape = useIsLandscape();
+  const { areControlsHidden } = useSnapshot(mapProps.controller.state);
   const [panelHeight, setPanelHeight] = useState(0);
   const [headerHeight, setHeaderHeight] = useState(TOUCH_TARGET.minimum);
   const [controlsSize, setControlsSize] = useState({ width: 0, height: 0 });
@@ -119,7 +121,10 @@ export function MapScreen({
             </View>
             {notices}
           </View>
-          <View style={[styles.bottomRow, styles.passThrough]}>
+          <View
+            aria-hidden={areControlsHidden}
+            style={[styles.bottomRow, areControlsHidden ? styles.hidden : styles.passThrough]}
+          >
             <View style={styles.scale}>
               {!isPanelPrimary && <ScaleBar controller={mapProps.controller} units={units} />}
             </View>
@@ -158,6 +163,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   landscape: { flexDirection: "row" },
   passThrough: { pointerEvents: "box-none" },
+  hidden: { opacity: 0, pointerEvents: "none" },
   chrome: {
     flex: 1,
     justifyContent: "space-between",

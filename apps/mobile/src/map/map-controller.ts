@@ -18,6 +18,7 @@ interface MapState {
   /** Null until the map has been laid out. Changes on every frame of a camera movement. */
   viewport: Viewport | null;
   cameraRequest: CameraRequest | null;
+  areControlsHidden: boolean;
 }
 
 /** Moves the camera relative to the part of the map that no panel covers. */
@@ -29,6 +30,8 @@ export interface MapController {
   zoomBy: (zoomDelta: number) => void;
   /** Keeps the camera where it is when the layout or the bounds change. */
   stopAutoFit: () => void;
+  /** Hides the controls and the scale bar without changing the layout. */
+  setControlsHidden: (areHidden: boolean) => void;
   /** Called by `MapCanvas`. Keeps `bounds` fitted until the camera has been moved from them. */
   setLayout: (layout: MapLayout, bounds: Bounds) => void;
   /** Called by `MapCanvas`. */
@@ -42,7 +45,7 @@ function isAtCamera(viewport: Viewport, camera: MapCamera): boolean {
 }
 
 export function createMapController(): MapController {
-  const state = proxy<MapState>({ viewport: null, cameraRequest: null });
+  const state = proxy<MapState>({ viewport: null, cameraRequest: null, areControlsHidden: false });
   let fittedCamera: MapCamera | null = null;
   let requestedBounds: Bounds | null = null;
   let lastLayoutArguments: [MapLayout, Bounds] | null = null;
@@ -78,6 +81,9 @@ export function createMapController(): MapController {
     },
     stopAutoFit() {
       fittedCamera = null;
+    },
+    setControlsHidden(areHidden) {
+      state.areControlsHidden = areHidden;
     },
     setLayout(layout, bounds) {
       if (isEqual([layout, bounds], lastLayoutArguments)) return;

@@ -34,6 +34,8 @@ interface Rectangle {
 }
 
 const FIT_MARGIN_RATIO = 0.09;
+/** Keeps a marker on the edge of the bounds clear of the header and the panel. */
+const MIN_VERTICAL_MARGIN = 18;
 const MIN_FIT_SIZE = 64;
 const MAX_FIT_ZOOM = 20;
 
@@ -53,6 +55,18 @@ export function offsetByPixels(position: LatLng, offset: ScreenPoint, zoom: numb
 
 export function isOnScreen({ x, y }: ScreenPoint, { width, height }: MapLayout): boolean {
   return x >= 0 && x <= width && y >= 0 && y <= height;
+}
+
+/** Whether a view from `top` to `bottom` extends into the row of the corner overlays. */
+export function overlapsCornerOverlays(
+  top: number,
+  bottom: number,
+  { height, insets, cornerOverlays = [] }: MapLayout,
+): boolean {
+  const visibleBottom = height - insets.bottom;
+  return (
+    top < visibleBottom && cornerOverlays.some((overlay) => bottom > visibleBottom - overlay.height)
+  );
 }
 
 /** The camera that shows `position` at the center of the uncovered part of the map. */
@@ -79,7 +93,10 @@ function listFreeRectangles({
 }: MapLayout): Rectangle[] {
   const visibleWidth = width - insets.left - insets.right;
   const marginX = FIT_MARGIN_RATIO * visibleWidth;
-  const marginY = FIT_MARGIN_RATIO * (height - insets.top - insets.bottom);
+  const marginY = Math.max(
+    MIN_VERTICAL_MARGIN,
+    FIT_MARGIN_RATIO * (height - insets.top - insets.bottom),
+  );
   const bottomMargins = [
     marginY,
     ...cornerOverlays.map((overlay) => Math.max(marginY, overlay.height)),
@@ -93,7 +110,7 @@ function listFreeRectangles({
   // The top margin gives up to half of its height to a larger bottom margin.
   return bottomMargins.map((bottomMargin) => ({
     width: visibleWidth - 2 * getSideMargin(bottomMargin),
-    top: insets.top + Math.max(marginY / 2, 2 * marginY - bottomMargin),
+    top: insets.top + Math.max(MIN_VERTICAL_MARGIN, marginY / 2, 2 * marginY - bottomMargin),
     bottom: height - insets.bottom - bottomMargin,
   }));
 }

@@ -60,6 +60,13 @@ export async function captureBoundaryImport({ system, openPhone }: SceneContext)
   await phone.readText("Already in your fields");
   await phone.captureAllSizes("preview");
 
+  await injectQueryFault(phone, "fields", "fail");
+  await phone.pressButton("Import 2 fields");
+  await phone.readText("Couldn't save");
+  await phone.captureState("save-failure");
+
+  await phone.page.reload();
+  await pickTextFile(phone, "Import boundaries", "fields.geojson", FARM_FILE);
   await phone.pressButton("Import 2 fields");
   await phone.readText("3 fields");
   await phone.captureState("imported");

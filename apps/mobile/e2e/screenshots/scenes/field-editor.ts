@@ -114,7 +114,6 @@ export async function captureFieldEditor({ system, openPhone }: SceneContext) {
   await phone.pressButton("Cancel");
 
   await phone.pressButton("Corn");
-  await injectQueryFault(phone, "outbox", "fail");
   await injectQueryFault(phone, "fields", "fail");
   await phone.pressButton("Save");
   await phone.readText("Couldn't save");

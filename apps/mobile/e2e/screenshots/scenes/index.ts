@@ -24,7 +24,12 @@ import { captureNoteEditor, captureNotes } from "./notes.ts";
 import { captureOfflineDownload, captureUnsavedMaps } from "./offline-maps.ts";
 import { captureCardScan, captureImportReview } from "./photo-import.ts";
 import { captureMissionExport } from "./mission-export.ts";
-import { captureHomePoint, capturePlannerWarnings } from "./planner-notices.ts";
+import {
+  captureDistantHome,
+  captureHomePoint,
+  captureManualHome,
+  capturePlannerWarnings,
+} from "./planner-notices.ts";
 import { captureLargePlan, capturePlanner, captureSamplingPlan } from "./planner.ts";
 import { captureQueryStates } from "./query-states.ts";
 import { captureSettings, captureStorageStates, captureSyncProblems } from "./settings.ts";
@@ -50,6 +55,8 @@ export const SCENES: Record<string, Scene> = {
   "sampling-plan": captureSamplingPlan,
   "large-plan": captureLargePlan,
   "home-point": captureHomePoint,
+  "manual-home": captureManualHome,
+  "distant-home": captureDistantHome,
   "planner-warnings": capturePlannerWarnings,
   "mission-export": captureMissionExport,
   ...FLIGHT_SCENES,

@@ -2,6 +2,7 @@ import type { Field } from "@cropmap/contracts/field";
 import type { MissionSettings } from "@cropmap/contracts/mission-plan";
 import { createSquare } from "../../../../../packages/geo/test/shapes.ts";
 import { scrollToElement } from "../support/actions.ts";
+import { failSharing } from "../support/device-faults.ts";
 import { LONG_FIELD_NAME, saveField } from "../support/farm-records.ts";
 import { saveMission } from "../support/mission-records.ts";
 import { captureRecordStates } from "../support/record-states.ts";
@@ -42,6 +43,11 @@ export async function captureMissionExport({ system, openPhone }: SceneContext) 
   await openExport(phone, LONG_FIELD_NAME);
   await phone.readText("How to fly");
   await phone.captureAllSizes("pilot-2");
+
+  await failSharing(phone);
+  await phone.pressButton(/^Share \d+ file/);
+  await phone.readText("Couldn't share");
+  await phone.captureState("share-failure");
 
   await openExport(phone, "Big Ranch");
   await phone.readText("only part of the field");

@@ -1,6 +1,9 @@
-import { denyPermission, selectOption } from "../support/actions.ts";
+import { createDefaultSettings, getDroneModel, planMission } from "@cropmap/flight-planning";
+import { getFarmPosition } from "../../../../../test/uploads/memory-card.ts";
+import { denyPermission, expandPanel, selectOption } from "../support/actions.ts";
+import { stallLocationFix } from "../support/device-faults.ts";
 import { saveField } from "../support/farm-records.ts";
-import { failRequests } from "../support/faults.ts";
+import { failRequests, injectQueryFault } from "../support/faults.ts";
 import { saveMission } from "../support/mission-records.ts";
 import { FIELD_ENTRANCE, openDronePicker, openPlanner } from "../support/planner-actions.ts";
 import type { SceneContext } from "../support/scene.ts";
@@ -30,6 +33,46 @@ export async function captureHomePoint({ system, openPhone }: SceneContext) {
   await phone.tapMap(FIELD_ENTRANCE);
   await phone.getButton("Home point").waitFor();
   await phone.captureState("placed-by-hand");
+}
+
+export async function captureManualHome({ system, openPhone }: SceneContext) {
+  const client = await system.createClient();
+  await saveField(client);
+  const phone = await openPhone(client);
+  await phone.pressButton(/North 40/);
+  await stallLocationFix(phone);
+  await phone.pressButton("Plan mission");
+  await phone.readText("Finding your location");
+  await phone.readText("Follows the terrain");
+  await phone.captureAllSizes("locating");
+
+  await phone.tapMap(getFarmPosition(0, 320));
+  await phone.getButton("Home point").waitFor();
+  await phone.captureAllSizes("north-edge");
+
+  await injectQueryFault(phone, "missions", "fail");
+  await phone.pressButton("Preflight");
+  await phone.readText("Couldn't save the plan");
+  await phone.captureState("save-failure");
+}
+
+export async function captureDistantHome({ system, openPhone }: SceneContext) {
+  const client = await system.createClient();
+  const field = await saveField(client);
+  const { plan } = planMission({
+    boundary: field.boundary,
+    settings: createDefaultSettings(getDroneModel("mavic-3m")),
+    homePoint: getFarmPosition(-950, 0),
+    obstacleHeightM: null,
+    elevationGrid: null,
+  });
+  await saveMission(system, client, field, { status: "draft", plan });
+  const phone = await openPhone(client);
+  await phone.pressButton(/North 40/);
+  await phone.pressButton(/Mavic 3M/);
+  await phone.readText("ground height at home is unknown");
+  await phone.getButton(/^Wind/).waitFor();
+  await phone.captureAllSizes("unknown-ground-height");
 }
 
 export async function capturePlannerWarnings({ system, openPhone }: SceneContext) {
@@ -87,4 +130,10 @@ export async function capturePlannerWarnings({ system, openPhone }: SceneContext
   await phone.pressButton("Decrease altitude");
   await phone.readText("The camera can't shoot this fast");
   await phone.captureAllSizes("unflyable");
+
+  await expandPanel(phone);
+  await phone.pressButton(/^Fly at/);
+  // The estimates are dashes until the deferred replan has finished.
+  await phone.page.getByText("–", { exact: true }).first().waitFor({ state: "detached" });
+  await phone.captureState("expanded-after-footer-change");
 }

@@ -37,7 +37,7 @@ export async function capturePlanner({ system, openPhone }: SceneContext) {
 
   await phone.pressButton("More actions");
   await phone.pressButton("Save for later");
-  await phone.readText("Plan saved");
+  await phone.readText("Saved under Missions");
   await phone.captureState("saved");
 
   await phone.page.reload();

@@ -52,7 +52,11 @@ export function BoundaryPreview({ preview, onChooseFile }: BoundaryPreviewProps)
   const importButton = (
     <>
       {saving.isError && (
-        <Banner tone="danger" title="Couldn't save the fields. None were imported. Try again." />
+        <Banner
+          tone="danger"
+          title="Couldn't save the fields"
+          message="None were imported. Free some space on this phone and try again."
+        />
       )}
       <Button
         label={selected.length > 0 ? `Import ${formatCount(selected.length, "field")}` : "Import"}

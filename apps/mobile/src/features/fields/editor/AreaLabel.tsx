@@ -1,5 +1,5 @@
 import { formatFieldArea } from "@cropmap/contracts/formatting";
-import { calculateAreaHa, getOpenRings } from "@cropmap/geo";
+import { calculateAreaHa } from "@cropmap/geo";
 import type { Polygon } from "geojson";
 import { type ReactElement, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
@@ -7,24 +7,34 @@ import { type MapController, useViewport } from "../../../map/map-controller.ts"
 import { MapAnchor } from "../../../map/MapAnchor.tsx";
 import { AppText } from "../../../ui/AppText.tsx";
 import { MAP_COLORS, RADIUS } from "../../../ui/theme.ts";
-import { findLabelPosition } from "./label-position.ts";
+import type { BoundaryHandle } from "./boundary-handles.ts";
+import { findLabelPlacement } from "./label-position.ts";
 
 export function AreaLabel({
   controller,
   boundary,
+  handles,
 }: {
   controller: MapController;
   boundary: Polygon;
+  handles: BoundaryHandle[];
 }): ReactElement | null {
   const viewport = useViewport(controller);
-  const vertices = useMemo(() => getOpenRings(boundary).flat(), [boundary]);
+  const handlePositions = useMemo(() => handles.map((handle) => handle.position), [handles]);
   const areaText = useMemo(() => formatFieldArea(calculateAreaHa(boundary)), [boundary]);
   if (!viewport) return null;
+  const { position, isCompact } = findLabelPlacement(handlePositions, viewport.camera.zoom);
   return (
-    <MapAnchor controller={controller} position={findLabelPosition(vertices, viewport.camera.zoom)}>
-      <View style={styles.label}>
-        <AppText variant="bodyStrong" maxFontSizeMultiplier={1.3} isTabular style={styles.text}>
-          {areaText}
+    <MapAnchor controller={controller} position={position}>
+      <View style={[styles.label, isCompact && styles.compactLabel]}>
+        <AppText
+          variant={isCompact ? "captionStrong" : "bodyStrong"}
+          maxFontSizeMultiplier={1.3}
+          isTabular
+          isCentered
+          style={styles.text}
+        >
+          {isCompact ? areaText.replace(" (", "\n(") : areaText}
         </AppText>
       </View>
     </MapAnchor>
@@ -39,5 +49,6 @@ const styles = StyleSheet.create({
     backgroundColor: MAP_COLORS.casing,
     pointerEvents: "none",
   },
+  compactLabel: { paddingHorizontal: 8, paddingVertical: 3, borderRadius: RADIUS.input },
   text: { color: MAP_COLORS.label },
 });

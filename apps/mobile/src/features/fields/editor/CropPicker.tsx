@@ -9,6 +9,7 @@ import { ModalSheet } from "../../../ui/ModalSheet.tsx";
 import { Row } from "../../../ui/Stack.tsx";
 import { TextField } from "../../../ui/TextField.tsx";
 import { type FieldForm, INPUT_UNITS } from "./field-form.ts";
+import { InputScrollView } from "./InputScrollView.tsx";
 
 const COMMON_CROPS: string[] = CROP_IDS.slice(0, 3);
 
@@ -16,6 +17,7 @@ const COMMON_CROPS: string[] = CROP_IDS.slice(0, 3);
 export function CropPicker({ form }: { form: FieldForm }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { field: cropInput, fieldState } = useController({ control: form.control, name: "crop" });
+  const inputUnits = INPUT_UNITS[useSettings().units];
   const crop = cropInput.value;
   const visibleCrops =
     !crop || COMMON_CROPS.includes(crop) ? COMMON_CROPS : [COMMON_CROPS[0], crop];
@@ -48,16 +50,42 @@ export function CropPicker({ form }: { form: FieldForm }): ReactElement {
       {isSheetOpen && (
         <ModalSheet
           title="Crop and planting"
+          isList
           onClose={closeSheet}
           footer={<Button label="Done" onPress={closeSheet} />}
         >
-          <Row isWrapping>{CROP_IDS.map(renderChip)}</Row>
-          <OtherCropField
-            crop={crop}
-            onChange={cropInput.onChange}
-            errorMessage={fieldState.error?.message}
-          />
-          <PlantingFields form={form} />
+          <InputScrollView>
+            <Row isWrapping>{CROP_IDS.map(renderChip)}</Row>
+            <OtherCropField
+              crop={crop}
+              onChange={cropInput.onChange}
+              errorMessage={fieldState.error?.message}
+            />
+            <FormTextField
+              control={form.control}
+              name="rowSpacingCm"
+              label="Row spacing (optional)"
+              unit={inputUnits.rowSpacingCm.name}
+              hint="Makes plant counts more accurate."
+              inputMode="decimal"
+            />
+            <FormTextField
+              control={form.control}
+              name="seedingRatePerAcre"
+              label="Seeding rate (optional)"
+              unit={inputUnits.seedingRatePerAcre.name}
+              hint="Shows what share of the seed emerged."
+              inputMode="numeric"
+            />
+            <FormTextField
+              control={form.control}
+              name="obstacleHeightM"
+              label="Tallest obstacle (optional)"
+              unit={inputUnits.obstacleHeightM.name}
+              hint="Trees, poles or bins. Flights stay well above it."
+              inputMode="decimal"
+            />
+          </InputScrollView>
         </ModalSheet>
       )}
     </Row>
@@ -83,37 +111,5 @@ function OtherCropField({ crop, onChange, errorMessage }: OtherCropFieldProps): 
         onChange(text);
       }}
     />
-  );
-}
-
-function PlantingFields({ form: { control } }: { form: FieldForm }): ReactElement {
-  const inputUnits = INPUT_UNITS[useSettings().units];
-  return (
-    <>
-      <FormTextField
-        control={control}
-        name="rowSpacingCm"
-        label="Row spacing (optional)"
-        unit={inputUnits.rowSpacingCm.name}
-        hint="Makes plant counts more accurate."
-        inputMode="decimal"
-      />
-      <FormTextField
-        control={control}
-        name="seedingRatePerAcre"
-        label="Seeding rate (optional)"
-        unit={inputUnits.seedingRatePerAcre.name}
-        hint="Shows what share of the seed emerged."
-        inputMode="numeric"
-      />
-      <FormTextField
-        control={control}
-        name="obstacleHeightM"
-        label="Tallest obstacle (optional)"
-        unit={inputUnits.obstacleHeightM.name}
-        hint="Trees, poles or bins. Flights stay well above it."
-        inputMode="decimal"
-      />
-    </>
   );
 }

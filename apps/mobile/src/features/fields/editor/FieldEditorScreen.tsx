@@ -109,7 +109,9 @@ function FieldEditor({ field, bounds }: { field?: Field; bounds: Bounds }): Reac
       notices={!isLandscape && errorBanner}
       overlays={
         <>
-          {hasArea && <AreaLabel controller={controller} boundary={editor.boundary} />}
+          {hasArea && (
+            <AreaLabel controller={controller} boundary={editor.boundary} handles={handles} />
+          )}
           <BoundaryHandles controller={controller} handles={handles} dispatch={dispatch} />
         </>
       }

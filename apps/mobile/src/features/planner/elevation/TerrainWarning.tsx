@@ -27,7 +27,7 @@ export function TerrainWarning({ elevationGrid, homePoint }: TerrainWarningProps
       tone="warning"
       icon={Mountain}
       title="The ground height at home is unknown"
-      message="Flight heights may be off. Move the home point closer to the field."
+      message="Altitude may be off. Move home closer."
     />
   );
 }

@@ -89,7 +89,7 @@ export function useFlightSharing({
       showToast({
         tone: "danger",
         title: "Couldn't share the files",
-        message: "Check that the phone has free space, and try again.",
+        message: "Free some space on this phone and try again.",
       }),
   });
 }
