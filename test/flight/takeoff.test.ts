@@ -115,3 +115,15 @@ test("refuses a mission that another device is flying", async () => {
 
   await expect(harness.takeOff()).rejects.toMatchObject({ code: "FLIGHT_IN_PROGRESS" });
 });
+
+test("stopping the controller rejects a take-off that awaits telemetry", async () => {
+  const { app, mission, runUntil } = await createHarness({
+    conditions: { isTakeoffRefused: true },
+  });
+  const takeoff = app.controller.takeOff(mission);
+  await runUntil(() => app.live.flight);
+
+  app.controller.stop();
+
+  await expect(takeoff).rejects.toMatchObject({ code: "CANCELED" });
+});

@@ -14,7 +14,12 @@ import { concludeFlight } from "./landing.ts";
 import { type Flight, type LiveState, publishStatus } from "./live-state.ts";
 import { type MemoryCard, readMemoryCard } from "./memory-card.ts";
 import { createSdkClient, DroneError, TIMEOUT_CODE } from "./sdk-client.ts";
-import { createExecutor, FLIGHT_IN_PROGRESS_CODE, prepareFlight } from "./takeoff.ts";
+import {
+  CANCELED_CODE,
+  createExecutor,
+  FLIGHT_IN_PROGRESS_CODE,
+  prepareFlight,
+} from "./takeoff.ts";
 import { type DroneSetup, prepareDrone } from "./takeoff-preparation.ts";
 
 /** The SDK reports brief disconnections, such as when DJI's own app runs in the background. */
@@ -32,6 +37,7 @@ export interface DroneControllerOptions {
 export interface DroneController {
   /** Restores a flight that was in progress when the app last ran, then starts telemetry. */
   start: () => Promise<void>;
+  /** Stops telemetry. A pending `takeOff` rejects, since only telemetry can resolve it. */
   stop: () => void;
   retryRegistration: () => void;
   /** In the background, a route that the app steers pauses at the next sample. */
@@ -59,18 +65,22 @@ export function createDroneController({
 }: DroneControllerOptions): DroneController {
   const client = createSdkClient(sdk, clock);
   const context: DroneContext = { ...storage, client, live, cameraMutex: new Mutex() };
+  const conditionChecks = new Set<() => void>();
   let subscriptions: { remove: () => void }[] = [];
   let supervisor: FlightSupervisor | null = null;
   let firstSampleMillis: number | null = null;
   let isTakingOff = false;
   let isStopped = false;
 
+  /** Evaluates `isMet` at each change of `live`, and at `stop`. */
   function waitUntil(isMet: () => boolean): Promise<void> {
     return new Promise((resolve) => {
       const unsubscribe = subscribe(live, checkCondition);
+      conditionChecks.add(checkCondition);
       function checkCondition(): void {
         if (!isMet()) return;
         unsubscribe();
+        conditionChecks.delete(checkCondition);
         resolve();
       }
       checkCondition();
@@ -122,7 +132,8 @@ export function createDroneController({
         await prepareFlight(context, mission, executor, signal),
         executor,
       );
-      await waitUntil(() => live.flight?.state.hasTakenOff ?? true);
+      await waitUntil(() => isStopped || (live.flight?.state.hasTakenOff ?? true));
+      if (isStopped) throw new DroneError(CANCELED_CODE, "The controller stopped during take-off");
       if (!live.flight)
         throw getLastCommandError() ?? new DroneError(TIMEOUT_CODE, "The motors did not start");
     } finally {
@@ -153,6 +164,7 @@ export function createDroneController({
       isStopped = true;
       for (const subscription of subscriptions) subscription.remove();
       sdk.stopStatusUpdates();
+      for (const checkCondition of conditionChecks) checkCondition();
     },
     takeOff,
     setInForeground(isInForeground) {
