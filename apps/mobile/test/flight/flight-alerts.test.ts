@@ -6,7 +6,13 @@ import { getFlightAlert } from "../../src/features/flight/monitor/flight-alerts.
 const ON_ROUTE = {
   link: "connected",
   statusAgeSeconds: 0,
-  status: { activity: "route", batteryPct: 80, windSpeedMs: 0, signalOk: true },
+  status: {
+    activity: "route",
+    position: { lat: 41.59, lng: -93.62 },
+    batteryPct: 80,
+    windSpeedMs: 0,
+    signalOk: true,
+  },
   flight: {
     mission: { model: getDroneModel("mavic-3m") },
     state: { ...INITIAL_FLIGHT_STATE, phase: "on_route" },
@@ -22,6 +28,7 @@ test("a flight on its route has no alert", () => {
 
 test.each([
   ["no_controller", { link: "no_controller" }],
+  ["no_position", { status: { position: null } }],
   ["weak_signal", { status: { signalOk: false } }],
   ["strong_wind", { status: { windSpeedMs: 13 } }],
   ["camera_stalled", { flight: { hasCameraStalled: true } }],

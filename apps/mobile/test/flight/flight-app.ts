@@ -2,7 +2,7 @@ import { setImmediate } from "node:timers/promises";
 import type { MissionSettings } from "@cropmap/contracts/mission-plan";
 import { createRandom, createRectangle, FARM_CENTER } from "@cropmap/farm-simulator/landscape";
 import { createDefaultSettings, getDroneModel, planMission } from "@cropmap/flight-planning";
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { createField, createMission } from "../../../server/test/support/records.ts";
 import type { PhotoSource } from "../../dev/drone-simulator/camera.ts";
 import { type Conditions, DEFAULT_CONDITIONS } from "../../dev/drone-simulator/conditions.ts";
@@ -40,7 +40,8 @@ export async function createFlightApp({
     getRandom: createRandom(1),
     ...createFileAccess(app.services.fileSystem),
   });
-  app.services.djiSdk = droneSimulator.connectSdk();
+  const djiSdk = droneSimulator.connectSdk();
+  app.services.djiSdk = djiSdk;
 
   const field = createField({ boundary: createRectangle(FARM_CENTER, 35, 35) });
   const { plan } = planMission({
@@ -93,6 +94,18 @@ export async function createFlightApp({
     await screen.findByRole("button", { name: "Return home" });
   }
 
+  /** Confirms a take-off whose route upload stays pending. The returned function completes it. */
+  async function startRouteUpload() {
+    const { pushKmzFile } = djiSdk;
+    const upload = Promise.withResolvers<void>();
+    djiSdk.pushKmzFile = (path) => pushKmzFile(path).then(() => upload.promise);
+    await openPreflight();
+    await pressButton("Take off");
+    await pressButton("Take off now");
+    await waitFor(() => expect(drone.uploadedMission).not.toBeNull());
+    return upload.resolve;
+  }
+
   async function takeOff() {
     await openPreflight();
     await pressButton("Take off");
@@ -111,6 +124,7 @@ export async function createFlightApp({
     runUntilLanded,
     openPreflight,
     confirmTakeoff,
+    startRouteUpload,
     takeOff,
   };
 }

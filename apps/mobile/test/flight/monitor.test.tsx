@@ -44,6 +44,18 @@ describe("signal loss", () => {
     expect(screen.getByText("Signal lost 8 seconds ago")).toBeVisible();
   });
 
+  test.each(["isSignalLost", "isControllerUnplugged"])(
+    "with %s, the progress text names the line on which the drone was last seen",
+    async (conditionName) => {
+      const app = await startMapping();
+
+      app.conditions[conditionName] = true;
+      await app.runSeconds(2);
+
+      expect(screen.getByText(/^Last seen on line 1 of \d+$/)).toBeVisible();
+    },
+  );
+
   test("vibrates", async () => {
     const app = await loseSignal();
 
@@ -74,6 +86,22 @@ describe("signal loss", () => {
 
     await screen.findByText("The drone may have more photos");
     expect(screen.getByRole("button", { name: "Resume mission" })).toBeEnabled();
+  });
+});
+
+describe("GPS loss during a virtual stick flight", () => {
+  beforeEach(async () => {
+    const app = await startMapping(MINI_3);
+    app.conditions.satelliteCount = 3;
+    await app.runSeconds(6);
+  });
+
+  test("shows a banner", () => {
+    expect(screen.getByText("The drone lost GPS")).toBeVisible();
+  });
+
+  test("disables Resume", () => {
+    expect(screen.getByRole("button", { name: "Resume" })).toBeDisabled();
   });
 });
 

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { updateField } from "../../src/database/records.ts";
 import { pressButton } from "../support/test-app.tsx";
 import { createFlightApp, MINI_3 } from "./flight-app.ts";
@@ -51,6 +51,14 @@ test("an obstacle height that is synchronized during the checklist disables Take
   expect(screen.getByRole("button", { name: "Take off" })).toBeDisabled();
 });
 
+test("shows the drone's return height as a minimum, in the user's units", async () => {
+  const app = await createFlightApp({ settings: { returnAltitudeM: 80 } });
+
+  await app.openPreflight();
+
+  expect(await screen.findByText("At least 262 ft")).toBeVisible();
+});
+
 test("the motors stay off until take-off is confirmed", async () => {
   const app = await createFlightApp();
   await app.openPreflight();
@@ -64,20 +72,24 @@ test("the motors stay off until take-off is confirmed", async () => {
 
 test("going back during the route upload cancels the take-off", async () => {
   const app = await createFlightApp();
-  const { djiSdk } = app.services;
-  const { pushKmzFile } = djiSdk;
-  const upload = Promise.withResolvers();
-  djiSdk.pushKmzFile = (path) => pushKmzFile(path).then(() => upload.promise);
-  await app.openPreflight();
-  await pressButton("Take off");
-  await pressButton("Take off now");
-  await waitFor(() => expect(app.drone.uploadedMission).not.toBeNull());
+  const completeUpload = await app.startRouteUpload();
 
   await pressButton("Back");
-  upload.resolve();
+  completeUpload();
   await app.runSeconds(10);
 
   expect(app.drone.areMotorsOn).toBe(false);
+});
+
+test("Cancel is acknowledged while the route upload is still pending", async () => {
+  const app = await createFlightApp();
+  const completeUpload = await app.startRouteUpload();
+
+  await pressButton("Cancel");
+
+  expect(screen.getByText("Canceling the take-off")).toBeVisible();
+  completeUpload();
+  expect(await screen.findByRole("button", { name: "Take off" })).toBeVisible();
 });
 
 test("the battery count stays the same while the motors start", async () => {

@@ -1,9 +1,10 @@
 import { focusManager } from "@tanstack/react-query";
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { simulateAndroidBack } from "../support/android-back.ts";
 import { pressButton, pressMap } from "../support/test-app.tsx";
 import { SMALL_FIELD } from "./synthetic-flight.ts";
 import { FIELD_CENTER, getScatteredPosition, offsetPosition } from "./synthetic-results.ts";
-import { createViewerApp, openLayer, pressRadio, simulateAndroidBack } from "./viewer-app.ts";
+import { createViewerApp, openLayer, pressRadio } from "./viewer-app.ts";
 
 const LARGEST_PATCH = getScatteredPosition(SMALL_FIELD, 0);
 const SOUTH_OF_PATCH = { ...offsetPosition(LARGEST_PATCH, 0, -30.48), accuracyM: 3 };

@@ -1,6 +1,5 @@
 import type { ProductType } from "@cropmap/contracts/product";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { BackHandler, Platform } from "react-native";
 import type { DeviceConditions } from "../../dev/simulated-device/simulated-device.ts";
 import { createTestApp, getMapProps } from "../support/test-app.tsx";
 import { createProductFetch, createSyntheticFlight, storeFlight } from "./synthetic-flight.ts";
@@ -35,15 +34,4 @@ export async function pressRadio(name: string | RegExp) {
 export async function listTileUrls() {
   const { sources } = await getMapProps();
   return sources.flatMap((source) => (source.type === "raster" ? source.tileUrlTemplate : []));
-}
-
-/** Runs the rest of the test as Android. The returned function presses the back button. */
-export function simulateAndroidBack() {
-  const listeners = new Set<() => unknown>();
-  jest.replaceProperty(Platform, "OS", "android");
-  jest.spyOn(BackHandler, "addEventListener").mockImplementation((_eventName, listener) => {
-    listeners.add(listener);
-    return { remove: () => listeners.delete(listener) };
-  });
-  return () => act(() => void [...listeners].findLast((listener) => listener()));
 }

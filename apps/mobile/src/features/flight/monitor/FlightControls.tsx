@@ -70,7 +70,7 @@ export const FlightControls = memo(function FlightControls(): ReactElement | nul
   if (phase === "landed")
     return (
       <Button
-        label="Checking the photos"
+        label={controls.hasSaveFailed ? "Trying to save again" : "Checking the photos"}
         disabledReason="Keep the drone switched on"
         isLoading
         onPress={noop}

@@ -15,6 +15,7 @@ const PRESUMED_LANDING_SECONDS = 30;
 interface ControlState {
   phase: FlightPhase;
   isResuming: boolean;
+  hasSaveFailed: boolean;
   canPause: boolean;
   canResume: boolean;
   canReturnHome: boolean;
@@ -35,14 +36,15 @@ function getHint(flight: LiveFlight, status: DroneStatus): string | null {
 export function selectControlState(live: LiveState): ControlState | null {
   const { flight } = live;
   if (!flight) return null;
-  const { state, isResuming } = flight;
+  const { state, isResuming, hasSaveFailed } = flight;
   const status = getCurrentStatus(live);
   const isConnected = status !== null;
   return {
     phase: state.phase,
     isResuming,
+    hasSaveFailed,
     canPause: isConnected && canPause(state),
-    canResume: isConnected && canResumeInAir(flight, status),
+    canResume: isConnected && status.position !== null && canResumeInAir(flight, status),
     canReturnHome: isConnected && canReturnHome(state),
     canAbort: isConnected && canAbort(state),
     canDeclareLanding: !isConnected && live.statusAgeSeconds >= PRESUMED_LANDING_SECONDS,

@@ -3,9 +3,11 @@ import type { LucideIcon } from "lucide-react-native";
 import BatteryWarning from "lucide-react-native/icons/battery-warning";
 import CameraOff from "lucide-react-native/icons/camera-off";
 import Gamepad2 from "lucide-react-native/icons/gamepad-2";
+import LocateOff from "lucide-react-native/icons/locate-off";
 import PlaneLanding from "lucide-react-native/icons/plane-landing";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import Unplug from "lucide-react-native/icons/unplug";
+import Wifi from "lucide-react-native/icons/wifi";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import Wind from "lucide-react-native/icons/wind";
 import type { DroneStatus } from "../../../drone/drone-status.ts";
@@ -71,9 +73,15 @@ const ALERTS = {
   },
   signal_returning: {
     tone: "warning",
-    icon: WifiOff,
-    title: "The signal was lost",
-    message: "Coming home. Your progress is saved.",
+    icon: Wifi,
+    title: "The signal is back",
+    message: "The drone turned for home when the signal dropped.",
+  },
+  no_position: {
+    tone: "danger",
+    icon: LocateOff,
+    title: "The drone lost GPS",
+    message: "It may drift, and can't find home. Be ready to fly it by sight.",
   },
   pilot_control: {
     tone: "warning",
@@ -138,6 +146,7 @@ function getAirborneAlert(flight: LiveFlight, status: DroneStatus): FlightAlert 
   if (isReturning && endReason === "battery") return getAlert("battery_returning");
   if ((status.batteryPct ?? 100) <= flight.returnThresholdPct)
     return getAlert(isReturning ? "battery_returning" : "battery_manual");
+  if (!status.position) return getAlert("no_position");
   if (flight.isResuming) return null;
   if (isReturning && endReason === "signal_loss" && !hasFinishedRoute)
     return getAlert("signal_returning");

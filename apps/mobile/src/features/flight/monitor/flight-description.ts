@@ -76,7 +76,7 @@ function calculateRemainingSeconds(
 
 export function describeTimeLeft(live: LiveState, groundToGroundSeconds: number): string {
   const { flight } = live;
-  if (!flight || flight.state.phase === "landed") return "";
+  if (!flight || flight.state.phase === "landed") return "On the ground";
   const status = getCurrentStatus(live);
   const { phase, endReason } = flight.state;
   const position =

@@ -12,14 +12,15 @@ export function TakeoffControls({
 }: PropsWithChildren<{ takeoff: Takeoff }>): ReactElement {
   const isStartingMotors = useLiveState(({ flight }) => flight !== null);
   if (takeoff.isPending) {
+    const uploadLabel = takeoff.isCanceled ? "Canceling the take-off" : "Sending the route";
     return (
       <ButtonRow>
         <Button
-          label={isStartingMotors ? "Starting the motors" : "Sending the route"}
+          label={isStartingMotors ? "Starting the motors" : uploadLabel}
           isLoading
           onPress={takeoff.requestTakeoff}
         />
-        {!isStartingMotors && (
+        {!isStartingMotors && !takeoff.isCanceled && (
           <Button variant="secondary" label="Cancel" onPress={takeoff.cancelTakeoff} />
         )}
       </ButtonRow>

@@ -80,7 +80,7 @@ function listProblemTexts(
   const requiredHeight = formatHeight(Math.ceil(takeoffPlan?.route.maxHeightM ?? 0), units);
   const waitingForDrone = { value: "Not connected", blocker: "Waiting for the drone" };
   const cardProblem = { blocker: "Check the memory card" };
-  const limitProblem = { value: "Too low", blocker: "The plan exceeds the drone's limits" };
+  const limitProblem = { blocker: "The plan exceeds the drone's limits" };
   return {
     unregistered: {
       value: "App not activated",
@@ -164,10 +164,12 @@ function listProblemTexts(
     },
     height_limit: {
       ...limitProblem,
+      value: "Plan too high",
       advice: `Raise the max altitude to ${requiredHeight} in DJI's app, or plan a lower flight.`,
     },
     distance_limit: {
       ...limitProblem,
+      value: "Plan too far",
       advice: `Raise the max distance above ${formatDistance(requiredDistanceLimitM, units)} in DJI's app, or take off closer to the field.`,
     },
   };

@@ -2,7 +2,7 @@ import { formatHeight } from "@cropmap/contracts/formatting";
 import { CommonActions, useNavigation } from "@react-navigation/native";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { lowerCase } from "es-toolkit";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useSettings } from "../../../account/AccountContext.ts";
 import type { FlightMission } from "../../../drone/flight-mission.ts";
 import { DroneError, isTimeout } from "../../../drone/sdk-client.ts";
@@ -21,6 +21,8 @@ export interface Takeoff {
   requestTakeoff: () => Promise<void>;
   cancelTakeoff: () => void;
   isPending: boolean;
+  /** A canceled take-off stays pending until its route upload settles. */
+  isCanceled: boolean;
   failureMessage: string | null;
   dismissFailure: () => void;
 }
@@ -46,6 +48,7 @@ export function useTakeoff(mission: FlightMission): Takeoff {
   const queryClient = useQueryClient();
   const requestConfirmation = useConfirmation();
   const abortController = useRef<AbortController | null>(null);
+  const [isCanceled, setIsCanceled] = useState(false);
   const { mutate, isPending, isSuccess, error, reset } = useMutation({
     mutationFn: async (signal: AbortSignal) => controller?.takeOff(mission, signal),
     onError: () => void queryClient.invalidateQueries({ queryKey: [DRONE_SETUP_QUERY_KEY] }),
@@ -74,10 +77,15 @@ export function useTakeoff(mission: FlightMission): Takeoff {
         cancelLabel: "Not yet",
       });
       if (!isConfirmed) return;
+      setIsCanceled(false);
       abortController.current = new AbortController();
       mutate(abortController.current.signal, { onSuccess: openMonitor });
     },
-    cancelTakeoff: () => abortController.current?.abort(),
+    cancelTakeoff() {
+      abortController.current?.abort();
+      setIsCanceled(true);
+    },
+    isCanceled,
     isPending: isPending || isSuccess,
     failureMessage: error && describeFailure(error),
     dismissFailure: reset,

@@ -34,7 +34,7 @@ export function TakeoverButton({ record }: { record: MissionRecord }): ReactElem
         <Banner
           tone="warning"
           title="The other device is still flying"
-          message="It just reported new photos, so nothing was changed."
+          message="It just reported new photos. Wait until the drone has landed, then try again."
         />
       )}
       {takeover.isError && (
