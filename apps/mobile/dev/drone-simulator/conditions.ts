@@ -1,3 +1,4 @@
+import type { Spec } from "../../src/native/NativeDjiSdk.ts";
 import type { SimulatedModelId } from "./drone-profiles.ts";
 
 /** The inputs of a simulation. Any of them may change in flight. */
@@ -10,6 +11,8 @@ export interface Conditions {
   isRegistrationRefused: boolean;
   isControllerUnplugged: boolean;
   isTakeoffRefused: boolean;
+  /** This SDK command rejects, and has no effect. */
+  refusedCommand: keyof Spec | null;
   satelliteCount: number;
   windSpeedMs: number;
   /** The direction that the wind comes from, clockwise from north. */
@@ -37,6 +40,7 @@ export const DEFAULT_CONDITIONS: Conditions = {
   isRegistrationRefused: false,
   isControllerUnplugged: false,
   isTakeoffRefused: false,
+  refusedCommand: null,
   satelliteCount: 21,
   windSpeedMs: 0,
   windDirectionDeg: 315,

@@ -16,7 +16,7 @@ import {
   createVirtualStickCommands,
   type ReadFile,
 } from "./flight-commands.ts";
-import { isCallbackLost } from "./radio-link.ts";
+import { applyCommandRefusal, isCallbackLost } from "./radio-link.ts";
 import { createStatus, isConnected } from "./status.ts";
 import {
   type SimulatedDrone,
@@ -106,7 +106,7 @@ export function startDroneSimulator(options: DroneSimulatorOptions): DroneSimula
   function connectSdk(): Spec {
     statusChannel = createEventChannel();
     mediaChannel = createEventChannel();
-    return {
+    return applyCommandRefusal(world, {
       registerApp() {},
       startStatusUpdates() {
         isEmittingStatus = true;
@@ -122,7 +122,7 @@ export function startDroneSimulator(options: DroneSimulatorOptions): DroneSimula
       ...createVirtualStickCommands(world),
       ...createCameraCommands(world),
       ...createMediaCommands(world, options.photoSource, options.writeFile),
-    };
+    });
   }
 
   return {

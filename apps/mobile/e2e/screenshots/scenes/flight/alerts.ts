@@ -1,4 +1,5 @@
 import { flyUntil, setBatteryPct, setDroneConditions } from "../../../browser/support/flight.ts";
+import { injectQueryFault } from "../../support/faults.ts";
 import type { SceneContext } from "../../support/scene.ts";
 import { startFlight } from "./setup.ts";
 
@@ -46,4 +47,17 @@ export async function captureFlightAlerts(context: SceneContext) {
   await phone.pressButton("Yes, it has landed");
   await phone.readText("The drone may have more photos");
   await phone.captureAllSizes("signal-loss-summary");
+}
+
+export async function captureSaveFailure(context: SceneContext) {
+  const phone = await startFlight(context, 300);
+  await flyUntil(phone, { photoCount: 20 });
+  await injectQueryFault(phone, "confirmed_photos", "fail");
+  await flyUntil(phone, { photoCount: 25 });
+  await phone.readText("Couldn't save progress");
+  await phone.captureState("mapping");
+
+  await flyUntil(phone, { seconds: 900 });
+  await phone.readText("Trying to save again");
+  await phone.captureState("landed");
 }

@@ -56,7 +56,12 @@ export async function captureFlightMonitor(context: SceneContext) {
   await phone.readText("Landing");
   await phone.captureState("landing");
 
+  await setDroneConditions(phone, { lostCallbackProbability: 1 });
   await flyUntil(phone, { seconds: 60 });
+  await phone.readText("Checking the photos");
+  await phone.captureAllSizes("checking-photos");
+
+  await setDroneConditions(phone, { lostCallbackProbability: 0 });
   await phone.readText("Mission aborted");
   await phone.captureState("aborted-summary");
 }

@@ -1,22 +1,26 @@
 import { createFlightSession } from "../../../../../server/test/support/records.ts";
 import { savePlannedMission, setDroneConditions } from "../../../browser/support/flight.ts";
+import { failRequests } from "../../support/faults.ts";
 import type { SceneContext } from "../../support/scene.ts";
 
 const FLOWN_PHOTO_COUNT = 138;
+const SYNC_URL = /\/sync\b/;
 
 /** An iPhone takes over the mission that a lost phone left flying. */
 export async function captureFlightTakeover({ system, openPhone }: SceneContext) {
   const lostClient = await system.createClient();
   const mission = await savePlannedMission(lostClient, 632);
   const timestamp = new Date().toISOString();
-  await lostClient.saveRecord("mission", {
-    ...mission,
-    status: "flying",
-    flyingDeviceId: lostClient.deviceId,
-    resumeIndex: FLOWN_PHOTO_COUNT,
-    flownAt: timestamp,
-    updatedAt: timestamp,
-  });
+  const reportProgress = (resumeIndex: number) =>
+    lostClient.saveRecord("mission", {
+      ...mission,
+      status: "flying",
+      flyingDeviceId: lostClient.deviceId,
+      resumeIndex,
+      flownAt: timestamp,
+      updatedAt: new Date().toISOString(),
+    });
+  await reportProgress(FLOWN_PHOTO_COUNT - 1);
   await lostClient.saveRecord(
     "session",
     createFlightSession(mission, { startedAt: timestamp, photosTaken: FLOWN_PHOTO_COUNT }),
@@ -38,6 +42,19 @@ export async function captureFlightTakeover({ system, openPhone }: SceneContext)
   await phone.pressButton("Take over on this device");
   await phone.captureState("confirmation");
 
+  await reportProgress(FLOWN_PHOTO_COUNT);
+  await phone.pressButton("Yes, take over");
+  await phone.readText("The other device is still flying");
+  await phone.captureAllSizes("still-flying");
+
+  await failRequests(phone, SYNC_URL);
+  await phone.pressButton("Take over on this device");
+  await phone.pressButton("Yes, take over");
+  await phone.readText("Couldn't take over");
+  await phone.captureAllSizes("failed");
+
+  await phone.page.unroute(SYNC_URL);
+  await phone.pressButton("Take over on this device");
   await phone.pressButton("Yes, take over");
   await phone.readText("photos from another device");
   await phone.captureAllSizes("taken-over");

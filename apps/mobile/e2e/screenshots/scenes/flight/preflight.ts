@@ -1,4 +1,5 @@
 import { setBatteryPct, setDroneConditions } from "../../../browser/support/flight.ts";
+import type { Phone } from "../../../browser/support/phone.ts";
 import { LONG_FIELD_NAME } from "../../support/farm-records.ts";
 import type { SceneContext } from "../../support/scene.ts";
 import { openChecklist } from "./setup.ts";
@@ -11,6 +12,14 @@ const PROBLEMS = [
   ["other-model", { modelId: "mini-3" }, "This plan is for the Mavic 3M"],
   ["camera-failure", { isCameraFailing: true }, "Not configured"],
 ] as const;
+
+/** Confirms a take-off whose commands get no callback. */
+async function startStalledTakeoff(phone: Phone) {
+  await phone.pressButton("Take off");
+  await setDroneConditions(phone, { lostCallbackProbability: 1 });
+  await phone.pressButton("Take off now");
+  await phone.readText("Sending the route");
+}
 
 export async function capturePreflight(context: SceneContext) {
   const phone = await openChecklist(context, 632);
@@ -31,6 +40,20 @@ export async function capturePreflight(context: SceneContext) {
 
   await phone.readText("The drone didn't take off");
   await phone.captureAllSizes("takeoff-refused");
+
+  await phone.pressButton("OK");
+  await startStalledTakeoff(phone);
+  await phone.captureAllSizes("sending-route");
+
+  await phone.pressButton("Cancel");
+  await phone.readText("Canceling the take-off");
+  await phone.captureState("canceling");
+
+  await setDroneConditions(phone, { lostCallbackProbability: 0 });
+  await startStalledTakeoff(phone);
+  await setDroneConditions(phone, { lostCallbackProbability: 0, satelliteCount: 5 });
+  await phone.readText("A check failed at the last moment");
+  await phone.captureState("final-check-failed");
 }
 
 export async function capturePreflightProblems(context: SceneContext) {

@@ -1,9 +1,17 @@
-import { flyUntil, setDroneConditions } from "../../../browser/support/flight.ts";
+import type { Capture } from "../../../../dev/drone-simulator/world.ts";
+import { flyUntil, readCaptures, setDroneConditions } from "../../../browser/support/flight.ts";
+import type { Phone } from "../../../browser/support/phone.ts";
 import type { SceneContext } from "../../support/scene.ts";
 import { startFlight } from "./setup.ts";
 
 const PHOTO_URL = /\/dev\/photo/;
 const PHOTO_COUNT_BEFORE_FAILURE = 4;
+
+function insertCard({ page }: Phone, captures: Capture[]) {
+  return page.evaluate((value) => {
+    window.simulation!.droneSimulator.world.drone.captures = value;
+  }, captures);
+}
 
 export async function capturePhotoTransfer(context: SceneContext) {
   const phone = await startFlight(context, 90);
@@ -38,6 +46,19 @@ export async function capturePhotoTransfer(context: SceneContext) {
   await phone.captureState("phone-full");
 
   await phone.page.evaluate(() => Reflect.deleteProperty(navigator.storage, "estimate"));
+  await setDroneConditions(phone, { refusedCommand: "downloadMediaFile" });
+  await phone.pressButton("Download the rest");
+  await phone.readText("Some photos couldn't be read");
+  await phone.captureState("unreadable-photos");
+
+  await setDroneConditions(phone, { refusedCommand: null });
+  const captures = await readCaptures(phone);
+  await insertCard(phone, []);
+  await phone.pressButton("Download the rest");
+  await phone.readText("Some photos aren't on this card");
+  await phone.captureState("other-card");
+
+  await insertCard(phone, captures);
   await phone.pressButton("Download the rest");
   await phone.readText("copied from the drone");
   await phone.captureAllSizes("done");
