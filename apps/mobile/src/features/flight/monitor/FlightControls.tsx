@@ -35,6 +35,7 @@ export const FlightControls = memo(function FlightControls(): ReactElement | nul
   const hasIcons = !useIsLandscape() && width / fontScale >= MIN_WIDTH_FOR_ICONS;
   if (!controller || !controls) return null;
   const { phase } = controls;
+  const isReturnPrimary = !controls.canPause && !controls.canResume && !controls.isPositionLost;
 
   function showFailure(error: unknown): void {
     const hasNoRoute = error instanceof DroneError && error.code === NO_ROUTE_CODE;
@@ -122,7 +123,7 @@ export const FlightControls = memo(function FlightControls(): ReactElement | nul
           />
         )}
         <Button
-          variant={controls.canPause || controls.canResume ? "secondary" : "primary"}
+          variant={isReturnPrimary ? "primary" : "secondary"}
           label="Return home"
           icon={hasIcons ? House : undefined}
           isDisabled={!controls.canReturnHome}

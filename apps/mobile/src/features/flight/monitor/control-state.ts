@@ -16,6 +16,7 @@ interface ControlState {
   phase: FlightPhase;
   isResuming: boolean;
   hasSaveFailed: boolean;
+  isPositionLost: boolean;
   canPause: boolean;
   canResume: boolean;
   canReturnHome: boolean;
@@ -39,12 +40,14 @@ export function selectControlState(live: LiveState): ControlState | null {
   const { state, isResuming, hasSaveFailed } = flight;
   const status = getCurrentStatus(live);
   const isConnected = status !== null;
+  const isPositionLost = isConnected && status.position === null;
   return {
     phase: state.phase,
     isResuming,
     hasSaveFailed,
+    isPositionLost,
     canPause: isConnected && canPause(state),
-    canResume: isConnected && status.position !== null && canResumeInAir(flight, status),
+    canResume: isConnected && !isPositionLost && canResumeInAir(flight, status),
     canReturnHome: isConnected && canReturnHome(state),
     canAbort: isConnected && canAbort(state),
     canDeclareLanding: !isConnected && live.statusAgeSeconds >= PRESUMED_LANDING_SECONDS,
