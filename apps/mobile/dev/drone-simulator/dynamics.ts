@@ -82,7 +82,9 @@ export function calculateDrainPctPerSecond(world: World, velocity: Vector): numb
 /** Moves the drone for one tick, within its acceleration, yaw rate and airspeed. */
 export function applySetpoint(world: World, { velocity, headingDeg }: Setpoint): void {
   const { drone, conditions } = world;
-  const speedRatio = calculateMaxGroundSpeedMs(world, velocity) / getHorizontalLength(velocity);
+  const groundSpeedMs = getHorizontalLength(velocity);
+  const speedRatio =
+    groundSpeedMs > 0 ? calculateMaxGroundSpeedMs(world, velocity) / groundSpeedMs : 1;
   const velocityChange = subtractVectors(
     scaleVector(velocity, Math.min(1, speedRatio)),
     drone.velocity,

@@ -117,7 +117,7 @@ export function MapScreen({
               onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
             >
               {header}
-              <MapUnavailableBanner />
+              <MapUnavailableBanner isCompact={isPanelPrimary} />
             </View>
             {notices}
           </View>

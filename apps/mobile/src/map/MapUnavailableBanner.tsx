@@ -1,9 +1,13 @@
 import { useQuery } from "@tanstack/react-query";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { useServices } from "../services/ServicesContext.ts";
+import { Badge } from "../ui/Badge.tsx";
 import { Banner } from "../ui/Banner.tsx";
+import { Row } from "../ui/Stack.tsx";
 
-export function MapUnavailableBanner(): ReactElement | null {
+/** `isCompact` is for a map that is too low to show the field beside a banner. */
+export function MapUnavailableBanner({ isCompact }: { isCompact?: boolean }): ReactElement | null {
   const { basemap } = useServices();
   const { data: isAccessRefused } = useQuery({
     queryKey: ["basemap-access"],
@@ -11,6 +15,12 @@ export function MapUnavailableBanner(): ReactElement | null {
     gcTime: 0,
   });
   if (!isAccessRefused) return null;
+  if (isCompact)
+    return (
+      <Row>
+        <Badge tone="warning" icon={TriangleAlert} label="Map unavailable" />
+      </Row>
+    );
   return (
     <Banner
       tone="warning"

@@ -5,7 +5,7 @@ import { createRef, type Ref, useImperativeHandle } from "react";
 import { Text } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { ExpandableMapPanel } from "../../src/map/ExpandableMapPanel.tsx";
-import { simulateAndroidBack } from "../scouting/viewer-app.ts";
+import { simulateAndroidBack } from "../support/android-back.ts";
 
 const CONTAINER_HEIGHT = 700;
 const COLLAPSED_HEIGHT = 200;

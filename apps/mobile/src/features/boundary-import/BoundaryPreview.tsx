@@ -86,7 +86,7 @@ export function BoundaryPreview({ preview, onChooseFile }: BoundaryPreviewProps)
         }
         renderItem={({ item }) =>
           "reason" in item ? (
-            <Banner tone="danger" title={item.name} message={item.reason} />
+            <Banner tone="danger" title={item.name} message={item.reason} isAnnounced={false} />
           ) : (
             <CandidateCard
               candidate={item}

@@ -21,6 +21,7 @@ import { ListCard } from "../../../ui/Card.tsx";
 import { ListRow } from "../../../ui/ListRow.tsx";
 import { RecordScreen } from "../../../ui/RecordScreen.tsx";
 import { Column, Row } from "../../../ui/Stack.tsx";
+import { useIsLandscape } from "../../../ui/useIsLandscape.ts";
 import { hasMap } from "../../offline-maps/offline-store.ts";
 import { useTileSources } from "../../offline-maps/useTileSources.ts";
 import { describeCropAndArea, describeRefreshDate } from "../field-description.ts";
@@ -58,6 +59,7 @@ function FieldDetail({ field }: { field: Field }): ReactElement {
   const navigation = useNavigation();
   const controller = useMapController();
   const readOnlyReason = useReadOnlyReason();
+  const isLandscape = useIsLandscape();
   const deleteAction = useDeleteFieldAction(field);
   const sources = useMapSources(field);
   const fieldParams = { fieldId: field.id };
@@ -95,13 +97,13 @@ function FieldDetail({ field }: { field: Field }): ReactElement {
       <ButtonRow>
         <Button
           label="Plan mission"
-          icon={Route}
+          icon={isLandscape ? undefined : Route}
           onPress={() => navigation.navigate("MissionPlanner", fieldParams)}
         />
         <Button
           variant="secondary"
           label="Edit boundary"
-          icon={Pencil}
+          icon={isLandscape ? undefined : Pencil}
           isDisabled={readOnlyReason !== null}
           onPress={() => navigation.navigate("FieldEditor", fieldParams)}
         />

@@ -105,8 +105,7 @@ export function Checklist({ record }: { record: MissionRecord }): ReactElement {
         </Column>
         <Column gap={8} style={styles.side}>
           <ScrollView contentContainerStyle={styles.scrollContent}>
-            {controlNotice}
-            {flightCard}
+            {doesAppTriggerPhotos(record.mission) ? controlNotice : flightCard}
           </ScrollView>
           {controls}
         </Column>

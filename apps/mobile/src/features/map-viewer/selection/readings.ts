@@ -67,10 +67,12 @@ async function readIndex(
   });
   if (value === null) return NO_DATA;
   const range = getScaleRange(summary, scale);
+  // On the field scale, the weakest part of a healthy crop would read "very low".
+  const classLabel = getIndexClassLabel(value, getScaleRange(summary, "fixed"));
   const indexName = VEGETATION_INDEX_LABELS[summary.vegetationIndex];
   return {
     value: { text: value.toFixed(2), color: formatHexColor(getIndexColor(value, { ramp, range })) },
-    label: `${indexName} · ${getIndexClassLabel(value, range)}`,
+    label: `${indexName} · ${classLabel}`,
   };
 }
 
