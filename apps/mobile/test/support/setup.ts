@@ -1,3 +1,4 @@
+import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
 
@@ -7,6 +8,14 @@ jest.mock(
 );
 setUpTests();
 configure({ asyncUtilTimeout: 30_000 });
+
+// React Query cannot cancel the delay before a retry, which would keep Jest's worker from exiting.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delayMillis) => setTimeout(callback, delayMillis).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMillis) => setInterval(callback, delayMillis),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 // The test renderer has no native handles, which the bottom sheet reports at every mount.
 const { warn } = console;
