@@ -94,6 +94,29 @@ describe("records", () => {
     expect(await readNoteTexts(scout)).toEqual(["Second"]);
   });
 
+  test.each(["POST", "GET"])(
+    "keep an edit of another property during a %s request",
+    async (method) => {
+      await records.updateField(pilot.database, field.id, { name: "Home Pivot" });
+      interceptNextResponse(pilot, method, () =>
+        records.updateField(pilot.database, field.id, { crop: "soybean" }),
+      );
+
+      await synchronizeInOrder(pilot, pilot, scout);
+
+      expect(await scout.readRows(fields)).toMatchObject([{ name: "Home Pivot", crop: "soybean" }]);
+    },
+  );
+
+  test("keep a note's text that is edited while its position is sent", async () => {
+    await records.updateNote(pilot.database, note.id, { lat: 41.6 });
+    interceptNextResponse(pilot, "POST", () => editNote(pilot, "Sprayed"));
+
+    await synchronizeInOrder(pilot, pilot, scout);
+
+    expect(await readNoteTexts(scout)).toEqual(["Sprayed"]);
+  });
+
   test("reach a new device when parents changed a page after their children", async () => {
     await records.insertPhotos(
       pilot.database,

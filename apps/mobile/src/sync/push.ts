@@ -145,6 +145,8 @@ function getRemainingEdit(
 ): Partial<OutboxEntry> | null {
   const keys = getChangedKeys(entry).filter((key) => !isEqual(currentRecord[key], sentRecord[key]));
   if (keys.length === 0) return null;
-  const baseText = keys.includes("text") ? String(sentRecord.text) : null;
-  return { operation: "update", serverValues: pick(sentRecord, keys), baseText };
+  // `sentRecord` lacks the properties that were first edited during the request.
+  const serverValues = pick({ ...entry.serverValues, ...sentRecord }, keys);
+  const baseText = "text" in sentRecord ? String(sentRecord.text) : entry.baseText;
+  return { operation: "update", serverValues, baseText: keys.includes("text") ? baseText : null };
 }
